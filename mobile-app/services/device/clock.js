@@ -1,0 +1,2 @@
+/** @typedef {{ now: () => Date }} Clock */
+export const clock = { now: () => new Date() };

@@ -1,0 +1,25 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+const [{ languageTag, regionCode, currencyCode, temperatureUnit }] = getLocales();
+const [{ firstWeekday, uses24hourClock }] = getCalendars();
+
+/**
+ * The phone's regional choices.
+ * @typedef {object} Locale
+ * @property {string} tag Such as "en-GB".
+ * @property {string | null} region
+ * @property {string | null} currency
+ * @property {number} firstWeekday 0 is Sunday.
+ * @property {boolean} uses24Hours
+ * @property {'celsius' | 'fahrenheit'} temperatureUnit
+ * @property {() => string | null} timeZone Asked afresh, since people travel.
+ */
+export const locale = {
+  tag: languageTag,
+  region: regionCode,
+  currency: currencyCode,
+  firstWeekday: firstWeekday ? firstWeekday - 1 : 1,
+  uses24Hours: uses24hourClock ?? false,
+  temperatureUnit: temperatureUnit ?? 'celsius',
+  timeZone: () => getCalendars()[0].timeZone,
+};

@@ -1,0 +1,51 @@
+import isEqual from 'fast-deep-equal';
+
+import { derivedId } from '../../utils/ids.js';
+import { recordOf } from './recordTypes.js';
+
+const covers = (vector, other) => Object.entries(other).every(([phone, edits]) => (vector[phone] ?? 0) >= edits);
+
+function joinVectors(first, second) {
+  const joined = { ...first };
+  for (const [phone, edits] of Object.entries(second)) joined[phone] = Math.max(joined[phone] ?? 0, edits);
+  return joined;
+}
+
+const isLater = (first, second) =>
+  first.updatedAt === second.updatedAt ? first.editId > second.editId : first.updatedAt > second.updatedAt;
+
+/** The revision that preserves a losing edit. Every phone makes the very same one. */
+export function copyOfLoser(loser, typeNamed) {
+  const kept = typeNamed(loser.type).keepLoser(recordOf(loser));
+  if (!kept) return null;
+  return {
+    id: derivedId('conflict', loser.id, loser.editId),
+    type: kept.type,
+    updatedAt: loser.updatedAt,
+    deleted: false,
+    editId: loser.editId,
+    // Any edit or deletion of the copy covers an empty vector, so making it again undoes neither.
+    vector: {},
+    fields: typeNamed(kept.type).schema.parse(kept.fields),
+  };
+}
+
+/**
+ * Merges two revisions of one record, for sync and for imports alike.
+ * @returns {{ winner: Revision, copy: Revision | null }} `winner` is `local` itself when nothing changes.
+ */
+export function mergeRevisions(local, incoming, typeNamed) {
+  if (!local) return { winner: incoming, copy: null };
+  const localCovers = covers(local.vector, incoming.vector);
+  const incomingCovers = covers(incoming.vector, local.vector);
+  if (localCovers && (!incomingCovers || local.editId === incoming.editId)) return { winner: local, copy: null };
+  if (incomingCovers && !localCovers) return { winner: incoming, copy: null };
+
+  const [later, loser] = isLater(incoming, local) ? [incoming, local] : [local, incoming];
+  const addsNothing =
+    loser.deleted || loser.editId === later.editId || (!later.deleted && isEqual(loser.fields, later.fields));
+  return {
+    winner: { ...later, vector: joinVectors(local.vector, incoming.vector) },
+    copy: addsNothing ? null : copyOfLoser(loser, typeNamed),
+  };
+}

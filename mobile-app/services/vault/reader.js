@@ -1,0 +1,81 @@
+import { groupBy, inBatches } from '../../utils/collections.js';
+import { createListeners } from '../../utils/listeners.js';
+import { createPromiseCache } from './promiseCache.js';
+import { LIVE, recordOf } from './recordTypes.js';
+import { placeholders } from './tables.js';
+
+const CACHED_BUCKETS = 200;
+const IDS_PER_QUERY = 500;
+const HEAD_COLUMNS = 'id, type, updatedAt, deleted, head';
+
+/** Opens records on demand and keeps recent buckets in memory. */
+export function createReader({ tables, codec, typeNamed }) {
+  const buckets = createPromiseCache(CACHED_BUCKETS);
+  const damage = createListeners();
+  let unreadable = [];
+
+  async function openRows(rows) {
+    const results = await Promise.allSettled(rows.map(codec.open));
+    const failed = rows.filter((_, index) => results[index].status === 'rejected');
+    const fresh = failed.filter((row) => !unreadable.some(({ id }) => id === row.id));
+    if (fresh.length > 0) {
+      unreadable = [...unreadable, ...fresh.map(({ id, type }) => ({ id, type }))];
+      damage.tell();
+    }
+    return results.map((result) => result.value).filter(Boolean);
+  }
+
+  async function readBucket(typeName, bucket, columns) {
+    const params = [typeNamed(typeName).name, codec.bucketTag(typeName, bucket)];
+    const rows = await tables.all(`SELECT ${columns} FROM records WHERE type = ? AND bucket = ?`, params);
+    return (await openRows(rows)).map(recordOf);
+  }
+
+  /** A bucket's records as they stand once the changes are made. */
+  function withChanges(records, bucket, changes) {
+    const changed = new Set(changes.map(({ id }) => id));
+    const arriving = changes.filter((change) => change.bucket === bucket);
+    return [
+      ...records.filter(({ id }) => !changed.has(id)),
+      ...arriving.map(({ type, after }) => codec.withoutLongFields(type, after)),
+    ];
+  }
+
+  return {
+    openRows,
+    withChanges,
+    damage: { subscribe: damage.subscribe, records: () => unreadable },
+
+    list: (typeName, bucket = LIVE) =>
+      buckets.load(`${typeName}/${bucket}`, () => readBucket(typeName, bucket, HEAD_COLUMNS)),
+
+    listWhole: (typeName, bucket) => readBucket(typeName, bucket, `${HEAD_COLUMNS}, body`),
+
+    /** Every bucket of a type in turn, with long fields, straight from the rows. */
+    async *wholeBuckets(typeName) {
+      const tags = await tables.all('SELECT DISTINCT bucket FROM records WHERE type = ? AND bucket NOT NULL', [
+        typeName,
+      ]);
+      for (const { bucket: tag } of tags) {
+        const rows = await tables.all('SELECT * FROM records WHERE type = ? AND bucket = ?', [typeName, tag]);
+        yield* groupBy((await openRows(rows)).map(recordOf), typeNamed(typeName).bucketOf);
+      }
+    },
+
+    /** @returns {Promise<Map<string, import('./recordTypes.js').Revision>>} Tombstones too. */
+    async revisions(ids) {
+      const found = new Map();
+      for (const batch of inBatches(ids, IDS_PER_QUERY)) {
+        const sql = `SELECT ${HEAD_COLUMNS}, body FROM records WHERE id IN ${placeholders(batch)}`;
+        for (const revision of await openRows(await tables.all(sql, batch))) found.set(revision.id, revision);
+      }
+      return found;
+    },
+
+    noteCommitted(touchedBuckets) {
+      for (const { type, bucket, changes } of touchedBuckets) {
+        buckets.revise(`${type}/${bucket}`, (records) => withChanges(records, bucket, changes));
+      }
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import pLimit from 'p-limit';
+
+import { sortBy } from '../../utils/collections.js';
+import { createCommitter } from './committer.js';
+import { createMediaStore } from './mediaStore.js';
+import { createReader } from './reader.js';
+import { CONFLICTS, recordOf } from './recordTypes.js';
+import { createRowCodec } from './rowCodec.js';
+import { openSummaries } from './summaries.js';
+import { beginTransaction, revertChanges } from './transaction.js';
+
+/** Joins the vault's parts. What it returns is shared with its caches: never change it in place. */
+export async function assembleVault({ tables, sealer, state, dataKey, phoneId, recordTypes, cipher, clock, chunks }) {
+  const types = new Map(recordTypes.map((type) => [type.name, type]));
+  function typeNamed(name) {
+    if (!types.has(name)) throw new Error(`Unknown record type: ${name}`);
+    return types.get(name);
+  }
+
+  const inWriteTurn = pLimit(1);
+  const codec = createRowCodec({ sealer, dataKey, typeNamed });
+  const reader = createReader({ tables, codec, typeNamed });
+  const summaries = await openSummaries({ tables, sealer, codec, reader, state, recordTypes, inWriteTurn });
+  const committer = createCommitter({ tables, codec, reader, summaries, typeNamed });
+
+  const readInOrder = async (name) =>
+    new Map(sortBy(await summaries.read(name), ([bucket]) => bucket).filter(([bucket]) => bucket !== CONFLICTS));
+
+  const vault = {
+    recordTypes,
+    typeNamed,
+    state,
+    newId: () => cipher.randomId(),
+
+    /** Hears `{ types }`, the set of changed record types, after each commit. */
+    subscribe: committer.subscribe,
+
+    /** The records that would not open, as `{ id, type }`. The rest are unaffected. */
+    damage: reader.damage,
+
+    /** One whole record, or null. */
+    get: async (type, id) => (await vault.getMany(type, [id]))[0] ?? null,
+
+    /** Whole records in the order of their ids, without those that are gone. */
+    async getMany(type, ids) {
+      const found = await reader.revisions(ids);
+      return ids.map((id) => (found.get(id)?.type === type ? recordOf(found.get(id)) : null)).filter(Boolean);
+    },
+
+    /** One bucket's records (LIVE by default), in no order and without their long fields. */
+    list: reader.list,
+
+    /** @returns {Promise<Map<string, number>>} How many records each bucket holds, in bucket order. */
+    buckets: (type) => readInOrder(`${type}.count`),
+
+    /** @returns {Promise<Map<string, any>>} A summary's value for each bucket, in bucket order. */
+    summary: (type, name) => readInOrder(`${type}.summary.${name}`),
+
+    /**
+     * @returns {Promise<Map<string, Object<string, any>>>} For each bucket, its digests by record id.
+     *   A bucket's object keeps its identity until that bucket changes.
+     */
+    digest: (type, name) => readInOrder(`${type}.digest.${name}`),
+
+    /** Every whole record of a type, a bucket at a time. For exports, not for screens. */
+    async *scan(type) {
+      for (const bucket of (await vault.buckets(type)).keys()) yield* await reader.listWhole(type, bucket);
+    },
+
+    /**
+     * Runs `work(transaction)` and stores all of its edits or none. Writes take turns, so inside
+     * `work` use only the transaction: waiting there for the vault would never end.
+     * @returns {Promise<{ result: any, undo: () => Promise }>}
+     */
+    write: (work) =>
+      inWriteTurn(async () => {
+        const { transaction, changes } = beginTransaction({ reader, typeNamed, clock, cipher, phoneId });
+        const result = await work(transaction);
+        await committer.commit(changes());
+        return { result, undo: () => vault.write((undoing) => revertChanges(undoing, changes())) };
+      }),
+
+    save: async (type, fields) => (await vault.write((transaction) => transaction.save(type, fields))).result,
+
+    update: async (...edit) => (await vault.write((transaction) => transaction.update(...edit))).result,
+
+    remove: (type, id) => vault.write((transaction) => transaction.remove(type, id)),
+  };
+  vault.media = createMediaStore({ chunks, cipher, records: vault });
+  return vault;
+}

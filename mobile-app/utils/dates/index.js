@@ -1,0 +1,3 @@
+export * from './days.js';
+export * from './schemas.js';
+export * from './wallClock.js';

@@ -1,0 +1,17 @@
+/** A failure that has words for the user. `messageKey` is a translation key and `values` fill it. */
+export class AppError extends Error {
+  constructor(messageKey, values = {}, options = undefined) {
+    super(messageKey, options);
+    this.name = 'AppError';
+    this.messageKey = messageKey;
+    this.values = values;
+  }
+}
+
+/** The user stopped the work. It is never shown as a failure. */
+export class Cancelled extends Error {}
+
+/** Long jobs call this between steps. */
+export function stopIfCancelled(signal) {
+  if (signal?.aborted) throw new Cancelled();
+}

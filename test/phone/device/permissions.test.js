@@ -1,0 +1,26 @@
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+
+import { excursions } from '../../../mobile-app/services/device/excursions.js';
+import { permissions } from '../../../mobile-app/services/device/permissions.js';
+
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+
+it.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('reads %j as %s', async (reply, status) => {
+  getCameraPermissionsAsync.mockResolvedValue(reply);
+  expect(await permissions.status('camera')).toBe(status);
+});
+
+it('counts the system’s question as our own excursion', async () => {
+  requestCameraPermissionsAsync.mockImplementation(async () => ({ granted: excursions.isUnderWay() }));
+  expect(await permissions.request('camera')).toBe('granted');
+  expect(excursions.isUnderWay()).toBe(false);
+});
