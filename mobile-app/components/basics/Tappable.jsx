@@ -1,0 +1,36 @@
+import { createContext, useContext, useState } from 'react';
+import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { motion } from '../../constants/motion.js';
+
+const ScalingPressable = Animated.createAnimatedComponent(Pressable);
+
+// A whole row that shrank as much as a button would seem to jump.
+const WIDE_SCALE = 0.985;
+
+/** Set this to true around what is being swiped or dragged: in a browser, letting go also presses. */
+export const PressesHeld = createContext(false);
+
+/** Anything that can be pressed. It shrinks under the finger; `wide` is for rows and cards. */
+export function Tappable({ role = 'button', label, disabled, wide, style, onPress, ...props }) {
+  const isHeld = useContext(PressesHeld);
+  const [scale] = useState(() => new Animated.Value(1));
+  const duration = useReducedMotion() ? 0 : motion.pressMs;
+  const scaleTo = (toValue) =>
+    Animated.timing(scale, { toValue, duration, useNativeDriver: Platform.OS !== 'web' }).start();
+  return (
+    <ScalingPressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => !isHeld && onPress?.()}
+      onPressIn={() => scaleTo(wide ? WIDE_SCALE : motion.pressedScale)}
+      onPressOut={() => scaleTo(1)}
+      style={[style, disabled && styles.disabled, { transform: [{ scale }] }]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });

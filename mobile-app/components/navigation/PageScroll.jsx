@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { space } from '../../constants/theme.js';
+import { useBottomRoom } from './useTabBarMetrics.js';
+
+// A row added at the top should show, not push the list up out of sight.
+const STAY_AT_OFFSET = { disabled: true };
+
+/** A page's scrolling content, spaced out and ending clear of the tab bar. */
+export function PageScroll({ gap = 'md', contentContainerStyle, ...props }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        styles.tall,
+        { gap: space[gap], paddingBottom: useBottomRoom() },
+        contentContainerStyle,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** The same for a list that can grow long. It takes FlashList's props, and recycles its rows. */
+export function PageList(props) {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      contentContainerStyle={{ ...styles.content, paddingBottom: useBottomRoom() }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.md, paddingTop: space.sm },
+  tall: { flexGrow: 1 },
+});

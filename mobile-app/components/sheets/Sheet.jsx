@@ -1,0 +1,33 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, useId, useState } from 'react';
+
+import { motion } from '../../constants/motion.js';
+import { SheetFrame } from './SheetFrame.jsx';
+
+/**
+ * A sheet over the app, as tall as its content, which scrolls. With `full` it is nearly as tall as
+ * the screen and its content fills it, for a map or a long list.
+ *
+ * `onClose` is a request: the sheet stays until `open` is false, and without it cannot be dismissed.
+ * Its content mounts afresh on each opening, above the navigators. Keep what is typed in the state
+ * of a component inside it: state from outside arrives a render late, and moves the cursor.
+ */
+export function Sheet({ open, ...props }) {
+  const id = useId();
+  const [isMounted, setIsMounted] = useState(open);
+  if (open && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (open || !isMounted) return undefined;
+    const timer = setTimeout(() => setIsMounted(false), motion.closeMs);
+    return () => clearTimeout(timer);
+  }, [open, isMounted]);
+
+  return (
+    isMounted && (
+      <Portal>
+        <SheetFrame key={id} open={open} {...props} />
+      </Portal>
+    )
+  );
+}

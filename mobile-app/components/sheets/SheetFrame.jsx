@@ -1,0 +1,144 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { memo, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { motion } from '../../constants/motion.js';
+import { space } from '../../constants/theme.js';
+import { makeStyles } from '../../context/LookProvider.jsx';
+import { useIsSheetCovered } from '../../context/SheetStackProvider.jsx';
+import { useBackButton } from '../../hooks/useBackButton.js';
+import { AppText } from '../basics/AppText.jsx';
+import { Dormant } from '../basics/Dormant.jsx';
+import { IconButton } from '../basics/IconButton.jsx';
+import { Row } from '../basics/Stack.jsx';
+
+const OPENING = { duration: motion.openMs };
+const CLOSING = { duration: motion.closeMs };
+const FULL_HEIGHT = ['100%'];
+
+export function SheetFrame({ open, onClose, full, ...content }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+  const position = useSharedValue(-1);
+  const [timesShut, setTimesShut] = useState(0);
+  const isCovered = useIsSheetCovered(open);
+  useBackButton(open, () => onClose?.());
+
+  // Also brings it back after a drag down that the owner turned into a question.
+  useEffect(() => {
+    if (!open) sheet.current?.close(CLOSING);
+    else if (timesShut > 0) sheet.current?.expand();
+  }, [open, timesShut]);
+
+  function handleShut() {
+    if (open) onClose?.();
+    setTimesShut((times) => times + 1);
+  }
+
+  const fading = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+  const body = <SheetBody open={open} onClose={onClose} full={full} {...content} />;
+
+  return (
+    <Dormant asleep={isCovered || !open} style={styles.layer}>
+      <Animated.View style={[styles.layer, styles.scrim, fading]}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={() => onClose?.()} />
+      </Animated.View>
+      {/* The sheet's room ends at the keyboard, so any field inside it stays in view. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: insets.top + space.xl }]}>
+        <View style={styles.room}>
+          <BottomSheet
+            ref={sheet}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animatedIndex={position}
+            animationConfigs={OPENING}
+            snapPoints={full ? FULL_HEIGHT : undefined}
+            enableDynamicSizing={!full}
+            enablePanDownToClose={Boolean(onClose)}
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            backgroundComponent={SheetSurface}
+            handleComponent={SheetHandle}
+            onClose={handleShut}
+          >
+            {full ? body : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{body}</BottomSheetScrollView>}
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </Dormant>
+  );
+}
+
+// It stops rendering once closed, so it slides away with its last content, not with none.
+const SheetBody = memo(
+  function SheetBody({ title, actions, onClose, full, children }) {
+    const styles = useStyles();
+    const { t } = useTranslation();
+    const { bottom } = useSafeAreaInsets();
+    return (
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.body, full && styles.fill, { paddingBottom: Math.max(bottom, space.lg) }]}
+      >
+        <Row style={styles.heading}>
+          <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3} style={styles.fill}>
+            {title}
+          </AppText>
+          {actions}
+          {onClose && (
+            <IconButton
+              variant="plain"
+              icon={X}
+              label={t('common.close')}
+              onPress={() => onClose()}
+              style={styles.close}
+            />
+          )}
+        </Row>
+        {children}
+      </View>
+    );
+  },
+  (_, next) => !next.open,
+);
+
+function SheetSurface({ style }) {
+  return <View style={[style, useStyles().surface]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, sizes }) => ({
+  layer: { position: 'absolute', inset: 0 },
+  scrim: { backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  room: { flex: 1, pointerEvents: 'box-none' },
+  surface: {
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  handleArea: { alignItems: 'center', paddingTop: 12, paddingBottom: space.sm },
+  handle: { width: 40, height: 4, borderRadius: radius.full, backgroundColor: colors.outline },
+  body: { gap: space.md, paddingHorizontal: space.lg },
+  heading: { minHeight: sizes.touch, marginBottom: -space.sm },
+  close: { marginRight: -12 },
+}));
