@@ -1,0 +1,1 @@
+export const SensorControls = () => null;

@@ -1,0 +1,3 @@
+export async function week() {}
+
+export async function decade() {}

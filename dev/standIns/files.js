@@ -1,0 +1,22 @@
+import { safeFileName } from '../../mobile-app/utils/fileNames.js';
+import { chooseFiles, plainFileOf } from './browserFiles.js';
+
+async function download({ blob, name }) {
+  Object.assign(document.createElement('a'), { href: URL.createObjectURL(blob), download: name }).click();
+  return true;
+}
+
+export const files = {
+  pick: chooseFiles,
+  share: download,
+  save: download,
+
+  async create(name, type) {
+    const file = plainFileOf(new Blob([], { type }), safeFileName(name));
+    file.append = async (bytes) => {
+      await file.release();
+      Object.assign(file, plainFileOf(new Blob([file.blob, bytes], { type }), file.name));
+    };
+    return file;
+  },
+};

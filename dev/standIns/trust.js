@@ -1,0 +1,2 @@
+export const billing = { grant() {} };
+export const ads = { cardFor: () => null };

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Page } from '../../../components/index.js';
+
+export function NotesScreen() {
+  const { t } = useTranslation();
+  return <Page title={t('common.tabs.notes')} />;
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Page } from '../../../components/index.js';
+
+export function PdfsScreen() {
+  const { t } = useTranslation();
+  return <Page title={t('common.tabs.pdfs')} />;
+}

@@ -1,0 +1,3 @@
+export const QuickAddProvider = ({ children }) => children;
+
+export const useQuickAdd = () => () => {};

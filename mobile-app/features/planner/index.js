@@ -1,0 +1,1 @@
+export { QuickAddProvider, useQuickAdd } from './components/quickAdd/QuickAddProvider.jsx';

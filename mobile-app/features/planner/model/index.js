@@ -1,0 +1,3 @@
+export * from './quickAdd/index.js';
+
+export const recordTypes = [];

@@ -1,0 +1,2 @@
+export { AdSpot } from './components/AdSpot.jsx';
+export { PremiumOnly } from './components/PremiumOnly.jsx';

@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import Hash from 'lucide-react-native/icons/hash';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton, Chip, ChipRow, Sheet, TextField } from '../../../components/index.js';
+import { useAction, useVault } from '../../../hooks/index.js';
+import { toggled } from '../../../utils/collections.js';
+import { foldText } from '../../../utils/foldText.js';
+import { useTags } from '../hooks/useTags.js';
+import { tagName } from '../model/index.js';
+import { ensureTags } from '../services/index.js';
+
+/** Picks tags and makes new ones. `value` is their ids. */
+export function TagSheet({ open, onClose, value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet open={open} title={t('tags.title')} onClose={onClose}>
+      <TagChooser value={value} onChange={onChange} onDone={onClose} />
+    </Sheet>
+  );
+}
+
+function TagChooser({ value, onChange, onDone }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const act = useAction();
+  const tags = useTags();
+  const [text, setText] = useState('');
+  const name = tagName(text);
+  const chosenIds = tags.of(value).map(({ id }) => id);
+  const matches = tags.all.filter((tag) => foldText(tag.name).includes(foldText(name)));
+
+  async function addTyped() {
+    if (!name) return true;
+    const { ok, value: ids } = await act(() => ensureTags(vault, text.split(',')));
+    if (ok) {
+      onChange([...new Set([...value, ...ids])]);
+      setText('');
+    }
+    return ok;
+  }
+
+  function toggle(id) {
+    onChange(toggled(chosenIds, id));
+    setText('');
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('tags.findOrAdd')}
+        icon={Hash}
+        value={text}
+        onChange={setText}
+        autoCapitalize="none"
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={addTyped}
+      />
+      <ChipRow>
+        {name !== '' && !tags.named(name) && <Chip icon={Plus} label={t('tags.add', { name })} onPress={addTyped} />}
+        {matches.map((tag) => {
+          const isChosen = chosenIds.includes(tag.id);
+          return (
+            <Chip
+              key={tag.id}
+              icon={isChosen ? Check : Hash}
+              label={tag.name}
+              selected={isChosen}
+              onPress={() => toggle(tag.id)}
+            />
+          );
+        })}
+      </ChipRow>
+      <ActionButton label={t('common.done')} onPress={async () => (await addTyped()) && onDone()} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { TagField } from './components/TagField.jsx';
+export { TagSheet } from './components/TagSheet.jsx';
+export { useTags } from './hooks/useTags.js';

@@ -1,0 +1,98 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Hash from 'lucide-react-native/icons/hash';
+import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BlankSlate,
+  Glyph,
+  GroupedRow,
+  IconButton,
+  ListRow,
+  Loaded,
+  Page,
+  PageList,
+} from '../../../components/index.js';
+import { useAction, useDialogs, useVault } from '../../../hooks/index.js';
+import { useTagsQuery } from '../hooks/useTags.js';
+import { tagName } from '../model/index.js';
+import { deleteTag, ensureTags, mergeTag, renameTag } from '../services/index.js';
+
+export function TagsScreen() {
+  const { t } = useTranslation();
+  const query = useTagsQuery();
+  const { create, openMenu } = useTagActions(query.data);
+
+  const renderTag = ({ item: tag, index }) => (
+    <GroupedRow first={index === 0} last={index === query.data.all.length - 1}>
+      <ListRow icon={Hash} title={tag.name} trailing={<Glyph icon={Ellipsis} />} onPress={() => openMenu(tag)} />
+    </GroupedRow>
+  );
+  const blank = (
+    <BlankSlate
+      icon={Hash}
+      title={t('tags.empty.title')}
+      message={t('tags.empty.message')}
+      action={{ label: t('tags.empty.action'), onPress: create }}
+    />
+  );
+
+  return (
+    <Page title={t('tags.title')} actions={<IconButton icon={Plus} label={t('tags.new')} onPress={create} />}>
+      <Loaded query={query}>
+        {({ all }) => (
+          <PageList data={all} keyExtractor={({ id }) => id} renderItem={renderTag} ListEmptyComponent={blank} />
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+function useTagActions(tags) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const act = useAction();
+  const dialogs = useDialogs();
+
+  const askName = (title, tag, submit) =>
+    dialogs.askText({
+      title,
+      label: t('common.name'),
+      value: tag?.name,
+      autoCapitalize: 'none',
+      submit,
+      validate(text) {
+        if (!tagName(text)) return t('common.errors.required');
+        const twin = tags.named(text);
+        return twin && twin.id !== tag?.id && t('tags.taken', { name: twin.name });
+      },
+    });
+
+  async function merge(tag) {
+    const others = tags.all.filter(({ id }) => id !== tag.id);
+    const intoId = await dialogs.choose({
+      title: t('tags.mergeTitle', { name: tag.name }),
+      options: others.map(({ id, name }) => ({ value: id, label: name, icon: Hash })),
+    });
+    if (intoId) act(() => mergeTag(vault, tag.id, intoId), t('tags.merged', { name: tags.get(intoId).name }));
+  }
+
+  const rename = (tag) => askName(t('common.rename'), tag, (name) => renameTag(vault, tag.id, name));
+  const remove = (tag) => act(() => deleteTag(vault, tag.id), t('tags.deleted'));
+
+  return {
+    create: () => askName(t('tags.new'), null, (name) => ensureTags(vault, [name])),
+    openMenu: (tag) =>
+      dialogs.menu({
+        title: tag.name,
+        actions: [
+          { label: t('common.rename'), icon: Pencil, onPress: () => rename(tag) },
+          tags.all.length > 1 && { label: t('tags.merge'), icon: Merge, onPress: () => merge(tag) },
+          { label: t('common.delete'), icon: Trash, danger: true, onPress: () => remove(tag) },
+        ],
+      }),
+  };
+}

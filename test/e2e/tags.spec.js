@@ -1,0 +1,52 @@
+import {
+  button,
+  expect,
+  expectNothingInTheClear,
+  field,
+  openApp,
+  openFromDrawer,
+  shown,
+  tap,
+  test,
+} from './support/index.js';
+
+async function addTag(page, name) {
+  await tap(page, 'New tag');
+  await field(page, 'Name').fill(name);
+  await tap(page, 'Save');
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await openFromDrawer(page, 'Tags');
+});
+
+test('a tag survives a reload, encrypted, and its name is unique whatever its case', async ({ page }) => {
+  await addTag(page, 'Allotment plans');
+  await expect(button(page, 'Allotment plans')).toBeVisible();
+  await page.reload();
+  await openFromDrawer(page, 'Tags');
+  await addTag(page, '#ALLOTMENT  plans');
+  await expect(shown(page, 'You already have a tag called “Allotment plans”.')).toBeVisible();
+  await expectNothingInTheClear(page, ['Allotment plans']);
+});
+
+test('a failed write says so and keeps what was typed', async ({ page }) => {
+  await page.evaluate(() => window.standIns.disk.isFull.set(true));
+  await addTag(page, 'garden');
+  await expect(shown(page, /Couldn’t save/)).toBeVisible();
+  await page.evaluate(() => window.standIns.disk.isFull.set(false));
+  await tap(page, 'Save');
+  await expect(button(page, 'garden')).toBeVisible();
+});
+
+test('merging tags can be undone', async ({ page }) => {
+  await addTag(page, 'garden');
+  await addTag(page, 'yard');
+  await tap(page, 'yard');
+  await tap(page, 'Merge into another tag');
+  await tap(page, 'garden');
+  await expect(shown(page, 'yard')).toBeHidden();
+  await tap(page, 'Undo');
+  await expect(button(page, 'yard')).toBeVisible();
+});
