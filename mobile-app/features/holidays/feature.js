@@ -1,1 +1,3 @@
-export default {};
+import { HolidaySettings } from './components/HolidaySettings.jsx';
+
+export default { settings: [{ order: 45, getSection: () => HolidaySettings }] };

@@ -1,0 +1,1 @@
+export { useReminderConsent } from './hooks/useReminderConsent.js';

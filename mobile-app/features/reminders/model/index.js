@@ -1,0 +1,1 @@
+export { reminderTitlesSetting } from './settings.js';
