@@ -1,0 +1,60 @@
+import { scaleLinear } from 'd3-scale';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { makeStyles, useLook } from '../../hooks/index.js';
+import { AppText } from '../basics/AppText.jsx';
+import { Column, Row } from '../basics/Stack.jsx';
+import { LinePlot } from './LinePlot.jsx';
+import { Scrubber } from './Scrubber.jsx';
+
+const EDGE = 8;
+
+/**
+ * Lines over the same steps, which a finger, the arrow keys or a screen reader can move along.
+ * @param {object} props
+ * @param {{ key: string, values: number[], color: string, dashed?: boolean }[]} props.series The first is shaded.
+ * @param {(index: number) => string} props.stepLabel For the bottom axis.
+ * @param {(value: number) => string} props.tickLabel For the grid lines.
+ * @param {number} props.index The step that is picked, which `onPick(index)` changes.
+ * @param {string} props.pickedText That step and its values, in words.
+ * @param {{ index: number, color: string }} [props.mark] A step of the first line to ring.
+ */
+export function LineChart({ label, series, stepLabel, tickLabel, index, onPick, pickedText, mark, height = 200 }) {
+  const styles = useStyles();
+  const { largeText, type } = useLook();
+  const [width, setWidth] = useState(0);
+  const last = Math.max(...series.map(({ values }) => values.length)) - 1;
+  const all = series.flatMap(({ values }) => values);
+  const x = scaleLinear([0, last], [EDGE, width - EDGE]);
+  const y = scaleLinear([Math.min(0, ...all), Math.max(1, ...all)], [height - EDGE, type.caption.lineHeight]).nice(4);
+  const ticks = y.ticks(3).filter(Number.isInteger);
+  const labelledSteps = new Set(largeText ? [0, last] : [0, Math.round(last / 2), last]);
+
+  return (
+    <Column gap="xs" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Scrubber label={label} text={pickedText} index={index} last={last} indexAt={x.invert} onPick={onPick}>
+        <View aria-hidden style={[styles.plot, { height }]}>
+          {width > 0 && <LinePlot {...{ series, x, y, ticks, index, mark, width, height }} />}
+          {ticks.map((tick) => (
+            <AppText key={tick} variant="caption" tone="secondary" style={[styles.tick, { bottom: height - y(tick) }]}>
+              {tickLabel(tick)}
+            </AppText>
+          ))}
+        </View>
+      </Scrubber>
+      <Row aria-hidden spread>
+        {[...labelledSteps].map((step) => (
+          <AppText key={step} variant="caption" tone="secondary">
+            {stepLabel(step)}
+          </AppText>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  plot: { pointerEvents: 'none' },
+  tick: { position: 'absolute', right: 0, paddingLeft: space.xs, borderRadius: 4, backgroundColor: colors.glass },
+}));

@@ -1,0 +1,3 @@
+export { BarChart } from './BarChart.jsx';
+export { DonutChart } from './DonutChart.jsx';
+export { LineChart } from './LineChart.jsx';

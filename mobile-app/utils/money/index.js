@@ -1,0 +1,3 @@
+export * from './currencies.js';
+export * from './moneyFormats.js';
+export * from './parseAmount.js';
