@@ -1,0 +1,1 @@
+export { useMoveToTrash } from './hooks/useMoveToTrash.js';

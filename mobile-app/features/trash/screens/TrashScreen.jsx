@@ -1,0 +1,103 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppText,
+  BlankSlate,
+  Chip,
+  ChipRow,
+  Column,
+  Glyph,
+  GroupedRow,
+  IconButton,
+  ListRow,
+  Loaded,
+  Page,
+  PageList,
+} from '../../../components/index.js';
+import { makeStyles, useContributions, useFormats, useNow, useVault, useVaultQuery } from '../../../hooks/index.js';
+import { instantOf } from '../../../utils/dates/index.js';
+import { useTrashActions } from '../hooks/useTrashActions.js';
+import { DAYS_IN_TRASH, daysLeft } from '../model/index.js';
+import { loadTrash } from '../services/index.js';
+
+export function TrashScreen({ route }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const kinds = useContributions('trash');
+  const [type, setType] = useState(route.params?.type ?? null);
+  const query = useVaultQuery(['trash'], (vault) => loadTrash(vault, kinds), { structuralSharing: false });
+  const { erase, openMenu } = useTrashActions();
+  const items = query.data?.filter(({ kind }) => !type || kind.type === type) ?? [];
+  const promise = t('trash.promise', { count: DAYS_IN_TRASH });
+
+  const header = query.data?.length > 0 && (
+    <Column gap="sm" style={styles.header}>
+      <ChipRow scroll>
+        <Chip label={t('trash.all')} selected={!type} onPress={() => setType(null)} />
+        {kinds.map((kind) => (
+          <Chip
+            key={kind.type}
+            label={t(kind.labelKey)}
+            selected={kind.type === type}
+            onPress={() => setType(kind.type)}
+          />
+        ))}
+      </ChipRow>
+      {items.length > 0 && (
+        <AppText variant="small" tone="secondary">
+          {promise}
+        </AppText>
+      )}
+    </Column>
+  );
+
+  return (
+    <Page
+      title={t('trash.title')}
+      actions={
+        items.length > 0 && (
+          <IconButton icon={Trash} tone="danger" label={t('trash.eraseAll')} onPress={() => erase(items)} />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {() => (
+          <PageList
+            data={items}
+            keyExtractor={({ record }) => record.id}
+            renderItem={({ item, index }) => (
+              <GroupedRow first={index === 0} last={index === items.length - 1}>
+                <TrashRow item={item} onPress={openMenu} />
+              </GroupedRow>
+            )}
+            ListHeaderComponent={header || null}
+            ListEmptyComponent={<BlankSlate icon={Trash} title={t('trash.empty')} message={promise} />}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+function TrashRow({ item, onPress }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const vault = useVault();
+  const now = instantOf(useNow());
+  const { kind, record } = item;
+  const title = (kind.titleOf ?? vault.typeNamed(kind.type).describe)(record, { t, formats }) || t('trash.untitled');
+  return (
+    <ListRow
+      icon={kind.icon}
+      title={title}
+      detail={t('trash.daysLeft', { count: Math.max(1, daysLeft(record, now)) })}
+      trailing={<Glyph icon={Ellipsis} />}
+      onPress={() => onPress(item, title)}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ header: { paddingBottom: space.md } }));

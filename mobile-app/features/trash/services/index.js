@@ -1,0 +1,47 @@
+import { sortBy } from '../../../utils/collections.js';
+import { daysLeft, TRASH } from '../model/index.js';
+
+/**
+ * What a feature lists under `trash` in its feature.js.
+ * @typedef {object} TrashKind
+ * @property {string} type
+ * @property {string} labelKey Names the kind in the plural, such as "Entries".
+ * @property {(record, { t, formats }) => string} [titleOf] By default, the type's `describe`.
+ * @property {(transaction, record) => Promise} [onRestore] Runs after it is back, to settle a clash.
+ * @property {(transaction, record) => Promise} [onErase] Removes the records that belong to it.
+ */
+
+/** Give its result to `act`, which offers Undo. */
+export const moveToTrash = (vault, type, id, now) =>
+  vault.write((transaction) => transaction.update(type, id, { trashedAt: now.getTime() }));
+
+/** @returns {Promise<{ kind: TrashKind, record: object }[]>} The latest to be deleted comes first. */
+export async function loadTrash(vault, kinds) {
+  const lists = await Promise.all(
+    kinds.map(async (kind) => (await vault.list(kind.type, TRASH)).map((record) => ({ kind, record }))),
+  );
+  return sortBy(lists.flat(), ({ record }) => -record.trashedAt);
+}
+
+export const restoreFromTrash = (vault, { kind, record }) =>
+  vault.write(async (transaction) => {
+    const restored = await transaction.update(kind.type, record.id, { trashedAt: null });
+    if (restored) await kind.onRestore?.(transaction, restored);
+  });
+
+/** Deletes for good, with no Undo. Whatever another phone has restored meanwhile is spared. */
+export async function eraseFromTrash(vault, items) {
+  await vault.write(async (transaction) => {
+    for (const { kind, record } of items) {
+      const whole = await transaction.get(kind.type, record.id);
+      if (!whole?.trashedAt) continue;
+      await kind.onErase?.(transaction, whole);
+      await transaction.remove(kind.type, record.id);
+    }
+  });
+}
+
+export async function eraseExpired(vault, kinds, now) {
+  const expired = (await loadTrash(vault, kinds)).filter(({ record }) => daysLeft(record, now) === 0);
+  if (expired.length > 0) await eraseFromTrash(vault, expired);
+}

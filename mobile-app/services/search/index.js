@@ -1,0 +1,50 @@
+// One search for everything. A record type declares `digests: { words: (record) => searchWords(...) }`,
+// and a query scans those digests in memory: there is no second index to build or to keep in step.
+import { hitsInText, rangesOf, snippetOf } from './snippets.js';
+import { termsOf } from './terms.js';
+import { searchWords } from './words.js';
+
+export { searchWords };
+
+const DIGEST = 'words';
+const SNIPPET_LENGTH = 110;
+
+/**
+ * A line of text, and the `[start, end]` of each match in it.
+ * @typedef {{ text: string, ranges: number[][] }} Snippet
+ */
+
+/**
+ * Reads a query. Every word of it must be found, in any order, whatever its case and accents.
+ * A query with no words in it `isEmpty`, and matches nothing.
+ */
+export function createMatcher(query) {
+  const terms = termsOf(query);
+  const isEmpty = terms.length === 0;
+  const matchesWords = (words) =>
+    !isEmpty && terms.every(({ needles }) => needles.some((needle) => words.includes(needle)));
+  return {
+    isEmpty,
+    /** Tests what `searchWords` gave. */
+    matchesWords,
+    /** Tests a few short texts that have no digest, such as a title. */
+    matchesText: (...texts) => matchesWords(searchWords(...texts)),
+    /** Every match in a text, as `[start, end]`. */
+    ranges: (text) => rangesOf(hitsInText(terms, text)),
+    /** @returns {Snippet} The best stretch of a text, or its start if nothing in it matches. */
+    snippet: (text, length = SNIPPET_LENGTH) => snippetOf(terms, text, length),
+  };
+}
+
+/**
+ * The ids of the records whose `words` digest matches, from the last bucket to the first.
+ * @param {ReturnType<typeof createMatcher>} matcher
+ */
+export async function findIds(vault, type, matcher) {
+  if (matcher.isEmpty) return [];
+  const buckets = [...(await vault.digest(type, DIGEST)).values()].reverse();
+  return buckets.flatMap((wordsById) => Object.keys(wordsById).filter((id) => matcher.matchesWords(wordsById[id])));
+}
+
+/** Opens a type's digests ahead of the first query. Call it when a search field gains focus. */
+export const warmSearch = (vault, type) => void vault.digest(type, DIGEST).catch(() => {});
