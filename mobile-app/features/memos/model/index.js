@@ -1,0 +1,2 @@
+export { clockText, memoMediaIds, memoSchema, totalSeconds } from './memo.js';
+export { resample, waveformOf } from './waveform.js';
