@@ -1,3 +1,5 @@
+export { buildAgenda, inDayOrder } from './agenda.js';
+export { blankItem, recordTypes } from './itemTypes.js';
 export * from './quickAdd/index.js';
-
-export const recordTypes = [];
+export { endOf, isOverdue, isTimed, momentOf, scheduleFields, scheduleOf } from './schedule.js';
+export { firstOccurrence, occurrencesOf, upcomingOccurrences } from './series.js';

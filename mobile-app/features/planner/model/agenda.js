@@ -1,0 +1,44 @@
+import { groupBy, sortBy } from '../../../utils/collections.js';
+import { addDays, dayOf, monthOf } from '../../../utils/dates/index.js';
+import { dayOfItem, isOverdue, momentOf } from './schedule.js';
+import { firstOccurrence, occurrencesOf, upcomingOccurrences } from './series.js';
+
+/** Upcoming goes day by day for this long, then month by month. */
+export const DAYS_IN_DETAIL = 7;
+
+export const priorityRank = (item) => item.priority || Infinity;
+
+/** All-day events, then what has a time, then the day's other tasks by priority. */
+export const inDayOrder = (items) =>
+  sortBy(
+    items,
+    (item) => momentOf(item) ?? '',
+    priorityRank,
+    ({ title }) => title.toLowerCase(),
+    ({ id }) => id,
+  );
+
+/** A task is listed once. A repeating event is listed through the coming week, or else at its next date. */
+export function listedOccurrences(item, today) {
+  if (item.kind === 'task') return item.done ? [] : [firstOccurrence(item)];
+  const soon = occurrencesOf(item, today, addDays(today, DAYS_IN_DETAIL));
+  return soon.length > 0 ? soon : upcomingOccurrences(item, today, 1);
+}
+
+function sectionOf(item, now) {
+  if (!momentOf(item)) return 'undated';
+  if (isOverdue(item, now)) return 'overdue';
+  return dayOfItem(item) <= dayOf(now) ? 'today' : 'upcoming';
+}
+
+/** The day, or later the month, that Upcoming lists a day under. */
+export const periodOf = (day, today) => (day <= addDays(today, DAYS_IN_DETAIL) ? day : monthOf(day));
+
+/** Sorts occurrences, which are already in order, into the list's sections. */
+export const buildAgenda = (occurrences, now) => ({
+  overdue: [],
+  today: [],
+  upcoming: [],
+  undated: [],
+  ...Object.fromEntries(groupBy(occurrences, (item) => sectionOf(item, now))),
+});

@@ -1,0 +1,4 @@
+import { defineSetting } from '../../../services/settings/index.js';
+
+/** Two times. An `end` that is not after `start` is past midnight. */
+export const wakingHoursSetting = defineSetting('wakingHours', { start: '07:00', end: '23:00' });
