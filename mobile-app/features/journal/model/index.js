@@ -1,1 +1,10 @@
-export const recordTypes = [];
+import { entryType } from './entry.js';
+
+export { isAnniversary, yearsBetween } from './anniversaries.js';
+export { blankEntry, hasMarks, newestFirst, searchableTextOf, utcOffsetOf } from './entry.js';
+export { filterCount, isNarrowed, NO_FILTERS, passesFilters } from './filters.js';
+export { MOODS, overallMood } from './moods.js';
+export { bodyFields, firstLineOf } from './preview.js';
+export { runsOf, streaksOf } from './streaks.js';
+
+export const recordTypes = [entryType];

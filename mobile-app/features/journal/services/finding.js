@@ -1,0 +1,95 @@
+import { createMatcher, findIds } from '../../../services/search/index.js';
+import { groupBy, sumBy } from '../../../utils/collections.js';
+import { monthOf } from '../../../utils/dates/index.js';
+import { loadTags } from '../../tags/services/index.js';
+import { firstLineOf, isNarrowed, newestFirst, NO_FILTERS, passesFilters, searchableTextOf } from '../model/index.js';
+import { loadMonth } from './entries.js';
+
+const sortedMonths = new WeakMap();
+
+function sortedRows(rowsById) {
+  if (!sortedMonths.has(rowsById)) {
+    sortedMonths.set(rowsById, newestFirst(Object.entries(rowsById).map(([id, row]) => ({ id, ...row }))));
+  }
+  return sortedMonths.get(rowsById);
+}
+
+/** A test for rows. A query also finds the entries of a tag or a place that it names. */
+async function loadQueryTest(vault, query, tags) {
+  if (query.trim() === '') return () => true;
+  const matcher = createMatcher(query);
+  const [ids, places] = await Promise.all([findIds(vault, 'entry', matcher), vault.list('place')]);
+  const named = (records) => records.filter(({ name }) => matcher.matchesText(name)).map(({ id }) => id);
+  const found = new Set([...ids, ...named(places), ...named(tags.all).flatMap(tags.idsOf)]);
+  return (row) => found.has(row.id) || found.has(row.placeId) || row.tagIds.some((id) => found.has(id));
+}
+
+/** @returns {Promise<import('../model/summaries.js').EntryRow[]>} All that pass the filters, newest first. */
+export async function findRows(vault, filters) {
+  const tags = await loadTags(vault);
+  const [months, answersQuery] = await Promise.all([
+    vault.digest('entry', 'row'),
+    loadQueryTest(vault, filters.query, tags),
+  ]);
+  return [...months.values()]
+    .reverse()
+    .flatMap((rowsById) =>
+      sortedRows(rowsById).filter((row) => answersQuery(row) && passesFilters(row, filters, tags)),
+    );
+}
+
+async function loadNewest(vault, limit) {
+  const days = await vault.summary('entry', 'days');
+  const entries = [];
+  for (const month of [...days.keys()].reverse()) {
+    if (entries.length >= limit) break;
+    entries.push(...(await loadMonth(vault, month)));
+  }
+  const counts = [...days].map(([month, written]) => [month, sumBy(written, ({ count }) => count)]);
+  return { entries: entries.slice(0, limit), counts };
+}
+
+async function loadFound(vault, filters, limit) {
+  const rows = await findRows(vault, filters);
+  const ids = rows.slice(0, limit).map(({ id }) => id);
+  const counts = [...groupBy(rows, ({ day }) => monthOf(day))].map(([month, found]) => [month, found.length]);
+  return { entries: await vault.getMany('entry', ids), counts };
+}
+
+/**
+ * The newest `limit` entries that pass the filters, with the `total` and the count of each month.
+ * Without filters it opens only the latest months, however long the journal is.
+ */
+export async function loadEntryList(vault, filters, limit) {
+  const { entries, counts } = await (isNarrowed(filters) ? loadFound(vault, filters, limit) : loadNewest(vault, limit));
+  return { filters, entries, monthCounts: new Map(counts), total: sumBy(counts, ([, count]) => count) };
+}
+
+/** A month's entries that pass the filters, newest first. */
+export async function loadCalendarMonth(vault, month, filters) {
+  const entries = await loadMonth(vault, month);
+  if (!isNarrowed(filters)) return entries;
+  const found = new Set((await findRows(vault, filters)).map(({ id }) => id));
+  return entries.filter(({ id }) => found.has(id));
+}
+
+/** The stretch of an entry that best shows a match, leaving out the title that stands above it. */
+export function entrySnippet(entry, matcher) {
+  const text = searchableTextOf(entry).trim();
+  const { title } = entry.preview;
+  return matcher.snippet(text.startsWith(title) ? text.slice(title.length) : text);
+}
+
+/** For the search in the drawer. */
+export async function searchEntries(vault, query, { limit }) {
+  const matcher = createMatcher(query);
+  if (matcher.isEmpty) return [];
+  const { entries } = await loadFound(vault, { ...NO_FILTERS, query }, limit);
+  return entries.map((entry) => ({
+    id: entry.id,
+    title: firstLineOf(entry),
+    snippet: entrySnippet(entry, matcher),
+    day: entry.day,
+    open: { screen: 'EntryEditor', params: { id: entry.id } },
+  }));
+}
