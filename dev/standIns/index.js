@@ -5,6 +5,7 @@ export { excursions } from '../../mobile-app/services/device/excursions.js';
 export { preferences } from '../../mobile-app/services/device/preferences.js';
 
 // These stand in for what only a phone has.
+export * from './aiEngine.js';
 export * from './audio.js';
 export * from './bankNotifications.js';
 export * from './files.js';

@@ -1,1 +1,3 @@
-export default {};
+import { AiSection } from './components/AiSection.jsx';
+
+export default { settings: [{ order: 75, getSection: () => AiSection }] };

@@ -1,0 +1,49 @@
+import { AppError, Cancelled, stopIfCancelled } from '../../../utils/errors.js';
+import { buildPrompt, fitsModel, splitToFit } from '../model/index.js';
+
+const SHORTEN = 'Summarise this in at most 120 words, in its own language. Keep dates, names, events and feelings.';
+
+const untilCancelled = (signal) =>
+  new Promise((_, reject) => signal?.addEventListener('abort', () => reject(new Cancelled()), { once: true }));
+
+/** The ways that one action can put a text of any length to the model. None of them drops text. */
+export function createConversation(aiEngine, { signal, onProgress } = {}) {
+  async function askOnce(instruction, text) {
+    stopIfCancelled(signal);
+    const answer = await Promise.race([aiEngine.run(buildPrompt(instruction, text)), untilCancelled(signal)]);
+    if (!answer.trim()) throw new AppError('ai.errors.noAnswer');
+    return answer.trim();
+  }
+
+  async function askEachOf(instruction, texts) {
+    const piecesOfTexts = texts.map(splitToFit);
+    const total = piecesOfTexts.flat().length;
+    const answers = [];
+    let done = 0;
+    for (const pieces of piecesOfTexts) {
+      let answer = '';
+      for (const piece of pieces) {
+        const words = piece.trim();
+        const reply = words && (await askOnce(instruction, words));
+        answer += piece.replace(words, () => reply);
+        onProgress?.((done += 1) / (total + 1));
+      }
+      answers.push(answer);
+    }
+    return answers;
+  }
+
+  async function ask(instruction, text) {
+    if (fitsModel(text)) return askOnce(instruction, text);
+    const [shorter] = await askEachOf(SHORTEN, [text]);
+    if (shorter.length >= text.length) throw new AppError('ai.errors.noAnswer');
+    return ask(instruction, shorter);
+  }
+
+  return {
+    /** One answer about a whole text. A long one is first summarised, piece by piece. */
+    ask,
+    /** Reworks each of several texts, piece by piece, and keeps the space around the pieces. */
+    askEachOf,
+  };
+}
