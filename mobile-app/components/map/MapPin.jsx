@@ -1,0 +1,48 @@
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import { View } from 'react-native';
+
+import { makeStyles } from '../../context/LookProvider.jsx';
+import { useFormats } from '../../hooks/useFormats.js';
+import { AppText } from '../basics/AppText.jsx';
+import { Glyph } from '../basics/Glyph.jsx';
+
+/** A pin: a `picture` in a frame, or a violet disc. Either shows its `count` when that is over one. */
+export function MapPin({ picture, count = 1 }) {
+  const styles = useStyles();
+  const formats = useFormats();
+  const figure = count > 1 && (
+    <AppText variant="badge" tone="onPrimary" tabular numberOfLines={1}>
+      {formats.number(count)}
+    </AppText>
+  );
+  if (!picture) {
+    return (
+      <View style={styles.target}>
+        <View style={[styles.raised, styles.disc]}>
+          {figure || <Glyph icon={MapPinIcon} size={16} tone="onPrimary" />}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.target}>
+      <View style={[styles.raised, styles.frame]}>{picture}</View>
+      {figure && <View style={[styles.raised, styles.badge]}>{figure}</View>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+  target: { padding: space.xs, alignItems: 'center' },
+  raised: { borderWidth: 2, borderColor: colors.onPrimary, backgroundColor: colors.primary, ...shadow.lg },
+  disc: {
+    minWidth: 36,
+    minHeight: 36,
+    paddingHorizontal: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  frame: { width: 52, height: 52, overflow: 'hidden', borderRadius: radius.md },
+  badge: { marginTop: -12, paddingHorizontal: 6, borderRadius: radius.full },
+}));

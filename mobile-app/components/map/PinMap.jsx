@@ -1,0 +1,42 @@
+import { lazy, Suspense, useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { makeStyles } from '../../context/LookProvider.jsx';
+
+const MapCanvas = lazy(() => import('./MapCanvas.jsx'));
+
+/**
+ * A map of clustered pins, on the platform's tiles or, without them, on our own outlines.
+ * It fits itself to the pins until it is moved. Give it a height, or `flex: 1`, through `style`.
+ *
+ * @param {object} props
+ * @param {{ lat: number, lng: number }[]} props.pins Keep this array's identity between renders.
+ * @param {(group: { lead: object, count: number }) => string} [props.labelOf] What a pin says aloud.
+ * @param {(group) => JSX.Element} [props.renderPin] A `<MapPin>`.
+ * @param {(pins: object[]) => void} [props.onPressPins] For pins on one spot. A cluster zooms in.
+ * @param {boolean} [props.still] A picture that cannot be moved.
+ * @param {object} [props.camera] With `onCameraChange`, to steer it from outside.
+ */
+export function PinMap({ style, children, ...props }) {
+  const styles = useStyles();
+  const [size, setSize] = useState(null);
+  const measure = ({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height });
+  return (
+    <View style={[styles.map, style]} onLayout={measure}>
+      <View style={[styles.canvas, props.still && styles.still]}>
+        <Suspense>{size?.height > 0 && <MapCanvas size={size} {...props} />}</Suspense>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  map: {
+    overflow: Platform.select({ web: 'clip', default: 'hidden' }),
+    borderRadius: radius.lg,
+    backgroundColor: colors.map.water,
+  },
+  canvas: { position: 'absolute', inset: 0 },
+  still: { pointerEvents: 'none' },
+}));

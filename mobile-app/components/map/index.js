@@ -1,0 +1,2 @@
+export { MapPin } from './MapPin.jsx';
+export { PinMap } from './PinMap.jsx';

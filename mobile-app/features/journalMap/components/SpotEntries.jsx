@@ -1,0 +1,63 @@
+import X from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { AppText, Column, IconButton, Row } from '../../../components/index.js';
+import { makeStyles, useBackButton, useFormats, useIsOnScreen } from '../../../hooks/index.js';
+import { sortBy } from '../../../utils/collections.js';
+
+/** The entries of one spot, newest first, over the foot of the map. */
+export function SpotEntries({ title, entries, renderEntry, onClose }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const newestFirst = useMemo(
+    () =>
+      sortBy(
+        entries,
+        ({ day }) => day,
+        ({ time }) => time,
+      ).reverse(),
+    [entries],
+  );
+  useBackButton(useIsOnScreen(), onClose);
+  return (
+    <View style={styles.panel}>
+      <Row style={styles.heading}>
+        <Column gap="none" grow>
+          <AppText role="heading" aria-level={2} variant="strong" numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="faint">
+            {t('journalMap.entries', { count: entries.length, figure: formats.number(entries.length) })}
+          </AppText>
+        </Column>
+        <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      <FlatList
+        data={newestFirst}
+        renderItem={({ item }) => renderEntry(item)}
+        initialNumToRender={4}
+        windowSize={5}
+        contentContainerStyle={styles.list}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, largeText, radius, shadow, sizes, space }) => ({
+  panel: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: largeText ? '100%' : '80%',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.background,
+    ...shadow.lg,
+  },
+  heading: { paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.sm },
+  list: { gap: space.sm, paddingHorizontal: space.sm, paddingBottom: sizes.plus + space.sm },
+}));

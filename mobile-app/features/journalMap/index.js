@@ -1,0 +1,1 @@
+export { EntriesMap } from './components/EntriesMap.jsx';

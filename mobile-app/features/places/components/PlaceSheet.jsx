@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '../../../components/index.js';
+import { useLatest } from '../../../hooks/index.js';
+import { PinDropper } from './PinDropper.jsx';
+import { PlaceChooser } from './PlaceChooser.jsx';
+
+/** Picks, pins, names or removes a place. `value` is its id, or null. */
+export function PlaceSheet({ open, onClose, value, onChange }) {
+  const { t } = useTranslation();
+  const [pinning, setPinning] = useState(null);
+  // The current location can arrive long after the sheet has closed.
+  const change = useLatest(onChange);
+
+  function finish(id) {
+    change(id);
+    onClose();
+  }
+
+  return (
+    <>
+      <Sheet full open={open} title={t('places.place')} onClose={onClose}>
+        <PlaceChooser value={value} onChange={change} onClose={onClose} onDropPin={setPinning} />
+      </Sheet>
+      <PinSheet place={pinning} onClose={() => setPinning(null)} onSaved={finish} />
+    </>
+  );
+}
+
+/** Open while there is a `place` to put on the map: a saved one, or `{}` for a new one. */
+export function PinSheet({ place, needsName, onClose, onSaved }) {
+  const { t } = useTranslation();
+
+  function finish(id) {
+    onClose();
+    onSaved?.(id);
+  }
+
+  return (
+    <Sheet full open={Boolean(place)} title={t('places.moveMap')} onClose={onClose}>
+      <PinDropper place={place} needsName={needsName} onSaved={finish} />
+    </Sheet>
+  );
+}

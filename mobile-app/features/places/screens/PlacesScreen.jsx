@@ -1,0 +1,78 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BlankSlate,
+  Glyph,
+  GroupedRow,
+  IconButton,
+  ListRow,
+  Loaded,
+  Page,
+  PageList,
+} from '../../../components/index.js';
+import { useAction, useDialogs, useVault } from '../../../hooks/index.js';
+import { PinSheet } from '../components/PlaceSheet.jsx';
+import { usePlaces, usePlacesQuery } from '../hooks/usePlaces.js';
+import { isPinned } from '../model/index.js';
+
+export function PlacesScreen() {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const act = useAction();
+  const dialogs = useDialogs();
+  const query = usePlacesQuery();
+  const { named, coordinatesOf } = usePlaces();
+  const [pinning, setPinning] = useState(null);
+  const add = () => setPinning({});
+
+  const openMenu = (place) =>
+    dialogs.menu({
+      title: place.name,
+      actions: [
+        { label: t(isPinned(place) ? 'places.edit' : 'places.pin'), icon: MapPinPen, onPress: () => setPinning(place) },
+        {
+          label: t('common.delete'),
+          icon: Trash,
+          danger: true,
+          onPress: () => act(() => vault.remove('place', place.id), t('places.deleted')),
+        },
+      ],
+    });
+
+  const renderPlace = ({ item: place, index }) => (
+    <GroupedRow first={index === 0} last={index === named().length - 1}>
+      <ListRow
+        icon={MapPin}
+        title={place.name}
+        detail={isPinned(place) ? coordinatesOf(place) : t('places.notPinned')}
+        trailing={<Glyph icon={Ellipsis} />}
+        onPress={() => openMenu(place)}
+      />
+    </GroupedRow>
+  );
+  const blank = (
+    <BlankSlate
+      icon={MapPin}
+      title={t('places.empty.title')}
+      message={t('places.empty.message')}
+      action={{ label: t('places.drop'), onPress: add }}
+    />
+  );
+
+  return (
+    <Page title={t('places.title')} actions={<IconButton icon={Plus} label={t('places.new')} onPress={add} />}>
+      <Loaded query={query}>
+        {() => (
+          <PageList data={named()} keyExtractor={({ id }) => id} renderItem={renderPlace} ListEmptyComponent={blank} />
+        )}
+      </Loaded>
+      <PinSheet place={pinning} onClose={() => setPinning(null)} needsName />
+    </Page>
+  );
+}
