@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { createApp } from '../../mobile-app/app/createApp.jsx';
 import { ControlPanel } from '../panel/ControlPanel.jsx';
 import * as standIns from '../standIns/index.js';
+import { BiometricPrompt } from './BiometricPrompt.jsx';
 import { options } from './options.js';
 import { prepareVault } from './prepareVault.js';
 
@@ -20,7 +21,10 @@ export function Workbench() {
   useEffect(() => void preparing.then(() => setIsReady(true)), []);
   return (
     <div className="workbench">
-      <main className="phone">{isReady ? <Morrowleaf /> : <p className="waiting">Preparing…</p>}</main>
+      <main className="phone">
+        {isReady ? <Morrowleaf /> : <p className="waiting">Preparing…</p>}
+        <BiometricPrompt />
+      </main>
       <ControlPanel />
     </div>
   );

@@ -77,3 +77,29 @@
   display: inline-block;
   margin: 6px 6px 0 0;
 }
+
+.systemPrompt {
+  position: absolute;
+  z-index: 1;
+  top: 24px;
+  left: calc(50% - 130px);
+  display: grid;
+  width: 260px;
+  overflow: hidden;
+  border-radius: 20px;
+  background: #1c1c1e;
+  color: #fff;
+  font:
+    15px/44px system-ui,
+    sans-serif;
+  text-align: center;
+  box-shadow: 0 12px 40px #0006;
+}
+.systemPrompt button {
+  border: 0;
+  border-top: 1px solid #fff3;
+  background: none;
+  color: #8ab4ff;
+  font: inherit;
+  cursor: pointer;
+}

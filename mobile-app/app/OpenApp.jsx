@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { Overlays } from '../components/sheets/Overlays.jsx';
@@ -8,8 +8,9 @@ import { QuickAddProvider } from '../features/planner/index.js';
 import { useContributions, useLook } from '../hooks/index.js';
 import { DrawerNavigator } from './navigators/DrawerNavigator.jsx';
 
-/** The app itself, once there is an open vault. */
-export function OpenApp({ vault }) {
+/** The app itself, once there is an open vault. A `firstScreen` opens over the Planner. */
+export function OpenApp({ vault, firstScreen }) {
+  const navigation = useNavigationContainerRef();
   const { colors, scheme } = useLook();
   const background = useContributions('background');
   const theme = useMemo(
@@ -23,7 +24,12 @@ export function OpenApp({ vault }) {
   return (
     <VaultProvider vault={vault}>
       <SettingsProvider>
-        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          ref={navigation}
+          onReady={() => firstScreen && navigation.dispatch(StackActions.push(firstScreen))}
+          theme={theme}
+          documentTitle={{ enabled: false }}
+        >
           <Overlays>
             <QuickAddProvider>
               <DrawerNavigator />

@@ -10,6 +10,7 @@ export { useSnackbar } from '../context/SnackbarProvider.jsx';
 export { useVault } from '../context/VaultProvider.jsx';
 export { useAction } from './useAction.js';
 export { useAppState } from './useAppState.js';
+export { useAutosave } from './useAutosave.js';
 export { useBackButton } from './useBackButton.js';
 export { useCheckedForm } from './useCheckedForm.js';
 export { useErrorText } from './useErrorText.js';

@@ -15,7 +15,7 @@ const SIX_WEEKS = 42;
  * A month of days to pick from. `marks[day]` is `{ colors, label }`: dots under that day, and what
  * they mean in words. `steady` always leaves room for six weeks, so that paging moves nothing.
  */
-export function MonthGrid({ month, value, onChange, marks = {}, min, max, steady }) {
+export function MonthGrid({ month, value, onChange, marks = {}, min, max, steady, Cell = DayCell }) {
   const styles = useStyles();
   const formats = useFormats();
   const { firstWeekday } = useDevice().locale;
@@ -35,7 +35,7 @@ export function MonthGrid({ month, value, onChange, marks = {}, min, max, steady
         <View key={week[0]} style={styles.week}>
           {week.map((day) =>
             monthOf(day) === month ? (
-              <DayCell
+              <Cell
                 key={day}
                 day={day}
                 mark={marks[day]}

@@ -7,17 +7,24 @@ import { ActionButton } from '../basics/ActionButton.jsx';
 import { Field } from '../forms/Field.jsx';
 import { TextField } from '../forms/TextField.jsx';
 
-export function TextQuestion({ value = '', confirmLabel, optional, validate, submit, onAnswer, ...inputProps }) {
+export function TextQuestion({
+  value = '',
+  confirmLabel,
+  danger,
+  optional,
+  validate,
+  submit,
+  onAnswer,
+  ...inputProps
+}) {
   const { t } = useTranslation();
+  // A password's spaces are part of it.
+  const typed = inputProps.secureTextEntry ? z.string() : z.string().trim();
   const schema = z.object({
-    text: z
-      .string()
-      .trim()
-      .min(optional ? 0 : 1, 'common.errors.required')
-      .superRefine(async (text, context) => {
-        const message = await validate?.(text);
-        if (message) context.addIssue({ code: 'custom', message });
-      }),
+    text: typed.min(optional ? 0 : 1, 'common.errors.required').superRefine(async (text, context) => {
+      const message = await validate?.(text);
+      if (message) context.addIssue({ code: 'custom', message });
+    }),
   });
   const form = useCheckedForm(schema, { text: value });
   const save = useSubmit(form, { onSave: ({ text }) => submit?.(text), onSaved: (_, { text }) => onAnswer(text) });
@@ -32,7 +39,7 @@ export function TextQuestion({ value = '', confirmLabel, optional, validate, sub
         onSubmitEditing={save}
         {...inputProps}
       />
-      <ActionButton label={confirmLabel ?? t('common.save')} onPress={save} />
+      <ActionButton variant={danger ? 'danger' : 'filled'} label={confirmLabel ?? t('common.save')} onPress={save} />
     </>
   );
 }

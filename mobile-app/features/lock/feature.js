@@ -1,1 +1,3 @@
-export default {};
+import { LockSection } from './components/LockSection.jsx';
+
+export default { settings: [{ order: 10, getSection: () => LockSection }] };

@@ -1,1 +1,2 @@
-export const WelcomeScreen = () => null;
+export { LostKeyScreen } from './screens/LostKeyScreen.jsx';
+export { WelcomeScreen } from './screens/WelcomeScreen.jsx';

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 let underWay = 0;
 
 /**
@@ -13,5 +15,8 @@ export async function whileAway(call) {
   }
 }
 
-/** @typedef {{ isUnderWay: () => boolean }} Excursions */
-export const excursions = { isUnderWay: () => underWay > 0 };
+/**
+ * iOS shows those screens inside the app, so there the background always means really leaving.
+ * @typedef {{ isUnderWay: () => boolean }} Excursions
+ */
+export const excursions = { isUnderWay: () => underWay > 0 && Platform.OS !== 'ios' };

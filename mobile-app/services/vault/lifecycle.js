@@ -8,7 +8,7 @@ import { summaryRulesOf } from './summaryRules.js';
 import { openTables } from './tables.js';
 import { assembleVault } from './vault.js';
 
-const DATA_KEY = 'dataKey';
+export const DATA_KEY = 'dataKey';
 const PHONE_ID = 'phoneId';
 const ROWS_TO_TRY = 20;
 

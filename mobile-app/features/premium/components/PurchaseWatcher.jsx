@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+
+import { useDevice, useVault } from '../../../hooks/index.js';
+import { noteStoreAnswer } from '../services/index.js';
+
+/** Learns of approvals and refunds, which happen while the app is closed. */
+export function PurchaseWatcher() {
+  const { appState, billing } = useDevice();
+  const vault = useVault();
+  useEffect(() => {
+    // If the answer cannot be stored now, the next return to the app asks again.
+    const check = () =>
+      billing
+        .status()
+        .then((answer) => noteStoreAnswer(vault, answer))
+        .catch(() => {});
+    check();
+    return appState.subscribe((state) => state === 'active' && check());
+  }, [appState, billing, vault]);
+  return null;
+}

@@ -1,0 +1,108 @@
+import { useQuery } from '@tanstack/react-query';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionButton,
+  AppText,
+  Glyph,
+  HeroPanel,
+  Notice,
+  Page,
+  PageScroll,
+  Panel,
+  Points,
+} from '../../../components/index.js';
+import { useDevice, useJob, useScreens, useSetting, useVault } from '../../../hooks/index.js';
+import { PERKS, premiumSetting } from '../../../services/premium/index.js';
+import { noteStoreAnswer, purchaseNoteSetting } from '../services/index.js';
+
+const ICONS = {
+  timeline: CalendarClock,
+  unlimitedAi: Sparkles,
+  history: FileClock,
+  reports: ChartPie,
+  noAds: MegaphoneOff,
+};
+const TROUBLES = ['offline', 'failed', 'refunded'];
+
+export function PremiumScreen() {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const [isPremium] = useSetting(premiumSetting);
+  const [note] = useSetting(purchaseNoteSetting);
+  const [answer, setAnswer] = useState(null);
+  const outcome = !isPremium && answer !== 'owned' && (answer ?? note);
+  const points = PERKS.map((perk) => ({
+    icon: ICONS[perk],
+    title: t(`premium.perks.${perk}.title`),
+    message: t(`premium.perks.${perk}.message`),
+  }));
+  return (
+    <Page
+      title={t('premium.title')}
+      footer={
+        isPremium ? (
+          <ActionButton label={t('premium.continue')} onPress={screens.close} />
+        ) : (
+          <Checkout onAnswer={setAnswer} />
+        )
+      }
+    >
+      <PageScroll tabIndex={0}>
+        {Boolean(outcome) && (
+          <Notice tone={TROUBLES.includes(outcome) ? 'warning' : 'accent'} message={t(`premium.outcomes.${outcome}`)} />
+        )}
+        <HeroPanel>
+          <Glyph icon={isPremium ? BadgeCheck : Sparkles} size={24} tone="onPrimary" />
+          <AppText role="heading" aria-level={2} variant="display" tone="onPrimary">
+            {t(isPremium ? 'premium.ownedTitle' : 'premium.offerTitle')}
+          </AppText>
+          <AppText tone="onPrimary">{t(isPremium ? 'premium.ownedMessage' : 'premium.offerMessage')}</AppText>
+        </HeroPanel>
+        <Panel>
+          <Points points={points} />
+        </Panel>
+      </PageScroll>
+    </Page>
+  );
+}
+
+function Checkout({ onAnswer }) {
+  const { t } = useTranslation();
+  const { billing, haptics } = useDevice();
+  const vault = useVault();
+  const job = useJob();
+  const { data: price } = useQuery({ queryKey: ['premium', 'price'], queryFn: () => billing.price(), staleTime: 0 });
+
+  const askStore = (ask) =>
+    job.run(async () => {
+      const answer = await ask();
+      await noteStoreAnswer(vault, answer);
+      if (answer === 'owned') haptics.success();
+      onAnswer(answer);
+    });
+
+  return (
+    <>
+      <ActionButton
+        label={price ? t('premium.buyFor', { price }) : t('premium.buy')}
+        busy={job.isRunning}
+        onPress={() => askStore(billing.purchasePremium)}
+      />
+      <ActionButton
+        variant="plain"
+        compact
+        label={t('premium.restore')}
+        disabled={job.isRunning}
+        onPress={() => askStore(billing.restore)}
+      />
+    </>
+  );
+}
