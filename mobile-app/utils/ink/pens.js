@@ -8,6 +8,10 @@ export const strokeSchema = z.object({
   points: z.array(z.number()).min(2),
 });
 
+/** The strokes that can be drawn, out of whatever a paste or an import left in a document. */
+export const soundStrokes = (strokes) =>
+  Array.isArray(strokes) ? strokes.filter((stroke) => strokeSchema.safeParse(stroke).success) : [];
+
 export const PEN_SIZES = ['fine', 'medium', 'broad'];
 
 export const PEN_COLORS = {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 /**
  * A document is ProseMirror JSON. Its blocks are paragraph, heading {level}, bulletList, orderedList
  * {start}, listItem, taskList, taskItem {checked}, blockquote, horizontalRule, codeBlock {language},
- * table, tableRow, tableHeader, tableCell and ink {strokes, height}. Inside a line are text, hardBreak,
+ * table, tableRow, tableHeader, tableCell and ink {strokes}. Inside a line are text, hardBreak,
  * wikilink {id, title} and placeholder {name}. Marks are bold, italic, strike, highlight, code and link {href}.
  *
  * @typedef {object} DocNode

@@ -41,8 +41,8 @@ function inlineNodes(token, marks, options) {
     }
     case 'wikilink': {
       const title = token.text.trim();
-      const id = options.linkedId?.(title);
-      return id ? [{ type: 'wikilink', attrs: { id, title } }] : textNodes(token.raw, marks);
+      if (!options.linkedId || !title) return textNodes(token.raw, marks);
+      return [{ type: 'wikilink', attrs: { id: options.linkedId(title), title } }];
     }
     case 'placeholder':
       return options.placeholders?.includes(token.text)
@@ -136,7 +136,7 @@ function blocksOf(tokens, options) {
 /**
  * Reads GitHub's Markdown, with `==highlights==`. A picture becomes a link to it, and HTML stays text.
  * @param {object} [options]
- * @param {(title: string) => string | undefined} [options.linkedId] Turns `[[title]]` into a link to that note.
+ * @param {(title: string) => string | null} [options.linkedId] Turns `[[title]]` into a link to that note.
  * @param {string[]} [options.placeholders] The names that `{{name}}` may stand for.
  */
 export const docFromMarkdown = (markdown, options = {}) => ({

@@ -2,7 +2,7 @@ const UNSPACED = '\\u3040-\\u30ff\\u3400-\\u9fff';
 const WORD = new RegExp(`[${UNSPACED}]|[^\\s${UNSPACED}]+`, 'g');
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-export const isTextBlock = ({ type }) => type === 'paragraph' || type === 'heading' || type === 'codeBlock';
+const holdsWords = ({ content }) => content?.some(({ type }) => type === 'text' || type === 'wikilink');
 
 function inlineText(node) {
   if (node.type === 'hardBreak') return '\n';
@@ -10,7 +10,7 @@ function inlineText(node) {
 }
 
 function collectLines(node, lines) {
-  if (isTextBlock(node)) lines.push((node.content ?? []).map(inlineText).join(''));
+  if (holdsWords(node)) lines.push((node.content ?? []).map(inlineText).join(''));
   else for (const child of node.content ?? []) collectLines(child, lines);
   return lines;
 }

@@ -1,0 +1,62 @@
+import isEqual from 'fast-deep-equal';
+import { lazy, memo, Suspense, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLook } from '../../context/LookProvider.jsx';
+
+const EditorPage = lazy(() => import('./web/EditorPage.jsx'));
+
+const SHORTEST = { minHeight: 132 };
+
+const WEB_VIEW = {
+  // Expo's own WebView can neither take the focus nor raise the keyboard without a tap.
+  useExpoDOMWebView: false,
+  keyboardDisplayRequiresUserAction: false,
+  hideKeyboardAccessoryView: true,
+  matchContents: true,
+  containerStyle: { ...SHORTEST, flex: 0, width: '100%' },
+  scrollEnabled: false,
+  overScrollMode: 'never',
+  contentInsetAdjustmentBehavior: 'never',
+  allowsLinkPreview: false,
+  // The theme has already applied the system's text size.
+  textZoom: 100,
+};
+
+/** Hands the page its props. A phone sends them all again on each render, so it renders only for a change. */
+export const EditorHost = memo(function EditorHost({
+  bridge,
+  label,
+  placeholder = '',
+  placeholderLabels = {},
+  linkTitles = null,
+}) {
+  const { t } = useTranslation();
+  const { scheme, textScale } = useLook();
+  const page = useRef(null);
+  const words = {
+    label,
+    placeholder,
+    placeholderLabels,
+    drawing: t('editor.editDrawing'),
+    deleted: t('editor.deletedNote'),
+    emptyTask: t('editor.emptyTask'),
+  };
+  return (
+    <Suspense fallback={<View style={SHORTEST} />}>
+      <EditorPage
+        ref={page}
+        dom={WEB_VIEW}
+        scheme={scheme}
+        textScale={textScale}
+        minHeight={SHORTEST.minHeight}
+        words={words}
+        linkTitles={linkTitles}
+        loadDoc={async () => bridge.getDoc()}
+        onStart={async () => bridge.connect(page.current)}
+        onReport={async (report) => bridge.hear(report)}
+      />
+    </Suspense>
+  );
+}, isEqual);

@@ -1,0 +1,2 @@
+export { DocPreview } from './preview/DocPreview.jsx';
+export { RichTextEditor } from './RichTextEditor.jsx';
