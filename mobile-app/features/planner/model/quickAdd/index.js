@@ -1,1 +1,1 @@
-export {};
+export { parseQuickAdd } from './parseQuickAdd.js';

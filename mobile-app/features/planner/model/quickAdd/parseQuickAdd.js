@@ -1,0 +1,87 @@
+import { localDay } from '../../../../utils/dates/index.js';
+import { ALL_DAY_RULES, DAY_PART_RULES, DAY_RULES } from './rules/days.js';
+import { DURATION_RULES } from './rules/durations.js';
+import { takePriority, takeTags } from './rules/marks.js';
+import { takeKnownPlace, takeNamedPlace } from './rules/places.js';
+import { REPEAT_END_RULES, REPEAT_RULES, REPEAT_START_RULES } from './rules/repeats.js';
+import { TIME_RULES } from './rules/times.js';
+import { settleSchedule } from './schedule/schedule.js';
+import { createSentence, sureIf } from './sentence/sentence.js';
+import { titleWithout } from './sentence/title.js';
+import { phrase } from './terms/phrases.js';
+
+// Where 3/4 is in March. Languages that write the year first also put the month before the day.
+const MONTH_FIRST = /^(?:en|fil|(?:ja|ko|zh|hu|lt|mn)\b.*|en-(?:US|CA|PH|PR|GU|VI|AS|MP|ZA)\b.*|fil-PH)$/i;
+
+const REMINDER_RULES = [
+  { term: phrase`remind me(?: to| about| that)?`.means(() => true), trust: (around) => sureIf(around.opens) },
+];
+const AFTER_REMINDER_RULES = [{ term: phrase`to|about`.means(() => true), trust: (around) => sureIf(around.opens) }];
+
+/** The order matters: "every Friday" goes before "Friday", and "May 5" before "5-7pm". */
+function takeWhen(sentence) {
+  const cycle = sentence.take('rrule', REPEAT_RULES);
+  const firstDay = cycle && sentence.take('date', REPEAT_START_RULES);
+  const ending = cycle && sentence.take('rrule', REPEAT_END_RULES);
+  const day = firstDay ?? sentence.take('date', DAY_RULES);
+  const time = sentence.take('time', TIME_RULES);
+  const part = sentence.take('time', DAY_PART_RULES);
+  const length = time?.end ? undefined : sentence.take('durationMin', DURATION_RULES);
+  const allDay = !time && sentence.take('date', ALL_DAY_RULES);
+  return { cycle, ending, day, time, part, length, allDay };
+}
+
+/**
+ * @typedef {object} Understanding
+ * @property {string} title
+ * @property {'task' | 'event'} kind
+ * @property {string | null} date
+ * @property {string | null} lastDate The end of a run of days.
+ * @property {string | null} time
+ * @property {number | null} durationMin
+ * @property {string | null} rrule
+ * @property {string | null} place
+ * @property {string[]} tags
+ * @property {number} priority 1 is the highest, and 0 none.
+ * @property {boolean} remind
+ * @property {{ field: string, start: number, end: number, name?: string }[]} spans The words that were read.
+ */
+
+/**
+ * Reads a sentence such as "Dentist Friday at 3pm for 45 min". docs/quick-add.md lists the phrases.
+ *
+ * @param {Date} options.now
+ * @param {string} [options.locale] Decides the order of a date in figures.
+ * @param {{ start: number, end: number }[]} [options.dismissed] Words to leave in the title.
+ * @param {{ tags: string[], places: string[] }} [options.known] Saved names, which may hold spaces.
+ * @param {Partial<Understanding>} [options.assumed] Values for what the sentence does not say.
+ * @returns {Understanding}
+ */
+export function parseQuickAdd(text, { now, locale = 'en-US', dismissed = [], known = {}, assumed = {} }) {
+  const { tags: knownTags = [], places: knownPlaces = [] } = known;
+  const sentence = createSentence(text, dismissed, { today: localDay(now), monthFirst: MONTH_FIRST.test(locale) });
+
+  const knownPlace = takeKnownPlace(sentence, knownPlaces);
+  const tags = takeTags(sentence, knownTags);
+  const priority = takePriority(sentence);
+  const when = takeWhen(sentence);
+  const place = knownPlace ?? takeNamedPlace(sentence, knownPlaces);
+  const schedule = settleSchedule({ ...when, title: sentence.copy }, { now, assumed });
+  const remind = Boolean(schedule.date && sentence.take('remind', REMINDER_RULES));
+  if (remind) sentence.take('remind', AFTER_REMINDER_RULES);
+
+  const lastDate = (!schedule.rrule && when.day?.lastDate) || null;
+  const isEvent = (schedule.time && schedule.durationMin) || lastDate || when.allDay;
+  const spans = sentence.spans.sort((first, second) => first.start - second.start);
+  return {
+    title: titleWithout(text, spans),
+    kind: assumed.kind ?? (isEvent ? 'event' : 'task'),
+    ...schedule,
+    lastDate,
+    place: place ?? assumed.place ?? null,
+    tags,
+    priority: priority ?? assumed.priority ?? 0,
+    remind,
+    spans,
+  };
+}
