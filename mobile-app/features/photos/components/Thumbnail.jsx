@@ -22,7 +22,7 @@ export function Thumbnail({ mediaId, style, children }) {
 }
 
 /** Draws decrypted bytes. The image library's own caches are off, since one of them is the disk. */
-export function Bitmap({ uri, fit = 'cover' }) {
+export function Bitmap({ uri, ...props }) {
   if (!uri) return null;
   return (
     <Image
@@ -30,8 +30,8 @@ export function Bitmap({ uri, fit = 'cover' }) {
       accessible={false}
       accessibilityLabel=""
       cachePolicy="none"
-      contentFit={fit}
       style={sheet.bitmap}
+      {...props}
     />
   );
 }

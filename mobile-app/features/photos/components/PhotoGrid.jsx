@@ -1,0 +1,100 @@
+import Images from 'lucide-react-native/icons/images';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, BlankSlate, Ghosts, Loaded, PageList, SectionTitle, Tappable } from '../../../components/index.js';
+import { withAlpha } from '../../../constants/theme.js';
+import { makeStyles, useFormats, useScreens } from '../../../hooks/index.js';
+import { range } from '../../../utils/collections.js';
+import { dayParts } from '../../../utils/dates/index.js';
+import { usePhotos } from '../hooks/usePhotos.js';
+import { gridRowsOf } from '../model/index.js';
+import { Thumbnail } from './Thumbnail.jsx';
+
+const COLUMNS = 3;
+
+const renderRow = ({ item }) =>
+  item.month ? <MonthHeading month={item.month} count={item.count} /> : <GridRow photos={item.photos} />;
+
+/** Every photo in the journal, by month. `header` scrolls away above them. */
+export function PhotoGrid({ header }) {
+  const { t } = useTranslation();
+  const query = usePhotos();
+  const rows = useMemo(() => gridRowsOf(query.data ?? [], COLUMNS), [query.data]);
+  return (
+    <PageList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ month }) => (month ? 'month' : 'photos')}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Loaded query={query} ghost={<Ghosts count={4} cardHeight={110} />}>
+          {() => <BlankSlate icon={Images} title={t('photos.empty.title')} message={t('photos.empty.message')} />}
+        </Loaded>
+      }
+    />
+  );
+}
+
+function MonthHeading({ month, count }) {
+  const { t } = useTranslation();
+  return (
+    <View style={useStyles().month}>
+      <SectionTitle title={useFormats().month(month)} detail={t('photos.count', { count })} />
+    </View>
+  );
+}
+
+function GridRow({ photos }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {range(COLUMNS).map((column) => (
+        <View key={column} style={styles.cell}>
+          {photos[column] && <GridTile photo={photos[column]} />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function GridTile({ photo: { mediaId, thumbnailId, caption, day, startsDay } }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const label = t('photos.fromDay', { day: useFormats().day(day, 'shortWithYear') });
+  return (
+    <Tappable
+      label={caption ? t('common.labelledValue', { label, value: caption }) : label}
+      onPress={() => screens.open('PhotoViewer', { mediaId })}
+    >
+      <Thumbnail mediaId={thumbnailId} style={styles.tile} />
+      {startsDay && (
+        <View style={styles.day}>
+          <AppText variant="badge" tone="onPrimary" tabular centered>
+            {dayParts(day).dayOfMonth}
+          </AppText>
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  month: { paddingTop: space.md, paddingBottom: space.sm },
+  row: { flexDirection: 'row', gap: space.xs, paddingBottom: space.xs },
+  cell: { flex: 1 },
+  tile: { aspectRatio: 1, borderRadius: radius.md },
+  day: {
+    position: 'absolute',
+    left: 6,
+    top: 6,
+    minWidth: 24,
+    paddingHorizontal: 6,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: withAlpha(colors.stage, 0.6),
+  },
+}));

@@ -1,0 +1,49 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/index.js';
+import { useAction, useFormats, useVault } from '../../../hooks/index.js';
+import { dayOf, minutesBetween, timeOf, wallClock } from '../../../utils/dates/index.js';
+import { ensurePlace } from '../../places/services/index.js';
+
+const SAME_MOMENT_MINUTES = 30;
+
+/** Offers a new photo's date and place for its entry. Nothing changes until one is chosen. */
+export function PhotoOffer({ photo: { takenAt, position }, entry, onUseMoment, onUsePlace, onDismiss }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const vault = useVault();
+  const act = useAction();
+  const [isPlaceUsed, setIsPlaceUsed] = useState(false);
+
+  const isOtherMoment =
+    takenAt && Math.abs(minutesBetween(takenAt, wallClock(entry.day, entry.time))) > SAME_MOMENT_MINUTES;
+  const moment = isOtherMoment && { day: dayOf(takenAt), time: timeOf(takenAt) };
+  const hasPlace = position && !isPlaceUsed;
+  if (!moment && !hasPlace) return null;
+
+  async function takePlace() {
+    onUsePlace(await ensurePlace(vault, position));
+    setIsPlaceUsed(true);
+  }
+
+  return (
+    <Notice
+      icon={CalendarClock}
+      message={
+        moment
+          ? t('photos.offer.takenOn', {
+              day: formats.day(moment.day, 'mediumWithYear'),
+              time: formats.time(moment.time),
+            })
+          : t('photos.offer.hasPlace')
+      }
+      actions={[
+        moment && { label: t('photos.offer.useDate'), onPress: () => onUseMoment(moment) },
+        hasPlace && { label: t('photos.offer.usePlace'), onPress: () => act(takePlace) },
+        { label: t('photos.offer.decline'), onPress: onDismiss },
+      ].filter(Boolean)}
+    />
+  );
+}
