@@ -37,3 +37,6 @@ export const imageTools = {
     };
   },
 };
+
+/** The browser keeps picked files in memory, so a reload leaves none. */
+export const leftovers = { find: async () => [] };

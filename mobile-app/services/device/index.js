@@ -18,6 +18,7 @@ export { health } from './health.js';
 export { imagePicker } from './imagePicker.js';
 export { imageTools } from './imageTools.js';
 export { keyStore } from './keyStore.js';
+export { leftovers } from './leftovers.js';
 export { links } from './links.js';
 export { locale } from './locale.js';
 export { location } from './location.js';

@@ -1,0 +1,2 @@
+export { EntryMemos } from './components/EntryMemos.jsx';
+export { useMemoRecorder } from './hooks/useMemoRecorder.js';

@@ -1,0 +1,3 @@
+export { removeMemo, updateMemo } from './editMemos.js';
+export { playbackOf } from './playback.js';
+export { recordingSessionOf } from './recordingSession.js';
