@@ -4,7 +4,7 @@ const phoneConfig = require('../mobile-app/metro.config.cjs');
 
 const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
-// In a browser, SQLite is WebAssembly.
-config.resolver.assetExts = [...phoneConfig.resolver.assetExts, 'wasm'];
+// Beyond the phone's own: tesseract's language data.
+config.resolver.assetExts = [...phoneConfig.resolver.assetExts, 'gz'];
 
 module.exports = config;

@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// What pdf.js loads as it needs it: image decoders, fonts and character maps.
+config.resolver.assetExts.push('wasm', 'pfb', 'bcmap');
+
 module.exports = config;
