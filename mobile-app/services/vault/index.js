@@ -1,2 +1,5 @@
 export { createVault, inspectVault, openVault } from './lifecycle.js';
-export { CONFLICTS, defineRecordType, LIVE } from './recordTypes.js';
+export { CONFLICTS, defineRecordType, fieldsOf, LIVE } from './recordTypes.js';
+export { revisionSchema } from './revisions.js';
+export { fileOf } from './sealedFiles.js';
+export { createSealer, KEY_BYTES } from './sealer.js';

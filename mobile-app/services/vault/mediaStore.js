@@ -10,6 +10,9 @@ import { FORMAT_VERSION } from './tables.js';
 
 export const CHUNK_BYTES = 256 * 1024;
 
+/** A media id names a folder, so one that comes from elsewhere must not be able to name another. */
+export const isFileId = (id) => /^[\w-]{1,64}$/.test(id);
+
 export const chunkCountOf = (size) => Math.ceil(size / CHUNK_BYTES);
 
 export const chunkContext = ({ id, size }, index) => [FORMAT_VERSION, 'chunk', id, index, chunkCountOf(size)];
@@ -20,21 +23,28 @@ export const mediaType = defineRecordType({
     kind: z.enum(['photo', 'thumbnail', 'audio', 'receipt', 'pdf']),
     mimeType: z.string(),
     size: z.int().nonnegative(),
-    key: z.base64(),
+    key: z.string().regex(/^[A-Za-z0-9+/]{43}=$/),
   },
   describe: (media) => media.kind,
   // Media are fetched by id, so buckets only need to be small.
   bucket: (media) => media.id.slice(0, 2),
   digests: { size: (media) => media.size },
   keepLoser: () => null,
+  outlivesDeletion: true,
 });
 
-const failWith = (messageKey) => (cause) => {
+export const failWith = (messageKey) => (cause) => {
   throw new AppError(messageKey, {}, { cause });
 };
 
 /** Write-once files, encrypted in chunks under a key of their own that their record holds. */
-export function createMediaStore({ chunks, cipher, records }) {
+export function createMediaStore({ chunks, cipher, tables, records, heldMedia }) {
+  /** Sync then fetches whatever is missing from the server. */
+  const askForRepair = (id) =>
+    tables
+      .commit([['UPDATE records SET fileDue = 1 WHERE id = ? AND deleted = 0 AND fileDue = 0', [id]]])
+      .catch(() => {});
+
   /**
    * Encrypts a file to disk and returns the fields of its record, for the caller to save in the
    * same write as the record that uses it. A file that never gets its record is swept away.
@@ -47,6 +57,7 @@ export function createMediaStore({ chunks, cipher, records }) {
     const media = { ...fields, id: cipher.randomId(), size: source.size, key: toBase64(key) };
     const sealer = await createSealer(cipher, key);
     const count = chunkCountOf(source.size);
+    heldMedia.add(media.id);
     try {
       for (const index of range(count)) {
         stopIfCancelled(signal);
@@ -75,12 +86,15 @@ export function createMediaStore({ chunks, cipher, records }) {
 
     async function readChunk(index) {
       const sealed = await chunks.read(media.id, index);
-      if (!sealed) throw new AppError('common.errors.fileMissing');
-      return sealer.open(sealed, chunkContext(media, index)).catch(failWith('common.errors.fileDamaged'));
+      const plain = sealed && (await sealer.open(sealed, chunkContext(media, index)).catch(() => null));
+      if (plain) return plain;
+      await askForRepair(media.id);
+      throw new AppError(sealed ? 'common.errors.fileDamaged' : 'common.errors.fileMissing');
     }
 
     async function read(offset, length) {
       const end = Math.min(offset + length, media.size);
+      if (end <= offset) return new Uint8Array(0);
       const first = Math.floor(offset / CHUNK_BYTES);
       const parts = await Promise.all(range(chunkCountOf(end) - first).map((index) => readChunk(first + index)));
       return concatBytes(...parts).subarray(offset - first * CHUNK_BYTES, end - first * CHUNK_BYTES);

@@ -2,8 +2,11 @@ import isEqual from 'fast-deep-equal';
 
 import { derivedId } from '../../utils/ids.js';
 import { recordOf } from './recordTypes.js';
+import { storableFields } from './revisions.js';
 
-const covers = (vector, other) => Object.entries(other).every(([phone, edits]) => (vector[phone] ?? 0) >= edits);
+export const covers = (vector, other) => Object.entries(other).every(([phone, edits]) => (vector[phone] ?? 0) >= edits);
+
+export const isSameRevision = (first, second) => first.editId === second.editId && isEqual(first.vector, second.vector);
 
 function joinVectors(first, second) {
   const joined = { ...first };
@@ -13,6 +16,18 @@ function joinVectors(first, second) {
 
 const isLater = (first, second) =>
   first.updatedAt === second.updatedAt ? first.editId > second.editId : first.updatedAt > second.updatedAt;
+
+// After an earlier merge two vectors can clash although one side has built on the other's very edit.
+const hasSeenEdit = (revision, { author, vector }) => revision.vector[author] >= vector[author];
+
+const substanceOf = ({ fields }, { incidentalFields }) =>
+  Object.fromEntries(Object.entries(fields).filter(([name]) => !incidentalFields.includes(name)));
+
+const addsNothing = (loser, winner, type) =>
+  loser.deleted ||
+  loser.editId === winner.editId ||
+  hasSeenEdit(winner, loser) ||
+  (!winner.deleted && isEqual(substanceOf(loser, type), substanceOf(winner, type)));
 
 /** The revision that preserves a losing edit. Every phone makes the very same one. */
 export function copyOfLoser(loser, typeNamed) {
@@ -26,7 +41,7 @@ export function copyOfLoser(loser, typeNamed) {
     editId: loser.editId,
     // Any edit or deletion of the copy covers an empty vector, so making it again undoes neither.
     vector: {},
-    fields: typeNamed(kept.type).schema.parse(kept.fields),
+    fields: storableFields(typeNamed(kept.type), kept.fields),
   };
 }
 
@@ -42,10 +57,8 @@ export function mergeRevisions(local, incoming, typeNamed) {
   if (incomingCovers && !localCovers) return { winner: incoming, copy: null };
 
   const [later, loser] = isLater(incoming, local) ? [incoming, local] : [local, incoming];
-  const addsNothing =
-    loser.deleted || loser.editId === later.editId || (!later.deleted && isEqual(loser.fields, later.fields));
   return {
     winner: { ...later, vector: joinVectors(local.vector, incoming.vector) },
-    copy: addsNothing ? null : copyOfLoser(loser, typeNamed),
+    copy: addsNothing(loser, later, typeNamed(loser.type)) ? null : copyOfLoser(loser, typeNamed),
   };
 }

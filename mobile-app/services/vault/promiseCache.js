@@ -6,17 +6,17 @@ export function createPromiseCache(max) {
 
   function keep(key, promise) {
     cache.set(key, promise);
-    promise.catch(() => cache.delete(key));
+    promise.catch(() => cache.peek(key) === promise && cache.delete(key));
     return promise;
   }
 
   return {
     load: (key, load) => cache.get(key) ?? keep(key, load()),
-    peek: (key) => cache.peek(key),
     /** A load under way may or may not have seen the change, so `revise` must be safe to repeat. */
     revise(key, revise) {
       if (cache.has(key)) keep(key, cache.get(key).then(revise));
     },
+    forget: (key) => cache.delete(key),
     clear: () => cache.clear(),
   };
 }

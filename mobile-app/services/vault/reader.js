@@ -12,16 +12,20 @@ const HEAD_COLUMNS = 'id, type, updatedAt, deleted, head';
 export function createReader({ tables, codec, typeNamed }) {
   const buckets = createPromiseCache(CACHED_BUCKETS);
   const damage = createListeners();
-  let unreadable = [];
+  const unreadable = new Map();
+  let unreadableList = [];
+
+  function changeUnreadable(change) {
+    change();
+    if (unreadable.size === unreadableList.length) return;
+    unreadableList = [...unreadable.values()];
+    damage.tell();
+  }
 
   async function openRows(rows) {
     const results = await Promise.allSettled(rows.map(codec.open));
     const failed = rows.filter((_, index) => results[index].status === 'rejected');
-    const fresh = failed.filter((row) => !unreadable.some(({ id }) => id === row.id));
-    if (fresh.length > 0) {
-      unreadable = [...unreadable, ...fresh.map(({ id, type }) => ({ id, type }))];
-      damage.tell();
-    }
+    changeUnreadable(() => failed.forEach(({ id, type }) => unreadable.set(id, { id, type })));
     return results.map((result) => result.value).filter(Boolean);
   }
 
@@ -44,7 +48,10 @@ export function createReader({ tables, codec, typeNamed }) {
   return {
     openRows,
     withChanges,
-    damage: { subscribe: damage.subscribe, records: () => unreadable },
+    damage: { subscribe: damage.subscribe, records: () => unreadableList },
+    isUnreadable: (id) => unreadable.has(id),
+    noteRewritten: (ids) => changeUnreadable(() => ids.forEach((id) => unreadable.delete(id))),
+    forgetBuckets: buckets.clear,
 
     list: (typeName, bucket = LIVE) =>
       buckets.load(`${typeName}/${bucket}`, () => readBucket(typeName, bucket, HEAD_COLUMNS)),
@@ -62,11 +69,11 @@ export function createReader({ tables, codec, typeNamed }) {
       }
     },
 
-    /** @returns {Promise<Map<string, import('./recordTypes.js').Revision>>} Tombstones too. */
-    async revisions(ids) {
+    /** @returns {Promise<Map<string, import('./revisions.js').Revision>>} Tombstones too. */
+    async revisions(ids, table = 'records') {
       const found = new Map();
       for (const batch of inBatches(ids, IDS_PER_QUERY)) {
-        const sql = `SELECT ${HEAD_COLUMNS}, body FROM records WHERE id IN ${placeholders(batch)}`;
+        const sql = `SELECT ${HEAD_COLUMNS}, body FROM ${table} WHERE id IN ${placeholders(batch)}`;
         for (const revision of await openRows(await tables.all(sql, batch))) found.set(revision.id, revision);
       }
       return found;

@@ -24,32 +24,27 @@ export const CONFLICTS = 'conflicts';
  *   Media that no record uses are swept away.
  * @param {(loser) => {type, fields} | null} [definition.keepLoser] What a losing edit becomes.
  *   By default, a copy in CONFLICTS whose `conflictOf` names the original.
+ * @param {string[]} [definition.incidentalFields] A losing edit that differs only in these is not kept.
  * @param {boolean} [definition.local] Stays on this phone: never in a backup, never synced.
+ * @param {boolean} [definition.outlivesDeletion] Its tombstone keeps its fields.
  */
 export function defineRecordType({ fields, bucket = () => LIVE, ...definition }) {
   return {
     longFields: [],
+    incidentalFields: [],
     summaries: {},
     digests: {},
     local: false,
-    keepLoser: (loser) => ({ type: definition.name, fields: { ...fieldsOf(loser), conflictOf: loser.id } }),
+    outlivesDeletion: false,
+    keepLoser: (loser) => ({
+      type: definition.name,
+      fields: { ...fieldsOf(loser), conflictOf: loser.conflictOf ?? loser.id },
+    }),
     ...definition,
     schema: z.looseObject(fields),
     bucketOf: (record) => (record.conflictOf ? CONFLICTS : bucket(record)),
   };
 }
-
-/**
- * One version of a record, with all that backups and sync need.
- * @typedef {object} Revision
- * @property {string} id
- * @property {string} type
- * @property {number} updatedAt
- * @property {boolean} deleted
- * @property {string} editId
- * @property {Object<string, number>} vector How many edits each phone has made.
- * @property {object} fields Empty in a tombstone.
- */
 
 /** The record that features see, or null for a tombstone. */
 export const recordOf = (revision) =>

@@ -36,7 +36,7 @@ export function createRowCodec({ sealer, dataKey, typeNamed }) {
   }
 
   async function seal(revision) {
-    const { id, type: typeName, updatedAt, deleted, editId, vector, fields } = revision;
+    const { id, type: typeName, updatedAt, deleted, editId, author, vector, fields } = revision;
     const type = typeNamed(typeName);
     const { short, long } = splitLongFields(fields, deleted ? [] : type.longFields);
     return {
@@ -45,14 +45,14 @@ export function createRowCodec({ sealer, dataKey, typeNamed }) {
       bucket: deleted ? null : bucketTag(typeName, type.bucketOf(recordOf(revision))),
       updatedAt,
       deleted: Number(deleted),
-      head: await sealer.sealJson({ editId, vector, fields: short }, headContext(revision)),
+      head: await sealer.sealJson({ editId, author, vector, fields: short }, headContext(revision)),
       body: long && (await sealer.sealJson(long, bodyContext(revision, editId))),
     };
   }
 
   /** Long fields come back only when the row was selected with its `body`. */
   async function open(row) {
-    const { editId, vector, fields } = await sealer.openJson(row.head, headContext(row));
+    const { editId, author, vector, fields } = await sealer.openJson(row.head, headContext(row));
     if (row.body) Object.assign(fields, await sealer.openJson(row.body, bodyContext(row, editId)));
     return {
       id: row.id,
@@ -60,6 +60,7 @@ export function createRowCodec({ sealer, dataKey, typeNamed }) {
       updatedAt: row.updatedAt,
       deleted: Boolean(row.deleted),
       editId,
+      author,
       vector,
       fields,
     };

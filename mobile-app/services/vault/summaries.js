@@ -6,26 +6,22 @@ import { FORMAT_VERSION, placeholders, upserts } from './tables.js';
 
 export const BUILT_SUMMARIES = 'builtSummaries';
 
+const context = (id) => [FORMAT_VERSION, 'summary', id];
+const namesOf = (rules) => rules.map(({ name }) => name);
+const deletion = (names) => [`DELETE FROM summaries WHERE name IN ${placeholders(names)}`, names];
+
 /**
  * Encrypted figures for each bucket, committed with the records that they describe.
  * One that is new or cannot be read is rebuilt from the records when it is next wanted.
  */
 export async function openSummaries({ tables, sealer, codec, reader, state, recordTypes, inWriteTurn }) {
   const rules = recordTypes.flatMap(summaryRulesOf);
+  const rulesOf = (type) => rules.filter((rule) => rule.type === type);
   const cache = createPromiseCache(rules.length);
-  const stored = (await state.read(BUILT_SUMMARIES)) ?? [];
-  const built = new Set(rules.map(({ name }) => name).filter((name) => stored.includes(name)));
-
-  // A summary that this release does not keep up would be stale if a later one took it up again.
-  if (built.size < stored.length) {
-    await tables.commit([
-      [`DELETE FROM summaries WHERE name NOT IN ${placeholders([...built])}`, [...built]],
-      ...(await state.statements(BUILT_SUMMARIES, [...built])),
-    ]);
-  }
+  let built = (await state.read(BUILT_SUMMARIES)) ?? [];
+  const isBuilt = ({ name }) => built.includes(name);
 
   const rowId = (rule, bucket) => `${rule.name}/${codec.bucketTag(rule.type, bucket)}`;
-  const context = (id) => [FORMAT_VERSION, 'summary', id];
 
   async function sealRow({ rule, bucket, value }) {
     const id = rowId(rule, bucket);
@@ -41,30 +37,52 @@ export async function openSummaries({ tables, sealer, codec, reader, state, reco
     );
   }
 
-  async function rebuild(rule) {
-    const values = new Map();
-    for await (const [bucket, records] of reader.wholeBuckets(rule.type)) {
-      const changes = records.map((after) => ({ id: after.id, type: rule.type, bucket, after }));
-      const value = await rule.next({ bucket, changes, loadRecords: () => reader.withChanges([], bucket, changes) });
-      if (value !== undefined) values.set(bucket, value);
-    }
-    const rows = await Promise.all([...values].map(([bucket, value]) => sealRow({ rule, bucket, value })));
-    await tables.commit([
-      ['DELETE FROM summaries WHERE name = ?', [rule.name]],
-      ...upserts('summaries', rows),
-      ...(await state.statements(BUILT_SUMMARIES, [...new Set(built).add(rule.name)])),
-    ]);
-    built.add(rule.name);
-    return values;
+  async function readBuilt(rule) {
+    const values = isBuilt(rule) && (await readRows('name', rule.name));
+    // A write may have dropped it while the rows were being read.
+    return isBuilt(rule) && values;
   }
 
-  async function nextValues({ type, bucket, changes }) {
+  /** All of a type's figures in one pass, so that they always describe the same records. */
+  async function rebuild(type) {
+    const updates = [];
+    for await (const [bucket, records] of reader.wholeBuckets(type)) {
+      const changes = records.map((after) => ({ id: after.id, type, bucket, after }));
+      for (const rule of rulesOf(type)) {
+        const value = await rule.next({ bucket, changes, loadRecords: () => reader.withChanges([], bucket, changes) });
+        if (value !== undefined) updates.push({ rule, bucket, value });
+      }
+    }
+    const names = namesOf(rulesOf(type));
+    const nextBuilt = [...new Set([...built, ...names])];
+    const rows = await Promise.all(updates.map(sealRow));
+    await tables
+      .commit([deletion(names), ...upserts('summaries', rows), ...(await state.statements(BUILT_SUMMARIES, nextBuilt))])
+      .then(() => (built = nextBuilt))
+      // A full disk must not stop anyone from reading.
+      .catch(() => {});
+    return updates;
+  }
+
+  async function readOrRebuild(rule) {
+    const values = await readBuilt(rule);
+    if (values) return values;
+    const updates = await rebuild(rule.type);
+    for (const other of rulesOf(rule.type)) if (other !== rule) cache.forget(other.name);
+    return new Map(updates.filter((update) => update.rule === rule).map(({ bucket, value }) => [bucket, value]));
+  }
+
+  async function nextValues({ type, bucket, changes }, staleTypes) {
     const loadRecords = async () => reader.withChanges(await reader.list(type, bucket), bucket, changes);
     const updates = [];
-    for (const rule of rules.filter((each) => each.type === type && built.has(each.name))) {
-      const last = ((await readRows('id', rowId(rule, bucket))) ?? (await rebuild(rule))).get(bucket);
-      const value = await rule.next({ last, bucket, changes, loadRecords });
-      if (!isEqual(value, last)) updates.push({ rule, bucket, value });
+    for (const rule of rulesOf(type).filter(isBuilt)) {
+      const values = !staleTypes.has(type) && (await readRows('id', rowId(rule, bucket)));
+      if (!values) {
+        staleTypes.add(type);
+        break;
+      }
+      const value = await rule.next({ last: values.get(bucket), bucket, changes, loadRecords });
+      if (!isEqual(value, values.get(bucket))) updates.push({ rule, bucket, value });
     }
     return updates;
   }
@@ -77,28 +95,44 @@ export async function openSummaries({ tables, sealer, codec, reader, state, reco
     });
   }
 
+  function ruleNamed(name) {
+    const rule = rules.find((each) => each.name === name);
+    if (!rule) throw new Error(`No record type declares ${name}`);
+    return rule;
+  }
+
   return {
     /** @returns {Promise<Map<string, any>>} Values by bucket. */
     read(name) {
-      const rule = rules.find((each) => each.name === name);
-      if (!rule) throw new Error(`No record type declares ${name}`);
-      return cache.load(
-        name,
-        async () => (built.has(name) && (await readRows('name', name))) || inWriteTurn(() => rebuild(rule)),
-      );
+      const rule = ruleNamed(name);
+      return cache.load(name, async () => (await readBuilt(rule)) || inWriteTurn(() => readOrRebuild(rule)));
     },
 
+    /** The same for a caller that holds the write turn, which `read` might wait for. */
+    readInTurn: (name) => readOrRebuild(ruleNamed(name)),
+
     /** The statements that keep summaries true through a write, and what to call once it commits. */
-    async prepare(touchedBuckets) {
-      const updates = (await Promise.all(touchedBuckets.map(nextValues))).flat();
+    async prepare(touchedBuckets, typesToRebuild) {
+      const staleTypes = new Set(typesToRebuild);
+      const found = await Promise.all(touchedBuckets.map((touched) => nextValues(touched, staleTypes)));
+      const updates = found.flat().filter(({ rule }) => !staleTypes.has(rule.type));
       const emptied = updates.filter(({ value }) => value === undefined);
       const rows = await Promise.all(updates.filter(({ value }) => value !== undefined).map(sealRow));
+      // Another release's summaries go too: they would be stale if it took them up again.
+      const kept = namesOf(rules.filter((rule) => isBuilt(rule) && !staleTypes.has(rule.type)));
+      const dropped = built.filter((name) => !kept.includes(name));
       return {
         statements: [
           ...emptied.map(({ rule, bucket }) => ['DELETE FROM summaries WHERE id = ?', [rowId(rule, bucket)]]),
           ...upserts('summaries', rows),
+          ...(dropped.length > 0 ? [deletion(dropped), ...(await state.statements(BUILT_SUMMARIES, kept))] : []),
         ],
-        noteCommitted: () => updates.forEach(remember),
+        noteCommitted() {
+          built = kept;
+          updates.forEach(remember);
+          const types = new Set([...staleTypes, ...touchedBuckets.map(({ type }) => type)]);
+          for (const rule of rules) if (types.has(rule.type) && !isBuilt(rule)) cache.forget(rule.name);
+        },
       };
     },
   };

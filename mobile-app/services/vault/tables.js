@@ -6,26 +6,49 @@ import { AppError } from '../../utils/errors.js';
 export const FORMAT_VERSION = 1;
 
 // Ciphertext is base64 TEXT because expo-sqlite's web build returns corrupt BLOBs.
+const RECORD_COLUMNS = `
+  id TEXT PRIMARY KEY,
+  type TEXT NOT NULL,
+  bucket TEXT,
+  updatedAt INTEGER NOT NULL,
+  deleted INTEGER NOT NULL,
+  pending INTEGER NOT NULL,
+  fileDue INTEGER NOT NULL,
+  stamp INTEGER NOT NULL DEFAULT 0,
+  head TEXT NOT NULL,
+  body TEXT
+`;
 const SCHEMA = `
-  CREATE TABLE IF NOT EXISTS records (
-    id TEXT PRIMARY KEY,
-    type TEXT NOT NULL,
-    bucket TEXT,
-    updatedAt INTEGER NOT NULL,
-    deleted INTEGER NOT NULL,
-    pending INTEGER NOT NULL,
-    stamp INTEGER NOT NULL DEFAULT 0,
-    head TEXT NOT NULL,
-    body TEXT
-  );
+  CREATE TABLE IF NOT EXISTS records (${RECORD_COLUMNS});
   CREATE INDEX IF NOT EXISTS recordsByBucket ON records (type, bucket);
-  CREATE INDEX IF NOT EXISTS outbox ON records (id) WHERE pending = 1;
+  CREATE INDEX IF NOT EXISTS outbox ON records (pending) WHERE pending = 1;
+  CREATE INDEX IF NOT EXISTS filesDue ON records (fileDue) WHERE fileDue = 1;
+  CREATE TABLE IF NOT EXISTS staged (${RECORD_COLUMNS});
   CREATE TABLE IF NOT EXISTS summaries (id TEXT PRIMARY KEY, name TEXT NOT NULL, sealed TEXT NOT NULL);
   CREATE INDEX IF NOT EXISTS summariesByName ON summaries (name);
   CREATE TABLE IF NOT EXISTS state (id TEXT PRIMARY KEY, sealed TEXT NOT NULL);
   PRAGMA user_version = ${FORMAT_VERSION};
 `;
 const ROWS_PER_STATEMENT = 100;
+const PAGE_ROWS = 500;
+const PAGE_BYTES = 1024 * 1024;
+const ROW_BYTES = 'octet_length(head) + ifnull(octet_length(body), 0)';
+
+/** A record that may leave the phone is always waiting to, or has. This holds for unknown types too. */
+export const TRAVELS = '(pending = 1 OR stamp > 0)';
+
+const replacing = (columns) =>
+  `ON CONFLICT (id) DO UPDATE SET ${columns.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`)}`;
+
+const STAGED_COLUMNS = ['id', 'type', 'bucket', 'updatedAt', 'deleted', 'pending', 'fileDue', 'head', 'body'];
+
+export const MOVE_STAGED_ROWS = [
+  [
+    `INSERT INTO records (${STAGED_COLUMNS}) SELECT ${STAGED_COLUMNS} FROM staged WHERE true ${replacing(STAGED_COLUMNS)}`,
+    [],
+  ],
+  ['DELETE FROM staged', []],
+];
 
 export const placeholders = (values) => `(${values.map(() => '?').join()})`;
 
@@ -33,10 +56,8 @@ export const placeholders = (values) => `(${values.map(() => '?').join()})`;
 export function upserts(table, rows) {
   return inBatches(rows, ROWS_PER_STATEMENT).map((batch) => {
     const columns = Object.keys(batch[0]);
-    const changes = columns.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
     return [
-      `INSERT INTO ${table} (${columns}) VALUES ${batch.map(() => placeholders(columns))}
-       ON CONFLICT (id) DO UPDATE SET ${changes}`,
+      `INSERT INTO ${table} (${columns}) VALUES ${batch.map(() => placeholders(columns))} ${replacing(columns)}`,
       batch.flatMap((row) => columns.map((name) => row[name])),
     ];
   });
@@ -48,9 +69,31 @@ export async function openTables(database) {
   if (version > FORMAT_VERSION) throw new AppError('common.errors.newerVault');
   if (version < FORMAT_VERSION) await database.exec(SCHEMA);
   const inTurn = pLimit(1);
+  const all = (sql, params = []) => inTurn(() => database.all(sql, params));
 
   return {
-    all: (sql, params = []) => inTurn(() => database.all(sql, params)),
+    all,
+
+    count: async (condition) => (await all(`SELECT count(*) AS count FROM records WHERE ${condition}`))[0].count,
+
+    /** @returns {Promise<{ count: number, bytes: number }>} */
+    measure: async (condition) =>
+      (await all(`SELECT count(*) AS count, total(${ROW_BYTES}) AS bytes FROM records WHERE ${condition}`))[0],
+
+    /** The records that meet a condition, oldest first, in pages of at most 1 MiB or else one record. */
+    async *pages(condition) {
+      const from = `FROM records WHERE (${condition}) AND rowid > ?`;
+      for (let after = 0; ;) {
+        const sizes = await all(`SELECT rowid, ${ROW_BYTES} AS bytes ${from} ORDER BY rowid LIMIT ${PAGE_ROWS}`, [
+          after,
+        ]);
+        if (sizes.length === 0) return;
+        let total = 0;
+        const last = sizes.filter(({ bytes }) => (total += bytes) <= PAGE_BYTES).at(-1) ?? sizes[0];
+        yield await all(`SELECT * ${from} AND rowid <= ? ORDER BY rowid LIMIT ${PAGE_ROWS}`, [after, last.rowid]);
+        after = last.rowid;
+      }
+    },
 
     /** Runs every `[sql, params]` or none. */
     commit: (statements) =>

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { copyOfLoser } from './merge.js';
 import { fieldsOf, LIVE, recordOf } from './recordTypes.js';
+import { nextRevision, storableFields } from './revisions.js';
 
 /**
  * @typedef {object} Change
@@ -11,7 +12,7 @@ import { fieldsOf, LIVE, recordOf } from './recordTypes.js';
  * @property {object | null} after
  * @property {string | null} lastBucket
  * @property {string | null} bucket
- * @property {import('./recordTypes.js').Revision} revision
+ * @property {import('./revisions.js').Revision} revision
  */
 
 /** @returns {Change} */
@@ -35,7 +36,7 @@ export const differingFields = (wanted, record) =>
   Object.fromEntries(Object.entries(fieldsOf(wanted)).filter(([name, value]) => !isEqual(value, record[name])));
 
 /** Gathers the edits of one write. Its reads see its own edits; nothing is stored until it ends. */
-export function beginTransaction({ reader, typeNamed, clock, cipher, phoneId }) {
+export function beginTransaction({ reader, typeNamed, editor }) {
   const stored = new Map();
   const staged = new Map();
 
@@ -53,19 +54,13 @@ export function beginTransaction({ reader, typeNamed, clock, cipher, phoneId }) 
   function edit(typeName, id, wantedFields) {
     const last = latest(id);
     if (last && last.type !== typeName) throw new Error(`A ${last.type} already has this ${typeName}'s id`);
+    const type = typeNamed(typeName);
     const deleted = wantedFields === null;
-    // Through JSON, so that what is kept in memory is just what a restart would read.
-    const fields = deleted ? {} : JSON.parse(JSON.stringify(typeNamed(typeName).schema.parse(wantedFields)));
+    const fields = deleted ? { ...(type.outlivesDeletion && last.fields) } : storableFields(type, wantedFields);
     if (last?.deleted === deleted && isEqual(last.fields, fields)) return recordOf(last);
-    stage({
-      id,
-      type: typeName,
-      updatedAt: Math.max(clock.now().getTime(), (last?.updatedAt ?? 0) + 1),
-      deleted,
-      editId: cipher.randomId(),
-      vector: { ...last?.vector, [phoneId]: (last?.vector[phoneId] ?? 0) + 1 },
-      fields,
-    });
+    // An unreadable record's vector is lost with it. Under a new name, this edit cannot pass for an old one.
+    const phoneId = !last && reader.isUnreadable(id) ? editor.cipher.randomId() : editor.phoneId;
+    stage(nextRevision(last ?? { id, type: typeName }, { fields, deleted }, { ...editor, phoneId }));
     return staged.get(id).after;
   }
 
@@ -95,7 +90,7 @@ export function beginTransaction({ reader, typeNamed, clock, cipher, phoneId }) 
 
     /** Creates a record, or sets these fields on the one that has `fields.id`. */
     async save(typeName, fields) {
-      const id = fields.id ?? cipher.randomId();
+      const id = fields.id ?? editor.cipher.randomId();
       if (!fields.id) stored.set(id, null);
       await load([id]);
       return edit(typeName, id, fieldsOf({ ...current(typeName, id), ...fields }));

@@ -1,17 +1,22 @@
 import pLimit from 'p-limit';
 
 import { sortBy } from '../../utils/collections.js';
+import { parkedType } from './arrivals.js';
 import { createCommitter } from './committer.js';
 import { createMediaStore } from './mediaStore.js';
+import { createMediaSweep } from './mediaSweep.js';
 import { createReader } from './reader.js';
 import { CONFLICTS, recordOf } from './recordTypes.js';
+import { createReplica } from './replica.js';
 import { createRowCodec } from './rowCodec.js';
+import { createSealedFiles } from './sealedFiles.js';
 import { openSummaries } from './summaries.js';
 import { beginTransaction, revertChanges } from './transaction.js';
+import { createTransfer } from './transfer.js';
 
 /** Joins the vault's parts. What it returns is shared with its caches: never change it in place. */
 export async function assembleVault({ tables, sealer, state, dataKey, phoneId, recordTypes, cipher, clock, chunks }) {
-  const types = new Map(recordTypes.map((type) => [type.name, type]));
+  const types = new Map([...recordTypes, parkedType].map((type) => [type.name, type]));
   function typeNamed(name) {
     if (!types.has(name)) throw new Error(`Unknown record type: ${name}`);
     return types.get(name);
@@ -20,8 +25,33 @@ export async function assembleVault({ tables, sealer, state, dataKey, phoneId, r
   const inWriteTurn = pLimit(1);
   const codec = createRowCodec({ sealer, dataKey, typeNamed });
   const reader = createReader({ tables, codec, typeNamed });
-  const summaries = await openSummaries({ tables, sealer, codec, reader, state, recordTypes, inWriteTurn });
-  const committer = createCommitter({ tables, codec, reader, summaries, typeNamed });
+  const summaries = await openSummaries({
+    tables,
+    sealer,
+    codec,
+    reader,
+    state,
+    recordTypes: [...types.values()],
+    inWriteTurn,
+  });
+  // The media that this run of the app has stored or dropped, which the sweep leaves alone.
+  const heldMedia = new Set();
+  const committer = createCommitter({ tables, codec, reader, summaries, typeNamed, heldMedia });
+  const editor = { clock, cipher, phoneId };
+  const parts = {
+    tables,
+    state,
+    chunks,
+    cipher,
+    reader,
+    summaries,
+    committer,
+    types,
+    typeNamed,
+    editor,
+    heldMedia,
+    inWriteTurn,
+  };
 
   const readInOrder = async (name) =>
     new Map(sortBy(await summaries.read(name), ([bucket]) => bucket).filter(([bucket]) => bucket !== CONFLICTS));
@@ -31,6 +61,11 @@ export async function assembleVault({ tables, sealer, state, dataKey, phoneId, r
     typeNamed,
     state,
     newId: () => cipher.randomId(),
+
+    // For backups and sync only.
+    transfer: createTransfer(parts),
+    replica: createReplica(parts),
+    sealedFiles: createSealedFiles(parts),
 
     /** Hears `{ types }`, the set of changed record types, after each commit. */
     subscribe: committer.subscribe,
@@ -74,7 +109,7 @@ export async function assembleVault({ tables, sealer, state, dataKey, phoneId, r
      */
     write: (work) =>
       inWriteTurn(async () => {
-        const { transaction, changes } = beginTransaction({ reader, typeNamed, clock, cipher, phoneId });
+        const { transaction, changes } = beginTransaction({ reader, typeNamed, editor });
         const result = await work(transaction);
         await committer.commit(changes());
         return { result, undo: () => vault.write((undoing) => revertChanges(undoing, changes())) };
@@ -86,6 +121,6 @@ export async function assembleVault({ tables, sealer, state, dataKey, phoneId, r
 
     remove: (type, id) => vault.write((transaction) => transaction.remove(type, id)),
   };
-  vault.media = createMediaStore({ chunks, cipher, records: vault });
+  vault.media = { ...createMediaStore({ ...parts, records: vault }), ...createMediaSweep(parts) };
   return vault;
 }
