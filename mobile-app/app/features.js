@@ -3,7 +3,6 @@ import backup from '../features/backup/feature.js';
 import holidays from '../features/holidays/feature.js';
 import journal from '../features/journal/feature.js';
 import journalAi from '../features/journalAi/feature.js';
-import journalMap from '../features/journalMap/feature.js';
 import journalTransfer from '../features/journalTransfer/feature.js';
 import lock from '../features/lock/feature.js';
 import memos from '../features/memos/feature.js';
@@ -41,7 +40,6 @@ export const features = [
   photos,
   memos,
   journalTransfer,
-  journalMap,
   journalAi,
   yearReview,
   ai,

@@ -1,5 +1,6 @@
 // Phone models hold about 4,000 tokens. This leaves room for the instruction and a longer answer.
 const TOKENS_PER_PIECE = 1400;
+const SHORTEST_PIECE = 60;
 
 // From the best place to split to the last resort: lines, sentences, words, characters.
 const UNITS = [/[^\n]*\n+|[^\n]+/g, /[^.!?。！？]+[.!?。！？]*\s*|[.!?。！？]+\s*/g, /\S+\s*|\s+/g, /[^]/gu];
@@ -9,16 +10,16 @@ const tokensIn = (text) => text.length / 3 + (text.replace(/[\0-\x7f]/g, '').len
 
 export const fitsModel = (text) => tokensIn(text) <= TOKENS_PER_PIECE;
 
-const fragments = (text, depth) =>
-  fitsModel(text) ? [text] : text.match(UNITS[depth]).flatMap((unit) => fragments(unit, depth + 1));
-
-/** Pieces that each fit the model, and that join up to the whole text again. */
-export function splitToFit(text) {
+function splitWithin(text, mostTokens) {
+  const fragments = (part, depth) =>
+    tokensIn(part) <= mostTokens || depth === UNITS.length
+      ? [part]
+      : part.match(UNITS[depth]).flatMap((unit) => fragments(unit, depth + 1));
   const pieces = [];
   let tokens = Infinity;
   for (const fragment of fragments(text, 0)) {
     const size = tokensIn(fragment);
-    if (tokens + size >= TOKENS_PER_PIECE) {
+    if (tokens + size >= mostTokens) {
       pieces.push('');
       tokens = 0;
     }
@@ -27,3 +28,9 @@ export function splitToFit(text) {
   }
   return pieces;
 }
+
+/** Pieces that each fit the model, and that join up to the whole text again. */
+export const splitToFit = (text) => splitWithin(text, TOKENS_PER_PIECE);
+
+/** The same, in pieces of at most half the text. A sentence or so is left whole. */
+export const splitSmaller = (text) => splitWithin(text, Math.max(SHORTEST_PIECE, tokensIn(text) / 2));

@@ -1,5 +1,5 @@
 import { AppError, Cancelled, stopIfCancelled } from '../../../utils/errors.js';
-import { buildPrompt, fitsModel, splitToFit } from '../model/index.js';
+import { buildPrompt, fitsModel, splitSmaller, splitToFit } from '../model/index.js';
 
 const SHORTEN = 'Summarise this in at most 120 words, in its own language. Keep dates, names, events and feelings.';
 
@@ -15,6 +15,21 @@ export function createConversation(aiEngine, { signal, onProgress } = {}) {
     return answer.trim();
   }
 
+  async function rework(instruction, piece) {
+    const words = piece.trim();
+    try {
+      const answer = words && (await askOnce(instruction, words));
+      return piece.replace(words, () => answer);
+    } catch (error) {
+      // Some models write far less than they can read, so those get the piece in smaller parts.
+      const parts = splitSmaller(piece);
+      if (error.messageKey !== 'ai.errors.cutShort' || parts.length === 1) throw error;
+      let answer = '';
+      for (const part of parts) answer += await rework(instruction, part);
+      return answer;
+    }
+  }
+
   async function askEachOf(instruction, texts) {
     const piecesOfTexts = texts.map(splitToFit);
     const total = piecesOfTexts.flat().length;
@@ -23,9 +38,7 @@ export function createConversation(aiEngine, { signal, onProgress } = {}) {
     for (const pieces of piecesOfTexts) {
       let answer = '';
       for (const piece of pieces) {
-        const words = piece.trim();
-        const reply = words && (await askOnce(instruction, words));
-        answer += piece.replace(words, () => reply);
+        answer += await rework(instruction, piece);
         onProgress?.((done += 1) / (total + 1));
       }
       answers.push(answer);
