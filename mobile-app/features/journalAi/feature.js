@@ -1,1 +1,4 @@
-export default {};
+import { ChatsScreen } from './screens/ChatsScreen.jsx';
+import { DailyChatScreen } from './screens/DailyChatScreen.jsx';
+
+export default { screens: { DailyChat: () => DailyChatScreen, Chats: () => ChatsScreen } };

@@ -1,1 +1,3 @@
-export default {};
+import { SurroundingsSection } from './components/SurroundingsSection.jsx';
+
+export default { settings: [{ order: 65, getSection: () => SurroundingsSection }] };

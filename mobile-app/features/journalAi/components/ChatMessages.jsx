@@ -1,0 +1,50 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, PageScroll } from '../../../components/index.js';
+import { makeStyles } from '../../../hooks/index.js';
+
+export function ChatMessages({ messages, isThinking, children }) {
+  const { t } = useTranslation();
+  const scroller = useRef(null);
+  return (
+    <PageScroll
+      ref={scroller}
+      gap="sm"
+      role="log"
+      tabIndex={0}
+      onContentSizeChange={() => scroller.current.scrollToEnd({ animated: false })}
+    >
+      <Bubble text={t('journalAi.chat.greeting')} />
+      {messages.map(({ role, text }, index) => (
+        <Bubble key={index} isMine={role === 'user'} text={text} />
+      ))}
+      {isThinking && <Bubble tone="faint" text={t('ai.thinking')} />}
+      {children}
+    </PageScroll>
+  );
+}
+
+function Bubble({ isMine, text, tone = isMine ? 'onPrimary' : 'text' }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bubble, isMine ? styles.mine : styles.theirs]}>
+      <AppText selectable tone={tone}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+  bubble: { maxWidth: '85%', paddingHorizontal: space.md, paddingVertical: 12, borderRadius: radius.lg, ...shadow.sm },
+  mine: { alignSelf: 'flex-end', borderBottomRightRadius: space.sm, backgroundColor: colors.primary },
+  theirs: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

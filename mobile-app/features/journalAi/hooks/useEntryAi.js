@@ -1,0 +1,42 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
+import TextQuote from 'lucide-react-native/icons/text-quote';
+import { useTranslation } from 'react-i18next';
+
+import { useSnackbar } from '../../../hooks/index.js';
+import { docFromText, plainTextOf } from '../../../utils/richText/index.js';
+import { useAi } from '../../ai/index.js';
+import { INSTRUCTIONS } from '../model/index.js';
+
+const ICONS = { question: MessageCircleMore, reflection: Lightbulb, entrySummary: TextQuote };
+
+// A quote sets the model's words apart from the writer's, with a fresh line to go on from.
+const quoted = (text) => ({
+  type: 'doc',
+  content: [{ type: 'blockquote', content: docFromText(text).content }, { type: 'paragraph' }],
+});
+
+/** AI for the entry in an editor. Call `openMenu`, and render `<AiReviewSheet ai={ai} />`. */
+export function useEntryAi(editor) {
+  const { t } = useTranslation();
+  const show = useSnackbar();
+  const ai = useAi();
+
+  async function start(kind) {
+    const text = plainTextOf(await editor.current.flush()).trim();
+    if (!text) return show({ message: t('journalAi.writeFirst'), isError: true });
+    return ai.review({
+      title: t(`journalAi.actions.${kind}`),
+      keepLabel: t('journalAi.addToEntry'),
+      work: ({ ask }) => ask(INSTRUCTIONS[kind], text),
+      onKeep: (answer) => editor.current.insert(quoted(answer)),
+    });
+  }
+
+  const actions = Object.entries(ICONS).map(([kind, icon]) => ({
+    icon,
+    label: t(`journalAi.actions.${kind}`),
+    onPress: () => start(kind),
+  }));
+  return { ai, openMenu: () => ai.menu({ title: t('journalAi.title'), actions }) };
+}

@@ -1,0 +1,69 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BlankSlate,
+  Column,
+  GroupedRow,
+  IconButton,
+  ListRow,
+  Loaded,
+  Page,
+  PageList,
+  Row,
+} from '../../../components/index.js';
+import { useAction, useFormats, useScreens, useToday, useVault, useVaultQuery } from '../../../hooks/index.js';
+import { loadChatRows } from '../services/index.js';
+
+export function ChatsScreen() {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const act = useAction();
+  const formats = useFormats();
+  const screens = useScreens();
+  const today = useToday();
+  const query = useVaultQuery(['journalAi', 'chats'], loadChatRows);
+  const startChat = { label: t('journalAi.chat.today'), onPress: () => screens.replace('DailyChat') };
+
+  const renderChat = ({ item: { id, day, opening }, index }) => (
+    <GroupedRow first={index === 0} last={index === query.data.length - 1}>
+      <Row gap="none">
+        <Column grow>
+          <ListRow
+            icon={MessageCircle}
+            title={formats.relativeDay(day, today)}
+            detail={opening}
+            trailing={null}
+            onPress={() => screens.replace('DailyChat', { id })}
+          />
+        </Column>
+        <IconButton
+          variant="plain"
+          icon={Trash}
+          label={t('journalAi.chat.delete', { opening })}
+          onPress={() => act(() => vault.remove('chat', id), t('journalAi.chat.deleted'))}
+        />
+      </Row>
+    </GroupedRow>
+  );
+  const blank = (
+    <BlankSlate
+      icon={MessageCircle}
+      title={t('journalAi.chat.empty.title')}
+      message={t('journalAi.chat.empty.message')}
+      action={startChat}
+    />
+  );
+
+  return (
+    <Page title={t('journalAi.chat.all')} actions={<IconButton icon={Plus} {...startChat} />}>
+      <Loaded query={query}>
+        {(rows) => (
+          <PageList data={rows} keyExtractor={({ id }) => id} renderItem={renderChat} ListEmptyComponent={blank} />
+        )}
+      </Loaded>
+    </Page>
+  );
+}
