@@ -1,0 +1,89 @@
+import BookX from 'lucide-react-native/icons/book-x';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import Images from 'lucide-react-native/icons/images';
+import Mic from 'lucide-react-native/icons/mic';
+import Video from 'lucide-react-native/icons/video';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Notice, RowGroup } from '../../../components/index.js';
+import { useErrorText, useFormats, useLook } from '../../../hooks/index.js';
+import { groupBy } from '../../../utils/collections.js';
+import { TransferHero } from './TransferHero.jsx';
+
+const ICONS = {
+  video: Video,
+  pdfAttachment: FileText,
+  missing: CloudOff,
+  unreadable: FileX,
+  undated: CalendarOff,
+  journal: BookX,
+};
+const MOST_NAMED = 4;
+
+export function ImportReport({ report: { entries, photos, memos, alreadyHere, leftBehind, stoppedBy } }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const formats = useFormats();
+  const counted = (key, count) => t(key, { count, number: formats.number(count) });
+  const isAllOld = entries === 0 && alreadyHere > 0 && !stoppedBy;
+  const sentences = [
+    alreadyHere > 0 && counted('journalTransfer.report.alreadyHere', alreadyHere),
+    stoppedBy && t('journalTransfer.report.stopped'),
+  ];
+
+  return (
+    <>
+      <TransferHero
+        icon={stoppedBy ? CirclePause : CircleCheck}
+        title={isAllOld ? t('journalTransfer.report.nothingNew') : counted('journalTransfer.report.entries', entries)}
+        message={sentences.filter(Boolean).join(' ')}
+      />
+      {stoppedBy?.messageKey && <Notice tone="danger" message={errorText(stoppedBy)} />}
+      {photos + memos > 0 && (
+        <RowGroup title={t('journalTransfer.report.brought')}>
+          {photos > 0 && <ListRow icon={Images} title={counted('journalTransfer.photos', photos)} />}
+          {memos > 0 && <ListRow icon={Mic} title={counted('journalTransfer.memos', memos)} />}
+        </RowGroup>
+      )}
+      {leftBehind.length > 0 && (
+        <RowGroup title={t('journalTransfer.report.notBrought')} note={t('journalTransfer.report.keepExport')}>
+          {[...groupBy(leftBehind, ({ reason }) => reason)].map(([reason, items]) => (
+            <LeftBehindRow
+              key={reason}
+              reason={reason}
+              items={items}
+              title={counted(`journalTransfer.leftBehind.${reason}.count`, items.length)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+function LeftBehindRow({ reason, items, title }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { colors } = useLook();
+  const names = [
+    ...new Set(items.flatMap(({ day, name }) => (day ? formats.day(day, 'shortWithYear') : (name ?? [])))),
+  ];
+  const more = names.length - MOST_NAMED;
+  const where = [
+    ...names.slice(0, MOST_NAMED),
+    ...(more > 0 ? [t('journalTransfer.report.more', { count: more })] : []),
+  ].join(' · ');
+  return (
+    <ListRow
+      icon={ICONS[reason]}
+      color={colors.warning}
+      title={title}
+      detail={`${t(`journalTransfer.leftBehind.${reason}.why`)}\n${where}`.trim()}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { useJournalTransfer } from './hooks/useJournalTransfer.js';

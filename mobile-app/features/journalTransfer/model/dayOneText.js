@@ -1,0 +1,47 @@
+import { docFromMarkdown } from '../../../utils/richText/index.js';
+import { markdownOfRuns, runsOf, withHighlights } from './dayOneRichText.js';
+
+const MEDIA_LINK = /!?\[((?:\\.|[^[\]\\\n])*)\]\(dayone-moment:\/+(?:(\w+)\/)?([^)\s]*)\)/g;
+const CODE = /(^```[^\n`]*\n[^]*?^```$|`[^`\n]*[^`\n\\]`)/m;
+const BETWEEN_CODE_LINES = /\n```\n+```\n/g;
+const BARE_ADDRESS = /(\]\()?(?:https?:\/\/|www\\?\.)\S+/g;
+const PROSE_INDENT = /\n[ \t]+(?![ \t]|[-*+] |\d+[.)] )/g;
+
+const unescaped = (text) => text.replace(/\\([!-/:-@[-`{-~])/g, '$1');
+
+/** The photos, recordings, videos and PDFs that an entry's text points to, in order. */
+export const mediaLinksOf = (text = '') =>
+  [...text.matchAll(MEDIA_LINK)].map(([, caption, kind = 'photo', identifier]) => ({
+    kind,
+    identifier,
+    caption: unescaped(caption),
+  }));
+
+const tidyProse = (markdown) =>
+  markdown
+    .replace(/!\[\]\((https?:[^)\s]+)\)/g, '$1')
+    .replace(BARE_ADDRESS, (address, isInLink) => (isInLink ? address : unescaped(address)))
+    // A paragraph that starts with a tab is prose, not code.
+    .replace(PROSE_INDENT, '\n');
+
+/** Day One escapes punctuation inside code too. Its rich text tells those backslashes from the writer's own. */
+function tidyCode(code, written) {
+  const isWritten = (line) => written.includes(line.replace(/^`|`$/g, ''));
+  return code.replace(/.+/g, (line) => (!isWritten(line) && isWritten(unescaped(line)) ? unescaped(line) : line));
+}
+
+/** An entry's text as a document. */
+export function bodyOf({ text, richText }) {
+  const runs = runsOf(richText);
+  const written = runs.map((run) => run.text).join('');
+  const markdown = (text ?? markdownOfRuns(runs))
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/[\u200b\ufeff\ufffc]/g, '')
+    .replace(MEDIA_LINK, '')
+    // Each line of a code block comes fenced by itself.
+    .replace(BETWEEN_CODE_LINES, '\n')
+    .split(CODE)
+    .map((part, index) => (index % 2 ? tidyCode(part, written) : tidyProse(part)))
+    .join('');
+  return withHighlights(docFromMarkdown(markdown.trim()), runs);
+}

@@ -1,0 +1,2 @@
+export { exportMarkdown } from './exportMarkdown.js';
+export { importDayOne } from './importDayOne.js';
