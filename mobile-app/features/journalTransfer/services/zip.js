@@ -1,5 +1,5 @@
-// The build of zip.js with no WebAssembly. It needs only the web streams that Expo gives Hermes.
-import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
+// A phone gets zip.js's React Native build, which needs only the web streams that Expo gives Hermes.
+import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js';
 
 import { sourceOfBytes, textToBytes } from '../../../utils/bytes.js';
 
