@@ -1,0 +1,2 @@
+export { TemplateSheet } from './components/TemplateSheet.jsx';
+export { useSaveAsTemplate } from './hooks/useSaveAsTemplate.js';

@@ -1,0 +1,11 @@
+export {
+  deleteTemplate,
+  duplicateTemplate,
+  loadDefaultTemplate,
+  loadTemplates,
+  orderTemplates,
+  restoreBuiltIns,
+  saveTemplate,
+  weekdayTemplatesSetting,
+} from './library.js';
+export { loadPlaceholderValues } from './values.js';
