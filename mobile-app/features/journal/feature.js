@@ -1,7 +1,27 @@
-import TabIcon from 'lucide-react-native/icons/book-open';
+import BookOpen from 'lucide-react-native/icons/book-open';
 
+import { JournalSettings } from './components/ReminderRows.jsx';
+import { firstLineOf } from './model/index.js';
+import { EntryEditorScreen } from './screens/EntryEditorScreen.jsx';
+import { JournalMonthScreen } from './screens/JournalMonthScreen.jsx';
 import { JournalScreen } from './screens/JournalScreen.jsx';
+import { OnThisDayScreen } from './screens/OnThisDayScreen.jsx';
+import { journalReminders, searchEntries } from './services/index.js';
+
+const named = { icon: BookOpen, labelKey: 'common.tabs.journal' };
+
+const titleOf = (entry, { formats }) =>
+  [formats.day(entry.day, 'shortWithYear'), firstLineOf(entry)].filter(Boolean).join(' · ');
 
 export default {
-  tab: { order: 20, name: 'Journal', icon: TabIcon, labelKey: 'common.tabs.journal', getScreen: () => JournalScreen },
+  tab: { order: 20, name: 'Journal', ...named, getScreen: () => JournalScreen },
+  screens: {
+    EntryEditor: () => EntryEditorScreen,
+    JournalMonth: () => JournalMonthScreen,
+    OnThisDay: () => OnThisDayScreen,
+  },
+  settings: [{ order: 60, getSection: () => JournalSettings }],
+  reminders: [journalReminders],
+  search: [{ order: 20, ...named, find: searchEntries }],
+  trash: [{ type: 'entry', ...named, titleOf }],
 };

@@ -42,6 +42,8 @@ export const entryType = defineRecordType(
       templateId: orNull(z.string()),
       chatId: orNull(z.string()),
       importedFrom: z.string().optional(),
+      // Media that an imported export lacked, for a later import to fill in.
+      awaitedFiles: z.array(z.string()).optional(),
     },
     describe: (entry) => firstLineOf(entry),
     bucket: (entry) => monthOf(entry.day),

@@ -1,6 +1,7 @@
-import { createMatcher, findIds } from '../../../services/search/index.js';
+import { createMatcher, findIds, warmSearch } from '../../../services/search/index.js';
 import { groupBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
+import { loadPlaces } from '../../places/services/index.js';
 import { loadTags } from '../../tags/services/index.js';
 import { firstLineOf, isNarrowed, newestFirst, NO_FILTERS, passesFilters, searchableTextOf } from '../model/index.js';
 import { loadMonth } from './entries.js';
@@ -18,9 +19,9 @@ function sortedRows(rowsById) {
 async function loadQueryTest(vault, query, tags) {
   if (query.trim() === '') return () => true;
   const matcher = createMatcher(query);
-  const [ids, places] = await Promise.all([findIds(vault, 'entry', matcher), vault.list('place')]);
+  const [ids, places] = await Promise.all([findIds(vault, 'entry', matcher), loadPlaces(vault)]);
   const named = (records) => records.filter(({ name }) => matcher.matchesText(name)).map(({ id }) => id);
-  const found = new Set([...ids, ...named(places), ...named(tags.all).flatMap(tags.idsOf)]);
+  const found = new Set([...ids, ...named(places.named()), ...named(tags.all).flatMap(tags.idsOf)]);
   return (row) => found.has(row.id) || found.has(row.placeId) || row.tagIds.some((id) => found.has(id));
 }
 
@@ -36,6 +37,12 @@ export async function findRows(vault, filters) {
     .flatMap((rowsById) =>
       sortedRows(rowsById).filter((row) => answersQuery(row) && passesFilters(row, filters, tags)),
     );
+}
+
+/** Opens all that a search needs while its first letter is still being typed. */
+export function warmFinding(vault) {
+  warmSearch(vault, 'entry');
+  findRows(vault, NO_FILTERS).catch(() => {});
 }
 
 async function loadNewest(vault, limit) {

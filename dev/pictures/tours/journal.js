@@ -1,0 +1,89 @@
+import { button, field, openApp, openFromDrawer, openTab, option, sheet, shown, tap } from '../../browser/driver.js';
+
+const NOW = '2027-03-10T20:15';
+
+async function tourEmpty(page, scene) {
+  await openApp(page, { now: NOW });
+  await openTab(page, 'Journal');
+  await button(page, 'Write your first entry').waitFor();
+  await scene('empty');
+  await tap(page, 'More');
+  await scene('menu');
+  await tap(page, 'Year in Review');
+  await scene('year-empty');
+  await tap(page, 'Back');
+  await openFromDrawer(page, 'Recently deleted');
+  await scene('trash-empty');
+  await tap(page, 'Back');
+  await tap(page, 'New entry');
+  await field(page, 'Entry text').waitFor();
+  await scene('new-entry');
+}
+
+async function tourFinding(page, scene) {
+  await button(page, /^Eight miles/).waitFor();
+  await scene('list');
+  await button(page, /^They want a lawn/).evaluate((card) => card.scrollIntoView({ block: 'center' }));
+  await scene('cards');
+  await field(page, 'Search your journal').fill('theo');
+  await shown(page, /entries found/).waitFor();
+  await scene('search');
+  await tap(page, 'Filters');
+  await tap(sheet(page), 'Starred');
+  await tap(sheet(page), 'Rough');
+  await scene('filters');
+  await tap(page, 'Done');
+  await scene('no-matches');
+  await tap(page, 'Show all entries');
+  await tap(page, /^On this day/);
+  await button(page, /^My name on a door/).waitFor();
+  await scene('on-this-day');
+  await tap(page, 'Back');
+  await option(page, 'Calendar').click();
+  await button(page, 'Add another entry').waitFor();
+  await scene('calendar');
+}
+
+async function tourEntry(page, scene) {
+  await tap(page, /^Tuesday, March 9, 2027/);
+  await tap(page, /^The tiles came/);
+  await field(page, 'Entry text').waitFor();
+  await scene('entry');
+  await button(page, 'Earlier entry').scrollIntoViewIfNeeded();
+  await scene('entry-foot');
+  await tap(page, 'More');
+  await scene('entry-menu');
+  await tap(page, 'Delete entry');
+  await openFromDrawer(page, 'Recently deleted');
+  await scene('trash');
+  await tap(page, 'Back');
+}
+
+async function tourYear(page, scene) {
+  await openFromDrawer(page, 'Year in Review');
+  await tap(page, 'Previous year');
+  await shown(page, 'In 2026 you wrote').waitFor();
+  await scene('year');
+  for (const [name, heading] of [
+    ['year-moods', 'Moments'],
+    ['year-days', 'Day by day'],
+    ['year-places', 'Where you wrote'],
+  ]) {
+    await shown(page, heading).evaluate((title) => title.scrollIntoView());
+    await scene(name);
+  }
+  await tap(page, 'Back');
+}
+
+export default async function tour(page, scene) {
+  await tourEmpty(page, scene);
+  await openApp(page, { sample: 'week', only: 'journal' });
+  await openTab(page, 'Journal');
+  await tourFinding(page, scene);
+  await tourYear(page, scene);
+  await tourEntry(page, scene);
+  await tap(page, 'More');
+  await tap(page, 'Daily reminder');
+  await page.getByRole('switch', { name: 'Remind me to write' }).click();
+  await scene('reminder');
+}

@@ -1,0 +1,22 @@
+import Hash from 'lucide-react-native/icons/hash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../../../components/index.js';
+import { TagSheet, useTags } from '../../../tags/index.js';
+
+export function TagChips({ value, onChange }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const tags = useTags().of(value);
+  const open = () => setIsOpen(true);
+  return (
+    <>
+      {tags.map(({ id, name }) => (
+        <Chip key={id} icon={Hash} label={name} spokenLabel={t('journal.editor.tag', { name })} onPress={open} />
+      ))}
+      {tags.length === 0 && <Chip icon={Hash} label={t('journal.editor.addTags')} onPress={open} />}
+      <TagSheet open={isOpen} onClose={() => setIsOpen(false)} value={value} onChange={onChange} />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionButton,
+  Chip,
+  ChipRow,
+  Column,
+  IconButton,
+  Labelled,
+  Row,
+  SearchField,
+  Sheet,
+} from '../../../../components/index.js';
+import { makeStyles, useVault } from '../../../../hooks/index.js';
+import { filterCount, NO_FILTERS } from '../../model/index.js';
+import { warmFinding } from '../../services/index.js';
+import { useFilterChips } from './useFilterChips.jsx';
+
+/** The search and filters that the list, the calendar and the map share. `onChange` is a state's setter. */
+export function FilterBar({ filters, onChange }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const vault = useVault();
+  const [isOpen, setIsOpen] = useState(false);
+  const groups = useFilterChips(filters, onChange);
+  const chosen = Object.values(groups).flatMap((chips) => chips.filter(({ selected }) => selected));
+  const clear = () => onChange(({ query }) => ({ ...NO_FILTERS, query }));
+  return (
+    <Column gap="xs">
+      <Row>
+        <SearchField
+          label={t('journal.search')}
+          value={filters.query}
+          onChange={(query) => onChange((last) => ({ ...last, query }))}
+          onFocus={() => warmFinding(vault)}
+          style={styles.search}
+        />
+        <IconButton
+          icon={ListFilter}
+          label={t('journal.filters.title')}
+          active={filterCount(filters) > 0}
+          onPress={() => setIsOpen(true)}
+          style={styles.opener}
+        />
+      </Row>
+      {chosen.length > 0 && (
+        <ChipRow scroll>
+          {chosen.map(({ id, toggle, ...chip }) => (
+            <Chip key={id} {...chip} onRemove={toggle} />
+          ))}
+        </ChipRow>
+      )}
+      <FilterSheet
+        open={isOpen}
+        groups={groups}
+        onClear={filterCount(filters) > 0 && clear}
+        onClose={() => setIsOpen(false)}
+      />
+    </Column>
+  );
+}
+
+function FilterSheet({ open, groups, onClear, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      open={open}
+      title={t('journal.filters.title')}
+      onClose={onClose}
+      actions={onClear && <ActionButton variant="plain" compact label={t('common.clear')} onPress={onClear} />}
+    >
+      {Object.entries(groups)
+        .filter(([, chips]) => chips.length > 0)
+        .map(([group, chips]) => (
+          <Labelled key={group} label={t(`journal.filters.${group}`)}>
+            <ChipRow>
+              {chips.map(({ id, toggle, ...chip }) => (
+                <Chip key={id} {...chip} onPress={toggle} />
+              ))}
+            </ChipRow>
+          </Labelled>
+        ))}
+      <ActionButton label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ sizes }) => ({
+  search: { flex: 1 },
+  opener: { width: sizes.control, height: sizes.control },
+}));

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Segments } from '../../../../components/index.js';
+import { space } from '../../../../constants/theme.js';
+import { monthOf } from '../../../../utils/dates/index.js';
+import { PhotoGrid } from '../../../photos/index.js';
+import { NO_FILTERS } from '../../model/index.js';
+import { FilterBar } from '../filters/FilterBar.jsx';
+import { OnThisDayCard } from '../home/OnThisDayCard.jsx';
+import { OtherStarts } from '../home/OtherStarts.jsx';
+import { StreakPanel } from '../home/StreakPanel.jsx';
+import { EntryCalendar } from './EntryCalendar.jsx';
+import { EntryList } from './EntryList.jsx';
+import { FilteredMap } from './FilteredMap.jsx';
+
+const VIEWS = ['list', 'calendar', 'photos', 'map'];
+
+/** The four ways to look through a journal that has entries. */
+export function JournalViews({ writtenDays }) {
+  const { t } = useTranslation();
+  const [view, setView] = useState('list');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [calendarFocus, setCalendarFocus] = useState(null);
+  const filtering = { filters, filterBar: <FilterBar filters={filters} onChange={setFilters} /> };
+
+  function showDay(day) {
+    setCalendarFocus({ month: monthOf(day), day });
+    setView('calendar');
+  }
+
+  const welcome = (
+    <>
+      <StreakPanel writtenDays={writtenDays} onShowDay={showDay} />
+      <OtherStarts />
+      <OnThisDayCard writtenDays={writtenDays} />
+    </>
+  );
+
+  return (
+    <>
+      <Segments
+        label={t('journal.views.label')}
+        options={VIEWS.map((value) => ({ value, label: t(`journal.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+        style={styles.views}
+      />
+      {view === 'list' && <EntryList {...filtering} welcome={welcome} onClearFilters={() => setFilters(NO_FILTERS)} />}
+      {view === 'calendar' && <EntryCalendar {...filtering} focus={calendarFocus} onFocus={setCalendarFocus} />}
+      {view === 'photos' && <PhotoGrid />}
+      {view === 'map' && <FilteredMap {...filtering} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ views: { marginHorizontal: space.md, marginVertical: 2 } });
