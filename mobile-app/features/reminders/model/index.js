@@ -1,1 +1,3 @@
+export { isOnItsWay, MOST_PENDING, planNotifications } from './plan.js';
 export { reminderTitlesSetting } from './settings.js';
+export { zonedClock } from './zonedClock.js';

@@ -1,0 +1,2 @@
+export { itemReminders } from './itemReminders.js';
+export { reschedule } from './reschedule.js';
