@@ -3,20 +3,15 @@ import { ALL_DAY_RULES, DAY_PART_RULES, DAY_RULES } from './rules/days.js';
 import { DURATION_RULES } from './rules/durations.js';
 import { takePriority, takeTags } from './rules/marks.js';
 import { takeKnownPlace, takeNamedPlace } from './rules/places.js';
+import { takeReminder } from './rules/reminders.js';
 import { REPEAT_END_RULES, REPEAT_RULES, REPEAT_START_RULES } from './rules/repeats.js';
 import { TIME_RULES } from './rules/times.js';
 import { settleSchedule } from './schedule/schedule.js';
-import { createSentence, sureIf } from './sentence/sentence.js';
+import { createSentence } from './sentence/sentence.js';
 import { titleWithout } from './sentence/title.js';
-import { phrase } from './terms/phrases.js';
 
 // Where 3/4 is in March. Languages that write the year first also put the month before the day.
 const MONTH_FIRST = /^(?:en|fil|(?:ja|ko|zh|hu|lt|mn)\b.*|en-(?:US|CA|PH|PR|GU|VI|AS|MP|ZA)\b.*|fil-PH)$/i;
-
-const REMINDER_RULES = [
-  { term: phrase`remind me(?: to| about| that)?`.means(() => true), trust: (around) => sureIf(around.opens) },
-];
-const AFTER_REMINDER_RULES = [{ term: phrase`to|about`.means(() => true), trust: (around) => sureIf(around.opens) }];
 
 /** The order matters: "every Friday" goes before "Friday", and "May 5" before "5-7pm". */
 function takeWhen(sentence) {
@@ -67,17 +62,11 @@ export function parseQuickAdd(text, { now, locale = 'en-US', dismissed = [], kno
   const when = takeWhen(sentence);
   const place = knownPlace ?? takeNamedPlace(sentence, knownPlaces);
   const schedule = settleSchedule({ ...when, title: sentence.copy }, { now, assumed });
-  const remind = Boolean(schedule.date && sentence.take('remind', REMINDER_RULES));
-  if (remind) sentence.take('remind', AFTER_REMINDER_RULES);
-
-  const lastDate = (!schedule.rrule && when.day?.lastDate) || null;
-  const isEvent = (schedule.time && schedule.durationMin) || lastDate || when.allDay;
+  const remind = Boolean(schedule.date && (takeReminder(sentence) || assumed.remind));
   const spans = sentence.spans.sort((first, second) => first.start - second.start);
   return {
     title: titleWithout(text, spans),
-    kind: assumed.kind ?? (isEvent ? 'event' : 'task'),
     ...schedule,
-    lastDate,
     place: place ?? assumed.place ?? null,
     tags,
     priority: priority ?? assumed.priority ?? 0,

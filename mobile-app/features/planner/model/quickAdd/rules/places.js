@@ -1,6 +1,6 @@
-import { TAKEN } from '../sentence/sentence.js';
 import { surroundingsOf } from '../sentence/surroundings.js';
 import { CONNECTIVES, wordSet } from '../sentence/vocabulary.js';
+import { TAKEN } from '../sentence/workingCopy.js';
 import { leadingName, positionsOf } from './marks.js';
 
 const WORD = /^ *([\p{L}\p{N}&][\p{L}\p{M}\p{N}_&'’+-]*(?:\.\p{L}+)*)(\.?)/u;

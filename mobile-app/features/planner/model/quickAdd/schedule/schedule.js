@@ -2,12 +2,14 @@ import {
   addDays,
   addMinutes,
   dayOf,
+  localDay,
   localWallClock,
   minutesOf,
   timeOf,
   wallClock,
 } from '../../../../../utils/dates/index.js';
 import { nextOccurrences, readRule, writeRule } from '../../../../../utils/repeats/index.js';
+import { period } from '../terms/calendar.js';
 import { endedBy, ruleOf } from './repeatRule.js';
 import { minutesUntil, startMinutes, USUAL_MINUTES } from './timeOfDay.js';
 
@@ -15,14 +17,33 @@ const MINUTE_MS = 60_000;
 
 const momentAt = (day, minutes) => addMinutes(wallClock(day, '00:00'), minutes);
 
+/** "In 40 min" as a day and a time. It counts real minutes, also across a clock change. */
+function withWaitSpelledOut(found, now) {
+  if (!found.time?.wait) return found;
+  const then = localWallClock(new Date(now.getTime() + found.time.wait * MINUTE_MS));
+  return {
+    ...found,
+    day: { date: dayOf(then) },
+    time: { start: { minutes: minutesOf(timeOf(then)), half: 'counted' } },
+  };
+}
+
+/** A run of days with hours, as in "June 5-7 9am-5pm", happens on each of them. */
+function withRunAsRepeat(found) {
+  const { day, time, cycle } = found;
+  if (!day?.lastDate || !(time || cycle)) return found;
+  return { ...found, day: { date: day.date }, cycle: cycle ?? period('day'), ending: { until: () => day.lastDate } };
+}
+
 /** Minutes from the start of the item's day, or undefined if it has no time. */
-function minutesIntoDay({ time, part, title }, { namedDay, repeats, moment, assumed }) {
-  const mayBeToday = !repeats && (namedDay ?? dayOf(moment)) === dayOf(moment);
-  if (time) return startMinutes(time, { part, title, nowMinutes: mayBeToday ? minutesOf(timeOf(moment)) : null });
+function minutesIntoDay({ time, part, day, cycle, title }, { namedDay, rule, moment, assumed }) {
+  const isToday = !rule && (namedDay ?? dayOf(moment)) === dayOf(moment);
+  const nowMinutes = isToday ? minutesOf(timeOf(moment)) : null;
+  const namedPart = part ?? day?.part ?? cycle?.part;
+  if (time) return startMinutes(time, { part: namedPart, title, nowMinutes });
   if (assumed.time) return minutesOf(assumed.time);
-  const usual = USUAL_MINUTES[part];
   // "This morning", typed at ten, is not overdue at once.
-  return usual && namedDay && !repeats && momentAt(namedDay, usual) < moment ? undefined : usual;
+  return namedDay && USUAL_MINUTES[namedPart] < nowMinutes ? undefined : USUAL_MINUTES[namedPart];
 }
 
 /** The first two days from `day` on which the item could fall. A repeat's interval counts from its first. */
@@ -32,28 +53,14 @@ function possibleDays(day, rule) {
   return nextOccurrences(writeRule({ ...rule, interval: 1, count: null, until: null }), day, 2);
 }
 
-/**
- * Puts the phrases of a sentence together as `{ date, time, durationMin, rrule }`.
- * `assumed` has values for the fields that the sentence leaves open.
- */
-export function settleSchedule(found, { now, assumed }) {
-  const { day, cycle, ending } = found;
-  const moment = localWallClock(now);
-  if (found.time?.wait) {
-    const then = localWallClock(new Date(now.getTime() + found.time.wait * MINUTE_MS));
-    return settleSchedule(
-      { ...found, time: undefined },
-      { now, assumed: { ...assumed, date: dayOf(then), time: timeOf(then) } },
-    );
-  }
-
-  const rule = cycle ? ruleOf(cycle, day) : assumed.rrule && readRule(assumed.rrule);
+function settleTimes(found, moment, assumed) {
+  const { day, time, length, cycle, ending } = found;
+  const assumedRule = assumed.rrule ? readRule(assumed.rrule) : null;
+  const rule = cycle ? ruleOf(cycle, day) : assumedRule;
   const namedDay = day?.date ?? cycle?.date ?? assumed.date;
-  const part = found.part ?? day?.part ?? cycle?.part;
-  const minutes = minutesIntoDay({ ...found, part }, { namedDay, repeats: Boolean(rule), moment, assumed });
+  const minutes = minutesIntoDay(found, { namedDay, rule, moment, assumed });
   const hasTime = minutes !== undefined;
-  const rangeMin = found.time?.end && minutesUntil(minutes, found.time.end);
-  const durationMin = rangeMin ?? found.length ?? assumed.durationMin ?? null;
+  const durationMin = (time?.end && minutesUntil(minutes, time.end)) ?? length ?? assumed.durationMin ?? null;
   if (!namedDay && !rule && !hasTime) return { date: null, time: null, durationMin, rrule: null };
 
   const earliest = namedDay ?? dayOf(moment);
@@ -63,6 +70,19 @@ export function settleSchedule(found, { now, assumed }) {
     date: dayOf(start),
     time: hasTime ? timeOf(start) : null,
     durationMin,
-    rrule: rule ? writeRule(ending ? endedBy(rule, ending, dayOf(start)) : rule) : null,
+    rrule: rule && writeRule(ending ? endedBy(rule, ending, dayOf(start)) : rule),
   };
+}
+
+/**
+ * Puts the phrases of a sentence together as `{ kind, date, lastDate, time, durationMin, rrule }`.
+ * `assumed` has values for the fields that the sentence leaves open.
+ */
+export function settleSchedule(phrases, { now, assumed }) {
+  const found = withRunAsRepeat(withWaitSpelledOut(phrases, now));
+  const times = settleTimes(found, localWallClock(now), assumed);
+  const lastDate = (!times.time && found.day?.lastDate) || null;
+  const kind = assumed.kind ?? ((times.time && times.durationMin) || lastDate || found.allDay ? 'event' : 'task');
+  if (kind === 'task') return { kind, ...times, lastDate: null };
+  return { kind, ...times, date: times.date ?? localDay(now), lastDate };
 }

@@ -1,6 +1,6 @@
 import { compile } from '../terms/phrases.js';
 import { surroundingsOf } from './surroundings.js';
-import { overwrite, workingCopy } from './workingCopy.js';
+import { overwrite, TAKEN, workingCopy } from './workingCopy.js';
 
 /** How far a rule trusts that its words say when. Where a field has several phrases, the most trusted wins. */
 export const [NO, DOUBTFUL, LIKELY, SURE] = [0, 1, 2, 3];
@@ -12,9 +12,6 @@ export const sureIf = (condition) => (condition ? SURE : NO);
  * @property {import('../terms/phrases.js').Term} term
  * @property {(around: object, value: any) => number} [trust] Sure by default. See `surroundingsOf`.
  */
-
-/** Stands for a character that has been understood. */
-export const TAKEN = '¦';
 
 // A phrase is whole words, and no piece of "Monday's", "3.12.1", "half-day", "5%" or 3/4".
 const WORD_START = String.raw`(?<![\w#+])(?=[\w@~(½¼¾.])(?<!\w[-/.:']|\d,)`;

@@ -1,7 +1,10 @@
 import { SET_PHRASES } from './vocabulary.js';
 
 /** Stands for a character of a word that is never read. */
-export const OPAQUE = '_';
+const OPAQUE = '_';
+
+/** Stands for a character that has been understood, or dismissed. */
+export const TAKEN = '¦';
 
 const FULL_WIDTH_OFFSET = 0xfee0;
 
@@ -36,5 +39,5 @@ export function workingCopy(text, dismissed) {
     (copy, pattern) => copy.replace(pattern, ({ length }) => OPAQUE.repeat(length)),
     plain,
   );
-  return dismissed.reduce((copy, range) => overwrite(copy, range, '·'), guarded);
+  return dismissed.reduce((copy, range) => overwrite(copy, range, TAKEN), guarded);
 }

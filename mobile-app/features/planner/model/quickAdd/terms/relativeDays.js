@@ -13,7 +13,7 @@ import {
 import { COUNT, ORDINAL } from './numbers.js';
 import { oneOf, phrase, words } from './phrases.js';
 
-const [SUNDAY, MONDAY, FRIDAY, SATURDAY] = [0, 1, 5, 6];
+const [MONDAY, FRIDAY, SATURDAY] = [1, 5, 6];
 
 const notBefore = (today, day) => (day < today ? today : day);
 

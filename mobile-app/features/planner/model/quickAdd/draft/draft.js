@@ -1,0 +1,91 @@
+/**
+ * All that a person has done in the sheet so far.
+ * @typedef {object} Draft
+ * @property {string} text
+ * @property {number} caret Where their last edit ended.
+ * @property {{ start: number, end: number }[]} dismissed Words that they turned back into title.
+ * @property {object} assumed Values that they picked, or that came with the sheet. Typed words win over these.
+ *
+ * @typedef {(draft: Draft) => import('../parseQuickAdd.js').Understanding} Reader
+ */
+
+// One phrase can set several of these, as "tonight at 8" and "2-3pm" do.
+const ENTANGLED = ['date', 'time', 'durationMin'];
+
+/** @returns {Draft} */
+export const startDraft = (assumed = {}) => ({ text: '', caret: 0, dismissed: [], assumed });
+
+/** Dismissed words move with the text around them, and are read afresh once they are edited. */
+export function withReplaced(draft, { start, end }, words) {
+  const shift = words.length - (end - start);
+  const dismissed = draft.dismissed
+    .filter((range) => range.end <= start || range.start >= end)
+    .map((range) => (range.end <= start ? range : { start: range.start + shift, end: range.end + shift }));
+  const text = draft.text.slice(0, start) + words + draft.text.slice(end);
+  return { ...draft, text, caret: start + words.length, dismissed };
+}
+
+export function withText(draft, text) {
+  const last = draft.text;
+  const shorter = Math.min(last.length, text.length);
+  let [head, tail] = [0, 0];
+  while (head < shorter && last[head] === text[head]) head += 1;
+  while (head + tail < shorter && last.at(-1 - tail) === text.at(-1 - tail)) tail += 1;
+  return withReplaced(draft, { start: head, end: last.length - tail }, text.slice(head, text.length - tail));
+}
+
+/** `name` tells one tag from another. */
+export const spansOf = ({ spans }, { field, name }) =>
+  spans.filter((span) => span.field === field && span.name === name);
+
+/** Turns a field's words back into title. */
+export function withDismissed(draft, read, chip) {
+  const ranges = spansOf(read(draft), chip).map(({ start, end }) => ({ start, end }));
+  return {
+    ...draft,
+    dismissed: [...draft.dismissed, ...ranges],
+    assumed: { ...draft.assumed, [chip.field]: undefined },
+  };
+}
+
+function withoutWords(draft, { start, end }) {
+  const range =
+    draft.text[start - 1] === ' ' ? { start: start - 1, end } : { start, end: end + Number(draft.text[end] === ' ') };
+  return withReplaced(draft, range, '');
+}
+
+/** Sets a field from a picker. Its words leave the text, which would otherwise contradict it. */
+export function withPicked(draft, read, field, value) {
+  const wanted = { ...read(draft), [field]: value };
+  const settle = (fields) => ({
+    ...wanted.spans.filter((span) => fields.includes(span.field)).reduceRight(withoutWords, draft),
+    assumed: { ...draft.assumed, ...Object.fromEntries(fields.map((each) => [each, wanted[each]])) },
+  });
+  const alone = settle([field]);
+  const { time, durationMin } = read(alone);
+  return time === wanted.time && durationMin === wanted.durationMin ? alone : settle([field, ...ENTANGLED]);
+}
+
+/** Puts a new title, which is never read for dates, before the understood phrases. */
+export function withTitle(draft, read, title) {
+  const { spans, remind } = read(draft);
+  const phrases = spans.filter(({ field }) => field !== 'remind').map(({ start, end }) => draft.text.slice(start, end));
+  const text = [title, ...phrases].join(' ');
+  return { text, caret: 0, dismissed: [{ start: 0, end: title.length }], assumed: { ...draft.assumed, remind } };
+}
+
+export function withTagRenamed(draft, read, name, newName) {
+  const words = /^\p{L}[\p{L}\p{M}\p{N}_]*$/u.test(newName) ? `#${newName}` : `#"${newName}"`;
+  return spansOf(read(draft), { field: 'tags', name }).reduceRight(
+    (next, span) => withReplaced(next, span, words),
+    draft,
+  );
+}
+
+/** Starts a tag or a place at the end of the text, which brings up the saved ones. */
+export const withMark = (draft, mark) =>
+  withReplaced(
+    draft,
+    { start: draft.text.trimEnd().length, end: draft.text.length },
+    draft.text.trim() ? ` ${mark}` : mark,
+  );
