@@ -35,7 +35,7 @@ export function RichTextEditor({
   ...words
 }) {
   const [bridge] = useState(() => createBridge(initialDoc));
-  const { scrollProps, textProps } = useCaretInView(bridge);
+  const { scrollProps, textProps, scrollToLine } = useCaretInView(bridge);
   const isInFront = useIsFocused();
   const isCovered = useIsAnySheetOpen() || !isInFront;
 
@@ -48,7 +48,7 @@ export function RichTextEditor({
   useEffect(() => {
     if (autoFocus) bridge.focus();
   }, [bridge, autoFocus]);
-  useImperativeHandle(ref, () => handleOf(bridge), [bridge]);
+  useImperativeHandle(ref, () => handleOf(bridge, scrollToLine), [bridge, scrollToLine]);
 
   return (
     <>
@@ -66,7 +66,7 @@ export function RichTextEditor({
 }
 
 /** Each edit is one undo step. */
-const handleOf = ({ run, focus, flush, getDoc }) => ({
+const handleOf = ({ run, focus, flush, getDoc }, scrollToLine) => ({
   focus,
   flush,
   getDoc,
@@ -77,6 +77,7 @@ const handleOf = ({ run, focus, flush, getDoc }) => ({
   /** Puts `next` in place of a text that is still just `expected`. Gives the new document, or null. */
   swap: async (expected, next) => ((await run('swap', { expected, next })) ? getDoc() : null),
   insertPlaceholder: (name) => run('insertPlaceholder', name).then(() => focus()),
+  showHeading: (index) => run('headingTop', index).then(scrollToLine),
   /** Any of web/commands.js. */
   run,
 });

@@ -36,6 +36,12 @@ export function useCaretInView(bridge) {
   );
 
   return {
+    /** Puts the line that is this far down the text at the top. */
+    scrollToLine: useLatest((top) =>
+      text.current?.measureLayout(content.current, (_, textTop) =>
+        scroller.current?.scrollTo({ y: textTop + top - space.md, animated: false }),
+      ),
+    ),
     // On a phone a new last line is reported before the WebView has grown to hold it.
     textProps: { ref: text, onLayout: reveal },
     scrollProps: {

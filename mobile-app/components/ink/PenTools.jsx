@@ -15,9 +15,9 @@ const SAMPLE_HEIGHTS = { fine: 2, medium: 5, broad: 9 };
 
 /**
  * Picks the tool, its size and its colour. `pen` starts as FIRST_PEN, `colors` are those that the
- * canvas draws in, and `tools` may name fewer, or none where the screen has its own buttons for them.
+ * canvas draws in, and `tools` and `sizes` may name fewer, or none.
  */
-export function PenTools({ pen, onChange, colors, tools = Object.keys(TOOL_ICONS) }) {
+export function PenTools({ pen, onChange, colors, tools = Object.keys(TOOL_ICONS), sizes = PEN_SIZES }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const look = useLook();
@@ -27,19 +27,17 @@ export function PenTools({ pen, onChange, colors, tools = Object.keys(TOOL_ICONS
 
   return (
     <Row wrap spread gap="xs">
-      {tools.length > 0 && (
-        <Choices
-          label={t('ink.tool')}
-          options={tools}
-          value={pen.tool}
-          labelOf={(name) => t(`ink.tools.${name}`)}
-          onChange={(name) => onChange({ ...pen, tool: name })}
-          draw={(name, isChosen) => <Glyph icon={TOOL_ICONS[name]} tone={isChosen ? 'accent' : 'secondary'} />}
-        />
-      )}
+      <Choices
+        label={t('ink.tool')}
+        options={tools}
+        value={pen.tool}
+        labelOf={(name) => t(`ink.tools.${name}`)}
+        onChange={(name) => onChange({ ...pen, tool: name })}
+        draw={(name, isChosen) => <Glyph icon={TOOL_ICONS[name]} tone={isChosen ? 'accent' : 'secondary'} />}
+      />
       <Choices
         label={t('ink.size')}
-        options={PEN_SIZES}
+        options={sizes}
         value={isErasing ? null : pen[tool].size}
         labelOf={(size) => t(`ink.sizes.${size}`)}
         onChange={(size) => setNib({ size })}
@@ -62,6 +60,7 @@ export function PenTools({ pen, onChange, colors, tools = Object.keys(TOOL_ICONS
 
 function Choices({ label, options, value, labelOf, onChange, draw, style }) {
   const styles = useStyles();
+  if (options.length === 0) return null;
   return (
     <Row role="radiogroup" aria-label={label} gap="none" spread style={style}>
       {options.map((option) => (

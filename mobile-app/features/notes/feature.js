@@ -1,7 +1,45 @@
-import TabIcon from 'lucide-react-native/icons/sticky-note';
+import NoteIcon from 'lucide-react-native/icons/sticky-note';
 
+import { localDay } from '../../utils/dates/index.js';
+import { excerptOf } from './model/index.js';
+import { FolderScreen } from './screens/FolderScreen.jsx';
+import { FolderTreeScreen } from './screens/FolderTreeScreen.jsx';
+import { HistoryScreen } from './screens/HistoryScreen.jsx';
+import { NoteScreen } from './screens/NoteScreen.jsx';
 import { NotesScreen } from './screens/NotesScreen.jsx';
+import { VersionScreen } from './screens/VersionScreen.jsx';
+import { eraseVersions, findNotes, settleRestored } from './services/index.js';
+
+const labelled = { icon: NoteIcon, labelKey: 'common.tabs.notes' };
+
+async function find(vault, query, { limit }) {
+  const { notes } = await findNotes(vault, query, { limit });
+  return notes.map(({ id, title, excerpt, snippet, editedAt }) => ({
+    id,
+    title: title || excerpt || snippet.text,
+    snippet,
+    day: localDay(new Date(editedAt)),
+    open: { screen: 'NoteEditor', params: { id } },
+  }));
+}
 
 export default {
-  tab: { order: 30, name: 'Notes', icon: TabIcon, labelKey: 'common.tabs.notes', getScreen: () => NotesScreen },
+  tab: { ...labelled, order: 30, name: 'Notes', getScreen: () => NotesScreen },
+  screens: {
+    NoteEditor: () => NoteScreen,
+    NoteFolder: () => FolderScreen,
+    NoteFolders: () => FolderTreeScreen,
+    NoteHistory: () => HistoryScreen,
+    NoteVersion: () => VersionScreen,
+  },
+  search: [{ ...labelled, order: 30, find }],
+  trash: [
+    {
+      ...labelled,
+      type: 'note',
+      titleOf: (note, { t }) => note.title || excerptOf(note.preview) || t('notes.untitled'),
+      onRestore: (transaction, note) => settleRestored(transaction, note),
+      onErase: (transaction, note) => eraseVersions(transaction, note),
+    },
+  ],
 };

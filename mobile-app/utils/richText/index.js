@@ -1,5 +1,5 @@
 export { docFromText, docSchema, EMPTY_DOC, findNodes, isBlankDoc, mapNodes } from './documents.js';
 export { docFromMarkdown } from './fromMarkdown.js';
-export { plainTextOf, wordCount } from './plainText.js';
+export { plainTextOf, wordCount, wordsOf } from './plainText.js';
 export { markdownOf } from './toMarkdown.js';
 export { safeAddress } from './addresses.js';

@@ -22,5 +22,6 @@ export const plainTextOf = (doc) =>
     .join('\n');
 
 /** Each Chinese or Japanese character counts as a word, as word processors count them. */
-export const wordCount = (doc) =>
-  (plainTextOf(doc).match(WORD) ?? []).filter((word) => LETTER_OR_DIGIT.test(word)).length;
+export const wordsOf = (doc) => (plainTextOf(doc).match(WORD) ?? []).filter((word) => LETTER_OR_DIGIT.test(word));
+
+export const wordCount = (doc) => wordsOf(doc).length;

@@ -11,7 +11,7 @@ const escaped = (text) => text.replace(/[\\`*_[\]<~]|=(?==)|&(?=#?\w+;)/g, '\\$&
 const escapedLineStart = (line) =>
   line
     .trimStart()
-    .replace(/^[#>+=-]/, '\\$&')
+    .replace(/^[#>+-]|^=(?==*$)/, '\\$&')
     .replace(/^(\d+)([.)])/, '$1\\$2');
 
 /** Backticks that outnumber any run of them in the code. */

@@ -1,7 +1,8 @@
+import { findChildren } from '@tiptap/core';
 import { closeHistory, undoDepth } from '@tiptap/pm/history';
 import { Selection } from '@tiptap/pm/state';
 
-import { firstBlankOrEnd } from './caret.js';
+import { caretAt, firstBlankOrEnd } from './caret.js';
 import { LIST_STEPS } from './listSteps.js';
 import { WIKILINK_COMMANDS } from './nodes/wikilink.js';
 import { readDoc } from './readDoc.js';
@@ -99,6 +100,8 @@ function focus(editor, place) {
 export const COMMANDS = {
   ...WIKILINK_COMMANDS,
   focus,
+  headingTop: ({ state, view }, index) =>
+    caretAt(view, findChildren(state.doc, ({ type }) => type.name === 'heading')[index].pos + 1).top,
   echo: () => null,
   blur: ({ view }) => view.dom.blur(),
   undo: ({ commands }) => commands.undo(),

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../../components/index.js';
+import { Differences } from '../history/Differences.jsx';
+
+/** What writing help would change, against the original. */
+export function Suggestion({ original, doc, refused }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Differences
+        before={original}
+        after={doc}
+        addedLabel={t('notes.help.suggested')}
+        removedLabel={t('notes.help.original')}
+        sameLabel={t('notes.help.nothingToChange')}
+      />
+      {refused > 0 && <Notice message={t('notes.help.refused', { count: refused })} />}
+    </>
+  );
+}

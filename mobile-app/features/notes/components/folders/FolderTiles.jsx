@@ -1,0 +1,55 @@
+import Folder from 'lucide-react-native/icons/folder';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, ChipRow, Glyph, Row, Tappable } from '../../../../components/index.js';
+import { withAlpha } from '../../../../constants/theme.js';
+import { makeStyles, useFormats, useLook, useScreens } from '../../../../hooks/index.js';
+
+/** The folders directly inside one, side by side. */
+export function FolderTiles({ folders, parentId }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useLook();
+  const formats = useFormats();
+  const screens = useScreens();
+  const children = folders.childrenOf(parentId);
+  if (children.length === 0) return null;
+
+  return (
+    <ChipRow scroll>
+      {children.map(({ id, name, color }) => {
+        const hue = colors.hues[color] ?? colors.accent;
+        const count = folders.countIn(id);
+        return (
+          <Tappable
+            key={id}
+            label={t('common.labelledValue', { label: name, value: t('notes.count', { count }) })}
+            onPress={() => screens.open('NoteFolder', { id })}
+            style={[styles.tile, { backgroundColor: withAlpha(hue, 0.1), borderColor: withAlpha(hue, 0.18) }]}
+          >
+            <Row spread>
+              <Glyph icon={Folder} color={hue} size={22} filled />
+              <AppText variant="caption" tone="secondary" tabular>
+                {formats.number(count)}
+              </AppText>
+            </Row>
+            <AppText variant="label" numberOfLines={1}>
+              {name}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </ChipRow>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space, textScale }) => ({
+  tile: {
+    minWidth: 100,
+    maxWidth: 150 * textScale,
+    gap: space.sm,
+    padding: 12,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+}));

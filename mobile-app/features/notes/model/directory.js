@@ -1,0 +1,74 @@
+import { LIVE } from '../../../services/vault/index.js';
+import { sortBy } from '../../../utils/collections.js';
+import { foldText } from '../../../utils/foldText.js';
+import { nameKey, tidyName } from '../../../utils/names.js';
+import { freeName, withDistinctTitles } from './titles.js';
+
+// An autosave changes one bucket. The others keep their identity, and so are not read again.
+const readBuckets = new WeakMap();
+
+function notesIn(bucket, listings) {
+  if (!readBuckets.has(listings)) {
+    const notes = Object.entries(listings).map(([id, [title, folderId, tagIds, links, createdAt, editedAt]]) => {
+      const names = { title, key: nameKey(title), folded: foldText(title) };
+      return { id, bucket, pinned: bucket === LIVE, folderId, tagIds, links, createdAt, editedAt, ...names };
+    });
+    readBuckets.set(listings, { notes, byId: new Map(notes.map((note) => [note.id, note])) });
+  }
+  return readBuckets.get(listings);
+}
+
+function closeness(title, query) {
+  if (title === query) return 0;
+  if (title.startsWith(query)) return 1;
+  return title.includes(` ${query}`) ? 2 : 3;
+}
+
+const newestFirst = ({ editedAt }) => -editedAt;
+
+/**
+ * Every note's title, place and links, with no body opened.
+ * @param {Map<string, object>} listings The `listing` digest.
+ */
+export function createNoteDirectory(listings, tree) {
+  const buckets = [...listings].map((entry) => notesIn(...entry));
+  const all = [].concat(...buckets.map(({ notes }) => notes));
+  const get = (id) => buckets.find(({ byId }) => byId.has(id))?.byId.get(id);
+  const withKey = (key) => all.filter((note) => note.key === key);
+  const isIn = (note, folderId) => tree.resolve(note.folderId) === tree.resolve(folderId);
+
+  return {
+    all,
+    tree,
+    get,
+    titleOf: (id) => get(id)?.title,
+
+    /** What a note may be called in a folder: the title, with a suffix if another note there has it. */
+    freeTitle: ({ id, title, folderId }) =>
+      freeName(title, (key) => withKey(key).some((other) => other.id !== id && isIn(other, folderId))),
+
+    /** The note that `[[title]]` means: the one in this folder, or else the latest. */
+    titled: (title, folderId) => sortBy(withKey(nameKey(title)), (note) => !isIn(note, folderId), newestFirst)[0],
+
+    linkingTo: (id) =>
+      sortBy(
+        all.filter((note) => note.id !== id && note.links.includes(id)),
+        newestFirst,
+      ),
+
+    /** The best notes for what follows `[[`. One `isRepeated` when its title is also another note's. */
+    suggest(typed, { exceptId, limit }) {
+      const query = foldText(tidyName(typed));
+      const words = query.split(' ');
+      const matches = all.filter(
+        ({ id, folded }) => folded !== '' && id !== exceptId && words.every((word) => folded.includes(word)),
+      );
+      const ranked = matches.map((note) => ({ note, rank: closeness(note.folded, query), editedAt: note.editedAt }));
+      const best = sortBy(ranked, ({ rank }) => rank, newestFirst).slice(0, limit);
+      return withDistinctTitles(
+        best.map(({ note }) => ({ ...note, isRepeated: withKey(note.key).length > 1 })),
+        tree,
+      );
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BlankSlate, Loaded, Page } from '../../../components/index.js';
+import { useScreens, useVaultSnapshot } from '../../../hooks/index.js';
+import { NotePage } from '../components/editor/NotePage.jsx';
+import { useNoteDraft } from '../hooks/useNoteDraft.js';
+
+/** Opens the note `id`, or begins one with a `folderId` and `tagIds`. */
+export function NoteScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const query = useVaultSnapshot((vault) => (params.id ? vault.get('note', params.id) : null));
+  const opened = params.id ? query.data : params;
+  if (opened && !opened.trashedAt) return <OpenNote opened={opened} />;
+  return (
+    <Page title={t('notes.note')}>
+      <Loaded query={query}>{() => <DeletedNote />}</Loaded>
+    </Page>
+  );
+}
+
+function OpenNote({ opened }) {
+  const { t } = useTranslation();
+  const editor = useRef(null);
+  const draft = useNoteDraft(opened, editor);
+  if (!draft.isDeleted)
+    return (
+      <NotePage key={draft.generation} editor={editor} draft={draft} isNew={!opened.id && draft.generation === 0} />
+    );
+  return (
+    <Page title={t('notes.note')}>
+      <DeletedNote />
+    </Page>
+  );
+}
+
+function DeletedNote() {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  return (
+    <BlankSlate
+      icon={FileX}
+      title={t('notes.gone.title')}
+      message={t('notes.gone.message')}
+      action={{ label: t('notes.gone.openTrash'), onPress: () => screens.replace('Trash', { type: 'note' }) }}
+    />
+  );
+}

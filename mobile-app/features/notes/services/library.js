@@ -1,0 +1,91 @@
+import { createMatcher, findIds, warmSearch } from '../../../services/search/index.js';
+import { defineSetting } from '../../../services/settings/index.js';
+import { sortBy, sumBy } from '../../../utils/collections.js';
+import { foldText } from '../../../utils/foldText.js';
+import { plainTextOf } from '../../../utils/richText/index.js';
+import { loadTags } from '../../tags/services/index.js';
+import { arrange, excerptOf, withCurrentTitles, withDistinctTitles } from '../model/index.js';
+import { loadDirectory, loadTree } from './notes.js';
+
+export const sortOrderSetting = defineSetting('noteOrder', 'edited');
+
+/**
+ * The first notes of a list, each with the `excerpt` that its card shows, and how many there are in all.
+ * @typedef {{ notes: object[], total: number }} NotePage
+ */
+
+/** Opens only as many buckets as the page needs: the pinned notes, then the months backwards. */
+async function latestNotes(vault, limit) {
+  const [tree, summary] = await Promise.all([loadTree(vault), vault.summary('note', 'shelves')]);
+  const buckets = [];
+  let total = 0;
+  for (const [bucket, shelves] of [...summary].reverse()) {
+    if (total < limit) buckets.push(bucket);
+    total += sumBy(shelves, ({ count }) => count);
+  }
+  const opened = (await Promise.all(buckets.map((bucket) => vault.list('note', bucket)))).flat();
+  // A note that was renamed after a link to it was stored is the later of the two, so it is among these.
+  const titles = new Map(opened.map(({ id, title }) => [id, title]));
+  const notes = arrange(withDistinctTitles(opened, tree), 'edited').slice(0, limit);
+  return { total, notes: notes.map((note) => ({ ...note, excerpt: excerptOf(note.preview, (id) => titles.get(id)) })) };
+}
+
+async function loadScope(vault, { folderId = null, tagId }) {
+  const [directory, tags] = await Promise.all([loadDirectory(vault), loadTags(vault)]);
+  const isInside = directory.tree.reachOf(folderId);
+  return { directory, isWanted: (note) => isInside(note.folderId) && (!tagId || tags.has(note.tagIds, tagId)) };
+}
+
+/** @returns {Promise<NotePage>} A folder's notes include those of the folders beneath it. */
+export async function loadLibrary(vault, { order, limit, ...scope }) {
+  if (order === 'edited' && !scope.folderId && !scope.tagId) return latestNotes(vault, limit);
+  const [{ directory, isWanted }, previews] = await Promise.all([
+    loadScope(vault, scope),
+    vault.digest('note', 'preview'),
+  ]);
+  const wanted = arrange(withDistinctTitles(directory.all.filter(isWanted), directory.tree), order);
+  const notes = wanted.slice(0, limit).flatMap((note) => {
+    // A write between the two reads can move a note to another bucket. The list then loads again.
+    const preview = previews.get(note.bucket)?.[note.id];
+    return preview ? { ...note, preview, excerpt: excerptOf(preview, directory.titleOf) } : [];
+  });
+  return { notes, total: wanted.length };
+}
+
+/** Opens what a search reads, ahead of the first letter. A failure is left for the search to report. */
+export function warmNoteSearch(vault) {
+  warmSearch(vault, 'note');
+  loadDirectory(vault).catch(() => {});
+}
+
+/** @returns {Promise<NotePage>} Matches in the title come first. Each note has a `snippet` and `titleRanges`. */
+export async function findNotes(vault, query, { limit, ...scope }) {
+  const matcher = createMatcher(query);
+  const [ids, { directory, isWanted }] = await Promise.all([findIds(vault, 'note', matcher), loadScope(vault, scope)]);
+  const found = new Set(ids);
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const matches = directory.all
+    .filter((note) => found.has(note.id) && isWanted(note))
+    .map(({ id, folded, editedAt }) => ({
+      id,
+      editedAt,
+      inTitle: words.filter((word) => folded.includes(word)).length,
+    }));
+  const best = sortBy(
+    matches,
+    ({ inTitle }) => -inTitle,
+    ({ editedAt }) => -editedAt,
+  ).slice(0, limit);
+
+  const opened = await vault.getMany(
+    'note',
+    best.map(({ id }) => id),
+  );
+  const notes = withDistinctTitles(opened, directory.tree).map(({ body, ...note }) => ({
+    ...note,
+    excerpt: excerptOf(note.preview, directory.titleOf),
+    titleRanges: matcher.ranges(note.title),
+    snippet: matcher.snippet(plainTextOf(note.links.length > 0 ? withCurrentTitles(body, directory.titleOf) : body)),
+  }));
+  return { notes, total: matches.length };
+}

@@ -1,0 +1,112 @@
+import isEqual from 'fast-deep-equal';
+
+import { EMPTY_DOC } from '../../../utils/richText/index.js';
+import { bodyFields, isBlankNote } from '../model/index.js';
+import { loadDirectory } from './notes.js';
+import { snapshot } from './versions.js';
+
+const editableOf = ({ title = '', body = EMPTY_DOC, folderId = null, tagIds = [], pinned = false }) => ({
+  title,
+  body,
+  folderId,
+  tagIds,
+  pinned,
+});
+
+/**
+ * One note while it is open in the editor.
+ * @param {object} opened The stored note or, without an `id`, what a new one starts with.
+ */
+export function createNoteSession({ vault, clock }, opened) {
+  const id = opened.id ?? vault.newId();
+  // What this editor last knew the vault to hold. An edit from elsewhere shows up as a difference from it.
+  let base = editableOf(opened);
+  let draft = base;
+  let savedDraft = draft;
+  let isStored = Boolean(opened.id);
+  let isWriting = false;
+
+  async function changesIn(wanted) {
+    const changes = Object.fromEntries(Object.entries(wanted).filter(([name, value]) => value !== savedDraft[name]));
+    if ('title' in changes || 'folderId' in changes)
+      changes.title = (await loadDirectory(vault)).freeTitle({ ...wanted, id });
+    return changes;
+  }
+
+  async function store(transaction, changes) {
+    const now = clock.now().getTime();
+    const stored = await transaction.get('note', id);
+    if (!stored) {
+      const whole = { ...base, ...changes };
+      return transaction.save('note', {
+        ...whole,
+        ...bodyFields(whole.body),
+        id,
+        createdAt: opened.createdAt ?? now,
+        editedAt: now,
+      });
+    }
+    // A session that the system killed was never closed. Its snapshot is taken now, before the text changes.
+    if (changes.body && !isWriting) await snapshot(transaction, stored, stored.editedAt);
+    const editedAt = changes.body || (changes.title ?? base.title) !== base.title ? now : stored.editedAt;
+    const fields = { ...changes, ...(changes.body && bodyFields(changes.body)), editedAt, trashedAt: null };
+    return transaction.update('note', id, fields, { base: { ...stored, ...base } });
+  }
+
+  return {
+    id,
+    draft: () => draft,
+    isStored: () => isStored,
+
+    edit(changes) {
+      draft = { ...draft, ...changes };
+    },
+
+    /** A title that another note in the folder has is stored with a suffix, so a clash never holds the text up. */
+    async save() {
+      const wanted = draft;
+      if (wanted === savedDraft || (!isStored && isBlankNote(wanted))) return;
+      const changes = await changesIn(wanted);
+      const { result } = await vault.write((transaction) => store(transaction, changes));
+      base = { ...base, ...Object.fromEntries(Object.keys(changes).map((name) => [name, result[name]])) };
+      savedDraft = wanted;
+      isStored = true;
+      isWriting ||= 'body' in changes;
+    },
+
+    /** Ends an edit session with its snapshot. Another begins with the next change. */
+    async pause() {
+      if (!isWriting) return;
+      await vault.write(async (transaction) => {
+        const note = await transaction.get('note', id);
+        if (note) await snapshot(transaction, note, clock.now().getTime());
+      });
+      isWriting = false;
+    },
+
+    /** A new note that ends up blank leaves nothing behind, unless its history holds something. */
+    async discardIfBlank() {
+      if (opened.id || !isStored || !isBlankNote(draft)) return;
+      await vault.write(async (transaction) => {
+        const note = await transaction.get('note', id);
+        if (note && isBlankNote(note) && (await transaction.list('noteVersion', id)).length === 0)
+          await transaction.remove('note', id);
+      });
+    },
+
+    /**
+     * Takes up what was stored while the editor was out of sight, such as a restored version.
+     * @returns {Promise<'same' | 'changed' | 'deleted'>} Always "same" while an edit is unsaved.
+     */
+    async catchUp() {
+      const before = draft;
+      if (!isStored || draft !== savedDraft) return 'same';
+      const note = await vault.get('note', id);
+      if (draft !== before) return 'same';
+      if (!note || note.trashedAt) return 'deleted';
+      if (isEqual(editableOf(note), base)) return 'same';
+      base = draft = savedDraft = editableOf(note);
+      return 'changed';
+    },
+  };
+}
