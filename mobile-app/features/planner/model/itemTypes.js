@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { HUES } from '../../../constants/theme.js';
+import { searchWords } from '../../../services/search/index.js';
 import { defineRecordType, LIVE } from '../../../services/vault/index.js';
 import { range } from '../../../utils/collections.js';
 import { addMonths, daySchema, monthOf, monthsBetween, wallClockSchema } from '../../../utils/dates/index.js';
@@ -72,9 +73,21 @@ function outline(items) {
     eventMonths: distinct(open.filter(({ kind, rrule }) => kind === 'event' && !rrule).flatMap(monthsTouched)),
     doneMonths: distinct(items.filter(({ done }) => done).flatMap(monthsTouched)),
     seriesIds: distinct(open.map(({ seriesId }) => seriesId)),
-    projects: countByProject(items),
   };
 }
+
+/** The same for filters and progress, which launch has no need of. */
+const labels = (items) => ({
+  projects: countByProject(items),
+  tagIds: distinct(items.flatMap(({ tagIds }) => tagIds)),
+  priorities: distinct(items.map(({ priority }) => priority)),
+});
+
+export const projectFields = {
+  name: z.string().trim().min(1, 'common.errors.required'),
+  color: z.enum(HUES).catch(HUES[0]),
+  archived: z.boolean().default(false),
+};
 
 export const recordTypes = [
   defineRecordType({
@@ -82,15 +95,13 @@ export const recordTypes = [
     fields: itemFields,
     describe: (item) => item.title,
     bucket: bucketOf,
-    summaries: { outline },
+    summaries: { outline, labels },
+    digests: { words: (item) => searchWords(item.title, item.notes) },
+    incidentalFields: ['doneAt'],
   }),
   defineRecordType({
     name: 'project',
-    fields: {
-      name: z.string().trim().min(1),
-      color: z.enum(HUES).catch(HUES[0]),
-      archived: z.boolean().default(false),
-    },
+    fields: projectFields,
     describe: (project) => project.name,
   }),
 ];

@@ -1,6 +1,6 @@
 // A repeating item is one record. Its own times are those of its first remaining occurrence, its
 // rule counts from there, and `skipped` holds the later days that were done, deleted or edited apart.
-import { addDays, daysBetween } from '../../../utils/dates/index.js';
+import { addDays, dayOf, daysBetween } from '../../../utils/dates/index.js';
 import { fallsOn, nextOccurrences, occurrencesBetween, ruleAsOf } from '../../../utils/repeats/index.js';
 import { dayOfItem, isOverdue, lastDayOfItem, timesOn } from './schedule.js';
 
@@ -45,6 +45,14 @@ export const restartedOn = (item, day) => ({
   skipped: item.skipped.filter((skipped) => skipped > day),
 });
 
+/** What an editor opens: the occurrence on `day` or else the one now in turn, with the rule counting from it. */
+export function editableOccurrence(item, day, today) {
+  if (!item.rrule) return firstOccurrence(item);
+  const [coming] = day || item.kind === 'event' ? upcomingOccurrences(item, day ?? today, 1) : [];
+  const shown = coming ?? firstOccurrence(item);
+  return { ...shown, ...restartedOn(item, shown.occurrence) };
+}
+
 /** The fields that drop every occurrence up to and including `day`, or null if none would be left. */
 export function advancedPast(item, day) {
   const [next] = upcomingOccurrences(item, addDays(day, 1), 1);
@@ -56,7 +64,7 @@ export const withoutOccurrence = (item, day) =>
   day === dayOfItem(item) ? advancedPast(item, day) : { skipped: [...new Set([...item.skipped, day])].sort() };
 
 export const missedOccurrences = (item, now) =>
-  occurrencesOf(item, dayOfItem(item), now.slice(0, 10)).filter((occurrence) => isOverdue(occurrence, now));
+  occurrencesOf(item, dayOfItem(item), dayOf(now)).filter((occurrence) => isOverdue(occurrence, now));
 
 /** Puts an item on the first day that its rule allows. A rule that allows none is dropped. */
 export function alignedToRule(item) {

@@ -1,0 +1,37 @@
+import { sortBy } from '../../../utils/collections.js';
+import { dayOf, minutesOf, timeOf } from '../../../utils/dates/index.js';
+import { priorityRank } from './agenda.js';
+import { freeGaps, nextStep, roomFor, SHORTEST_DRAWN_MIN } from './daySpans.js';
+import { isOverdue, isTimed } from './schedule.js';
+
+/** Overdue tasks and today's untimed ones, most pressing first. A repeat comes once, as today's if it can. */
+export function tasksToPlan(todaysItems, openItems, now) {
+  const overdue = [...openItems, ...todaysItems].filter((item) => isOverdue(item, now));
+  const untimed = todaysItems.filter((item) => item.kind === 'task' && !item.done && !isTimed(item));
+  return sortBy(
+    new Map([...overdue, ...untimed].map((task) => [task.id, task])).values(),
+    (task) => dayOf(task.due),
+    priorityRank,
+    // Long tasks choose first, since short ones can use what is left.
+    (task) => -roomFor(task),
+    (task) => task.title,
+  );
+}
+
+/**
+ * Gives each task, in turn, the earliest gap still ahead that holds it.
+ * @returns {Object<string, { start: number, end: number }>} Spans by task key. What does not fit has none.
+ */
+export function planDay(tasks, todaysItems, wakingHours, now) {
+  const fixed = todaysItems.filter((item) => !tasks.some(({ key }) => key === item.key));
+  const gaps = freeGaps(fixed, dayOf(now), wakingHours, minutesOf(timeOf(now)));
+  const spans = {};
+  for (const task of tasks) {
+    const gap = gaps.find(({ start, end }) => nextStep(start) + roomFor(task) <= end);
+    if (!gap) continue;
+    const start = nextStep(gap.start);
+    spans[task.key] = { start, end: start + roomFor(task) };
+    gap.start = start + Math.max(roomFor(task), SHORTEST_DRAWN_MIN);
+  }
+  return spans;
+}
