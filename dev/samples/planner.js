@@ -1,3 +1,2 @@
-export async function week() {}
-
-export async function decade() {}
+export { decade } from './plannerDecade.js';
+export { week } from './plannerWeek.js';
