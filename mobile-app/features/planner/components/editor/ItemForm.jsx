@@ -1,0 +1,115 @@
+import isEqual from 'fast-deep-equal';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Field, FormPage, Segments, TextField } from '../../../../components/index.js';
+import { RepeatField } from '../../../../components/repeats/index.js';
+import { useCheckedForm, useNow, useVault } from '../../../../hooks/index.js';
+import { PlaceField } from '../../../places/index.js';
+import { TagField } from '../../../tags/index.js';
+import { useItemActions } from '../../hooks/useItemActions.js';
+import { formValuesOf, itemFieldsOf, itemFormSchema, withScheduleChange } from '../../model/itemForm.js';
+import { SCOPES } from '../../model/seriesEdits.js';
+import { createItem } from '../../services/itemEdits.js';
+import { ProjectField } from '../projects/ProjectField.jsx';
+import { PriorityField } from './PriorityField.jsx';
+import { ReminderField } from './ReminderField.jsx';
+import { EventTimes, TaskTimes } from './TimeFields.jsx';
+
+const KINDS = { task: CircleCheck, event: Calendar };
+
+/** `item` is an occurrence, or a draft with no id. */
+export function ItemForm({ item }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const now = useNow();
+  const actions = useItemActions();
+  const form = useCheckedForm(itemFormSchema, formValuesOf(item));
+  const values = useWatch({ control: form.control });
+  const { errors, isDirty } = form.formState;
+  const [hasNewRule, setHasNewRule] = useState(false);
+  const isNew = !item.id;
+  const Times = values.kind === 'event' ? EventTimes : TaskTimes;
+  const errorOf = (name) => errors[name] && t(errors[name].message);
+
+  function changeSchedule(change) {
+    for (const [name, value] of Object.entries(withScheduleChange(form.getValues(), change, now))) {
+      if (!isEqual(value, form.getValues(name))) form.setValue(name, value, { shouldDirty: true });
+    }
+    form.trigger(['endDay', 'rrule']);
+  }
+
+  function changeRule(rrule) {
+    if (rrule !== values.rrule) setHasNewRule(true);
+    changeSchedule({ rrule });
+  }
+
+  function save(checked) {
+    const fields = itemFieldsOf(checked);
+    if (isNew) return vault.write((transaction) => createItem(transaction, fields));
+    // One occurrence has no rule of its own to change.
+    const scopes = SCOPES.filter((scope) => scope !== 'this' || !hasNewRule);
+    return isDirty && actions.edit(item, fields, scopes);
+  }
+
+  return (
+    <FormPage
+      title={t(isNew ? `planner.editor.new.${values.kind}` : `planner.kinds.${values.kind}`)}
+      form={form}
+      onSave={save}
+      savedMessage={(isNew || isDirty) && t('planner.editor.saved')}
+      startsUnsaved={isNew && item.title !== ''}
+      closingActions={isNew ? [] : closingActionsFor(item, { t, actions, isDirty })}
+    >
+      <Field form={form} name="title" as={TextField} label={t('planner.editor.title')} autoFocus={!item.title} />
+      {!item.done && (
+        <Segments
+          label={t('planner.editor.kind')}
+          options={Object.entries(KINDS).map(([value, icon]) => ({ value, icon, label: t(`planner.kinds.${value}`) }))}
+          value={values.kind}
+          onChange={(kind) => changeSchedule({ kind })}
+        />
+      )}
+      <Times values={values} error={errorOf('endDay')} onChange={changeSchedule} />
+      {!item.done && (
+        <>
+          <RepeatField
+            label={t('planner.editor.repeat')}
+            value={values.rrule}
+            start={values.day}
+            error={errorOf('rrule')}
+            onChange={changeRule}
+          />
+          <ReminderField
+            value={values.reminderMin}
+            isTimed={Boolean(values.time) && !(values.kind === 'event' && values.allDay)}
+            onChange={(reminderMin) => changeSchedule({ reminderMin })}
+          />
+        </>
+      )}
+      <Field form={form} name="priority" as={PriorityField} />
+      <Field form={form} name="projectId" as={ProjectField} />
+      <Field form={form} name="tagIds" as={TagField} />
+      <Field form={form} name="placeId" as={PlaceField} />
+      <Field form={form} name="notes" as={TextField} label={t('planner.editor.notes')} multiline />
+    </FormPage>
+  );
+}
+
+/** Completing and duplicating act on what is saved, so they wait until the changes are. */
+const closingActionsFor = (item, { t, actions, isDirty }) => [
+  item.kind === 'task' && {
+    label: t(item.done ? 'planner.editor.markOpen' : 'planner.editor.markDone'),
+    icon: item.done ? Undo : CircleCheck,
+    disabled: isDirty,
+    onPress: () => actions.toggleDone(item),
+  },
+  { label: t('common.duplicate'), icon: Copy, disabled: isDirty, onPress: () => actions.duplicate(item) },
+  { label: t('common.delete'), icon: Trash, danger: true, onPress: () => actions.remove(item) },
+];

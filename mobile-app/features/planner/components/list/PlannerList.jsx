@@ -1,0 +1,67 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BlankSlate } from '../../../../components/index.js';
+import { useVaultQuery } from '../../../../hooks/index.js';
+import { AdSpot } from '../../../premium/index.js';
+import { useItemLabels } from '../../hooks/usePlannerData.js';
+import { isFiltering, NO_FILTER } from '../../model/filters.js';
+import { useQuickAdd } from '../quickAdd/QuickAddProvider.jsx';
+import { ItemList } from './ItemList.jsx';
+import { ListTools } from './ListTools.jsx';
+
+const hasAnyItem = async (vault) => (await vault.summary('item', 'outline')).size > 0;
+
+export function PlannerList() {
+  const labels = useItemLabels();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [showsCompleted, setShowsCompleted] = useState(false);
+  const { data: hasItems } = useVaultQuery(['planner', 'hasItems'], hasAnyItem);
+  const shownFilter = useDeferredValue(filter);
+  const { text, ...choices } = shownFilter;
+  const blank = (
+    <NothingListed
+      {...{ hasItems, showsCompleted }}
+      onClear={isFiltering(shownFilter) && (() => setFilter(NO_FILTER))}
+    />
+  );
+  return (
+    <>
+      <ListTools
+        filter={filter}
+        onFilter={setFilter}
+        showsCompleted={showsCompleted}
+        onShowCompleted={setShowsCompleted}
+      />
+      <ItemList
+        // Another choice is another list, which starts at its top.
+        key={JSON.stringify([showsCompleted, choices, text !== ''])}
+        filter={shownFilter}
+        labels={labels}
+        showsOpen={!showsCompleted}
+        showsHistory={showsCompleted || text.trim() !== ''}
+        ListEmptyComponent={blank}
+        ListFooterComponent={hasItems ? <AdSpot list="planner" /> : null}
+      />
+    </>
+  );
+}
+
+function NothingListed({ hasItems, showsCompleted, onClear }) {
+  const { t } = useTranslation();
+  const openQuickAdd = useQuickAdd();
+  const slate = (name, icon, onPress) => (
+    <BlankSlate
+      icon={icon}
+      title={t(`planner.empty.${name}.title`)}
+      message={t(`planner.empty.${name}.message`)}
+      action={onPress && { label: t(`planner.empty.${name}.action`), onPress }}
+    />
+  );
+  if (onClear) return slate('filtered', SearchX, onClear);
+  if (showsCompleted) return slate('completed', CheckCheck);
+  return slate(hasItems ? 'allDone' : 'first', CalendarCheck, () => openQuickAdd());
+}

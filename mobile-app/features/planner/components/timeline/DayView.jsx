@@ -1,0 +1,83 @@
+import { useLayoutEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { PressesHeld, useBottomRoom } from '../../../../components/index.js';
+import { makeStyles, useAction, useLatest, useNow, useSetting } from '../../../../hooks/index.js';
+import { minutesBetween } from '../../../../utils/dates/index.js';
+import { useColumnScroll } from '../../hooks/useColumnScroll.js';
+import { useDayDrag } from '../../hooks/useDayDrag.js';
+import { useDayPlan } from '../../hooks/useDayPlan.js';
+import { useItemActions } from '../../hooks/useItemActions.js';
+import { layOutDay, openingMinute } from '../../model/dayLayout.js';
+import { fieldsAfterDrag, momentAt } from '../../model/daySpans.js';
+import { isTimed } from '../../model/schedule.js';
+import { wakingHoursSetting } from '../../services/settings.js';
+import { DayColumn } from './DayColumn.jsx';
+import { DaySummary } from './DaySummary.jsx';
+import { DayTrays } from './DayTrays.jsx';
+import { PlanReview } from './PlanReview.jsx';
+
+/** One day: its free time, what has no hour, and the column. */
+export function DayView({ day, items, labels, onChangeDay }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const act = useAction();
+  const actions = useItemActions();
+  const bottomRoom = useBottomRoom();
+  const [wakingHours] = useSetting(wakingHoursSetting);
+  const nowMinute = minutesBetween(momentAt(day, 0), useNow());
+  const { column, viewportRef, scrollProps } = useColumnScroll();
+  const plan = useDayPlan({ day, items, wakingHours, onProposed: (minute) => column.show(minute, true) });
+  const { dragged, grip } = useDayDrag(column, drop);
+  const layout = useMemo(
+    () => layOutDay({ day, items, proposals: plan.proposals, wakingHours }),
+    [day, items, plan.proposals, wakingHours],
+  );
+
+  const showOpening = useLatest(() => column.show(openingMinute(layout, nowMinute, wakingHours)));
+  useLayoutEffect(showOpening, [day, showOpening]);
+
+  function drop(item, span) {
+    if (plan.holds(item)) return plan.place(item, span);
+    // Finding a time for today's turn of a repeat says nothing about its other days.
+    const scopes = isTimed(item) ? undefined : ['this'];
+    const message = t('planner.movedTo', { when: labels.span(span) });
+    return act(() => actions.edit(item, fieldsAfterDrag(item, day, span), scopes), message);
+  }
+
+  const shared = { day, labels, actions, grip, dragged };
+  return (
+    <PressesHeld value={Boolean(dragged)}>
+      {plan.isOpen ? (
+        <PlanReview plan={plan} />
+      ) : (
+        <DaySummary {...{ day, items, wakingHours, nowMinute, onChangeDay }} onPlan={plan.propose} />
+      )}
+      <DayTrays {...shared} items={items} unplaced={plan.isOpen && plan.unplaced} />
+      <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+        <ScrollView
+          {...scrollProps}
+          onContentSizeChange={showOpening}
+          contentContainerStyle={{ paddingBottom: bottomRoom }}
+        >
+          <DayColumn {...shared} {...{ layout, wakingHours, nowMinute }} onAdjust={plan.adjust} />
+        </ScrollView>
+      </View>
+    </PressesHeld>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+  viewport: {
+    flex: 1,
+    overflow: 'hidden',
+    marginTop: space.xs,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadow.lg,
+  },
+}));

@@ -1,0 +1,70 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { AppText, DayCell, IconButton, PressesHeld } from '../../../../components/index.js';
+import { motion } from '../../../../constants/motion.js';
+import { makeStyles, useFormats, useFrame, useLook } from '../../../../hooks/index.js';
+import { addDays, weekdayOf } from '../../../../utils/dates/index.js';
+
+const NARROWEST_WITH_ARROWS = 375;
+const SWIPE = 24;
+
+/** Seven days, with a dot for each colour in them. A swipe or an arrow goes to another week. */
+export function WeekStrip({ week, days, value, labels, onChange }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { largeText } = useLook();
+  const hasArrows = useFrame().width >= NARROWEST_WITH_ARROWS;
+  const [isSwiping, setIsSwiping] = useState(false);
+  const step = (weeks) => onChange(addDays(value, weeks * 7));
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE, SWIPE])
+    .onStart(() => setIsSwiping(true))
+    .onEnd(({ translationX, velocityX }, completed) => {
+      setTimeout(() => setIsSwiping(false), motion.closeMs);
+      if (completed) step(-Math.sign(translationX || velocityX));
+    });
+
+  const markOf = (items = []) =>
+    items.length > 0
+      ? { colors: [...new Set(items.map(labels.colorOf))], label: t('timeline.planned', { count: items.length }) }
+      : undefined;
+  const arrow = (icon, label, weeks) =>
+    hasArrows && <IconButton variant="plain" icon={icon} label={label} onPress={() => step(weeks)} />;
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={[styles.strip, hasArrows && styles.toEdges]}>
+        <PressesHeld value={isSwiping}>
+          {arrow(ChevronLeft, t('common.previous.week'), -1)}
+          {week.map((day, index) => (
+            <DayCell
+              key={index}
+              day={day}
+              mark={markOf(days?.[index].items)}
+              selected={day === value}
+              onPress={() => onChange(day)}
+            >
+              <AppText variant="caption" tone={day === value ? 'accent' : 'faint'}>
+                {formats.weekday(weekdayOf(day), largeText ? 'narrow' : 'short')}
+              </AppText>
+            </DayCell>
+          ))}
+          {arrow(ChevronRight, t('common.next.week'), 1)}
+        </PressesHeld>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  strip: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, paddingTop: space.xs },
+  toEdges: { paddingHorizontal: 0 },
+}));

@@ -1,0 +1,45 @@
+import { useMemo, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useBottomRoom } from '../../../components/index.js';
+import { useLook } from '../../../hooks/index.js';
+import { clamp } from '../../../utils/collections.js';
+import { minuteHeight } from '../components/timeline/columnMetrics.js';
+
+const HEADROOM = 88;
+const EDGE = 40;
+const FASTEST_NUDGE = 10;
+
+/** The day column's scrolling, in minutes. `y` is always a distance from the top of the window. */
+export function useColumnScroll() {
+  const scale = minuteHeight(useLook());
+  const isStill = useReducedMotion();
+  const bottomRoom = useBottomRoom();
+  const viewportRef = useRef(null);
+  const scrollRef = useRef(null);
+  const place = useRef({ offset: 0, top: 0, bottom: Infinity });
+
+  return useMemo(() => {
+    const scrollTo = (y, animated) => scrollRef.current?.scrollTo({ y: Math.max(y, 0), animated });
+    const column = {
+      show: (minute, animated = false) => void scrollTo(minute * scale - HEADROOM, animated && !isStill),
+      measure: () =>
+        viewportRef.current.measureInWindow((x, top, width, height) => {
+          Object.assign(place.current, { top, bottom: top + height - bottomRoom + EDGE });
+        }),
+      minuteAt: (y) => (y - place.current.top + place.current.offset) / scale,
+      isAbove: (y) => y < place.current.top,
+      /** How hard a finger at `y` pulls the column up (below 0) or down. */
+      pullAt(y) {
+        const { top, bottom } = place.current;
+        const depth = Math.min(y - top - EDGE, 0) + Math.max(y - bottom, 0);
+        return clamp(depth / EDGE, -1, 1) * FASTEST_NUDGE;
+      },
+      nudge: (distance) => scrollTo(place.current.offset + distance, false),
+    };
+    const onScroll = ({ nativeEvent }) => {
+      place.current.offset = nativeEvent.contentOffset.y;
+    };
+    return { column, viewportRef, scrollProps: { ref: scrollRef, onScroll, scrollEventThrottle: 1 } };
+  }, [scale, isStill, bottomRoom]);
+}

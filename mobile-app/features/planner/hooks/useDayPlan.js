@@ -1,0 +1,61 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAction, useBackButton, useIsOnScreen, useNow, useSnackbar, useVault } from '../../../hooks/index.js';
+import { planDay, tasksToPlan } from '../model/dayPlan.js';
+import { fieldsAt } from '../model/daySpans.js';
+import { rescheduleAll } from '../services/itemEdits.js';
+import { useListedQuery } from './usePlannerData.js';
+
+const NONE = [];
+
+/** Plan my day. Nothing is stored until `accept`, and `onProposed` hears the minute of the first task. */
+export function useDayPlan({ day, items, wakingHours, onProposed }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const act = useAction();
+  const tell = useSnackbar();
+  const now = useNow();
+  const listed = useListedQuery().data ?? NONE;
+  const [draft, setDraft] = useState(null);
+  const [adjustedTask, adjust] = useState(null);
+  const spans = draft?.day === day ? draft.spans : null;
+  const drop = () => setDraft(null);
+  useBackButton(useIsOnScreen() && Boolean(spans), drop);
+
+  // From what is stored now, so a task that is done or moved meanwhile leaves the plan.
+  const tasks = useMemo(() => (spans ? tasksToPlan(items, listed, draft.madeAt) : NONE), [spans, draft, items, listed]);
+  const proposals = useMemo(
+    () => tasks.filter(({ key }) => spans[key]).map((item) => ({ item, span: spans[item.key] })),
+    [tasks, spans],
+  );
+
+  function propose() {
+    const waiting = tasksToPlan(items, listed, now);
+    if (waiting.length === 0) return tell({ message: t('timeline.plan.nothing') });
+    const planned = planDay(waiting, items, wakingHours, now);
+    setDraft({ day, madeAt: now, spans: planned });
+    const starts = Object.values(planned).map(({ start }) => start);
+    return starts.length > 0 && onProposed(Math.min(...starts));
+  }
+
+  async function accept() {
+    const moves = proposals.map(({ item, span }) => ({ item, fields: fieldsAt(item, day, span) }));
+    drop();
+    const { ok } = await act(() => rescheduleAll(vault, moves), t('timeline.plan.accepted', { count: moves.length }));
+    if (!ok) setDraft(draft);
+  }
+
+  return {
+    isOpen: Boolean(spans),
+    proposals,
+    unplaced: tasks.filter(({ key }) => !spans[key]),
+    adjusted: proposals.find(({ item }) => item.key === adjustedTask?.key),
+    holds: (item) => tasks.some(({ key }) => key === item.key),
+    place: (item, span) => setDraft({ ...draft, spans: { ...spans, [item.key]: span } }),
+    adjust,
+    propose,
+    accept,
+    drop,
+  };
+}

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useLatest } from '../../../hooks/index.js';
+
+const HOLD_MS = 300;
+const SLOP = 4;
+const { MOUSE } = PointerType;
+
+/**
+ * The gesture that picks something up for `useDayDrag`. A finger has to rest first, or it could
+ * not scroll; a mouse drags at once. `subjectAt(y)` says what a touch that far down has hold of.
+ */
+export function useGrip(grip, subjectAt) {
+  const { lift, move, release } = grip;
+  const touch = useLatest((y, absoluteY) => grip.touch(subjectAt(y), absoluteY));
+  const downY = useSharedValue(0);
+
+  return useMemo(() => {
+    const pan = () =>
+      Gesture.Pan()
+        .onBegin(({ y, absoluteY }) => {
+          downY.set(absoluteY);
+          scheduleOnRN(touch, y, absoluteY);
+        })
+        .onStart(() => scheduleOnRN(lift))
+        .onUpdate(({ absoluteY }) => scheduleOnRN(move, absoluteY))
+        .onEnd((_, completed) => scheduleOnRN(release, completed));
+
+    const byMouse = pan()
+      .manualActivation(true)
+      .onTouchesMove(({ pointerType, allTouches }, manager) => {
+        'worklet';
+        if (pointerType === MOUSE && Math.abs(allTouches[0].absoluteY - downY.get()) > SLOP) manager.activate();
+      });
+    return Gesture.Race(pan().activateAfterLongPress(HOLD_MS), byMouse);
+  }, [touch, lift, move, release, downY]);
+}
