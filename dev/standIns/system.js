@@ -37,3 +37,5 @@ export const permissions = {
     permissions.timesSettingsOpened += 1;
   },
 };
+
+export const wakeLock = { hold: () => () => {} };

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useDevice } from '../context/DeviceProvider.jsx';
 import { useAction } from './useAction.js';
 
 /**
@@ -8,11 +9,16 @@ import { useAction } from './useAction.js';
  * `onProgress(fraction, label?)` moves the bar. Leaving the screen cancels the job.
  */
 export function useJob() {
+  const { wakeLock } = useDevice();
   const act = useAction();
   const controller = useRef(null);
   const [progress, setProgress] = useState(null);
 
+  const isRunning = progress !== null;
+
   useEffect(() => () => controller.current?.abort(), []);
+  // A phone that went to sleep would suspend the work part way.
+  useEffect(() => (isRunning ? wakeLock.hold() : undefined), [isRunning, wakeLock]);
 
   function onProgress(exact, label) {
     const fraction = Math.floor(exact * 100) / 100;
@@ -30,5 +36,5 @@ export function useJob() {
     return outcome;
   }
 
-  return { run, cancel: () => controller.current?.abort(), isRunning: progress !== null, ...progress };
+  return { run, cancel: () => controller.current?.abort(), isRunning, ...progress };
 }

@@ -9,12 +9,12 @@ import { useTrackedLoader, useVault } from '../context/VaultProvider.jsx';
  * A covered screen waits until it shows. `key` holds everything that `load` depends on, and
  * `options` are react-query's.
  */
-export function useVaultQuery(key, load, options) {
+export function useVaultQuery(key, load, { enabled = true, ...options } = {}) {
   const loadTracked = useTrackedLoader();
   return useQuery({
     queryKey: key,
     queryFn: () => loadTracked(key, load),
-    subscribed: useIsOnScreen(),
+    enabled: useIsOnScreen() && enabled,
     ...options,
   });
 }

@@ -33,5 +33,6 @@ export { screenPrivacy } from './screenPrivacy.js';
 export { syncServer } from './syncServer.js';
 export { textRecognition } from './textRecognition.js';
 export { textScale } from './textScale.js';
+export { wakeLock } from './wakeLock.js';
 export { weather } from './weather.js';
 export { widgets } from './widgets.js';

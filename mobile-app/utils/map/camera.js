@@ -2,14 +2,14 @@
 import { clamp, sortBy } from '../collections.js';
 import { EARTH_RADIUS_M, radians } from './distance.js';
 
-export const MIN_ZOOM = 0.6;
+export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 18;
 export const STREET_ZOOM = 15;
 const TOWN_ZOOM = 12;
 const EDGE_LATITUDE = 85;
 const FIT_MARGIN = 48;
 
-export const WORLD_CAMERA = { lat: 25, lng: 0, zoom: MIN_ZOOM };
+export const WORLD_CAMERA = { lat: 25, lng: 0, zoom: 1 };
 
 export const worldWidth = (zoom) => 256 * 2 ** zoom;
 

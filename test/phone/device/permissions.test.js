@@ -1,4 +1,5 @@
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { excursions } from '../../../mobile-app/services/device/excursions.js';
 import { permissions } from '../../../mobile-app/services/device/permissions.js';
@@ -19,8 +20,10 @@ it.each([
   expect(await permissions.status('camera')).toBe(status);
 });
 
-it('counts the system’s question as our own excursion', async () => {
-  requestCameraPermissionsAsync.mockImplementation(async () => ({ granted: excursions.isUnderWay() }));
-  expect(await permissions.request('camera')).toBe('granted');
+it('counts the system’s question as our own excursion on Android, where it sends the app to the background', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  const asking = permissions.request('camera');
+  expect(excursions.isUnderWay()).toBe(Platform.OS === 'android');
+  expect(await asking).toBe('granted');
   expect(excursions.isUnderWay()).toBe(false);
 });

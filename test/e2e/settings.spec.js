@@ -1,0 +1,96 @@
+import { button, expect, field, openApp, openFromDrawer, option, shown, tap, test } from './support/index.js';
+
+const setKeyStore = (page, health) => page.evaluate((value) => window.standIns.keyStore.health.set(value), health);
+const setStore = (page, knob, answer) =>
+  page.evaluate(([name, value]) => window.standIns.billing[name].set(value), [knob, answer]);
+const returnToApp = (page) => page.evaluate(() => window.standIns.appState.set('active'));
+
+async function onboard(page) {
+  await tap(page, 'Get started');
+  await tap(page, 'Not now');
+  await openFromDrawer(page, 'Tags');
+}
+
+async function installWithATag(page) {
+  await openApp(page, { sample: null });
+  await onboard(page);
+  await tap(page, 'New tag');
+  await field(page, 'Name').fill('garden');
+  await tap(page, 'Save');
+  await expect(button(page, 'garden')).toBeVisible();
+}
+
+test('a busy key store leads to a retry and a lost key to a calm screen, and neither costs any data', async ({
+  page,
+}) => {
+  await installWithATag(page);
+  await setKeyStore(page, 'busy');
+  await page.reload();
+  await expect(button(page, 'Try again')).toBeVisible();
+  await setKeyStore(page, 'wiped');
+  await tap(page, 'Try again');
+  await tap(page, 'Start fresh');
+  await tap(page, 'Cancel');
+  await setKeyStore(page, 'working');
+  await tap(page, 'Look for the key again');
+  await openFromDrawer(page, 'Tags');
+  await expect(button(page, 'garden')).toBeVisible();
+});
+
+test('after a lost key, starting fresh gives a working, empty app', async ({ page }) => {
+  await installWithATag(page);
+  await setKeyStore(page, 'wiped');
+  await page.reload();
+  await tap(page, 'Start fresh');
+  await tap(page, 'Remove and continue');
+  await openFromDrawer(page, 'Tags');
+  await expect(shown(page, 'No tags yet')).toBeVisible();
+});
+
+test('erasing everything takes a typed word, and returns to onboarding', async ({ page }) => {
+  await installWithATag(page);
+  await tap(page, 'Back');
+  await openFromDrawer(page, 'Settings');
+  await tap(page, 'Erase everything');
+  await field(page, 'Type “erase” to confirm').fill('yes');
+  await tap(page, 'Erase for good');
+  await expect(page.getByRole('alert')).toHaveText('Type “erase” to confirm');
+  await field(page, 'Type “erase” to confirm').fill('Erase ');
+  await tap(page, 'Erase for good');
+  await onboard(page);
+  await expect(shown(page, 'No tags yet')).toBeVisible();
+});
+
+test('the chosen theme survives a reload', async ({ page }) => {
+  await openApp(page);
+  await openFromDrawer(page, 'Settings');
+  await tap(page, /^Theme/);
+  await option(page, 'Dark').click();
+  await expect(button(page, /^Theme ?Dark/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', 'rgb(241, 245, 249)');
+});
+
+test('a purchase can be offline, cancelled, pending, approved and refunded', async ({ page }) => {
+  await openApp(page);
+  await openFromDrawer(page, 'Premium');
+  await tap(page, 'Restore purchase');
+  await expect(shown(page, 'This store account hasn’t bought Premium.')).toBeVisible();
+  for (const [answer, words] of Object.entries({
+    offline: /can’t be reached/,
+    cancelled: /haven’t been charged/,
+    pending: /waiting for approval/,
+  })) {
+    await setStore(page, 'nextAnswer', answer);
+    await tap(page, 'Unlock for $19.99');
+    await expect(shown(page, words)).toBeVisible();
+  }
+  await setStore(page, 'purchase', 'owned');
+  await returnToApp(page);
+  await tap(page, 'Continue');
+
+  await setStore(page, 'purchase', 'none');
+  await returnToApp(page);
+  await openFromDrawer(page, 'Premium');
+  await expect(shown(page, /was refunded/)).toBeVisible();
+});

@@ -1,0 +1,94 @@
+import { jest } from '@jest/globals';
+
+import { openLock } from '../../../mobile-app/features/lock/services/index.js';
+import { createClock, createMemoryKeyStore } from '../../support/nodePlatform.js';
+
+const MINUTE = 60_000;
+
+async function phoneWithLock() {
+  const phone = {
+    outcome: 'passed',
+    isOnExcursion: false,
+    keyStore: createMemoryKeyStore(),
+    clock: createClock(),
+    authenticator: { ask: async () => phone.outcome },
+    excursions: { isUnderWay: () => phone.isOnExcursion },
+  };
+  const lock = await openLock(phone);
+  await lock.turnOn();
+  const isLockedAfter = (milliseconds) => {
+    lock.noteAppState('background');
+    phone.clock.advance(milliseconds);
+    lock.noteAppState('active');
+    return lock.current().isLocked;
+  };
+  return { phone, lock, isLockedAfter };
+}
+
+async function tryTimes(times, outcome, phone) {
+  phone.outcome = outcome;
+  for (let time = 0; time < times; time += 1) await (await openLock(phone)).unlock();
+  phone.outcome = 'passed';
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('waits 30 seconds after five failures, through restarts and a clock change', async () => {
+  const { phone } = await phoneWithLock();
+  await tryTimes(5, 'failed', phone);
+  jest.clearAllTimers();
+  phone.clock.advance(600 * MINUTE);
+  const lock = await openLock(phone);
+  await jest.advanceTimersByTimeAsync(29_000);
+  await lock.unlock();
+  expect(lock.current()).toMatchObject({ isLocked: true, waitSeconds: 1 });
+  await jest.advanceTimersByTimeAsync(1000);
+  await lock.unlock();
+  expect(lock.current().isLocked).toBe(false);
+});
+
+it('does not count a cancel as a failure', async () => {
+  const { phone } = await phoneWithLock();
+  await tryTimes(6, 'cancelled', phone);
+  expect((await openLock(phone)).current()).toMatchObject({ isLocked: true, failures: 0, waitSeconds: 0 });
+});
+
+it('lets the owner in once the phone has no passcode', async () => {
+  const { phone } = await phoneWithLock();
+  phone.outcome = 'unprotected';
+  const lock = await openLock(phone);
+  await lock.unlock();
+  expect(lock.current().isLocked).toBe(false);
+});
+
+it('stays on unless the owner is recognised', async () => {
+  const { phone, lock } = await phoneWithLock();
+  phone.outcome = 'failed';
+  await lock.turnOff();
+  expect((await openLock(phone)).current().isOn).toBe(true);
+});
+
+it('locks on the way to the background, but not for the inactive moment of Face ID', async () => {
+  const { lock } = await phoneWithLock();
+  lock.noteAppState('inactive');
+  expect(lock.current().isLocked).toBe(false);
+  lock.noteAppState('background');
+  expect(lock.current().isLocked).toBe(true);
+});
+
+it.each([
+  [4 * MINUTE, false],
+  [5 * MINUTE, true],
+  [-MINUTE, true],
+])('with a five-minute delay, after %i ms away, locked is %s', async (away, isLocked) => {
+  const { lock, isLockedAfter } = await phoneWithLock();
+  await lock.setDelay(5);
+  expect(isLockedAfter(away)).toBe(isLocked);
+});
+
+it('forgives our own picker, but not one left open for an hour', async () => {
+  const { phone, isLockedAfter } = await phoneWithLock();
+  phone.isOnExcursion = true;
+  expect([isLockedAfter(3 * MINUTE), isLockedAfter(60 * MINUTE)]).toEqual([false, true]);
+});
