@@ -1,0 +1,73 @@
+import { sortBy, sumBy } from '../../../utils/collections.js';
+import { nextOccurrences, occurrencesBetween } from '../../../utils/repeats/index.js';
+
+/** How many days ahead a reminder can be. */
+export const REMINDER_DAYS = [0, 1, 3, 7];
+
+/**
+ * One due date of a bill, or of repeating income.
+ * @typedef {object} Due
+ * @property {string} key
+ * @property {object} bill
+ * @property {string} day
+ * @property {number} amountMinor What was paid, or else what is expected.
+ * @property {string | null} paymentId The transaction that paid it.
+ * @property {'unpaid' | 'paid' | 'skipped'} state
+ */
+
+export const isUnpaid = (due) => due.state === 'unpaid';
+
+/** Bills are paid and income is received, so each side has its own words. */
+export const sideOf = ({ isIncome }) => (isIncome ? 'incoming' : 'outgoing');
+
+export const paymentKindOf = ({ isIncome }) => (isIncome ? 'income' : 'spend');
+
+export const totalDue = (dues) => sumBy(dues, ({ amountMinor }) => amountMinor);
+
+function daysDue({ rrule, firstDue }, from, to) {
+  if (rrule) return occurrencesBetween(rrule, firstDue, from, to);
+  return firstDue >= from && firstDue <= to ? [firstDue] : [];
+}
+
+/** Bills' due dates, matched with the `payments` of the ledgers. */
+export function createBillSchedule(bills, payments) {
+  const paid = new Map(payments.map((payment) => [`${payment.billId} ${payment.billDay}`, payment]));
+  const paidDays = (bill) => payments.filter(({ billId }) => billId === bill.id).map(({ billDay }) => billDay);
+  const openFrom = (bill) => bill.settledBefore ?? bill.firstDue;
+
+  /** @returns {Due} */
+  function dueOn(bill, day) {
+    const key = `${bill.id} ${day}`;
+    const payment = paid.get(key);
+    const unpaidState = bill.skipped.includes(day) ? 'skipped' : 'unpaid';
+    const amountMinor = Math.abs((payment ?? bill).amountMinor);
+    return { key, bill, day, amountMinor, paymentId: payment?.id ?? null, state: payment ? 'paid' : unpaidState };
+  }
+  const duesOn = (daysOf) =>
+    sortBy(
+      bills.flatMap((bill) => daysOf(bill).map((day) => dueOn(bill, day))),
+      ({ day }) => day,
+      ({ bill }) => bill.name,
+    );
+
+  return {
+    bills,
+
+    /** Everything unpaid up to and including a day, however long overdue. */
+    unpaidThrough: (day) => duesOn((bill) => daysDue(bill, openFrom(bill), day)).filter(isUnpaid),
+
+    /** Paid or not. Payments made under a bill's earlier dates are among them. */
+    between: (from, to) =>
+      duesOn((bill) => [
+        ...new Set([...daysDue(bill, from, to), ...paidDays(bill).filter((day) => day >= from && day <= to)]),
+      ]),
+
+    /** A bill's earliest unpaid day, or null when it has none left. */
+    nextDue(bill) {
+      const from = openFrom(bill);
+      const settled = [...paidDays(bill), ...bill.skipped].filter((day) => day >= from);
+      const days = bill.rrule ? nextOccurrences(bill.rrule, bill.firstDue, settled.length + 1, from) : [bill.firstDue];
+      return days.find((day) => isUnpaid(dueOn(bill, day))) ?? null;
+    },
+  };
+}

@@ -1,0 +1,107 @@
+export const french = {
+  spent: 'payée?s?|de payer|dépensée?s?|débitée?s?|prélevée?s?|réglée?s?|avez envoyé',
+  paying: 'paiement|achat|prélèvement|retrait|virement|opération|dépense',
+  received: 'reçue?s?|de recevoir|créditée?s?|vous a (envoyé|viré|versé|payé)|salaire|entrant|en votre faveur',
+  refunded: 'rembours\\S+',
+  failed: "refusée?s?|rejetée?|échoué|échec|annulée?|bloquée?|insuffisante?s?|n'a pas (pu|abouti|été)",
+  negation: 'pas|non|impossible',
+  ahead:
+    'sera|seront|aura lieu|rappel|demain|prévue?|programmée?|échéance|à venir|à régler|prochaine?|va|vont|relevé|pensez',
+  asking: 'demande|valide[rz]|confirme[rz]|souhaite|réclame|tentative|attend',
+  offer:
+    "offres?|offerts?|gagnez|profitez|recevez|parrainez|jusqu'à|réduction|ouvrez|invitez|obtenez|bénéficiez|économisez|prime|prêt",
+  recap: 'ce mois|cette semaine',
+  code: 'mot de passe',
+  advice: 'pas vous|si vous|jamais|appelez',
+  asideBefore: 'solde|plafond|disponible|reste',
+  asideAfter: 'disponibles?|restants?',
+  filler: 'est|de|du|votre|compte|actuel|restant',
+  label: 'commerçant|bénéficiaire|marchand',
+  at: 'chez|auprès de',
+  to: 'à|au|vers|en faveur de',
+  from: "de la part de|de|d'",
+  by: 'par|pour|sur',
+  did: 'vous a|a (prélevé|débité|remboursé)',
+  joiner: "de|du|des|la|le|les|et|aux?|[dl]'\\S+",
+  own: 'vous|votre|vos|compte|carte',
+  article: 'la|le',
+};
+
+export const spanish = {
+  spent: '(?<!te ha )pagado|pagaste|gastado|gastaste|compraste|cargado|cobrado|cobró|enviaste|has enviado|retirado',
+  paying: 'pago|compra|cargo|cobro|recibo|adeudo|retiro|retirada|consumo|transferencia|operación|bizum',
+  received:
+    'recibid[oa]|recibiste|de recibir|ingreso|ingresado|abono|abonado|depósito|nómina|te (ha enviado|ha hecho|ha pagado|envió|transfirió|pagó)',
+  refunded: 'devolución|devuelto|devolvió|reembols\\S+',
+  failed:
+    'rechazad[oa]|rechazamos|denegad[oa]|declinad[oa]|fallid[oa]|cancelad[oa]|bloquead[oa]|insuficientes?|no (se )?(ha |hemos |fue )?(podido|pudo|pudimos|aprobad[oa]|autorizad[oa]|realiz\\S+|complet\\S+)',
+  negation: 'no (se|ha|hemos|fue|pud[oi]\\w*)',
+  ahead:
+    '(carg|cobr|pas|realiz)ar(án?|emos)|vence|mañana|recordatorio|recuerda|programad[oa]|próxim[oa]|vencimiento|previst[oa]|pago mínimo|fecha límite|antes del|recibirás',
+  asking: 'solicit\\S+|pide|ha pedido|autorizar?|confirmar?|quiere|intento|aprueba',
+  offer:
+    'oferta|gana|consigue|llévate|invita|descuento|promoción|sorteo|hasta|preconcedido|abre|obtén|recibe|ahorra|regalo|regalamos|préstamo|aprovecha|disfruta',
+  recap: 'este mes|esta semana',
+  code: 'clave|código|contraseña',
+  advice: 'si no|no (fuiste|has sido|reconoces)|nunca|llama',
+  asideBefore: 'límite|quedan?',
+  asideAfter: 'restantes?',
+  filler: 'es|tu|su|en|cuenta|actual|ahora',
+  label: 'comercio|establecimiento',
+  at: 'en',
+  to: 'a favor de|a',
+  from: 'de parte de|de',
+  by: 'por',
+  did: 'te|ha',
+  joiner: 'del|el|los|las|y',
+  own: 'tu|su|cuenta|tarjeta|bizum',
+  article: 'el',
+};
+
+export const portuguese = {
+  spent: '(?<!te )pagou|gastou|debitados?|você (enviou|mandou|transferiu)|cobrou',
+  paying: 'pagamento|débito|pix|boleto|saque|levantamento|transferência|transação|pagos?|paga',
+  received:
+    'recebeu|recebid[oa]s?|de receber|creditados?|chegou|caiu|caíram|entrou|entraram|salário|(te|lhe) (enviou|mandou|pagou|transferiu)|enviou-lhe|(para|pra) você',
+  refunded: 'estorn\\w+|devolução|devolvid[oa]s?|devolveu',
+  failed:
+    'recusad[oa]|negad[oa]|falhou|não (foi |pôde ser )?(aprovad|autorizad|realizad|concluíd|efetuad|enviad)[oa]|não (foi possível|conseguimos)',
+  negation: 'não',
+  ahead: 'será|serão|agendad[oa]|amanhã|lembrete|vencimento|fechou|fechada|vai|vamos|pague',
+  asking: 'pediu|pedindo|cobrando|confirme|autorize|quer|tentativa|aprove',
+  offer:
+    'ganhe|aproveite|indique|convide|desconto|concorra|até|pré-aprovado|cupom|abra|receba|economize|empréstimo|promoção|bônus',
+  recap: 'n?es[st]e mês|n?es[st]a semana',
+  code: 'senha|token',
+  advice: 'não (foi você|reconhece)|se não|caso|ligue',
+  asideBefore: 'limite|disponível|restam',
+  asideAfter: 'disponíve(l|is)',
+  filler: 'é|agora|atual|seu|conta',
+  label: 'estabelecimento|loja|favorecido',
+  at: 'em|n[oa]',
+  to: 'para|pra|ao',
+  from: 'd[eoa]',
+  did: 'lhe|enviou|estornou|devolveu|cobrou|fez',
+  joiner: 'd[oa]s?|e',
+  own: 'você|seu|sua|conta|cartão|pix|crédito|débito',
+  article: 'a|o',
+};
+
+export const italian = {
+  spent: 'speso|pagato|addebitat[oi]|hai inviato|prelevato',
+  paying: 'acquisto|addebito|spesa|prelievo|bonifico',
+  received: 'ricevuto|accredit\\w+|ti ha|stipendio',
+  refunded: 'rimbors\\w+|storno',
+  failed: 'rifiutat[oa]|negat[oa]|fallit[oa]|non (è )?(stat[oa] )?(riuscit|autorizzat|andat)[oa]',
+  negation: 'non',
+  ahead: 'sarà|saranno|verrà|verranno|scade\\w*|domani|promemoria',
+  asking: 'richiest[oa]|chiede|conferma(re)?|autorizza(re)?',
+  offer: 'offerta|buono|sconto|vinci|potrai|fino a',
+  code: 'codice',
+  asideBefore: 'disponibil[eità]+',
+  at: 'presso',
+  by: 'su',
+  did: 'ti ha',
+  joiner: 'di|dell[ao]|dei|al',
+  own: 'tu[oa]|conto|carta',
+};
