@@ -1,3 +1,153 @@
-export async function week() {}
+import { createTranslator } from '../../mobile-app/i18n/index.js';
+import { addAccount, starterCategoryId } from '../../mobile-app/features/spending/services/index.js';
+import { range, sortBy, sumBy } from '../../mobile-app/utils/collections.js';
+import { addDays, addMonths, eachDay, firstDayOf, monthOf, twoDigits } from '../../mobile-app/utils/dates/index.js';
+import { occurrencesBetween } from '../../mobile-app/utils/repeats/index.js';
+import { BILLS, BUDGETS, DEBTS, GOALS, HAUNTS, SHOP_WORDS } from './household.js';
+import { saveAll } from './saveAll.js';
 
-export async function decade() {}
+const DECADE_TRANSACTIONS = 30_000;
+const HOUR_MS = 3_600_000;
+const currency = 'USD';
+
+/** This week, after six quieter months that give the reports something to compare. */
+export async function week({ vault, now, today, random }) {
+  const from = firstDayOf(addMonths(monthOf(today), -6));
+  const { everyday, euros, standing } = await setUpHousehold(vault, from, today);
+  const visits = eachDay(from, today).flatMap((date, index, days) =>
+    HAUNTS.filter(({ every }, offset) => (days.length - 1 - index) % every === offset % every).map((haunt) =>
+      visit(haunt, date, random),
+    ),
+  );
+  const detected = (merchant, amountMinor, hoursAgo) => {
+    const postedAt = now.getTime() - hoursAgo * HOUR_MS;
+    const delivery = { appName: 'Cascade Credit Union', fingerprint: vault.newId(), postedAt };
+    return {
+      kind: 'spend',
+      accountId: null,
+      date: today,
+      merchant,
+      amountMinor,
+      createdAt: postedAt,
+      source: 'notification',
+      status: 'review',
+      delivery,
+    };
+  };
+  const thisWeek = [
+    {
+      kind: 'refund',
+      date: addDays(today, -2),
+      merchant: 'Forest Park Runners',
+      categoryId: starterCategoryId('shopping'),
+      amountMinor: 2400,
+      notes: 'Socks, wrong size',
+    },
+    { kind: 'transfer', date: addDays(today, -5), amountMinor: -5500, toAccountId: euros.id, receivedMinor: 5000 },
+    detected('Sellwood Nursery', -3850, 1),
+    detected(HAUNTS[0].merchant, -HAUNTS[0].least, 2),
+  ];
+  await saveHistory(vault, everyday, [...standing, ...visits, ...thisWeek]);
+}
+
+export async function decade({ vault, today, random }) {
+  const from = firstDayOf(addMonths(monthOf(today), -119));
+  const { everyday, standing } = await setUpHousehold(vault, from, today);
+  const days = eachDay(from, today);
+  const shops = SHOP_WORDS.flatMap((word) =>
+    HAUNTS.map((haunt) => ({ ...haunt, merchant: haunt.merchant.replace(/^\S+/, word), least: 100, most: 1100 })),
+  );
+  const count = DECADE_TRANSACTIONS - standing.length;
+  const visits = range(count).map((index) =>
+    visit(random.pick(shops), days[Math.floor((index * days.length) / count)], random),
+  );
+  await saveHistory(vault, everyday, [...standing, ...visits]);
+}
+
+const visit = ({ merchant, category, least, most }, date, random) => ({
+  kind: 'spend',
+  date,
+  merchant,
+  categoryId: starterCategoryId(category),
+  amountMinor: -random.integer(least, most),
+});
+
+/** Saves everything but transactions, and returns those that bills and goals have made since `from`. */
+async function setUpHousehold(vault, from, today) {
+  const opened = { openingMinor: 0, openedOn: from, currency };
+  const { result: everyday } = await addAccount(vault, { ...opened, name: 'Everyday' }, createTranslator().t);
+  const [, euros] = await saveAll(vault, 'account', [
+    { ...opened, name: 'Wallet', kind: 'cash', openingMinor: 6400 },
+    { ...opened, name: 'Euros from Lisbon', kind: 'cash', currency: 'EUR', openingMinor: 3550 },
+  ]);
+  const budgets = Object.entries(BUDGETS).map(([key, limitMinor]) => ({
+    categoryId: starterCategoryId(key),
+    currency,
+    fromMonth: monthOf(from),
+    limitMinor,
+  }));
+  await saveAll(vault, 'budget', budgets);
+  await saveAll(
+    vault,
+    'debt',
+    DEBTS.map((debt) => ({ ...debt, currency })),
+  );
+  return {
+    everyday,
+    euros,
+    standing: [...(await addBills(vault, everyday, from, today)), ...(await addGoals(vault, today))],
+  };
+}
+
+async function addBills(vault, account, from, today) {
+  const bills = BILLS.map(({ category, dayOfMonth, ...bill }) => ({
+    rrule: 'FREQ=MONTHLY',
+    ...bill,
+    currency,
+    accountId: account.id,
+    categoryId: starterCategoryId(category),
+    firstDue: `${monthOf(from)}-${twoDigits(dayOfMonth)}`,
+    settledBefore: today,
+    paymentSeed: vault.newId(),
+  }));
+  return (await saveAll(vault, 'bill', bills)).flatMap(
+    ({ id, name, isIncome, amountMinor, categoryId, rrule, firstDue }) =>
+      occurrencesBetween(rrule, firstDue, from, addDays(today, -1)).map((date) => ({
+        kind: isIncome ? 'income' : 'spend',
+        amountMinor: isIncome ? amountMinor : -amountMinor,
+        merchant: name,
+        categoryId,
+        date,
+        billId: id,
+        billDay: date,
+      })),
+  );
+}
+
+async function addGoals(vault, today) {
+  const monthStart = (offset) => firstDayOf(addMonths(monthOf(today), offset));
+  const fields = GOALS.map(({ monthsAway, putIn, ...goal }) => ({
+    ...goal,
+    currency,
+    deadline: monthsAway ? monthStart(monthsAway) : null,
+  }));
+  return (await saveAll(vault, 'goal', fields)).flatMap(({ id }, index) =>
+    GOALS[index].putIn.map(([monthsAgo, minor]) => ({
+      kind: 'transfer',
+      goalId: id,
+      amountMinor: -minor,
+      date: monthStart(-monthsAgo),
+    })),
+  );
+}
+
+/** Opens the account with whatever leaves a believable balance today. */
+async function saveHistory(vault, account, transactions) {
+  const saved = await saveAll(
+    vault,
+    'transaction',
+    sortBy(transactions, ({ date }) => date).map((each) => ({ accountId: account.id, currency, ...each })),
+  );
+  const moved = sumBy(saved, ({ status, amountMinor }) => (status === 'confirmed' ? amountMinor : 0));
+  await vault.update('account', account.id, { openingMinor: 231_840 - moved });
+}

@@ -9,13 +9,15 @@ import { useChartWords } from './useChartWords.js';
 const STUMP = 4;
 
 /**
- * Upright bars, each `{ key, label, spokenLabel?, value, text, color? }`, where `text` is the value
- * in words. `max` fixes the top of the scale, and the bar with `strongKey` stands out from the rest.
+ * Upright bars, each `{ key, label, spokenLabel?, value, text, color?, caption? }`, where `text` is the
+ * value in words and a short `caption` sits on top of the bar.
+ * `max` fixes the top of the scale, and the bar with `strongKey` stands out from the rest.
  * With `onPress(bar)` each bar is a button; without, the chart is one picture that reads them all.
  */
 export function BarChart({ label, bars, max, height = 132, strongKey, onPress }) {
   const styles = useStyles();
-  const { colors } = useLook();
+  const { colors, space, type } = useLook();
+  const captionRoom = bars.some(({ caption }) => caption) ? type.caption.lineHeight + space.xs : 0;
   const words = useChartWords();
   const top = max ?? Math.max(...bars.map(({ value }) => value ?? 0));
 
@@ -28,7 +30,12 @@ export function BarChart({ label, bars, max, height = 132, strongKey, onPress })
     };
     const content = (
       <>
-        <View style={[styles.shaft, { height }]}>
+        <View style={[styles.shaft, { height: height + captionRoom }]}>
+          {Boolean(bar.caption) && (
+            <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.caption}>
+              {bar.caption}
+            </AppText>
+          )}
           <View style={[styles.bar, fill]} />
         </View>
         <AppText variant={isStrong ? 'badge' : 'caption'} tone={isStrong ? 'text' : 'secondary'} numberOfLines={1}>
@@ -58,6 +65,7 @@ export function BarChart({ label, bars, max, height = 132, strongKey, onPress })
 const useStyles = makeStyles(({ colors, space }) => ({
   chart: { flexDirection: 'row' },
   slot: { flex: 1, minWidth: 0, alignItems: 'center', gap: space.sm },
-  shaft: { width: '62%', maxWidth: 32, justifyContent: 'flex-end' },
-  bar: { height: STUMP, borderRadius: 7, backgroundColor: colors.border },
+  shaft: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+  caption: { flexShrink: 0 },
+  bar: { width: '62%', maxWidth: 32, height: STUMP, borderRadius: 7, backgroundColor: colors.border },
 }));

@@ -18,7 +18,7 @@ const EDGE = 8;
  * @param {(value: number) => string} props.tickLabel For the grid lines.
  * @param {number} props.index The step that is picked, which `onPick(index)` changes.
  * @param {string} props.pickedText That step and its values, in words.
- * @param {{ index: number, color: string }} [props.mark] A step of the first line to ring.
+ * @param {{ index: number, color: string, label: string }} [props.mark] A step of the first line to ring.
  */
 export function LineChart({ label, series, stepLabel, tickLabel, index, onPick, pickedText, mark, height = 200 }) {
   const styles = useStyles();
@@ -31,6 +31,11 @@ export function LineChart({ label, series, stepLabel, tickLabel, index, onPick, 
   const ticks = y.ticks(3).filter(Number.isInteger);
   const labelledSteps = new Set(largeText ? [0, last] : [0, Math.round(last / 2), last]);
 
+  function besideMark() {
+    const top = Math.min(y(series[0].values[mark.index]) + EDGE / 2, height - type.badge.lineHeight);
+    return mark.index > last / 2 ? { top, right: width - x(mark.index) + EDGE } : { top, left: x(mark.index) + EDGE };
+  }
+
   return (
     <Column gap="xs" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Scrubber label={label} text={pickedText} index={index} last={last} indexAt={x.invert} onPick={onPick}>
@@ -41,6 +46,11 @@ export function LineChart({ label, series, stepLabel, tickLabel, index, onPick, 
               {tickLabel(tick)}
             </AppText>
           ))}
+          {mark && (
+            <AppText variant="badge" style={[styles.mark, besideMark(), { color: mark.color }]}>
+              {mark.label}
+            </AppText>
+          )}
         </View>
       </Scrubber>
       <Row aria-hidden spread>
@@ -56,5 +66,6 @@ export function LineChart({ label, series, stepLabel, tickLabel, index, onPick, 
 
 const useStyles = makeStyles(({ colors, space }) => ({
   plot: { pointerEvents: 'none' },
+  mark: { position: 'absolute' },
   tick: { position: 'absolute', right: 0, paddingLeft: space.xs, borderRadius: 4, backgroundColor: colors.glass },
 }));

@@ -1,0 +1,54 @@
+import { field, openApp, openFromDrawer, openTab, tap } from '../../browser/driver.js';
+
+const LONG_NAME = 'The long weekend on the coast with Priya and everyone from the studio';
+
+export default async function tour(page, scene) {
+  await openApp(page, { now: '2027-09-20T15:00' });
+  await openTab(page, 'Spending');
+  await scene('welcome');
+  await tap(page, 'Add your first account');
+  await field(page, 'Balance today').fill('1.250');
+  await tap(page, 'Save');
+  await scene('account');
+  await tap(page, '$1,250.00');
+  await tap(page, 'Save');
+
+  for (const screen of ['History', 'Budgets', 'Bills', 'Forecast', 'Reports']) {
+    await tap(page, screen);
+    await scene(`no-${screen.toLowerCase()}`);
+    await tap(page, 'Back');
+  }
+
+  await tap(page, 'Goals');
+  await tap(page, 'Add a goal');
+  await field(page, 'Name').fill(LONG_NAME);
+  await field(page, 'Target').fill('1,234,567.89');
+  await tap(page, /^Deadline/);
+  await tap(page, 'In a week');
+  await scene('goal-editor');
+  await tap(page, 'Save');
+  await page.getByRole('heading', { name: 'Goals' }).waitFor();
+  await scene('long-goal');
+  await tap(page, 'Back');
+  await scene('shortfall');
+
+  await tap(page, 'Debts');
+  await tap(page, 'Add a debt');
+  await field(page, 'Name').fill(LONG_NAME);
+  await field(page, 'Balance').fill('1000');
+  await field(page, 'Interest rate').fill('12');
+  await field(page, 'Minimum monthly payment').fill('10');
+  await scene('debt-editor');
+  await tap(page, 'Save');
+  await page.getByRole('heading', { name: 'Debt planner' }).waitFor();
+  await scene('never');
+  await tap(page, 'Back');
+
+  await openFromDrawer(page, 'Settings');
+  await tap(page, /^Notification detection/);
+  await scene('detection');
+  await page.getByRole('switch', { name: 'Detect transactions' }).click();
+  await tap(page, 'Continue');
+  await page.getByRole('switch', { name: 'Cascade Credit Union' }).click();
+  await scene('source-apps');
+}

@@ -1,0 +1,79 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, GroupedRow, PageList, Row, SwipeRow } from '../../../../components/index.js';
+import { useAction, useFormats, useToday, useVault } from '../../../../hooks/index.js';
+import { groupBy } from '../../../../utils/collections.js';
+import { useMoney } from '../../hooks/useMoney.js';
+import { spendingIn } from '../../model/index.js';
+import { deleteTransaction } from '../../services/index.js';
+import { TransactionRow } from './TransactionRow.jsx';
+
+/** A heading for each day, followed by its transactions. */
+const itemsByDay = (transactions) =>
+  [...groupBy(transactions, ({ date }) => date)].flatMap(([day, own]) => [
+    { key: day, day, own },
+    ...own.map((transaction, index) => ({
+      key: transaction.id,
+      transaction,
+      first: index === 0,
+      last: index === own.length - 1,
+    })),
+  ]);
+
+/** Transactions by day. Other props go to the list. */
+export function TransactionList({ transactions, catalogue, ...props }) {
+  const items = useMemo(() => itemsByDay(transactions), [transactions]);
+  const renderItem = ({ item }) =>
+    item.day ? (
+      <DayHeading day={item.day} transactions={item.own} currency={catalogue.currency} />
+    ) : (
+      <GroupedRow first={item.first} last={item.last}>
+        <DeletableRow transaction={item.transaction} catalogue={catalogue} />
+      </GroupedRow>
+    );
+  return (
+    <PageList
+      data={items}
+      keyExtractor={({ key }) => key}
+      getItemType={({ day }) => (day ? 'day' : 'row')}
+      renderItem={renderItem}
+      {...props}
+    />
+  );
+}
+
+function DayHeading({ day, transactions, currency }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  const money = useMoney(currency);
+  const spentMinor = spendingIn(currency, transactions);
+  return (
+    <Row wrap spread gap="xs" style={styles.heading}>
+      <AppText role="heading" aria-level={2} variant="label" tone="secondary">
+        {formats.relativeDay(day, today)}
+      </AppText>
+      <AppText variant="small" tone="faint" tabular>
+        {day > today && t('spending.transactions.notCountedYet')}
+        {day <= today && spentMinor > 0 && t('spending.transactions.spent', { amount: money.exact(spentMinor) })}
+      </AppText>
+    </Row>
+  );
+}
+
+function DeletableRow({ transaction, catalogue }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const act = useAction();
+  const remove = () => act(() => deleteTransaction(vault, transaction.id), t('spending.transactions.deleted'));
+  return (
+    <SwipeRow trailing={{ label: t('common.delete'), icon: Trash, tone: 'danger', onSwipe: remove }}>
+      <TransactionRow transaction={transaction} catalogue={catalogue} />
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingHorizontal: 8, paddingTop: 16, paddingBottom: 8 } });

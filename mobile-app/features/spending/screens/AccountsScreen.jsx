@@ -1,0 +1,145 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Scale from 'lucide-react-native/icons/scale';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BlankSlate,
+  Field,
+  HeroPanel,
+  IconButton,
+  Loaded,
+  Page,
+  PageScroll,
+  Rise,
+  RowGroup,
+  Sheet,
+  SwitchRow,
+} from '../../../components/index.js';
+import { useDevice, useDialogs, useScreens, useVault } from '../../../hooks/index.js';
+import { AmountQuestion } from '../components/amounts/AmountQuestion.jsx';
+import { HeroFigure } from '../components/Figure.jsx';
+import { ACCOUNT_ICONS } from '../components/icons.js';
+import { MoneyRow } from '../components/MoneyRow.jsx';
+import { Section } from '../components/Section.jsx';
+import { useBooks } from '../hooks/useBooks.js';
+import { useMoneyIn } from '../hooks/useMoney.js';
+import { signedBalance } from '../model/index.js';
+import { correctBalance } from '../services/index.js';
+
+export function AccountsScreen() {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const add = () => screens.open('AccountEditor');
+  const blank = (
+    <BlankSlate
+      icon={Landmark}
+      title={t('spending.accounts.none')}
+      message={t('spending.welcome.steps.account.detail')}
+      action={{ label: t('spending.welcome.action'), onPress: add }}
+    />
+  );
+  return (
+    <Page
+      title={t('spending.accounts.title')}
+      actions={<IconButton icon={Plus} label={t('spending.accounts.new')} onPress={add} />}
+    >
+      <Loaded query={useBooks()}>
+        {(books) => <PageScroll>{books.accounts.length > 0 ? <Balances {...books} /> : blank}</PageScroll>}
+      </Loaded>
+    </Page>
+  );
+}
+
+function Balances({ accounts, currency, balanceMinor }) {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const { menu } = useDialogs();
+  const moneyIn = useMoneyIn();
+  const [correcting, setCorrecting] = useState(null);
+  const atHome = accounts.filter((account) => account.currency === currency);
+  const abroad = accounts.filter((account) => account.currency !== currency);
+
+  const openMenu = (account) =>
+    menu({
+      title: account.name,
+      actions: [
+        {
+          label: t('spending.transactions.see'),
+          icon: ReceiptText,
+          onPress: () => screens.open('Transactions', { filter: { accountId: account.id } }),
+        },
+        { label: t('spending.accounts.correct'), icon: Scale, onPress: () => setCorrecting(account) },
+        accounts.length > 1 && {
+          label: t('spending.accounts.move'),
+          icon: ArrowLeftRight,
+          onPress: () => screens.open('TransactionEditor', { draft: { kind: 'transfer', accountId: account.id } }),
+        },
+        {
+          label: t('spending.accounts.edit'),
+          icon: Pencil,
+          onPress: () => screens.open('AccountEditor', { id: account.id }),
+        },
+      ],
+    });
+  const renderAccount = (account) => (
+    <MoneyRow
+      key={account.id}
+      icon={ACCOUNT_ICONS[account.kind]}
+      title={account.name}
+      detail={account.closed ? t('spending.accounts.closed') : t(`spending.accounts.kinds.${account.kind}`)}
+      amount={moneyIn(account.currency).exact(account.balanceMinor)}
+      amountTone={account.balanceMinor < 0 ? 'danger' : 'text'}
+      onPress={() => openMenu(account)}
+    />
+  );
+
+  return (
+    <>
+      <Rise>
+        <HeroPanel>
+          <HeroFigure
+            label={t('spending.accounts.total')}
+            value={moneyIn(currency).exact(balanceMinor)}
+            note={t('spending.accounts.across', { count: atHome.length, currency })}
+          />
+        </HeroPanel>
+      </Rise>
+      {atHome.length > 0 && <RowGroup>{atHome.map(renderAccount)}</RowGroup>}
+      {abroad.length > 0 && (
+        <Section title={t('spending.accounts.abroad')} note={t('spending.accounts.abroadNote')}>
+          {abroad.map(renderAccount)}
+        </Section>
+      )}
+      <Sheet open={Boolean(correcting)} title={t('spending.accounts.correct')} onClose={() => setCorrecting(null)}>
+        {correcting && <Correction account={correcting} onDone={() => setCorrecting(null)} />}
+      </Sheet>
+    </>
+  );
+}
+
+function Correction({ account, onDone }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const { clock } = useDevice();
+  return (
+    <AmountQuestion
+      autoFocus
+      label={t('spending.accounts.balanceNow')}
+      hint={t('spending.accounts.correctHint')}
+      rules={{ currency: account.currency, least: -Infinity }}
+      startMinor={Math.abs(account.balanceMinor)}
+      values={{ isOwed: account.balanceMinor < 0 }}
+      confirmLabel={t('common.save')}
+      onSave={(values) => correctBalance(vault, account.id, signedBalance(values), clock.now())}
+      savedMessage={t('spending.accounts.corrected')}
+      onDone={onDone}
+    >
+      {(form) => <Field form={form} name="isOwed" as={SwitchRow} bare label={t('spending.accounts.owed')} />}
+    </AmountQuestion>
+  );
+}

@@ -1,0 +1,91 @@
+import Tag from 'lucide-react-native/icons/tag';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Field,
+  FormPage,
+  HueField,
+  IconButton,
+  IconDisc,
+  Labelled,
+  Row,
+  Segments,
+  TextField,
+} from '../../../components/index.js';
+import { useCheckedForm, useLook, useVault } from '../../../hooks/index.js';
+import { EditorLoader } from '../components/EditorLoader.jsx';
+import { CATEGORY_ICONS } from '../components/icons.js';
+import { useDeletion } from '../hooks/useDeletion.js';
+import { categoryForm } from '../model/index.js';
+import { deleteCategory, saveEdit } from '../services/index.js';
+
+export function CategoryEditorScreen({ route: { params: { id } = {} } }) {
+  const { t } = useTranslation();
+  const title = t(id ? 'spending.categories.edit' : 'spending.categories.new');
+  return (
+    <EditorLoader title={title} load={async (vault) => ({ category: id && (await vault.get('category', id)) })}>
+      {(loaded) => <CategoryEditor title={title} {...loaded} />}
+    </EditorLoader>
+  );
+}
+
+function CategoryEditor({ title, category, catalogue }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const { hues } = useLook().colors;
+  const { name = '', icon = 'tag', hue = 'violet', isIncome = false } = category ?? {};
+  const others = catalogue.categories.filter(({ id }) => id !== category?.id);
+  const form = useCheckedForm(categoryForm(others), { name, icon, hue, isIncome });
+  const values = useWatch({ control: form.control });
+  const deletion = useDeletion(category, () => deleteCategory(vault, category.id), t('spending.categories.deleted'));
+  const sides = [
+    { value: false, label: t('spending.categories.ofSpending') },
+    { value: true, label: t('spending.kinds.income') },
+  ];
+
+  return (
+    <FormPage
+      title={title}
+      form={form}
+      onSave={(fields) => saveEdit(vault, 'category', category, fields)}
+      closingActions={[deletion]}
+    >
+      <View style={styles.preview}>
+        <IconDisc icon={CATEGORY_ICONS[values.icon] ?? Tag} color={hues[values.hue]} size={80} />
+      </View>
+      {!category && (
+        <Field form={form} name="isIncome" as={Segments} label={t('spending.editor.kind')} options={sides} />
+      )}
+      <Field form={form} name="name" as={TextField} label={t('common.name')} autoFocus={!category} />
+      <Field form={form} name="hue" as={HueField} label={t('spending.categories.colour')} />
+      <Field form={form} name="icon" as={IconChoice} label={t('spending.categories.icon')} />
+    </FormPage>
+  );
+}
+
+function IconChoice({ label, value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Labelled label={label}>
+      <Row role="group" aria-label={label} wrap>
+        {Object.entries(CATEGORY_ICONS).map(([key, icon]) => (
+          <IconButton
+            key={key}
+            icon={icon}
+            label={t(`spending.icons.${key}`)}
+            active={key === value}
+            onPress={() => onChange(key)}
+            style={styles.icon}
+          />
+        ))}
+      </Row>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center' },
+  icon: { flexGrow: 1, flexBasis: 52, maxWidth: 72 },
+});

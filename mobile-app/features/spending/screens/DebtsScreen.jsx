@@ -1,0 +1,141 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Plus from 'lucide-react-native/icons/plus';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BlankSlate,
+  Ghosts,
+  HeroPanel,
+  IconButton,
+  ListRow,
+  Loaded,
+  Page,
+  PageScroll,
+  Rise,
+  RowGroup,
+  Sheet,
+} from '../../../components/index.js';
+import { useFormats, useScreens, useSetting, useToday, useVault, useVaultQuery } from '../../../hooks/index.js';
+import { sortBy, sumBy } from '../../../utils/collections.js';
+import { addMonths, monthOf } from '../../../utils/dates/index.js';
+import { AmountQuestion } from '../components/amounts/AmountQuestion.jsx';
+import { DebtRow } from '../components/debts/DebtRow.jsx';
+import { PayoffChart } from '../components/debts/PayoffChart.jsx';
+import { StrategyCards } from '../components/debts/StrategyCards.jsx';
+import { FigureTiles, HeroFigure } from '../components/Figure.jsx';
+import { Section } from '../components/Section.jsx';
+import { useMoney } from '../hooks/useMoney.js';
+import { debtPlanSetting, planDebtPayoff, STRATEGIES } from '../model/index.js';
+import { loadDebts, setExtraPayment } from '../services/index.js';
+
+export function DebtsScreen() {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const add = () => screens.open('DebtEditor');
+  const blank = (
+    <BlankSlate
+      icon={TrendingDown}
+      title={t('spending.debts.none')}
+      message={t('spending.debts.why')}
+      action={{ label: t('spending.debts.first'), onPress: add }}
+    />
+  );
+  return (
+    <Page
+      title={t('spending.debts.title')}
+      actions={<IconButton icon={Plus} label={t('spending.debts.new')} onPress={add} />}
+    >
+      <Loaded query={useVaultQuery(['spending', 'debts'], loadDebts)} ghost={<Ghosts count={3} cardHeight={180} />}>
+        {(data) => <PageScroll>{data.debts.length > 0 ? <Plan {...data} /> : blank}</PageScroll>}
+      </Loaded>
+    </Page>
+  );
+}
+
+function Plan({ debts, currency }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const formats = useFormats();
+  const money = useMoney(currency);
+  const [choices, setChoices] = useSetting(debtPlanSetting);
+  const { strategy, extraByCurrency } = choices;
+  const extraMinor = extraByCurrency[currency] ?? 0;
+
+  const planned = debts.filter((debt) => debt.currency === currency);
+  const plans = Object.fromEntries(
+    STRATEGIES.map((each) => [each, planDebtPayoff(planned, { strategy: each, extraMinor })]),
+  );
+  const plan = plans[strategy];
+  const monthAfter = (count) => formats.month(addMonths(monthOf(today), count), 'shortWithYear');
+  const monthsFor = (debt) => plan?.clearedAfter[planned.indexOf(debt)];
+
+  return (
+    <>
+      <Rise>
+        <HeroPanel style={styles.hero}>
+          <HeroFigure
+            label={t(plan ? 'spending.debts.freeIn' : 'spending.debts.atThisRate')}
+            value={plan ? monthAfter(plan.months) : t('spending.debts.never')}
+            note={plan ? t('spending.debts.monthsToGo', { count: plan.months }) : t('spending.debts.neverAdvice')}
+          />
+          <FigureTiles
+            onHero
+            figures={[
+              { label: t('spending.debts.owed'), value: money.tidy(sumBy(planned, (debt) => debt.balanceMinor)) },
+              {
+                label: t('spending.goals.monthly'),
+                value: money.tidy(sumBy(planned, (debt) => debt.minPaymentMinor) + extraMinor),
+              },
+            ]}
+          />
+        </HeroPanel>
+      </Rise>
+      <StrategyCards
+        plans={plans}
+        value={strategy}
+        onChange={(next) => setChoices({ ...choices, strategy: next })}
+        money={money}
+        monthAfter={monthAfter}
+      />
+      <ExtraPayment extraMinor={extraMinor} money={money} />
+      <PayoffChart plans={plans} strategy={strategy} money={money} monthAfter={monthAfter} />
+      <Section title={t('spending.debts.order')} note={t('spending.debts.note')}>
+        {sortBy(debts, (debt) => monthsFor(debt) ?? Infinity).map((debt) => (
+          <DebtRow key={debt.id} debt={debt} clearedIn={monthsFor(debt) > 0 && monthAfter(monthsFor(debt))} />
+        ))}
+      </Section>
+    </>
+  );
+}
+
+function ExtraPayment({ extraMinor, money }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('spending.debts.extra');
+  return (
+    <>
+      <RowGroup>
+        <ListRow icon={HandCoins} title={title} value={money.tidy(extraMinor)} onPress={() => setIsOpen(true)} />
+      </RowGroup>
+      <Sheet open={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        <AmountQuestion
+          autoFocus
+          withSteps
+          label={t('spending.editor.amount')}
+          hint={t('spending.debts.extraHint')}
+          rules={{ currency: money.currency, least: 0, optional: true }}
+          startMinor={extraMinor}
+          confirmLabel={t('common.save')}
+          onSave={({ amount }) => setExtraPayment(vault, money.currency, amount)}
+          onDone={() => setIsOpen(false)}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hero: { gap: 14, padding: 20 } });

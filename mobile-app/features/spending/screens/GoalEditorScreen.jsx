@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { DayField, Field, FormPage, HueField, TextField } from '../../../components/index.js';
+import { useCheckedForm, useToday, useVault } from '../../../hooks/index.js';
+import { typedAmount } from '../../../utils/money/index.js';
+import { AmountField } from '../components/amounts/AmountField.jsx';
+import { EditorLoader } from '../components/EditorLoader.jsx';
+import { useMoney } from '../hooks/useMoney.js';
+import { goalForm } from '../model/index.js';
+import { saveEdit } from '../services/index.js';
+
+export function GoalEditorScreen({ route: { params: { id } = {} } }) {
+  const { t } = useTranslation();
+  const title = t(id ? 'spending.goals.edit' : 'spending.goals.new');
+  return (
+    <EditorLoader title={title} load={async (vault) => ({ goal: id && (await vault.get('goal', id)) })}>
+      {(loaded) => <GoalEditor title={title} {...loaded} />}
+    </EditorLoader>
+  );
+}
+
+function GoalEditor({ title, goal, catalogue }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const money = useMoney(goal?.currency ?? catalogue.currency);
+  const { currency } = money;
+  const form = useCheckedForm(goalForm(money.locale, currency), {
+    name: goal?.name ?? '',
+    targetMinor: goal ? typedAmount(goal.targetMinor, money) : '',
+    openingMinor: goal?.openingMinor ? typedAmount(goal.openingMinor, money) : '',
+    deadline: goal?.deadline ?? null,
+    hue: goal?.hue ?? 'teal',
+  });
+
+  return (
+    <FormPage title={title} form={form} onSave={(fields) => saveEdit(vault, 'goal', goal, { ...fields, currency })}>
+      <Field
+        form={form}
+        name="name"
+        as={TextField}
+        label={t('common.name')}
+        placeholder={t('spending.goals.example')}
+        autoFocus={!goal}
+      />
+      <Field
+        form={form}
+        name="targetMinor"
+        as={AmountField}
+        label={t('spending.goals.target')}
+        currency={currency}
+        withSteps
+      />
+      <Field
+        form={form}
+        name="openingMinor"
+        as={AmountField}
+        label={t('spending.goals.opening')}
+        hint={t('spending.goals.openingHint')}
+        currency={currency}
+      />
+      <Field
+        form={form}
+        name="deadline"
+        as={DayField}
+        label={t('spending.goals.deadline')}
+        hint={t('spending.goals.deadlineHint')}
+        optional
+        min={useToday()}
+      />
+      <Field form={form} name="hue" as={HueField} label={t('spending.categories.colour')} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,97 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  BlankSlate,
+  Chip,
+  Ghosts,
+  Loaded,
+  Page,
+  PageScroll,
+  PeriodPager,
+  Row,
+  Segments,
+} from '../../../components/index.js';
+import { makeStyles, useToday, useVaultQuery } from '../../../hooks/index.js';
+import { addMonths, monthOf } from '../../../utils/dates/index.js';
+import { PremiumOnly } from '../../premium/index.js';
+import { CategoryReport, CategoryRing } from '../components/reports/CategoryReport.jsx';
+import { MerchantReport } from '../components/reports/MerchantReport.jsx';
+import { MonthlyReport } from '../components/reports/MonthlyReport.jsx';
+import { usePeriodName } from '../hooks/usePeriodName.js';
+import { periodAround } from '../model/index.js';
+import { loadReport } from '../services/index.js';
+
+const VIEWS = { category: CategoryReport, merchant: MerchantReport, month: MonthlyReport };
+const MONTHS_IN = { month: 1, year: 12 };
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  const thisMonth = periodAround('month', monthOf(useToday()));
+  return (
+    <Page title={t('spending.reports.title')}>
+      <PremiumOnly perk="reports" preview={<Report period={thisMonth} as={CategoryRing} />}>
+        <Hub />
+      </PremiumOnly>
+    </Page>
+  );
+}
+
+function Hub() {
+  const { t } = useTranslation();
+  const periodName = usePeriodName();
+  const thisMonth = monthOf(useToday());
+  const [view, setView] = useState('category');
+  const [month, setMonth] = useState(thisMonth);
+  const [wantsYear, setWantsYear] = useState(false);
+  const unit = wantsYear || view === 'month' ? 'year' : 'month';
+  const period = periodAround(unit, month);
+
+  function step(direction) {
+    const next = addMonths(month, direction * MONTHS_IN[unit]);
+    setMonth(next < thisMonth ? next : thisMonth);
+  }
+
+  return (
+    <PageScroll>
+      <Segments
+        label={t('spending.reports.title')}
+        options={Object.keys(VIEWS).map((value) => ({ value, label: t(`spending.reports.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+      <Row wrap>
+        <View style={useStyles().pager}>
+          <PeriodPager unit={unit} title={periodName(period)} onStep={step} atEnd={period.to >= thisMonth} />
+        </View>
+        {view !== 'month' && (
+          <Chip label={t('spending.reports.year')} selected={wantsYear} onPress={() => setWantsYear(!wantsYear)} />
+        )}
+      </Row>
+      <Report period={period} as={VIEWS[view]} />
+    </PageScroll>
+  );
+}
+
+function Report({ period, as: Body }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const query = useVaultQuery(['spending', 'report', period, today], (vault) => loadReport(vault, period, today), {
+    placeholderData: keepPreviousData,
+  });
+  const blank = (
+    <BlankSlate icon={ChartColumn} title={t('spending.reports.none')} message={t('spending.reports.why')} />
+  );
+  return (
+    <Loaded query={query} ghost={<Ghosts count={2} cardHeight={240} />}>
+      {(report) => (report.byCategory.length > 0 ? <Body {...report} /> : blank)}
+    </Loaded>
+  );
+}
+
+const useStyles = makeStyles(({ textScale }) => ({
+  pager: { flexGrow: 1, flexShrink: 1, flexBasis: 200 * textScale },
+}));

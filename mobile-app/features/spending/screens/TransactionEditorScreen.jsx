@@ -1,0 +1,134 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Scale from 'lucide-react-native/icons/scale';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DayField, Field, FormPage, Notice, Segments, TextField } from '../../../components/index.js';
+import { useCheckedForm, useDevice, useFormats, useToday, useVault } from '../../../hooks/index.js';
+import { AppError } from '../../../utils/errors.js';
+import { LargeAmountField } from '../components/amounts/LargeAmountField.jsx';
+import { AccountFields } from '../components/editor/AccountFields.jsx';
+import { MerchantFields } from '../components/editor/MerchantFields.jsx';
+import { ReceiptCard, ScanButtons } from '../components/editor/ReceiptCard.jsx';
+import { EditorLoader } from '../components/EditorLoader.jsx';
+import { useDeletion } from '../hooks/useDeletion.js';
+import { useMerchantMemory } from '../hooks/useMerchantMemory.js';
+import { useMoneyIn } from '../hooks/useMoney.js';
+import { useReceiptScan } from '../hooks/useReceiptScan.js';
+import { hasMerchant, isConfirmed, transactionFields, transactionForm, transactionValues } from '../model/index.js';
+import { deleteTransaction, saveTransaction } from '../services/index.js';
+
+const CHOSEN_KINDS = ['spend', 'income', 'refund', 'transfer'];
+
+async function loadStart(vault, { id, draft = {} }) {
+  const stored = id && (await vault.get('transaction', id));
+  if (id && !stored) throw new AppError('spending.editor.gone');
+  const bill = stored?.billId ? await vault.get('bill', stored.billId) : null;
+  return { start: stored || draft, bill };
+}
+
+/** Params: the `id` of a transaction, or a `draft` of some fields for a new one. */
+export function TransactionEditorScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const title = t(params.id ? 'spending.editor.edit' : 'spending.editor.new');
+  return (
+    <EditorLoader title={title} load={(vault) => loadStart(vault, params)} needsAccount>
+      {(loaded) => <TransactionEditor title={title} {...loaded} />}
+    </EditorLoader>
+  );
+}
+
+function TransactionEditor({ title, start, bill, catalogue }) {
+  const { t } = useTranslation();
+  const vault = useVault();
+  const today = useToday();
+  const formats = useFormats();
+  const { clock, locale } = useDevice();
+  const form = useCheckedForm(
+    transactionForm(locale.tag, catalogue),
+    transactionValues(start, { catalogue, locale: locale.tag, today }),
+  );
+  const values = useWatch({ control: form.control });
+  const { currency } = catalogue.account(values.accountId);
+  const memory = useMerchantMemory(form, { catalogue, isNew: !start.id });
+  const scan = useReceiptScan(form, { currency, isNew: !start.id, onMerchant: memory.pick });
+  const moneyIn = useMoneyIn();
+
+  const save = (checked) =>
+    saveTransaction(vault, transactionFields(checked, { catalogue, start }), {
+      start,
+      receipt: checked.receipt,
+      now: clock.now(),
+    });
+  const deletion = useDeletion(
+    isConfirmed(start),
+    () => deleteTransaction(vault, start.id),
+    t('spending.transactions.deleted'),
+  );
+  const kinds = CHOSEN_KINDS.filter((kind) => kind !== 'transfer' || catalogue.accounts.length > 1);
+  const isKindFixed = values.kind === 'correction' || start.goalId || bill;
+  const isForeign = start.status === 'review' && start.currency !== currency;
+
+  return (
+    <FormPage
+      title={title}
+      form={form}
+      onSave={save}
+      saveLabel={start.status === 'review' ? t('spending.review.accept') : undefined}
+      savedMessage={t('spending.editor.saved')}
+      closingActions={[deletion]}
+    >
+      {!isKindFixed && (
+        <Field
+          form={form}
+          name="kind"
+          as={Segments}
+          label={t('spending.editor.kind')}
+          options={kinds.map((value) => ({ value, label: t(`spending.kinds.${value}`) }))}
+          onChange={memory.refit}
+        />
+      )}
+      {bill && (
+        <Notice
+          icon={CalendarCheck}
+          message={t('spending.editor.settles', { name: bill.name, day: formats.day(start.billDay, 'short') })}
+        />
+      )}
+      {values.kind === 'correction' && <Notice icon={Scale} message={t('spending.editor.correction')} />}
+      {isForeign && (
+        <Notice
+          message={t('spending.editor.foreign', {
+            amount: moneyIn(start.currency).exact(Math.abs(start.amountMinor)),
+            currency,
+          })}
+        />
+      )}
+      <Field
+        form={form}
+        name="amount"
+        as={LargeAmountField}
+        label={t('spending.editor.amount')}
+        currency={currency}
+        autoFocus={!start.id}
+        shortcuts={memory.amountShortcuts(moneyIn(currency))}
+        button={hasMerchant(values) && !values.receipt && <ScanButtons scan={scan} />}
+      />
+      <ReceiptCard scan={scan} receipt={values.receipt} />
+      {hasMerchant(values) && (
+        <MerchantFields form={form} memory={memory} catalogue={catalogue} isIncome={values.kind === 'income'} />
+      )}
+      <AccountFields form={form} values={values} catalogue={catalogue} onlyIn={isKindFixed ? currency : null}>
+        <Field
+          form={form}
+          name="date"
+          as={DayField}
+          label={t('spending.editor.date')}
+          placeholder={t('spending.editor.pickDate')}
+          looks="back"
+          max={bill ? today : undefined}
+        />
+      </AccountFields>
+      <Field form={form} name="notes" as={TextField} label={t('spending.editor.notes')} multiline />
+    </FormPage>
+  );
+}

@@ -1,0 +1,19 @@
+import { readSetting, writeSetting } from '../../../services/settings/index.js';
+import { sortByName } from '../../../utils/collections.js';
+import { debtPlanSetting } from '../model/index.js';
+import { loadCatalogue } from './books.js';
+
+export async function loadDebts(vault) {
+  const [debts, { currency }] = await Promise.all([vault.list('debt'), loadCatalogue(vault)]);
+  return { debts: sortByName(debts), currency };
+}
+
+/** What is paid each month beyond the minimums. */
+export const setExtraPayment = (vault, currency, extraMinor) =>
+  vault.write(async (write) => {
+    const plan = await readSetting(write, debtPlanSetting);
+    await writeSetting(write, debtPlanSetting, {
+      ...plan,
+      extraByCurrency: { ...plan.extraByCurrency, [currency]: extraMinor },
+    });
+  });

@@ -1,0 +1,28 @@
+import { localDay } from '../../../utils/dates/index.js';
+
+/** The dates of a transaction that is made at this moment. */
+export const enteredAt = (now) => ({ date: localDay(now), createdAt: now.getTime() });
+
+/** Saves a form: a new record, or only what was changed of the one that it began from. */
+export const saveEdit = (write, type, start, fields) =>
+  start?.id ? write.update(type, start.id, fields, { base: start }) : write.save(type, fields);
+
+/** @param {object} [receipt] A picture that `vault.media.store` has just stored. */
+export const saveTransaction = (vault, fields, { start, receipt, now }) =>
+  vault.write(async (write) => {
+    if (receipt?.id) await write.save('media', receipt);
+    return saveEdit(write, 'transaction', start, { createdAt: start?.createdAt ?? now.getTime(), ...fields });
+  });
+
+/** Makes sure that a day which is unpaid again is looked at again. */
+export async function reopenBillDay(write, billId, day) {
+  const bill = await write.get('bill', billId);
+  if (bill?.settledBefore > day) await write.update('bill', billId, { settledBefore: day });
+}
+
+export const deleteTransaction = (vault, id) =>
+  vault.write(async (write) => {
+    const { billId, billDay } = (await write.get('transaction', id)) ?? {};
+    if (billId) await reopenBillDay(write, billId, billDay);
+    await write.remove('transaction', id);
+  });
