@@ -39,5 +39,6 @@ export function useEntryDraft(opened, editor) {
   }
 
   const isStored = !opened.isNew || Boolean(attachments);
-  return { entry: { ...fields, ...attachments }, draft, change, changeBody, flush, status, wordCount, isStored };
+  const hasFailed = status === 'failed';
+  return { entry: { ...fields, ...attachments }, draft, change, changeBody, flush, wordCount, isStored, hasFailed };
 }

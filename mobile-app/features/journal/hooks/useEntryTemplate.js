@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useFormats, useLatest, useVault } from '../../../hooks/index.js';
 import { isBlankDoc } from '../../../utils/richText/index.js';
 import { usePlaces } from '../../places/index.js';
+import { useWeatherText } from '../../surroundings/index.js';
 import { fillPlaceholders } from '../../templates/model/index.js';
 import { loadPlaceholderValues } from '../../templates/services/index.js';
 
@@ -19,7 +20,8 @@ export function useEntryTemplate({ entry, draft, change }, editor, startingTempl
   const act = useAction();
   const { day, time } = entry;
   const place = usePlaces().labelOf(entry.placeId);
-  const weather = entry.weather ? formats.temperature(entry.weather.tempC) : undefined;
+  const weatherText = useWeatherText();
+  const weather = entry.weather ? weatherText(entry.weather) : undefined;
   const facts = { day, time, place, weather };
 
   const alone = useRef(null);

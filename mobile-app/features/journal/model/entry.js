@@ -35,7 +35,7 @@ export const entryType = defineRecordType(
       starred: z.boolean().default(false),
       tagIds: z.array(z.string()).default([]),
       placeId: orNull(z.string()),
-      weather: orNull(z.looseObject({ tempC: z.number(), condition: z.string() })),
+      weather: orNull(z.looseObject({ tempC: orNull(z.number()), condition: z.string() })),
       health: orNull(z.looseObject({ steps: orNull(z.int()), sleepMin: orNull(z.int()) })),
       photos: z.array(photoSchema).default([]),
       memos: z.array(memoSchema).default([]),

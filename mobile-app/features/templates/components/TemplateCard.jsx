@@ -7,10 +7,11 @@ import Sortable from 'react-native-sortables';
 import { AppText, Column, Glyph, IconButton, Panel, Tappable } from '../../../components/index.js';
 import { makeStyles, useLook, useScreens } from '../../../hooks/index.js';
 import { plainTextOf } from '../../../utils/richText/index.js';
+import { fillPlaceholders } from '../model/index.js';
 import { TemplateIcon } from './TemplateIcon.jsx';
 
 function questionsOf({ body }) {
-  const lines = plainTextOf(body).split('\n');
+  const lines = plainTextOf(fillPlaceholders(body, {})).split('\n');
   const hasTitle = body.content[0].attrs?.level === 1 && lines.length > 1;
   return lines.slice(Number(hasTitle)).join(' · ');
 }

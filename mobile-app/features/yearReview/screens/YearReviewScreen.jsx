@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BlankSlate, Column, Ghosts, Loaded, Page, PageScroll, PeriodPager, Rise } from '../../../components/index.js';
 import { useScreens, useToday, useVaultQuery } from '../../../hooks/index.js';
+import { YearSummary } from '../../journalAi/index.js';
 import { MoodByMonth } from '../components/MoodByMonth.jsx';
 import { YearOfDays } from '../components/YearOfDays.jsx';
 import { YearPhotos } from '../components/YearPhotos.jsx';
@@ -58,6 +59,7 @@ function Review({ review }) {
       <MoodByMonth review={review} />
       <YearOfDays review={review} />
       <YearPlaces review={review} />
+      <YearSummary year={review.year} />
     </Column>
   );
 }

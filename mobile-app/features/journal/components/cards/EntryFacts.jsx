@@ -6,6 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import { AppText, Glyph, Row } from '../../../../components/index.js';
 import { makeStyles, useFormats, useLook } from '../../../../hooks/index.js';
 import { clockText, totalSeconds } from '../../../memos/model/index.js';
+import { weatherIcon } from '../../../surroundings/index.js';
 import { useTags } from '../../../tags/index.js';
 
 /** The quiet line at the foot of a card. */
@@ -20,6 +21,9 @@ export function EntryFacts({ entry, place, showsYear }) {
       <Fact text={formats.time(entry.time)} />
       {entry.starred && <Glyph icon={Star} size={13} color={colors.moods[3]} filled />}
       {Boolean(place) && <Fact icon={MapPin} text={place} />}
+      {entry.weather?.tempC != null && (
+        <Fact icon={weatherIcon(entry.weather.condition)} text={formats.temperature(entry.weather.tempC)} />
+      )}
       {entry.memos.length > 0 && <Fact icon={Mic} text={clockText(totalSeconds(entry.memos))} />}
       {tags.length > 0 && <Fact icon={Hash} text={tags.map(({ name }) => name).join(', ')} />}
     </Row>

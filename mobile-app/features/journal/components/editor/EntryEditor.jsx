@@ -1,85 +1,52 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Mic from 'lucide-react-native/icons/mic';
-import Star from 'lucide-react-native/icons/star';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { RichTextEditor } from '../../../../components/editor/index.js';
-import { ChipRow, Column, IconButton, Page } from '../../../../components/index.js';
-import { space } from '../../../../constants/theme.js';
-import { useFormats, useToday } from '../../../../hooks/index.js';
-import { daysBetween, weekdayOf } from '../../../../utils/dates/index.js';
-import { EntryMemos, useMemoRecorder } from '../../../memos/index.js';
-import { EntryPhotos, usePhotoAdder } from '../../../photos/index.js';
+import { weekdayOf } from '../../../../utils/dates/index.js';
+import { AiReviewSheet } from '../../../ai/index.js';
+import { useEntryAi } from '../../../journalAi/index.js';
+import { useMemoRecorder } from '../../../memos/index.js';
+import { usePhotoAdder } from '../../../photos/index.js';
+import { useSurroundings } from '../../../surroundings/index.js';
 import { TemplateSheet } from '../../../templates/index.js';
-import { useEditorMenu } from '../../hooks/useEditorMenu.js';
 import { useEntryDraft } from '../../hooks/useEntryDraft.js';
 import { useEntryTemplate } from '../../hooks/useEntryTemplate.js';
-import { MomentChips } from './MomentChips.jsx';
-import { MoodPicker } from './MoodPicker.jsx';
+import { AboveText } from './AboveText.jsx';
+import { BelowText } from './BelowText.jsx';
+import { EntryPage } from './EntryPage.jsx';
 import { PageTurner } from './PageTurner.jsx';
-import { PlaceChip } from './PlaceChip.jsx';
-import { TagChips } from './TagChips.jsx';
 
-/** @param {{ opened: Awaited<ReturnType<import('../../services/draft.js').openEntry>> }} props */
+/** Edits what `openEntry` gave. */
 export function EntryEditor({ opened }) {
   const { t } = useTranslation();
   const editor = useRef(null);
   const writing = useEntryDraft(opened, editor);
-  const { entry, change } = writing;
+  const { entry, change, isStored } = writing;
   const template = useEntryTemplate(writing, editor, opened.template);
-  const photos = usePhotoAdder(entry);
-  const memo = useMemoRecorder(entry);
-  const openMenu = useEditorMenu(writing);
-  const [isPickingTemplate, setIsPickingTemplate] = useState(false);
+  const photoAdder = usePhotoAdder(entry);
+  const memoRecorder = useMemoRecorder(entry);
+  const companion = useEntryAi(editor);
+  const [isPicking, setIsPicking] = useState(false);
+  useSurroundings(entry, change, { isNew: opened.isNew, isStored });
 
-  const actions = (
-    <>
-      <IconButton
-        icon={Star}
-        label={t('journal.star')}
-        active={entry.starred}
-        iconFilled={entry.starred}
-        onPress={() => change({ starred: !entry.starred })}
-      />
-      <IconButton icon={Ellipsis} label={t('common.more')} onPress={openMenu} />
-    </>
-  );
   const tools = [
-    { key: 'photos', icon: ImagePlus, label: t('journal.editor.addPhotos'), onPress: photos.add },
-    { key: 'memo', icon: Mic, label: t('journal.editor.record'), onPress: memo.start },
+    { key: 'photos', icon: ImagePlus, label: t('journal.editor.addPhotos'), onPress: photoAdder.add },
+    { key: 'memo', icon: Mic, label: t('journal.editor.record'), onPress: memoRecorder.start },
     {
       key: 'template',
       icon: LayoutTemplate,
       label: t('journal.editor.useTemplate'),
-      onPress: () => setIsPickingTemplate(true),
+      onPress: () => setIsPicking(true),
     },
+    { key: 'companion', icon: Sparkles, label: t('journalAi.title'), onPress: companion.openMenu },
   ];
-  const header = (
-    <Column gap="sm">
-      <ChipRow>
-        <MomentChips entry={entry} onChange={change} />
-        <PlaceChip value={entry.placeId} onChange={(placeId) => change({ placeId })} />
-      </ChipRow>
-      <MoodPicker value={entry.mood} onChange={(mood) => change({ mood })} />
-      <EntryPhotos adder={photos} entry={entry} onUseMoment={change} onUsePlace={(placeId) => change({ placeId })} />
-    </Column>
-  );
-  const footer = (
-    <Column style={styles.footer}>
-      <EntryMemos recorder={memo} entry={entry} />
-      <ChipRow>
-        <TagChips value={entry.tagIds} onChange={(tagIds) => change({ tagIds })} />
-      </ChipRow>
-      {!opened.isNew && <PageTurner entry={opened.entry} />}
-    </Column>
-  );
 
   return (
-    <Page {...useTitles(writing)} actions={actions}>
+    <EntryPage writing={writing}>
       <RichTextEditor
         ref={editor}
         initialDoc={opened.entry.body}
@@ -87,27 +54,21 @@ export function EntryEditor({ opened }) {
         label={t('journal.editor.text')}
         placeholder={t(`journal.questions.${weekdayOf(opened.entry.day)}`)}
         onChange={writing.changeBody}
-        {...{ tools, header, footer }}
+        tools={tools}
+        header={<AboveText entry={entry} photoAdder={photoAdder} onChange={change} />}
+        footer={
+          <BelowText entry={entry} memoRecorder={memoRecorder} onChange={change}>
+            {!opened.isNew && <PageTurner entry={opened.entry} />}
+          </BelowText>
+        }
       />
       <TemplateSheet
-        open={isPickingTemplate}
-        onClose={() => setIsPickingTemplate(false)}
+        open={isPicking}
+        onClose={() => setIsPicking(false)}
         facts={template.facts}
         onPick={template.apply}
       />
-    </Page>
+      <AiReviewSheet ai={companion.ai} />
+    </EntryPage>
   );
 }
-
-function useTitles({ entry: { day }, status, wordCount, isStored }) {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  const today = useToday();
-  const isNear = Math.abs(daysBetween(day, today)) <= 1;
-  const title = isNear ? formats.relativeDay(day, today) : formats.weekday(weekdayOf(day));
-  if (status === 'failed') return { title, subtitle: t('journal.editor.notSaved') };
-  // It tells of the last save and not of each one under way, which would blink at the writer.
-  return { title, subtitle: isStored ? t('journal.editor.saved', { count: wordCount }) : t('journal.new') };
-}
-
-const styles = StyleSheet.create({ footer: { gap: space.sm + space.xs } });

@@ -13,7 +13,7 @@ import {
   SearchField,
   Sheet,
 } from '../../../../components/index.js';
-import { makeStyles, useVault } from '../../../../hooks/index.js';
+import { makeStyles, useLook, useVault } from '../../../../hooks/index.js';
 import { filterCount, NO_FILTERS } from '../../model/index.js';
 import { warmFinding } from '../../services/index.js';
 import { useFilterChips } from './useFilterChips.jsx';
@@ -22,6 +22,7 @@ import { useFilterChips } from './useFilterChips.jsx';
 export function FilterBar({ filters, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { largeText } = useLook();
   const vault = useVault();
   const [isOpen, setIsOpen] = useState(false);
   const groups = useFilterChips(filters, onChange);
@@ -32,6 +33,7 @@ export function FilterBar({ filters, onChange }) {
       <Row>
         <SearchField
           label={t('journal.search')}
+          placeholder={t(largeText ? 'common.search' : 'journal.search')}
           value={filters.query}
           onChange={(query) => onChange((last) => ({ ...last, query }))}
           onFocus={() => warmFinding(vault)}

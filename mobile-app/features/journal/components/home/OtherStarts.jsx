@@ -22,7 +22,7 @@ export function OtherStarts() {
       <ActionButton
         {...look}
         icon={MessageCircle}
-        label={t('journal.chat')}
+        label={t('journalAi.chat.title')}
         onPress={() => screens.open('DailyChat')}
       />
       <TemplateSheet

@@ -7,6 +7,9 @@ import { dayParts } from '../../../../utils/dates/index.js';
 import { Thumbnail } from '../../../photos/index.js';
 import { MoodFace } from '../MoodFace.jsx';
 
+const CORNER = 12;
+const MARGIN = 3;
+
 /** A day of the journal's calendar. A written one has a `mark`: `{ label, mood, thumbnailId }`. */
 export function JournalDay({ day, mark, selected, ...props }) {
   const styles = useStyles();
@@ -18,9 +21,10 @@ export function JournalDay({ day, mark, selected, ...props }) {
       label={[formats.day(day, 'longWithYear'), mark?.label].filter(Boolean).join(', ')}
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      style={[styles.cell, selected && styles.selected]}
+      style={styles.cell}
       {...props}
     >
+      {selected && <View style={styles.ring} />}
       <View style={[styles.tile, mark && styles.written]}>
         {mark?.thumbnailId && (
           <Thumbnail mediaId={mark.thumbnailId} style={styles.cover}>
@@ -41,16 +45,16 @@ export function JournalDay({ day, mark, selected, ...props }) {
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  cell: { flex: 1, padding: 1, borderRadius: radius.md - 1, borderWidth: 2, borderColor: colors.surface },
-  selected: { borderColor: colors.accent },
-  tile: { height: 46, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md - 4 },
+  cell: { flex: 1 },
+  ring: { position: 'absolute', inset: 0, borderRadius: CORNER + MARGIN, borderWidth: 2, borderColor: colors.accent },
+  tile: { height: 42, margin: MARGIN, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER },
   written: { backgroundColor: colors.tint },
-  cover: { position: 'absolute', inset: 0, borderRadius: radius.md - 4 },
-  shade: { backgroundColor: withAlpha(colors.stage, 0.3) },
+  cover: { position: 'absolute', inset: 0, borderRadius: CORNER },
+  shade: { backgroundColor: withAlpha(colors.stage, 0.38) },
   mood: {
     position: 'absolute',
-    right: -3,
-    bottom: -3,
+    right: -1,
+    bottom: -1,
     padding: 1.5,
     borderRadius: radius.full,
     backgroundColor: colors.surface,
