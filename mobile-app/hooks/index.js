@@ -22,4 +22,5 @@ export { usePerk } from './usePerk.js';
 export { usePermission } from './usePermission.js';
 export { useScreens } from './useScreens.js';
 export { useSubmit } from './useSubmit.js';
+export { useUpkeep } from './useUpkeep.js';
 export { useVaultQuery, useVaultSnapshot } from './useVaultQuery.js';

@@ -52,8 +52,8 @@ export function Chip({ label, spokenLabel, icon, color, leading, selected, onPre
   );
 }
 
-/** Chips that wrap, or with `scroll`, one line of them that runs to the page's edges. */
-export function ChipRow({ scroll, children }) {
+/** Chips that wrap, or with `scroll`, one line of them that runs to the edges of the page, or of the sheet. */
+export function ChipRow({ scroll, inSheet, children }) {
   const styles = useStyles();
   if (!scroll) return <View style={styles.wrapping}>{children}</View>;
   return (
@@ -61,8 +61,8 @@ export function ChipRow({ scroll, children }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.line}
+      style={[styles.scroller, inSheet && styles.sheetScroller]}
+      contentContainerStyle={[styles.line, inSheet && styles.sheetLine]}
     >
       {children}
     </ScrollView>
@@ -105,4 +105,6 @@ const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
   line: { gap: space.sm, paddingHorizontal: space.md },
+  sheetScroller: { marginHorizontal: -space.lg },
+  sheetLine: { paddingHorizontal: space.lg },
 }));

@@ -20,7 +20,7 @@ export function CoverPage({ icon, title, message, footer, children }) {
       <ScrollView
         contentContainerStyle={[styles.content, { paddingTop: top + space.xl, paddingBottom: bottom + space.lg }]}
       >
-        <Column gap="lg" style={styles.middle}>
+        <Column gap="xl" style={styles.middle}>
           <Rise style={styles.heading}>
             <LinearGradient
               colors={[colors.brand, colors.brandGradient[1]]}

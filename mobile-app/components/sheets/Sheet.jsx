@@ -12,21 +12,22 @@ import { SheetFrame } from './SheetFrame.jsx';
  * Its content mounts afresh on each opening, above the navigators. Keep what is typed in the state
  * of a component inside it: state from outside arrives a render late, and moves the cursor.
  */
-export function Sheet({ open, ...props }) {
+export function Sheet({ open: wanted, ...props }) {
+  const open = Boolean(wanted);
   const id = useId();
-  const [isMounted, setIsMounted] = useState(open);
-  if (open && !isMounted) setIsMounted(true);
+  const [{ wasOpen, openings, isMounted }, setState] = useState({ wasOpen: open, openings: 0, isMounted: open });
+  if (open !== wasOpen) setState({ wasOpen: open, openings: openings + Number(open), isMounted: true });
 
   useEffect(() => {
     if (open || !isMounted) return undefined;
-    const timer = setTimeout(() => setIsMounted(false), motion.closeMs);
+    const timer = setTimeout(() => setState((state) => ({ ...state, isMounted: false })), motion.closeMs);
     return () => clearTimeout(timer);
   }, [open, isMounted]);
 
   return (
     isMounted && (
       <Portal>
-        <SheetFrame key={id} open={open} {...props} />
+        <SheetFrame key={`${id} ${openings}`} open={open} {...props} />
       </Portal>
     )
   );
