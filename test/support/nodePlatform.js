@@ -43,6 +43,7 @@ export function createDatabase(bytes) {
       return values.map((row) => Object.fromEntries(row.map((value, index) => [columns[index], value])));
     },
     fileBytes: () => sqlite.export(),
+    close: () => sqlite.close(),
   };
 }
 
@@ -57,6 +58,20 @@ export function createMemoryChunks() {
     fileIds: async () => [...files.keys()],
     freeBytes: async () => Number.MAX_SAFE_INTEGER,
   };
+}
+
+/** An empty file such as `files.create` gives. */
+export function createMemoryFile() {
+  const file = {
+    bytes: new Uint8Array(0),
+    size: 0,
+    read: async (offset, length) => file.bytes.subarray(offset, offset + length),
+    async append(bytes) {
+      file.bytes = plainBytes(Buffer.concat([file.bytes, bytes]));
+      file.size = file.bytes.length;
+    },
+  };
+  return file;
 }
 
 export function createMemoryKeyStore() {

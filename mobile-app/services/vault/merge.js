@@ -30,8 +30,8 @@ const addsNothing = (loser, winner, type) =>
   (!winner.deleted && isEqual(substanceOf(loser, type), substanceOf(winner, type)));
 
 /** The revision that preserves a losing edit. Every phone makes the very same one. */
-export function copyOfLoser(loser, typeNamed) {
-  const kept = typeNamed(loser.type).keepLoser(recordOf(loser));
+export function copyOfLoser(loser, winningRecord, typeNamed) {
+  const kept = typeNamed(loser.type).keepLoser(recordOf(loser), winningRecord);
   if (!kept) return null;
   return {
     id: derivedId('conflict', loser.id, loser.editId),
@@ -59,6 +59,6 @@ export function mergeRevisions(local, incoming, typeNamed) {
   const [later, loser] = isLater(incoming, local) ? [incoming, local] : [local, incoming];
   return {
     winner: { ...later, vector: joinVectors(local.vector, incoming.vector) },
-    copy: addsNothing(loser, later, typeNamed(loser.type)) ? null : copyOfLoser(loser, typeNamed),
+    copy: addsNothing(loser, later, typeNamed(loser.type)) ? null : copyOfLoser(loser, recordOf(later), typeNamed),
   };
 }

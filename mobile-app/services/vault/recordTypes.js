@@ -22,8 +22,9 @@ export const CONFLICTS = 'conflicts';
  *   undefined for none. Rebuilt when renamed, like a summary.
  * @param {(record) => string[]} [definition.mediaIds] Every media record that it uses.
  *   Media that no record uses are swept away.
- * @param {(loser) => {type, fields} | null} [definition.keepLoser] What a losing edit becomes.
- *   By default, a copy in CONFLICTS whose `conflictOf` names the original.
+ * @param {(loser, winner) => {type, fields} | null} [definition.keepLoser] What a losing edit becomes.
+ *   By default, a copy in CONFLICTS whose `conflictOf` names the original. `winner` (null for a
+ *   deletion) may decide whether there is a copy, but not its fields.
  * @param {string[]} [definition.incidentalFields] A losing edit that differs only in these is not kept.
  * @param {boolean} [definition.local] Stays on this phone: never in a backup, never synced.
  * @param {boolean} [definition.outlivesDeletion] Its tombstone keeps its fields.

@@ -47,13 +47,20 @@ export function nextRevision(last, { fields, deleted = false }, { clock, cipher,
   };
 }
 
-/**
- * A revision from elsewhere as this release can use it, or null if its type or fields are strange.
- * The schema adds defaults but takes nothing away, since a newer release may have written it.
- */
+/** Puts back the keys that a schema dropped, at any depth: a newer release may have added them. */
+function withUnknownKeys(parsed, given) {
+  if (parsed === given || ![parsed, given].every((value) => value && typeof value === 'object')) return parsed;
+  if (Array.isArray(parsed))
+    return parsed.length === given.length ? parsed.map((item, index) => withUnknownKeys(item, given[index])) : parsed;
+  const whole = { ...given };
+  for (const key of Object.keys(parsed)) whole[key] = withUnknownKeys(parsed[key], given[key]);
+  return whole;
+}
+
+/** A revision from elsewhere as this release can use it, or null if its type or fields are strange. */
 export function understood(revision, type) {
   if (!type) return null;
   if (revision.deleted && !type.outlivesDeletion) return revision;
   const { data: fields } = type.schema.safeParse(revision.fields);
-  return fields ? { ...revision, fields: { ...fields, ...revision.fields } } : null;
+  return fields ? { ...revision, fields: withUnknownKeys(fields, revision.fields) } : null;
 }

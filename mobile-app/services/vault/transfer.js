@@ -17,6 +17,9 @@ export function createTransfer(parts) {
     /** How many revisions `readAll` gives, and about how many bytes they take. */
     measure: () => tables.measure(`${TRAVELS} OR (${PARKED})`),
 
+    hasChangesSince: async (time) =>
+      (await tables.all(`SELECT 1 FROM records WHERE ${TRAVELS} AND updatedAt > ? LIMIT 1`, [time])).length > 0,
+
     /** How many records a newer release wrote that this one cannot use yet. */
     parkedCount: () => tables.count(PARKED),
 
@@ -38,16 +41,16 @@ export function createTransfer(parts) {
         return { unreadable };
       }),
 
-    /** Those of these revisions that this phone has never held, and those that it has deleted since. */
-    async compare(revisions) {
-      const stored = await reader.revisions(revisions.map(({ id }) => id));
-      const gone = revisions.filter(({ id }) => stored.get(id)?.deleted);
-      return {
-        absent: revisions.filter(({ id }) => !stored.has(id)),
-        deleted: sortArrivals(gone, types).usable.filter((each) =>
-          wasDeletedSince(stored.get(each.id), each, typeNamed),
-        ),
-      };
+    /** Those of these revisions that this phone has deleted since. */
+    async deletedSince(revisions) {
+      const sql = 'SELECT * FROM records WHERE deleted = 1 AND id IN (SELECT value FROM json_each(?))';
+      const rows = await tables.all(sql, [JSON.stringify(revisions.map(({ id }) => id))]);
+      const tombstones = new Map((await reader.openRows(rows)).map((tombstone) => [tombstone.id, tombstone]));
+      const { usable } = sortArrivals(
+        revisions.filter(({ id }) => tombstones.has(id)),
+        types,
+      );
+      return usable.filter((revision) => wasDeletedSince(tombstones.get(revision.id), revision, typeNamed));
     },
 
     /**
