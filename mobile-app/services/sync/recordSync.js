@@ -1,0 +1,74 @@
+import { SyncTrouble } from './trouble.js';
+
+/** The server's limit. A larger record would have its whole batch refused. */
+const LARGEST_CIPHERTEXT = 4 * 1024 * 1024;
+const MOST_PASSES = 3;
+
+/** Pulls what other phones wrote, merges it, and pushes what the server lacks. */
+export function createRecordSync({ vault, connection, envelopes }) {
+  const { replica } = vault;
+  const refetchedStamps = new Set();
+  let mayNeedMedia = false;
+
+  async function receive(round, rows, reached, options) {
+    const arrivals = await Promise.all(
+      rows.map(async (row) => ({ id: row.id, stamp: row.stamp, revision: await envelopes.open(row) })),
+    );
+    const changes = await round.advance(reached, (progress) => replica.receive(arrivals, progress, options));
+    mayNeedMedia ||= changes.some(({ type }) => type === 'media' || vault.typeNamed(type).mediaIds);
+  }
+
+  async function pull(round) {
+    // Going back for a record that no longer opens here lets the server's copy replace it.
+    const damaged = (await replica.stampsOfUnreadable()).filter((stamp) => !refetchedStamps.has(stamp));
+    let since = damaged.reduce((earliest, stamp) => Math.min(earliest, stamp - 1), round.cursor());
+    try {
+      for (let isDone = false; !isDone;) {
+        const { records, stamp, hasMore } = await connection.pull(since, round.options());
+        if (stamp <= since) break;
+        await receive(round, records, { cursor: stamp, seen: stamp }, { moreFollow: hasMore });
+        [since, isDone] = [stamp, !hasMore];
+      }
+    } finally {
+      replica.announce();
+    }
+    for (const stamp of damaged) refetchedStamps.add(stamp);
+  }
+
+  /** @returns {Promise<string[]>} What became of each record. */
+  async function pushBatch(round, batch) {
+    const sealed = await Promise.all(
+      batch.map(async ({ revision, stamp }) => ({ ...(await envelopes.seal(revision)), baseStamp: stamp })),
+    );
+    const fitting = sealed.filter(({ ciphertext }) => ciphertext.length <= LARGEST_CIPHERTEXT);
+    const { results, stampBefore, stamp } = await connection.push(fitting, round.options());
+
+    const stamps = new Map(results.map((result) => [result.id, result.stamp]));
+    const accepted = batch
+      .map((sent) => ({ ...sent, stamp: stamps.get(sent.revision.id) }))
+      .filter((sent) => sent.stamp);
+    // If nobody else wrote in between, the next pull need not bring this phone's own records back.
+    const cursor = stampBefore === round.cursor() ? stamp : 0;
+    await round.advance({ cursor, seen: stamp }, (progress) => replica.acknowledge(accepted, progress));
+
+    const rivals = results.flatMap(({ record }) => record ?? []);
+    if (rivals.length > 0) await receive(round, rivals, { seen: stamp });
+    return [...results.map(({ status }) => status), ...(fitting.length < sealed.length ? ['tooLarge'] : [])];
+  }
+
+  /** @returns {Promise<{ refusal: SyncTrouble | null }>} Why some records stay in the outbox, though the rest went. */
+  return async function syncRecords(round) {
+    const outcomes = new Set(['conflict']);
+    for (let pass = 0; pass < MOST_PASSES && outcomes.has('conflict'); pass += 1) {
+      outcomes.clear();
+      await pull(round);
+      if (mayNeedMedia) await vault.media.reviveUsed();
+      mayNeedMedia = false;
+      for await (const batch of replica.outbox()) {
+        for (const outcome of await pushBatch(round, batch)) outcomes.add(outcome);
+      }
+    }
+    const reason = ['full', 'tooLarge'].find((outcome) => outcomes.has(outcome));
+    return { refusal: reason ? new SyncTrouble(reason) : null };
+  };
+}
