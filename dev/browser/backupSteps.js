@@ -1,0 +1,30 @@
+// Steps that the backup tests and the backup tour share.
+import { readFile } from 'node:fs/promises';
+
+import { chooseFiles, field, tap } from './driver.js';
+
+export const PASSPHRASE = 'juniper by the weir';
+
+export async function typeNewPassphrase(page, again = PASSPHRASE) {
+  await field(page, 'Passphrase').fill(PASSPHRASE);
+  await field(page, 'Passphrase again').fill(again);
+}
+
+/** From the Back up screen. It gives the saved file, as a file chooser takes it. */
+export async function createBackup(page) {
+  await typeNewPassphrase(page);
+  const [download] = await Promise.all([page.waitForEvent('download', { timeout: 0 }), tap(page, 'Create backup')]);
+  return {
+    name: download.suggestedFilename(),
+    mimeType: 'application/octet-stream',
+    buffer: await readFile(await download.path()),
+  };
+}
+
+export const chooseBackup = (page, file) =>
+  chooseFiles(page, () => tap(page, /^Choose (a backup|another) file$/), file);
+
+export async function unlockBackup(page, passphrase = PASSPHRASE) {
+  await field(page, 'Passphrase').fill(passphrase);
+  await tap(page, 'Unlock backup');
+}

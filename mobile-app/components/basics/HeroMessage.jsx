@@ -1,0 +1,28 @@
+import { useLook } from '../../context/LookProvider.jsx';
+import { AppText } from './AppText.jsx';
+import { HeroPanel } from './HeroPanel.jsx';
+import { IconDisc } from './IconDisc.jsx';
+import { Column } from './Stack.jsx';
+
+/** A hero card that says where things stand: an icon, a `title` under an optional `lead`, and a `message`. */
+export function HeroMessage({ icon, lead, title, message }) {
+  const { colors, largeText } = useLook();
+  return (
+    <HeroPanel>
+      {!largeText && <IconDisc icon={icon} color={colors.onPrimary} size={44} />}
+      <Column gap="xs">
+        {Boolean(lead) && (
+          <AppText variant="label" tone="onPrimary">
+            {lead}
+          </AppText>
+        )}
+        <AppText role="heading" aria-level={2} variant="title" tone="onPrimary">
+          {title}
+        </AppText>
+        <AppText variant="small" tone="onPrimary">
+          {message}
+        </AppText>
+      </Column>
+    </HeroPanel>
+  );
+}

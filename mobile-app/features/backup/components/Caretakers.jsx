@@ -1,0 +1,55 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice, useLatest, useScreens, useSnackbar, useToday, useVault } from '../../../hooks/index.js';
+import { useUnreadableCount } from '../hooks/useUnreadableCount.js';
+import { claimReminder } from '../services/reminder.js';
+
+const UPKEEP_DELAY_MS = 20_000;
+
+/** Gives `offer(message, label, screen)`: a passing message with a way to a screen. */
+function useOffer() {
+  const show = useSnackbar();
+  const screens = useScreens();
+  return useLatest((message, label, screen) =>
+    show({ message, action: { label, onPress: () => screens.open(screen) } }),
+  );
+}
+
+export function BackupReminder() {
+  const { t } = useTranslation();
+  const { clock } = useDevice();
+  const vault = useVault();
+  const offer = useOffer();
+  useEffect(() => {
+    const remind = (isDue) => isDue && offer(t('backup.overdue.message'), t('backup.overdue.action'), 'ExportBackup');
+    claimReminder(vault, clock.now()).then(remind, console.warn);
+  }, [vault, clock, offer, t]);
+  return null;
+}
+
+/** Says once that a record would not open. Settings goes on saying it. */
+export function DamageAlert() {
+  const { t } = useTranslation();
+  const count = useUnreadableCount();
+  const offer = useOffer();
+  const hasTold = useRef(false);
+  useEffect(() => {
+    if (count === 0 || hasTold.current) return;
+    hasTold.current = true;
+    offer(t('backup.damage.title', { count }), t('backup.damage.action'), 'Settings');
+  }, [count, offer, t]);
+  return null;
+}
+
+/** Takes up what a newer release wrote at once, and sweeps unused media when launch is well over. */
+export function VaultUpkeep() {
+  const vault = useVault();
+  const today = useToday();
+  useEffect(() => void vault.transfer.adoptParked().catch(console.warn), [vault]);
+  useEffect(() => {
+    const timer = setTimeout(() => vault.media.sweep().catch(console.warn), UPKEEP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [vault, today]);
+  return null;
+}

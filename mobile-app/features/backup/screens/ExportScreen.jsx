@@ -1,0 +1,117 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { HeroMessage } from '../../../components/basics/HeroMessage.jsx';
+import { ActionButton, AppText, Field, JobSheet, Notice, Page, PageScroll } from '../../../components/index.js';
+import {
+  useAction,
+  useCheckedForm,
+  useDevice,
+  useFormats,
+  useNow,
+  useSetting,
+  useSubmit,
+} from '../../../hooks/index.js';
+import { isLongEnough, writeBackup } from '../../../services/backup/index.js';
+import { useConfirmIdentity } from '../../lock/index.js';
+import { BackupOutcome } from '../components/BackupOutcome.jsx';
+import { PassphraseField } from '../components/PassphraseField.jsx';
+import { useBackupJob, useHeldFile } from '../hooks/useBackupJob.js';
+import { lastBackupSetting } from '../services/reminder.js';
+
+const schema = z
+  .object({ passphrase: z.string().refine(isLongEnough, 'backup.errors.tooShort'), again: z.string() })
+  .refine(({ passphrase, again }) => passphrase === again, { path: ['again'], error: 'backup.errors.mismatch' });
+
+export function ExportScreen() {
+  const { t } = useTranslation();
+  const { job, made, create, saveAgain } = useExport();
+  return (
+    <>
+      {made ? <MadeBackup made={made} onSave={saveAgain} /> : <PassphraseForm onSubmit={create} />}
+      <JobSheet job={job} title={t('backup.export.working')} />
+    </>
+  );
+}
+
+/** `made.stage` is "saving", "saved", or "unsaved" when no folder was chosen, so that the work is not lost. */
+function useExport() {
+  const { t } = useTranslation();
+  const { files } = useDevice();
+  const now = useNow();
+  const act = useAction();
+  const job = useBackupJob();
+  const confirmIdentity = useConfirmIdentity();
+  const [, setLastBackup] = useSetting(lastBackupSetting);
+  const [heldFile, holdFile] = useHeldFile();
+  const [made, setMade] = useState(null);
+
+  async function save(file, details) {
+    holdFile(file);
+    setMade({ ...details, stage: 'saving' });
+    const { value: isSaved } = await act(() => files.save(file));
+    if (isSaved) await setLastBackup(details.createdAt);
+    setMade({ ...details, stage: isSaved ? 'saved' : 'unsaved' });
+  }
+
+  async function create({ passphrase }) {
+    if (!(await confirmIdentity())) return;
+    const name = t('backup.export.fileName', { day: now.replace('T', ' ').replace(':', '') });
+    const file = await files.create(`${name}.morrowleaf`, 'application/octet-stream');
+    const { ok, value } = await job.run((phone, options) => writeBackup(phone, file, passphrase, options));
+    await (ok ? save(file, { ...value, name, size: file.size }) : file.release());
+  }
+
+  return { job, made, create, saveAgain: () => save(heldFile, made) };
+}
+
+function PassphraseForm({ onSubmit }) {
+  const { t } = useTranslation();
+  const form = useCheckedForm(schema, { passphrase: '', again: '' });
+  const submit = useSubmit(form, { onSave: onSubmit });
+  const shared = { form, as: PassphraseField, autoComplete: 'new-password' };
+  return (
+    <Page title={t('backup.export.title')} footer={<ActionButton label={t('backup.export.start')} onPress={submit} />}>
+      <PageScroll>
+        <HeroMessage icon={Archive} title={t('backup.export.heading')} message={t('backup.export.message')} />
+        <Field {...shared} name="passphrase" label={t('backup.passphrase')} hint={t('backup.export.hint')} />
+        <Field
+          {...shared}
+          name="again"
+          label={t('backup.export.again')}
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+        <Notice icon={KeyRound} message={t('backup.export.warning')} />
+      </PageScroll>
+    </Page>
+  );
+}
+
+function MadeBackup({ made: { stage, name, size, counts, unreadable, incompleteFiles }, onSave }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const outcome =
+    stage === 'saved'
+      ? { hero: { icon: CircleCheck, title: t('backup.export.saved'), message: t('backup.export.savedMessage') } }
+      : {
+          hero: { icon: FolderDown, title: t('backup.export.unsaved'), message: t('backup.export.unsavedMessage') },
+          action: { label: t('backup.export.save'), busy: stage === 'saving', onPress: onSave },
+        };
+  return (
+    <BackupOutcome title={t('backup.export.title')} counts={counts} {...outcome}>
+      {unreadable > 0 && <Notice tone="warning" message={t('backup.export.leftOutRecords', { count: unreadable })} />}
+      {incompleteFiles > 0 && (
+        <Notice tone="warning" message={t('backup.export.leftOutFiles', { count: incompleteFiles })} />
+      )}
+      <AppText variant="small" tone="secondary" centered>
+        {t('backup.export.file', { name, size: formats.fileSize(size) })}
+      </AppText>
+    </BackupOutcome>
+  );
+}

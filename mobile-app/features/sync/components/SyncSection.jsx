@@ -1,0 +1,60 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+
+import { Column, ListRow, Notice, RowGroup, SwitchRow } from '../../../components/index.js';
+import { useAction, useErrorText, useLook, useScreens, useVaultQuery } from '../../../hooks/index.js';
+import { useSyncLink } from '../hooks/useSyncLink.js';
+import { useSyncStatus } from '../hooks/useSyncStatus.js';
+
+export function SyncSection() {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const { link } = useSyncLink();
+  const parked = useVaultQuery(['sync', 'parked'], (vault) => vault.transfer.parkedCount(), { staleTime: 0 });
+  const isReady = link.stage === 'ready';
+  const openSync = () => screens.open('Sync');
+
+  return (
+    <Column gap="sm">
+      <RowGroup title={t('sync.title')} note={t('sync.note')}>
+        {isReady && <SyncSwitch />}
+        {isReady ? (
+          <StatusRow onPress={openSync} />
+        ) : (
+          <ListRow
+            icon={Cloud}
+            title={t(link.stage === 'signedOut' ? 'sync.setUp' : 'sync.finishSetUp')}
+            detail={t('sync.setUpDetail')}
+            onPress={openSync}
+          />
+        )}
+      </RowGroup>
+      {parked.data > 0 && <Notice message={t('sync.parked', { count: parked.data })} />}
+    </Column>
+  );
+}
+
+export function SyncSwitch() {
+  const { t } = useTranslation();
+  const act = useAction();
+  const { link, account } = useSyncLink();
+  return (
+    <SwitchRow
+      icon={RefreshCw}
+      label={t('sync.switch')}
+      value={link.isOn}
+      onChange={(isOn) => act(() => account.setOn(isOn))}
+    />
+  );
+}
+
+function StatusRow({ onPress }) {
+  const { colors } = useLook();
+  const errorText = useErrorText();
+  const { icon, title, trouble, lines } = useSyncStatus();
+  const detail = (trouble ? [errorText(trouble), ...lines] : lines).join('\n');
+  return (
+    <ListRow icon={icon} color={trouble ? colors.warning : undefined} title={title} detail={detail} onPress={onPress} />
+  );
+}
