@@ -1,4 +1,4 @@
 export { EntryPhotos } from './components/EntryPhotos.jsx';
 export { PhotoGrid } from './components/PhotoGrid.jsx';
-export { Thumbnail } from './components/Thumbnail.jsx';
+export { Bitmap, Thumbnail } from './components/Thumbnail.jsx';
 export { usePhotoAdder } from './hooks/usePhotoAdder.js';

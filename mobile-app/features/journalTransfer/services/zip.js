@@ -1,9 +1,10 @@
-// A phone gets zip.js's React Native build, which needs only the web streams that Expo gives Hermes.
-import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js';
+// This build of zip.js needs no WebAssembly or Blob, only the web streams that Expo gives Hermes.
+// Its version is pinned: later ones hold an import() of a variable, which Hermes cannot compile.
+import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import { sourceOfBytes, textToBytes } from '../../../utils/bytes.js';
 
-configure({ useWebWorkers: false, chunkSize: 512 * 1024 });
+configure({ useWebWorkers: false, chunkSize: 256 * 1024 });
 
 class SourceReader extends Reader {
   constructor(source) {
@@ -12,9 +13,23 @@ class SourceReader extends Reader {
     this.size = source.size;
   }
 
-  readUint8Array(offset, length) {
-    return this.source.read(offset, length);
+  // A copy, since zip.js takes an array's whole buffer to be its own.
+  async readUint8Array(offset, length) {
+    return new Uint8Array(await this.source.read(offset, length));
   }
+}
+
+/** A stream into `write`. zip.js reports a failed write in words of its own, so `rethrow` brings ours back. */
+function sinkOf(write) {
+  let failure;
+  async function tryWrite(bytes) {
+    try {
+      await write(bytes);
+    } catch (error) {
+      throw (failure = error);
+    }
+  }
+  return { stream: new WritableStream({ write: tryWrite }), rethrow: (error) => Promise.reject(failure ?? error) };
 }
 
 /**
@@ -23,23 +38,27 @@ class SourceReader extends Reader {
  * @returns {Promise<{ path: string, size: number, pour: (write: (bytes) => any) => Promise }[]>}
  */
 export async function readZip(source) {
-  const entries = await new ZipReader(new SourceReader(source)).getEntries();
+  const entries = await new ZipReader(new SourceReader(source), { checkSignature: true }).getEntries();
   return entries
     .filter(({ directory }) => !directory)
     .map((entry) => ({
       path: entry.filename.replace(/\\/g, '/'),
       size: entry.uncompressedSize,
-      pour: (write) => entry.getData(new WritableStream({ write: (bytes) => write(bytes) })),
+      pour(write) {
+        const { stream, rethrow } = sinkOf(write);
+        return entry.getData(stream).catch(rethrow);
+      },
     }));
 }
 
 /** Writes a zip through `append` as it goes. Wait for each file before adding the next. */
 export function writeZip(append) {
-  const zip = new ZipWriter(new WritableStream({ write: (bytes) => append(bytes) }));
+  const { stream, rethrow } = sinkOf(append);
+  const zip = new ZipWriter(stream);
+  const add = (path, source, options) => zip.add(path, new SourceReader(source), options).catch(rethrow);
   return {
-    addText: (path, text, lastModDate) =>
-      zip.add(path, new SourceReader(sourceOfBytes(textToBytes(text))), { lastModDate }),
-    addMedia: (path, source, lastModDate) => zip.add(path, new SourceReader(source), { lastModDate, level: 0 }),
-    close: () => zip.close(),
+    addText: (path, text, lastModDate) => add(path, sourceOfBytes(textToBytes(text)), { lastModDate }),
+    addMedia: (path, source, lastModDate) => add(path, source, { lastModDate, level: 0 }),
+    close: () => zip.close().catch(rethrow),
   };
 }
