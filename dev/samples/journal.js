@@ -11,7 +11,9 @@ import { randomSentence } from './prose.js';
 import { saveAll } from './saveAll.js';
 import { sampleMemo } from './sounds.js';
 
-const DECADE = { days: 3650, entries: 10_000, photos: 2000, spotsPerCity: 40 };
+export const LONG_ENTRY_TITLE = 'Everything about the crossing';
+
+const DECADE = { days: 3650, entries: 10_000, longEntry: 9800, photos: 2000, spotsPerCity: 40 };
 const CITIES = {
   Portland: [45.52, -122.68],
   Seattle: [47.61, -122.33],
@@ -80,6 +82,10 @@ function randomBody(random) {
   return docFromText([title, ...range(random.integer(1, 5)).map(paragraph)].join('\n'));
 }
 
+/** 10,000 words. */
+const longBody = (random) =>
+  docFromText([LONG_ENTRY_TITLE, ...range(200).map(() => randomSentence(random, 50))].join('\n'));
+
 /** 10,000 entries: one in five at home, one in five with no place, and one in five with a photo. */
 export async function decade({ vault, today, random }) {
   const homeId = await ensurePlace(vault, PLACES.home);
@@ -90,7 +96,7 @@ export async function decade({ vault, today, random }) {
   const every = (step, index, items) => (index % step === step - 1 ? [items[Math.floor(index / step)]] : []);
 
   const entries = range(DECADE.entries).map((index) => ({
-    ...bodyFields(randomBody(random)),
+    ...bodyFields(index === DECADE.longEntry ? longBody(random) : randomBody(random)),
     day: addDays(today, Math.floor((index * DECADE.days) / DECADE.entries) + 1 - DECADE.days),
     time: timeFromMinutes(random.integer(6 * 60, 23 * 60)),
     mood: random.pick([null, 1, 2, 3, 3, 4, 4, 4, 5, 5]),

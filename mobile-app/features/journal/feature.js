@@ -23,5 +23,5 @@ export default {
   settings: [{ order: 60, getSection: () => JournalSettings }],
   reminders: [journalReminders],
   search: [{ order: 20, ...named, find: searchEntries }],
-  trash: [{ type: 'entry', ...named, titleOf }],
+  trash: [{ type: 'entry', ...named, titleOf, excerptOf: ({ preview }) => preview.excerpt }],
 };

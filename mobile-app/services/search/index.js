@@ -21,14 +21,16 @@ const SNIPPET_LENGTH = 110;
 export function createMatcher(query) {
   const terms = termsOf(query);
   const isEmpty = terms.length === 0;
-  const matchesWords = (words) =>
-    !isEmpty && terms.every(({ needles }) => needles.some((needle) => words.includes(needle)));
+  const matchesAcross = (parts) =>
+    !isEmpty && terms.every(({ needles }) => parts.some((words) => needles.some((needle) => words.includes(needle))));
   return {
     isEmpty,
     /** Tests what `searchWords` gave. */
-    matchesWords,
+    matchesWords: (words) => matchesAcross([words]),
+    /** The same for a list of them, which may each hold some of the query's words. */
+    matchesAcross,
     /** Tests a few short texts that have no digest, such as a title. */
-    matchesText: (...texts) => matchesWords(searchWords(...texts)),
+    matchesText: (...texts) => matchesAcross([searchWords(...texts)]),
     /** Every match in a text, as `[start, end]`. */
     ranges: (text) => rangesOf(hitsInText(terms, text)),
     /** @returns {Snippet} The best stretch of a text, or its start if nothing in it matches. */

@@ -6,7 +6,11 @@ const UNSPACED =
   '\\uac00-\\ud7af\\uf900-\\ufaff\\uff66-\\uff9f\\u{20000}-\\u{3134f}';
 const SPACED_LETTER = `(?![${UNSPACED}])[\\p{L}\\p{N}]`;
 
-const WORDS = new RegExp(`[${UNSPACED}]+|(?:${SPACED_LETTER})(?:[a-z0-9\\u00ad]|\\p{M}|${SPACED_LETTER})*`, 'gu');
+// An emoji is a word by itself.
+const WORDS = new RegExp(
+  `[${UNSPACED}]+|\\p{So}|(?:${SPACED_LETTER})(?:[a-z0-9\\u00ad]|\\p{M}|${SPACED_LETTER})*`,
+  'gu',
+);
 const STARTS_UNSPACED = new RegExp(`^[${UNSPACED}]`, 'u');
 
 /** A run of such a script holds many words, so a search looks anywhere inside it. */

@@ -10,13 +10,12 @@ function follows(before, after) {
   return distance <= 1 || (distance === 2 && skippedADay(before, after));
 }
 
-/** @returns {{ first: string, last: string, length: number }[]} Each run of days with no gap, in order. */
+/** The length of each run of days with no gap, in order. */
 export function runsOf(writtenDays) {
   const runs = [];
   writtenDays.forEach((written, index) => {
-    if (index === 0 || !follows(writtenDays[index - 1], written)) runs.push({ first: written.day, length: 0 });
-    runs.at(-1).last = written.day;
-    runs.at(-1).length += 1;
+    const goesOn = index > 0 && follows(writtenDays[index - 1], written);
+    runs.push(goesOn ? runs.pop() + 1 : 1);
   });
   return runs;
 }
@@ -32,9 +31,5 @@ export function streaksOf(writtenDays, { today, utcOffsetMin }) {
   const lived = writtenDays.filter(({ day }) => day <= tomorrow);
   const runs = runsOf(lived);
   const isAlive = lived.length > 0 && follows(lived.at(-1), { day: today, offsets: [utcOffsetMin] });
-  return {
-    current: isAlive ? runs.at(-1).length : 0,
-    longest: Math.max(0, ...runs.map(({ length }) => length)),
-    isTodayWritten: lived.slice(-2).some(({ day }) => day === today),
-  };
+  return { current: isAlive ? runs.at(-1) : 0, longest: Math.max(0, ...runs) };
 }

@@ -1,4 +1,4 @@
-import { createMatcher, findIds, warmSearch } from '../../../services/search/index.js';
+import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
 import { groupBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
 import { loadPlaces } from '../../places/services/index.js';
@@ -15,14 +15,18 @@ function sortedRows(rowsById) {
   return sortedMonths.get(rowsById);
 }
 
-/** A test for rows. A query also finds the entries of a tag or a place that it names. */
+/** A test for a month's rows. The names of an entry's place and tags count among its words. */
 async function loadQueryTest(vault, query, tags) {
   if (query.trim() === '') return () => true;
   const matcher = createMatcher(query);
-  const [ids, places] = await Promise.all([findIds(vault, 'entry', matcher), loadPlaces(vault)]);
-  const named = (records) => records.filter(({ name }) => matcher.matchesText(name)).map(({ id }) => id);
-  const found = new Set([...ids, ...named(places.named()), ...named(tags.all).flatMap(tags.idsOf)]);
-  return (row) => found.has(row.id) || found.has(row.placeId) || row.tagIds.some((id) => found.has(id));
+  const [words, places] = await Promise.all([vault.digest('entry', 'words'), loadPlaces(vault)]);
+  const names = new Map();
+  function nameWords(id) {
+    if (!names.has(id)) names.set(id, searchWords((places.get(id) ?? tags.get(id))?.name));
+    return names.get(id);
+  }
+  return ({ id, placeId, tagIds }, month) =>
+    matcher.matchesAcross([words.get(month)?.[id] ?? '', nameWords(placeId), ...tagIds.map(nameWords)]);
 }
 
 /** @returns {Promise<import('../model/summaries.js').EntryRow[]>} All that pass the filters, newest first. */
@@ -32,11 +36,9 @@ export async function findRows(vault, filters) {
     vault.digest('entry', 'row'),
     loadQueryTest(vault, filters.query, tags),
   ]);
-  return [...months.values()]
-    .reverse()
-    .flatMap((rowsById) =>
-      sortedRows(rowsById).filter((row) => answersQuery(row) && passesFilters(row, filters, tags)),
-    );
+  const foundIn = ([month, rowsById]) =>
+    sortedRows(rowsById).filter((row) => passesFilters(row, filters, tags) && answersQuery(row, month));
+  return [...months].reverse().flatMap(foundIn);
 }
 
 /** Opens all that a search needs while its first letter is still being typed. */

@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { DocPreview } from '../../../components/editor/index.js';
 import { ActionButton, AppText, IconButton, Loaded, Sheet, Tappable } from '../../../components/index.js';
 import { makeStyles, useFormats, useLook, useScreens, useVaultQuery } from '../../../hooks/index.js';
+import { mapNodes } from '../../../utils/richText/index.js';
 import { useTemplatesQuery } from '../hooks/useTemplates.js';
 import { fillPlaceholders } from '../model/index.js';
 import { loadPlaceholderValues } from '../services/index.js';
@@ -97,6 +98,12 @@ function TemplateTile({ template, isChosen, onPress }) {
   );
 }
 
+const RULED_LINE = [{ type: 'paragraph', content: [{ type: 'text', text: '\u00a0' }] }, { type: 'horizontalRule' }];
+
+/** Shows where the answers go, as a printed journal would. */
+const withRuledLines = (doc) =>
+  mapNodes(doc, (node) => (node.type === 'paragraph' && !node.content ? RULED_LINE : node));
+
 function FilledPreview({ template, facts }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -112,7 +119,9 @@ function FilledPreview({ template, facts }) {
       style={styles.paper}
       contentContainerStyle={styles.margins}
     >
-      <Loaded query={query}>{(values) => <DocPreview doc={fillPlaceholders(template.body, values)} />}</Loaded>
+      <Loaded query={query}>
+        {(values) => <DocPreview doc={withRuledLines(fillPlaceholders(template.body, values))} />}
+      </Loaded>
     </ScrollView>
   );
 }

@@ -4,7 +4,18 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RichTextEditor } from '../../../components/editor/index.js';
-import { ActionButton, Chip, ChipRow, Column, Field, Loaded, Page, Row, TextField } from '../../../components/index.js';
+import {
+  ActionButton,
+  AppText,
+  Chip,
+  ChipRow,
+  Column,
+  Field,
+  Loaded,
+  Page,
+  Row,
+  TextField,
+} from '../../../components/index.js';
 import {
   makeStyles,
   useCheckedForm,
@@ -88,6 +99,9 @@ function TemplateForm({ title, template }) {
           />
         </Row>
         <ChipRow scroll>
+          <AppText aria-hidden variant="label" tone="faint" style={styles.lead}>
+            {t('templates.insert')}
+          </AppText>
           {Object.entries(labels).map(([name, label]) => (
             <Chip
               key={name}
@@ -112,7 +126,8 @@ function TemplateForm({ title, template }) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  details: { paddingHorizontal: space.md, paddingTop: space.sm },
+  details: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  lead: { alignSelf: 'center', paddingLeft: space.xs },
   naming: { alignItems: 'flex-start' },
   name: { flex: 1 },
 }));

@@ -26,6 +26,7 @@ export function useTrashActions() {
   const openMenu = (item, title) =>
     dialogs.menu({
       title,
+      message: item.kind.excerptOf?.(item.record),
       actions: [
         { label: t('trash.restore'), icon: ArchiveRestore, onPress: () => restore(item) },
         { label: t('trash.eraseNow'), icon: Trash, danger: true, onPress: () => erase([item]) },

@@ -7,6 +7,7 @@ import { daysLeft, TRASH } from '../model/index.js';
  * @property {string} type
  * @property {string} labelKey Names the kind in the plural, such as "Entries".
  * @property {(record, { t, formats }) => string} [titleOf] By default, the type's `describe`.
+ * @property {(record) => string} [excerptOf] A few lines, shown before it is restored or erased.
  * @property {(transaction, record) => Promise} [onRestore] Runs after it is back, to settle a clash.
  * @property {(transaction, record) => Promise} [onErase] Removes the records that belong to it.
  */

@@ -5,7 +5,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Column, HeroPanel, IconDisc, Panel, Row } from '../../../components/index.js';
-import { makeStyles, useFormats, useLook } from '../../../hooks/index.js';
+import { makeStyles, useLook } from '../../../hooks/index.js';
 
 export function YearTotals({ review }) {
   const styles = useStyles();
@@ -23,7 +23,7 @@ export function YearTotals({ review }) {
       </HeroPanel>
       <Row wrap style={styles.spaced}>
         <Total name="words" count={review.words} icon={PenLine} hue="violet" />
-        <Total name="streak" count={review.longestRun.length} icon={Flame} hue="orange" />
+        <Total name="streak" count={review.longestStreak} icon={Flame} hue="orange" />
         <Total name="photos" count={review.photos} icon={Image} hue="blue" />
         <Total name="memoMinutes" count={review.memoMinutes} icon={Mic} hue="rose" />
       </Row>
@@ -34,11 +34,16 @@ export function YearTotals({ review }) {
 function Total({ name, count, icon, hue }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const formats = useFormats();
+
   const { colors } = useLook();
-  const [figure, words] = [formats.number(count), t(`yearReview.totals.${name}`, { count })];
+  const [figure, words] = [t(`yearReview.totals.${name}.figure`, { count }), t(`yearReview.totals.${name}.label`)];
   return (
-    <Panel accessible role="group" aria-label={`${figure} ${words}`} style={styles.total}>
+    <Panel
+      accessible
+      role="group"
+      aria-label={t('common.labelledValue', { label: words, value: figure })}
+      style={styles.total}
+    >
       <IconDisc icon={icon} color={colors.hues[hue]} />
       <Column gap="none">
         <AppText variant="title" tabular>

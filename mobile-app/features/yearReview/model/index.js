@@ -46,7 +46,7 @@ export function reviewYear(year, { writtenDays, figures }) {
     words: sumBy(written, ({ words }) => words),
     photos: sumBy(written, ({ photos }) => photos),
     memoMinutes: Math.ceil(sumBy(written, ({ memoSeconds }) => memoSeconds) / 60),
-    longestRun: greatest(runsOf(days), ({ length }) => length) ?? null,
+    longestStreak: Math.max(0, ...runsOf(days)),
     moods,
     hasMoods: rated.length > 0,
     brightestMonth:
