@@ -1,10 +1,12 @@
 import { localDay } from '../../../../utils/dates/index.js';
-import { ALL_DAY_RULES, DAY_PART_RULES, DAY_RULES } from './rules/days.js';
+import { ALL_DAY_RULES, DAY_PART_RULES } from './rules/dayParts.js';
+import { DAY_RULES } from './rules/days.js';
 import { DURATION_RULES } from './rules/durations.js';
 import { takePriority, takeTags } from './rules/marks.js';
 import { takeKnownPlace, takeNamedPlace } from './rules/places.js';
 import { takeReminder } from './rules/reminders.js';
-import { REPEAT_END_RULES, REPEAT_RULES, REPEAT_START_RULES } from './rules/repeats.js';
+import { REPEAT_END_RULES, REPEAT_START_RULES } from './rules/repeatBounds.js';
+import { takeCycle } from './rules/repeats.js';
 import { TIME_RULES } from './rules/times.js';
 import { settleSchedule } from './schedule/schedule.js';
 import { createSentence } from './sentence/sentence.js';
@@ -15,12 +17,12 @@ const MONTH_FIRST = /^(?:en|fil|(?:ja|ko|zh|hu|lt|mn)\b.*|en-(?:US|CA|PH|PR|GU|V
 
 /** The order matters: "every Friday" goes before "Friday", and "May 5" before "5-7pm". */
 function takeWhen(sentence) {
-  const cycle = sentence.take('rrule', REPEAT_RULES);
+  const cycle = takeCycle(sentence);
   const firstDay = cycle && sentence.take('date', REPEAT_START_RULES);
   const ending = cycle && sentence.take('rrule', REPEAT_END_RULES);
   const day = firstDay ?? sentence.take('date', DAY_RULES);
-  const time = sentence.take('time', TIME_RULES);
   const part = sentence.take('time', DAY_PART_RULES);
+  const time = sentence.take('time', TIME_RULES);
   const length = time?.end ? undefined : sentence.take('durationMin', DURATION_RULES);
   const allDay = !time && sentence.take('date', ALL_DAY_RULES);
   return { cycle, ending, day, time, part, length, allDay };

@@ -1,7 +1,6 @@
-import { sureIf } from '../sentence/sentence.js';
 import { words } from '../terms/phrases.js';
 
-const opening = (spellings) => [{ term: words({ [spellings]: true }), trust: (around) => sureIf(around.opens) }];
+const opening = (spellings) => [{ term: words({ [spellings]: true }), unless: [({ opens }) => !opens] }];
 
 const REQUEST = opening('remind me|remind me to|remind me about|remind me that');
 const REST_OF_REQUEST = opening('to|about');

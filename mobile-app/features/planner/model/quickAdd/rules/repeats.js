@@ -1,82 +1,53 @@
-import { firstDayOf, lastDayOf } from '../../../../../utils/dates/index.js';
-import { LIKELY, NO, sureIf } from '../sentence/sentence.js';
 import { wordSet } from '../sentence/vocabulary.js';
-import { MONTH } from '../terms/calendar.js';
 import { ADVERB, EVERY_NTH, EVERY_PERIOD, LISTED_WEEKDAYS, PLACED_CYCLES } from '../terms/cycles.js';
-import { ANY_DAY, seenLater } from '../terms/dates.js';
-import { nextMonthNumbered } from '../terms/dayMath.js';
-import { NUMBER } from '../terms/numbers.js';
-import { oneOf, phrase } from '../terms/phrases.js';
-import { STRETCH } from '../terms/relativeDays.js';
+import { hasNounAfter, isMention, isWorkTitle } from './traps.js';
 
-const NOT_A_REPEAT_AFTER = wordSet('twice times 2x 3x or hate love like closed open');
+const BEFORE_NO_REPEAT = wordSet('twice times 2x 3x or hate love like closed');
 
-const standsAlone = (around) =>
-  around.closes && !around.isMentioned && !NOT_A_REPEAT_AFTER.has(around.previous) && around.next !== 'or';
+const saysEvery = ({ words }) => /every |each |alternat/.test(words);
 
-function trustWeekdays(around, { weekdays }) {
-  const isPlural = /(?:day|end|night)s\b/.test(around.words);
+/** "Twice daily" is more than a rule can hold, and "monthly or yearly" is a question. */
+const isOnlyTalkedOf = (around, cycle) =>
+  isMention(around, cycle) || BEFORE_NO_REPEAT.has(around.previous) || around.next === 'or';
+
+/** "Sundays", "Tue/Thu" and "Mon-Fri 8am" repeat. "Saturday and Sunday" is one weekend. */
+function happensOnce({ words, before, after }, { weekdays }) {
   const isTimetable =
-    /\/|mwf|tth/.test(around.words) || (weekdays.length > 2 && /\d/.test(around.before + around.after));
-  const opensTitle = around.opens && /^on /.test(around.words);
-  const isOneGroup = /^(?:on +)?(?:week|work|working|business) ?(?:day|night)$/.test(around.words);
-  return (isPlural || (isTimetable && !isOneGroup)) && (standsAlone(around) || opensTitle) ? LIKELY : NO;
+    weekdays.length > 2 && !/(?:week|work)\w* ?(?:day|night)$/.test(words) && /\d/.test(before + after);
+  return !/(?:day|end|night)s\b|\/|mwf|tth/.test(words) && !isTimetable;
 }
 
-/** Each means a Cycle. */
-export const REPEAT_RULES = [
+const HOW_OFTEN_RULES = [
+  { term: EVERY_PERIOD, unless: [isWorkTitle] },
+  { term: ADVERB, unless: [hasNounAfter, isOnlyTalkedOf], isWeak: true },
+];
+
+const WEEKDAYS_RULE = {
+  term: LISTED_WEEKDAYS,
+  unless: [happensOnce, isOnlyTalkedOf, ({ closes, opens, words }) => !closes && !(opens && words.startsWith('on '))],
+  isWeak: true,
+};
+
+const REPEAT_RULES = [
+  ...HOW_OFTEN_RULES,
+  WEEKDAYS_RULE,
   ...PLACED_CYCLES.map((term) => ({
     term,
-    trust: (around) => sureIf(/every|each|alternat/.test(around.words) || standsAlone(around)),
+    unless: [(around, cycle) => !saysEvery(around) && (hasNounAfter(around) || isOnlyTalkedOf(around, cycle))],
   })),
-  { term: EVERY_PERIOD, trust: (around) => sureIf(!around.isWorkTitle) },
-  {
-    term: EVERY_NTH,
-    trust: (around, { weekdays }) => sureIf(around.closes || weekdays || /month$/.test(around.words)),
-  },
-  { term: ADVERB, trust: (around) => (standsAlone(around) ? LIKELY : NO) },
-  { term: LISTED_WEEKDAYS, trust: trustWeekdays },
+  // "Every 15th customer".
+  { term: EVERY_NTH, unless: [({ closes, words }, { weekdays }) => !closes && !weekdays && !words.endsWith('month')] },
 ];
 
-const STARTING = '(?:starting|starts|beginning|from|as of)(?: on| from)?';
-const UNTIL = "(?:until|till|'?til|through|thru|ending|ends)(?: on)?";
+const WEEKLY_RULES = HOW_OFTEN_RULES.map((rule) => ({
+  ...rule,
+  unless: [...rule.unless, (_, { unit }) => unit !== 'week'],
+}));
 
-const COMING_MONTH = phrase`(?:in )?${MONTH}`.means((number, { today }) => nextMonthNumbered(number, today));
-
-/** Each means `{ date }`, the day from which a repeat runs. */
-export const REPEAT_START_RULES = [
-  {
-    term: oneOf(
-      phrase`${STARTING} ${ANY_DAY}`.means((date) => ({ date })),
-      phrase`${STARTING} ${COMING_MONTH}`.means((month, { today }) => ({
-        date: firstDayOf(month) < today ? today : firstDayOf(month),
-      })),
-    ),
-    trust: (around) => sureIf(around.closes || around.opens),
-  },
-];
-
-/** A last day is counted from today, unless that would put it before the first. */
-const lastDay = (dayFrom, { today }) => ({
-  until: (first) => (dayFrom(today) < first ? dayFrom(first) : dayFrom(today)),
-});
-
-/** Each means `{ until(firstDay) }`, `{ count }` or `{ stretch }`. */
-export const REPEAT_END_RULES = [
-  {
-    term: oneOf(
-      phrase`(?:${UNTIL}|to) ${seenLater(ANY_DAY)}`.means(lastDay),
-      phrase`(?:through|thru) ${COMING_MONTH}`.means((month) => ({ until: () => lastDayOf(month) })),
-      phrase`${UNTIL} ${COMING_MONTH}`.means((month) => ({ until: () => firstDayOf(month) })),
-      phrase`for (?:the next )?${STRETCH}`.means((stretch) => ({ stretch })),
-      phrase`(?:for )?${NUMBER} (?:times|occurrences)(?: in total| total)?`.means((count) => ({ count })),
-    ),
-    trust: (around) => sureIf(around.closes || around.opens),
-  },
-  {
-    term: phrase`(?:for )?${NUMBER} (?:sessions|classes|lessons|payments|visits|doses)|[x×] ?${NUMBER}|${NUMBER}x`.means(
-      (...counts) => ({ count: counts.find(Number.isInteger) }),
-    ),
-    trust: (around) => sureIf(around.closes && /¦/.test(around.before)),
-  },
-];
+/** Gives a Cycle. A weekly one may come in two pieces: "every other week at noon on Thursdays". */
+export function takeCycle(sentence) {
+  const cycle = sentence.take('rrule', REPEAT_RULES);
+  if (cycle?.unit !== 'week') return cycle;
+  const rest = sentence.take('rrule', cycle.weekdays ? WEEKLY_RULES : [WEEKDAYS_RULE]);
+  return rest ? { ...cycle, ...rest, size: Math.max(cycle.size, rest.size) } : cycle;
+}

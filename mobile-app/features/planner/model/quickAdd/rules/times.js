@@ -1,10 +1,21 @@
-import { DOUBTFUL, LIKELY, NO, SURE, sureIf } from '../sentence/sentence.js';
-import { DETERMINERS } from '../sentence/vocabulary.js';
+import { DETERMINERS, wordSet } from '../sentence/vocabulary.js';
 import { THROUGH } from '../terms/calendar.js';
-import { CLOCK } from '../terms/clock.js';
+import { BARE_CLOCK, CLEAR_CLOCK, CLOCK } from '../terms/clock.js';
 import { LENGTH } from '../terms/lengths.js';
 import { oneOf, phrase, words } from '../terms/phrases.js';
-import { RESCHEDULING, TAKES_BY } from './days.js';
+import {
+  describesNoun,
+  followsWhen,
+  isBesideWhen,
+  isLabel,
+  isMeasure,
+  isMention,
+  isPartOfName,
+  isPurpose,
+  isRescheduling,
+  isWorkTitle,
+  stealsParticle,
+} from './traps.js';
 
 const LEAD = words({
   'at|@|at about|at around|around|~|starting at|beginning at|due at|is at': 'at',
@@ -12,101 +23,103 @@ const LEAD = words({
   'for|from': 'for',
 });
 
-const ARITHMETIC =
-  /\b(?:look|increase|reduce|raise|lower|multiply|divide|set|keep|cap|price[ds]?|valued?|sell|rated?) /;
+const MEALS = wordSet('breakfast brunch lunch dinner supper drinks');
+const SETS_A_FIGURE =
+  /\b(?:look +$|(?:increase|reduce|raise|lower|multiply|divide|keep|cap|price[ds]?|valued?|sell|rated?) )/;
 
-const isWhen = (field) => field === 'date' || field === 'rrule';
+const saysAmOrPm = (around) => /[ap]\.? ?m\b/.test(around.words);
 
-/** A plain number is a time after "at" or "by", or right after its day, and only where it counts nothing. */
-function trustNumber(around, { lead, start }) {
-  if (around.isMeasure || around.runsIntoName) return NO;
-  if (/\dh\d\d$/.test(around.words) && start.minutes >= 7 * 60) return sureIf(lead !== 'for');
-  if (!lead)
-    return sureIf(
-      isWhen(around.follows) && around.closes && /^(?:\d\d?(?:\.\d\d)?|[01]\d{3})$|ish$/.test(around.words),
-    );
-  if (lead === 'for') return sureIf(/\balarm /.test(around.before) && around.closes);
-  const isBesideDay = isWhen(around.follows) || isWhen(around.precedes);
-  if (ARITHMETIC.test(around.before) && !isBesideDay && !/\b(?:alarm|up|table|at) /.test(around.before)) return NO;
-  if (/^ +(?:or|and|to) +\d/.test(around.after) || /^ +\d+ *(?:$|[a-z]{6})/.test(around.after)) return NO;
-  if (around.closes) return LIKELY;
-  return around.opens || isWhen(around.follows) ? DOUBTFUL : NO;
-}
+const IN_ANY_FORM = [
+  isMention,
+  isPurpose,
+  isWorkTitle,
+  stealsParticle,
+  // "Move it to Friday at 3": its day was only mentioned.
+  ({ before }) => /\b(?:to|from|about|last) +(?:next +)?(?:\w+day|tomorrow) +$/.test(before),
+];
 
-function trustUnintroduced(around, { start }) {
-  if (around.isMentioned || around.isWorkTitle) return NO;
-  const isBesideDay = isWhen(around.follows) || isWhen(around.precedes);
-  if (/[ap]\.? ?m\b/.test(around.words)) return around.closes || around.opens || isBesideDay ? SURE : DOUBTFUL;
-  // "Seat 4A" and "Pixel 8a".
-  if (/^\d+[ap]$/.test(around.words)) {
-    const isModel = around.hasCapitals || (around.words.endsWith('a') && !isWhen(around.follows));
-    return sureIf(!isModel && !around.isLabelled && (around.closes || isWhen(around.follows)));
-  }
-  if (around.isMeasure || (around.isLabelled && around.previous !== 'class' && !isBesideDay)) return NO;
-  // "John 3:16" is a verse, where "John 3:15" is a call.
-  if (
-    start.half === 'open' &&
-    start.minutes % 5 !== 0 &&
-    !isWhen(around.follows) &&
-    /\b(?:read|memori[sz]e|study) /.test(around.before)
-  )
-    return NO;
-  const canOpen = around.opens && /\d/.test(around.words);
-  return around.closes || canOpen || isWhen(around.follows) ? LIKELY : NO;
-}
+const AS_A_CLEAR_TIME = [
+  // "Meet at Midnight Diner".
+  (around) => isPartOfName(around) && !/\d/.test(around.words),
+  // "At 8:30 pace", "psalm 23:10", "midnight blue".
+  (around, time) => !saysAmOrPm(around) && (isMeasure(around) || (isLabel(around, time) && !isBesideWhen(around))),
+  (around, { lead }) =>
+    !lead &&
+    !saysAmOrPm(around) &&
+    (/\d/.test(around.words) ? describesNoun(around) : !around.closes && !around.follows),
+  // "Class 4A".
+  (around) => /^\d+[AP]$/.test(around.typed) && !followsWhen(around),
+  // "Read John 3:16", but not "call John 3:15".
+  (around) =>
+    /^\d+:\d[^05]$/.test(around.words) && !followsWhen(around) && /\b(?:read|memori[sz]e|study) /.test(around.before),
+];
 
-function trustTime(around, time) {
-  if (time.lead === 'by' && TAKES_BY.has(around.previous)) return NO;
-  if (time.start.isBare) return trustNumber(around, time);
-  if (!time.lead) return trustUnintroduced(around, time);
-  if (around.isMeasure && time.start.half === 'open' && !around.closes) return NO;
-  if (around.runsIntoName && around.hasCapitals && !/\d/.test(around.words)) return NO;
-  if (time.lead === 'for') return around.closes && !RESCHEDULING.test(around.before) ? DOUBTFUL : NO;
-  return SURE;
-}
+const isUsualHour = (around) => /^(?:\d\d?(?:\.\d\d)?|[01]\d{3})$|ish$/.test(around.words);
 
-function trustRange(around, { start, end }) {
-  const isIntroduced = /^(?:from|between|at|@)/.test(around.words);
-  if (
-    DETERMINERS.has(around.previous) ||
-    (/^from/.test(around.words) && /^ *(?:move|reschedule|push|change) /.test(around.before))
-  )
-    return NO;
-  if (!start.isBare || !end.isBare) {
-    // "Ten to five" is one time, and "4:10-12" some verses.
-    const isSpoken = /^(?:at +)?(?:five|ten) +to /.test(around.words);
-    return sureIf(!isSpoken && !(around.isLabelled && start.isBare && / - /.test(around.words)));
-  }
-  if (around.isMeasure || !(around.closes || (around.opens && isWhen(around.follows)))) return NO;
-  if (isWhen(around.follows)) return SURE;
-  if (around.isLabelled && around.previous !== 'class') return NO;
-  return sureIf(
-    isIntroduced
-      ? !/\b(?:count|rate|number|scale|rank)/.test(around.before)
-      : isWhen(around.precedes) && /\d/.test(around.words),
-  );
-}
+const AS_A_BARE_NUMBER = [
+  isMeasure,
+  // "At 5 Elm Street", "look at 3 flats", but not "at 5 call Sam".
+  (around) => around.runsIntoName || describesNoun(around),
+  // With no "at", it has to come straight after its day or its meal: "Friday 7", "lunch 12". Or be "15h30".
+  (around, { lead }) => {
+    const isPlaced = around.closes && isUsualHour(around) && (followsWhen(around) || MEALS.has(around.previous));
+    return !lead && !isPlaced && !/^(?:[7-9]|\d\d)h\d\d$/.test(around.words);
+  },
+  // "Dinner for 6", "count from 1", but not "alarm for 6" or "Friday from 6".
+  (around, { lead }) =>
+    lead === 'for' && !(around.words.startsWith('from') ? followsWhen(around) : /\balarm /.test(around.before)),
+  // "Reduce the dose by 2".
+  (around) => SETS_A_FIGURE.test(around.before) && !isBesideWhen(around),
+  // "At 2 or 3 shops".
+  ({ after }) => /^ +(?:or|and) +\d/.test(after),
+];
+
+const isPlainNumbers = ({ start, end }) => start.isBare && end.isBare;
+const isIntroduced = (around) => /^(?:from|between|at|@)/.test(around.words);
+
+const AS_A_RANGE = [
+  isRescheduling,
+  ({ previous }) => DETERMINERS.has(previous),
+  // "Ten to five" is one time.
+  (around) => /^(?:at +)?(?:five|ten) +to /.test(around.words),
+  // "Pages 10-12", "room 4 - 5pm".
+  (around, range) =>
+    isLabel(around, range) && !isIntroduced(around) && (isPlainNumbers(range) || /^\d+ +- /.test(around.words)),
+  // "8-10 people".
+  (around, range) =>
+    isPlainNumbers(range) && (isMeasure(around) || !(around.closes || (around.opens && around.follows))),
+  // "Won 3-1", "count from 1 to 10".
+  (around, range) =>
+    isPlainNumbers(range) &&
+    !isBesideWhen(around) &&
+    (!isIntroduced(around) || /\b(?:count|rate|number|scale|rank)/.test(around.before)),
+];
+
+const oneTime = (clock) =>
+  phrase`(?:${LEAD}(?: |(?=\d)|(?<=@)))?${clock}(?:-?ish| sharp| on the dot)?`.means((lead, start) => ({
+    lead,
+    start,
+  }));
 
 const range = (start, end) => (start.minutes === end.minutes && start.isBare ? null : { start, end });
 
 /** Each means `{ start, end?, lead? }` in Readings of the clock, or `{ wait }` in minutes. */
 export const TIME_RULES = [
+  { term: oneTime(CLEAR_CLOCK), unless: [...IN_ANY_FORM, ...AS_A_CLEAR_TIME] },
+  { term: oneTime(BARE_CLOCK), unless: [...IN_ANY_FORM, ...AS_A_BARE_NUMBER], isWeak: true },
   {
     term: oneOf(
       phrase`between ${CLOCK}(?: and | ?[-&] ?)${CLOCK}`.means(range),
       phrase`(?:from |at |@ ?)?${CLOCK}${THROUGH}${CLOCK}`.means(range),
     ),
-    trust: trustRange,
-  },
-  {
-    term: phrase`(?:${LEAD} ?)?${CLOCK}(?:-?ish| sharp| on the dot)?`.means((lead, start) => ({ lead, start })),
-    trust: trustTime,
+    unless: AS_A_RANGE,
   },
   {
     term: oneOf(
       phrase`(?:in )?${LENGTH} from now`.means((wait) => ({ wait })),
       phrase`(?:due )?(?:in|within) (?:about )?${LENGTH}(?:'?s? time)?`.means((wait) => ({ wait })),
     ),
-    trust: (around) => sureIf((around.closes || around.opens) && !isWhen(around.follows) && !isWhen(around.precedes)),
+    // "Run 5k in 25 min tomorrow".
+    unless: [describesNoun, isBesideWhen],
   },
 ];

@@ -1,7 +1,7 @@
 import { sortBy } from '../../../../../utils/collections.js';
 import { addDays, dayParts, weekdayOf } from '../../../../../utils/dates/index.js';
 import { BLANK_RULE } from '../../../../../utils/repeats/index.js';
-import { addPeriod } from '../terms/dayMath.js';
+import { addPeriod, laterOf } from '../terms/dayMath.js';
 
 // How many of the second unit make one of the first, where that is exact.
 const FITS = { 'week day': 7, 'year month': 12 };
@@ -43,5 +43,5 @@ export function endedBy(rule, { count, stretch, until }, firstDay) {
   const total = count ?? (stretch && timesIn(stretch, rule));
   if (total) return { ...rule, count: total };
   const lastDay = until ? until(firstDay) : addDays(addPeriod(firstDay, stretch), -1);
-  return { ...rule, until: lastDay > firstDay ? lastDay : firstDay };
+  return { ...rule, until: laterOf(firstDay, lastDay) };
 }

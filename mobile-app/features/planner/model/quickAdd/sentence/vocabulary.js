@@ -7,7 +7,7 @@ export const CONNECTIVES = wordSet(`
   about after again and around as asap at because before beginning between bring but by downtown due during each ending
   every everyday except for from if in inside instead latest maybe near next no on online or outside over please pls re
   regarding remember sharp so starting then this through thru til till to unless until via w when while with without
-  today tonight tomorrow tmr tmrw morning mornings afternoon afternoons evening evenings night nights noon midday
+  today tonight tomorrow tmr tmrw noon midday
   midnight lunchtime early late first all half quarter daily nightly weekly biweekly monthly yearly annually weekdays
   weekends monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat sun
 `);
@@ -17,7 +17,7 @@ export const DETERMINERS = wordSet('the my our your their some any');
 
 /** After these, a day or a time is only mentioned: "notes from Monday", "move it to 3pm". */
 export const MENTIONS = wordSet(`
-  about after for from last next of past re regarding since than this through til till to until versus vs
+  about after for from how if last of past re regarding since than through til till to until versus vs whether why
 `);
 
 /** What a number before them measures. */
@@ -32,15 +32,12 @@ export const UNITS = wordSet(`
 
 /** What a number after them names. */
 export const LABELS = wordSet(`
-  apartment apt aisle bay building bus ch chapter chapters channel class episode episodes exercise exercises figure
-  flat floor form gate grade grades highway item items lane lesson lessons level levels line lines model no number p page
+  apartment apt aisle bay building bus ch chapter chapters channel episode episodes exercises figure
+  flat floor gate grade grades highway item items lane level levels line lines model no number p page
   pages part parts platform pp problem problems question questions room rooms route row rows season seat seats section
-  sections size sizes slide slides step steps suite table terminal track unit units v verse verses version volume zone
-  age ages rated score scored won lost psalm proverbs genesis exodus isaiah romans corinthians
+  sections size sizes slide step steps suite table terminal track unit units v verse verses version volume zone
+  age ages pixel rated score scored won lost psalm proverbs genesis exodus isaiah romans corinthians
 `);
-
-/** What comes after them is often the name of a book, film or song. */
-export const ENJOYING = wordSet('watch rewatch stream read reread rent download');
 
 /** Names that hold a day's name. */
 export const SET_PHRASES = [

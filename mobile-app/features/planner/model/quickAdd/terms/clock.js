@@ -51,8 +51,8 @@ const HALF = words({ a: 0, p: HALF_DAY });
 /** Midnight is the end of its day, so it counts a whole day's minutes. */
 const NOON_OR_MIDNIGHT = words({ 'noon|midday': HALF_DAY, midnight: 2 * HALF_DAY });
 
-/** Means a Reading. */
-export const CLOCK = oneOf(
+/** This and the next two mean a Reading. */
+export const CLEAR_CLOCK = oneOf(
   phrase`${ON_A_DIAL} ?${HALF}(?:m|\. ?m\.?)`.means(({ minutes }, half) => named(minutes + half)),
   phrase`${HOUR_FIGURE}(?::${MINUTE})?${HALF}`.means((hour, minute, half) => named(open(hour, minute).minutes + half)),
   phrase`(?:12(?::00)? ?)?${NOON_OR_MIDNIGHT}`.means(named),
@@ -62,6 +62,9 @@ export const CLOCK = oneOf(
   phrase`${ONLY_24_HOUR}:${MINUTE}(?::00)?(?: ?(?:[ap]m|hrs?|h))?`.means(counted),
   phrase`${HOUR_FIGURE}:${MINUTE}(?::00)?`.means(open),
   SPOKEN,
+);
+
+export const BARE_CLOCK = oneOf(
   phrase`${ONLY_24_HOUR}\.${MINUTE}`.means((hour, minute) => bare(counted(hour, minute))),
   phrase`${oneOf(TWO_FIGURE_HOUR, HOUR_FIGURE)}h${MINUTE}?`.means((hour, minute) => bare(counted(hour, minute))),
   phrase`${TWO_FIGURE_HOUR}${figures('[0-5][05]')}(?: ?(?:hours|hrs|h))?`.means((hour, minute) =>
@@ -70,3 +73,5 @@ export const CLOCK = oneOf(
   phrase`${figures('1[3-9]|2[0-3]')}`.means((hour) => bare(counted(hour))),
   phrase`${LOOSE}`.means(bare),
 );
+
+export const CLOCK = oneOf(CLEAR_CLOCK, BARE_CLOCK);

@@ -95,6 +95,9 @@ export const PLACED_CYCLES = [
     nths: [nth],
     weekdays: [weekday],
   })),
+  phrase`(?:on )?(?:the )?${listOf(NTH)} ${WEEKDAY_NAME}(?<=day)s`.means((nths, weekday) =>
+    monthlyOn(period('month'), { nths, weekdays: [weekday] }),
+  ),
   phrase`${EVERY} ${WRITTEN_DATE}`.means((date) => ({ ...period('year'), date })),
 ];
 

@@ -13,6 +13,8 @@ import {
 const MONDAY = 1;
 const LONGEST_WAIT_FOR_A_DATE = 8;
 
+export const laterOf = (first, second) => (first > second ? first : second);
+
 /** That day of a month such as "2027-02", or null if it has none. */
 export function dayIn(month, dayOfMonth) {
   const day = `${month}-${twoDigits(dayOfMonth)}`;

@@ -5,6 +5,7 @@ import {
   addPeriod,
   addWorkingDays,
   dayIn,
+  laterOf,
   nextMonthNumbered,
   nthWeekdayIn,
   weekdayFrom,
@@ -15,8 +16,6 @@ import { oneOf, phrase, words } from './phrases.js';
 
 const [MONDAY, FRIDAY, SATURDAY] = [1, 5, 6];
 
-const notBefore = (today, day) => (day < today ? today : day);
-
 const DAYS_AHEAD = words({
   'today|later today|tdy|2day': 0,
   'tomorrow|tomorow|tommorow|tommorrow|tomoro|tmrw|tmrow|tmr|tmw|2moro|2morrow': 1,
@@ -26,7 +25,7 @@ const DAYS_AHEAD = words({
 export const NEAR_DAY = phrase`${DAYS_AHEAD}`.means((count, { today }) => addDays(today, count));
 
 const WEEKS_AHEAD = words({ 'this week': 0, 'next week': 1, 'after next|week after next|the week after next': 2 });
-const inWeek = (weeks, weekday, today) => notBefore(today, weekdayInWeekOf(addDays(today, weeks * 7), weekday));
+const inWeek = (weeks, weekday, today) => laterOf(today, weekdayInWeekOf(addDays(today, weeks * 7), weekday));
 
 export const NAMED_WEEKDAY = oneOf(
   phrase`(?:the )?${WEEKDAY},? (?:of )?${WEEKS_AHEAD}`.means((weekday, weeks, { today }) =>
@@ -40,7 +39,7 @@ export const NAMED_WEEKDAY = oneOf(
   ),
 );
 
-export const STRETCH = phrase`${COUNT} ?${PERIOD}`.means(times);
+export const STRETCH = phrase`${COUNT}(?: |(?<=\d))${PERIOD}`.means(times);
 
 const STARTING_DAY = oneOf(NEAR_DAY, NAMED_WEEKDAY);
 
@@ -86,9 +85,7 @@ export const POINT_IN_A_PERIOD = oneOf(
   phrase`${END} ${SOME_MONTH}`.means(lastDayOf),
   phrase`eom|month(?:-| )end|(?:later |sometime )?this month`.means(({ today }) => lastDayOf(monthOf(today))),
   phrase`${START} ${SOME_MONTH}`.means((month, { today }) => aheadIn(month, firstDayOf, today)),
-  phrase`(?:mid(?:-| )|(?:the )?middle of )${SOME_MONTH}`.means((month, { today }) =>
-    notBefore(today, dayIn(month, 15)),
-  ),
+  phrase`(?:mid(?:-| )|(?:the )?middle of )${SOME_MONTH}`.means((month, { today }) => laterOf(today, dayIn(month, 15))),
   phrase`(?:the )?${ORDINAL} (?:of )?(?=the|this|next)${SOME_MONTH}`.means((dayOfMonth, month, { today }) =>
     aheadIn(month, (each) => dayIn(each, dayOfMonth), today),
   ),
