@@ -1,0 +1,1 @@
+export { DragGrid } from './DragGrid.jsx';

@@ -1,0 +1,62 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Column, Glyph, IconButton, Panel, Row } from '../../../../components/index.js';
+import { makeStyles, useFormats } from '../../../../hooks/index.js';
+import { Cover } from './Cover.jsx';
+
+export const CARD_GAP = 12;
+
+const NO_BREAK_SPACE = '\u00a0';
+
+/** A PDF in the library: a tile, or at large text a row. */
+export function PdfCard({ pdf, onOpen, onMenu }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const size = formats.fileSize(pdf.size).replace(' ', NO_BREAK_SPACE);
+  const facts = t('pdfs.facts', { count: pdf.pageOrder.length, size });
+  return (
+    <View style={styles.cell}>
+      <Panel flush label={`${pdf.title}, ${facts}`} onPress={onOpen} onLongPress={onMenu} style={styles.card}>
+        <View style={styles.stand}>
+          <Cover pdf={pdf} />
+        </View>
+        <Column gap="xs" style={styles.words}>
+          <AppText variant="label" numberOfLines={2}>
+            {pdf.title}
+          </AppText>
+          <Row gap="xs" style={styles.facts}>
+            {Boolean(pdf.password) && <Glyph icon={Lock} size={12} />}
+            <AppText variant="caption" tone="secondary" tabular>
+              {facts}
+            </AppText>
+          </Row>
+        </Column>
+      </Panel>
+      <IconButton
+        variant="plain"
+        icon={Ellipsis}
+        label={t('common.moreFor', { name: pdf.title })}
+        onPress={onMenu}
+        style={styles.more}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, largeText, space }) => ({
+  cell: { flex: 1, padding: CARD_GAP / 2 },
+  card: { flex: 1, flexDirection: largeText ? 'row' : 'column' },
+  stand: {
+    width: largeText ? 96 : undefined,
+    justifyContent: 'center',
+    padding: largeText ? space.xs : 14,
+    backgroundColor: colors.tint,
+  },
+  words: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between', padding: 12, paddingBottom: 14 },
+  facts: { marginRight: space.lg },
+  more: { position: 'absolute', right: CARD_GAP / 2, bottom: CARD_GAP / 2 },
+}));

@@ -1,0 +1,85 @@
+// The jobs that read a PDF. Each takes the open document, its details and the ports.
+import { LRUCache } from 'lru-cache';
+import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import { inBatches, range } from '../../../utils/collections.js';
+import { embeddedLines } from '../model/embeddedLines.js';
+import { LIMITS } from '../model/pages.js';
+import { textOf } from '../model/pageText.js';
+import { hasLittleText } from '../model/recognisedLines.js';
+import { readContents } from './destinations.js';
+import { openDocument } from './openDocument.js';
+import { serveJobs } from './serveJobs.js';
+
+// One whose text is being read, and one whose pages are on screen.
+const OPEN_DOCUMENTS = 2;
+const PAGES_AT_ONCE = 50;
+const JPEG_QUALITY = 0.85;
+
+const PICTURE_OPERATIONS = [OPS.paintImageXObject, OPS.paintInlineImageXObject, OPS.paintImageMaskXObject];
+
+async function measurePage(document, index) {
+  const { view, rotate } = await document.getPage(index + 1);
+  return { view: [...view], rotation: rotate };
+}
+
+async function measurePages(document, _, { reportProgress }) {
+  if (document.numPages > LIMITS.pages) throw new Error('pdfs.errors.tooLong');
+  const pages = [];
+  for (const batch of inBatches(range(document.numPages), PAGES_AT_ONCE)) {
+    pages.push(...(await Promise.all(batch.map((index) => measurePage(document, index)))));
+    await reportProgress(pages.length / document.numPages);
+  }
+  return pages;
+}
+
+const hasPicture = async (page) =>
+  (await page.getOperatorList()).fnArray.some((operation) => PICTURE_OPERATIONS.includes(operation));
+
+async function readPageText(document, index) {
+  const page = await document.getPage(index + 1);
+  const text = textOf(embeddedLines((await page.getTextContent()).items));
+  const isScan = text === '' || (hasLittleText(text) && (await hasPicture(page)));
+  page.cleanup();
+  return { text, isScan };
+}
+
+async function readText(document, { pages }) {
+  const texts = [];
+  // A page whose text is damaged may still draw, and can then be recognised.
+  for (const page of pages) texts.push(await readPageText(document, page).catch(() => ({ text: '', isScan: true })));
+  return texts;
+}
+
+async function drawPage(document, { sheet, longestSide }) {
+  const page = await document.getPage(sheet.page + 1);
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: longestSide / Math.max(width, height), rotation: sheet.rotation });
+  const easel = document.canvasFactory.create(Math.ceil(viewport.width), Math.ceil(viewport.height));
+  try {
+    // Drawing for display waits for animation frames, which a hidden WebView may never get.
+    await page.render({ canvas: easel.canvas, viewport, intent: 'print' }).promise;
+    const [, jpeg] = easel.canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+    return { jpeg, scale: viewport.scale * viewport.userUnit };
+  } finally {
+    document.canvasFactory.destroy(easel);
+    page.cleanup();
+  }
+}
+
+const JOBS = { measurePages, readText, drawPage, readContents };
+
+export async function serveReadingJobs(ports) {
+  const documents = new LRUCache({ max: OPEN_DOCUMENTS, dispose: ({ close }) => close() });
+  await serveJobs(ports, async (name, { file, ...details }) => {
+    if (!documents.has(file.id)) documents.set(file.id, await openDocument(file, ports));
+    const { document, failure } = documents.get(file.id);
+    try {
+      return await Promise.race([JOBS[name](document, details, ports), failure]);
+    } catch (error) {
+      documents.delete(file.id);
+      throw error;
+    }
+  });
+  documents.clear();
+}

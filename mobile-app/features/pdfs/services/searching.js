@@ -1,0 +1,69 @@
+import { createMatcher } from '../../../services/search/index.js';
+import { sortBy } from '../../../utils/collections.js';
+import { pdfIdOfBucket } from '../model/index.js';
+import { SORTS } from '../model/library.js';
+import { matchesIn, unbroken } from '../model/pageText.js';
+
+/** The pages of these PDFs that hold every word, in reading order. Deleted pages are left out. */
+async function findPages(vault, pdfs, matcher) {
+  const found = new Map(pdfs.map((pdf) => [pdf.id, []]));
+  for (const [bucket, digests] of await vault.digest('pdfText', 'words')) {
+    const pages = found.get(pdfIdOfBucket(bucket));
+    if (!pages) continue;
+    for (const id in digests) if (matcher.matchesWords(digests[id].words)) pages.push({ id, page: digests[id].page });
+  }
+  return pdfs.flatMap((pdf) => {
+    const pages = found.get(pdf.id).map((hit) => ({ ...hit, pdf, number: pdf.pageOrder.indexOf(hit.page) + 1 }));
+    return sortBy(pages, ({ number }) => number).filter(({ number }) => number > 0);
+  });
+}
+
+async function withTexts(vault, pages) {
+  const ids = pages.map(({ id }) => id);
+  const texts = new Map((await vault.getMany('pdfText', ids)).map(({ id, text }) => [id, text]));
+  return pages.map((page) => ({ ...page, text: texts.get(page.id) ?? '' }));
+}
+
+function snippetOf(matcher, text) {
+  const snippet = matcher.snippet(unbroken(text));
+  return snippet.ranges.length > 0 ? snippet : matcher.snippet(text);
+}
+
+/**
+ * Searches titles, then pages. A page's hit has its `page`, its present `number` and a `snippet`.
+ * @returns {Promise<{ hits: { id: string, pdf: object }[], total: number }>} The first `limit` hits.
+ */
+export async function searchPdfs(vault, query, { limit }) {
+  const matcher = createMatcher(query);
+  const pdfs = SORTS.added(await vault.list('pdf'));
+  const titles = pdfs.filter(({ title }) => matcher.matchesText(title)).map((pdf) => ({ id: pdf.id, pdf }));
+  const pages = await findPages(vault, pdfs, matcher);
+  const shown = await withTexts(vault, pages.slice(0, Math.max(0, limit - titles.length)));
+  return {
+    hits: [
+      ...titles.slice(0, limit),
+      ...shown.map(({ text, ...hit }) => ({ ...hit, snippet: snippetOf(matcher, text) })),
+    ],
+    total: titles.length + pages.length,
+  };
+}
+
+/** Every match in one PDF, in reading order: its page, and which of that page's matches it is. */
+export async function findMatches(vault, pdf, query) {
+  const matcher = createMatcher(query);
+  const pages = await withTexts(vault, await findPages(vault, [pdf], matcher));
+  return pages.flatMap(({ page, text }) => matchesIn(matcher, text).map((_, ordinal) => ({ page, ordinal })));
+}
+
+/** The viewer's params for a hit. */
+export const paramsOfHit = ({ pdf, page, snippet }, query) => (snippet ? { id: pdf.id, page, query } : { id: pdf.id });
+
+export async function findForDrawer(vault, query, options) {
+  const { hits } = await searchPdfs(vault, query, options);
+  return hits.map((hit) => ({
+    id: hit.id,
+    title: hit.pdf.title,
+    snippet: hit.snippet,
+    open: { screen: 'PdfViewer', params: paramsOfHit(hit, query) },
+  }));
+}

@@ -1,0 +1,106 @@
+import { deletePages, LIMITS, movePages } from '../../../mobile-app/features/pdfs/model/pages.js';
+import {
+  editPages,
+  eraseBelongings,
+  loadLibrary,
+  savePlace,
+} from '../../../mobile-app/features/pdfs/services/documents.js';
+import { importFiles } from '../../../mobile-app/features/pdfs/services/importing.js';
+import { editMarks } from '../../../mobile-app/features/pdfs/services/marks.js';
+import { readPendingPages } from '../../../mobile-app/features/pdfs/services/reading.js';
+import { findForDrawer, findMatches, searchPdfs } from '../../../mobile-app/features/pdfs/services/searching.js';
+import { eraseFromTrash, moveToTrash } from '../../../mobile-app/features/trash/services/index.js';
+import { textToBytes } from '../../../mobile-app/utils/bytes.js';
+import { range } from '../../../mobile-app/utils/collections.js';
+import { Cancelled } from '../../../mobile-app/utils/errors.js';
+import { createPdfTools } from '../../support/pdfEngine.js';
+import { makePdf, protectedPdf, textPdf } from '../../support/pdfFiles.js';
+
+let tools;
+beforeEach(async () => (tools = await createPdfTools()));
+
+const search = async (query) => (await searchPdfs(tools.vault, query, { limit: 10 })).hits;
+const numbersOf = async (query) => (await search(query)).map(({ number }) => number);
+
+describe('importing', () => {
+  it('keeps each file byte for byte, and goes on past one that is refused', async () => {
+    const bytes = await textPdf(['One', 'Two']);
+    const files = [tools.plainFile('Note.pdf', textToBytes('Hello')), tools.plainFile(' Lease  2027.PDF', bytes)];
+    const { refused } = await importFiles(tools, files);
+    const [pdf] = await loadLibrary(tools.vault);
+    expect(refused).toMatchObject([{ name: 'Note.pdf' }]);
+    expect(pdf).toMatchObject({ title: 'Lease 2027', pageOrder: [0, 1], size: bytes.length });
+    expect(await tools.vault.media.read(pdf.fileMediaId)).toEqual(bytes);
+  });
+
+  it.each([
+    ['notPdf', async () => ({ bytes: new Uint8Array() })],
+    ['damaged', async () => ({ bytes: (await textPdf(['One'])).subarray(0, 300) })],
+    ['tooLarge', async () => ({ bytes: await textPdf(['One']), size: LIMITS.megabytes * 1e6 + 1 })],
+    ['tooLong', async () => ({ bytes: await makePdf((pdf) => range(LIMITS.pages + 1).forEach(() => pdf.addPage())) })],
+  ])('names the cause, %s, and leaves nothing behind', async (cause, make) => {
+    const { bytes, ...claims } = await make();
+    const { refused } = await importFiles(tools, [Object.assign(tools.plainFile('Odd.pdf', bytes), claims)]);
+    expect(refused[0].error.messageKey).toBe(`pdfs.errors.${cause}`);
+    expect([await loadLibrary(tools.vault), await tools.chunks.fileIds(), [...tools.plaintext]]).toEqual([[], [], []]);
+  });
+
+  it('leaves nothing behind when it is cancelled', async () => {
+    const stopping = new AbortController();
+    const files = [tools.plainFile('A.pdf', await textPdf(['One'])), tools.plainFile('B.pdf')];
+    const onProgress = (fraction) => fraction > 0 && stopping.abort();
+    await expect(importFiles(tools, files, { signal: stopping.signal, onProgress })).rejects.toThrow(Cancelled);
+    expect([await tools.chunks.fileIds(), [...tools.plaintext]]).toEqual([[], []]);
+  });
+
+  it('asks for a password until it is right, and can then read the file unaided', async () => {
+    const asked = [];
+    const askPassword = ({ wasWrong }) => ['guess', 'open sesame '][asked.push(wasWrong) - 1];
+    await tools.add(await protectedPdf(['Salary'], 'open sesame '), { askPassword });
+    await readPendingPages(tools);
+    expect(asked).toEqual([false, true]);
+    expect(await numbersOf('salary')).toEqual([1]);
+  });
+});
+
+describe('searching', () => {
+  let pdf;
+  beforeEach(async () => {
+    pdf = await tools.add(await textPdf(['Fern and moss', 'Crème brûlée, rhodo-\ndendron', 'Moss, more moss']));
+    await readPendingPages(tools);
+  });
+
+  it('finds words through accents and line-end hyphens, with a snippet', async () => {
+    expect(await numbersOf('creme brulee')).toEqual([2]);
+    const [{ snippet }] = await search('rhododendron');
+    expect(snippet.text.slice(...snippet.ranges[0])).toBe('rhododendron');
+  });
+
+  it('numbers pages as they now stand, and forgets those that were deleted', async () => {
+    const { result } = await editPages(tools.vault, pdf.id, (last) => movePages(last, [2], 0));
+    expect(await numbersOf('fern')).toEqual([2]);
+    expect((await findMatches(tools.vault, result, 'moss')).map(({ page }) => page)).toEqual([2, 2, 0]);
+    const { undo } = await editPages(tools.vault, pdf.id, (last) => deletePages(last, [0]));
+    expect(await numbersOf('fern')).toEqual([]);
+    await undo();
+    expect(await numbersOf('fern')).toEqual([2]);
+  });
+
+  it('opens a title’s hit at its last place and a page’s at that page, from the drawer', async () => {
+    const paramsFor = async (query) =>
+      (await findForDrawer(tools.vault, query, { limit: 1 })).map(({ open }) => open.params);
+    expect(await paramsFor('paper')).toEqual([{ id: pdf.id }]);
+    expect(await paramsFor('moss')).toEqual([{ id: pdf.id, page: 0, query: 'moss' }]);
+  });
+
+  it('leaves out a deleted PDF, and erasing it takes all that belongs to it', async () => {
+    const { vault, clock } = tools;
+    await savePlace(vault, pdf.id, { page: 1, offset: 0 }, clock.now());
+    const add = { kind: 'ink', tool: 'pen', color: 'ink', width: 2, points: [1, 1] };
+    await editMarks(vault, { pdfId: pdf.id, page: 0 }, { add }, clock.now());
+    await moveToTrash(vault, 'pdf', pdf.id, clock.now());
+    expect(await search('moss')).toEqual([]);
+    await eraseFromTrash(vault, [{ kind: { type: 'pdf', onErase: eraseBelongings }, record: pdf }]);
+    expect(await tools.database.all("SELECT type FROM records WHERE NOT deleted AND type LIKE 'pdf%'", [])).toEqual([]);
+  });
+});
