@@ -1,0 +1,25 @@
+import { button, openApp, openTab, shown, tap } from '../../browser/driver.js';
+import { chooseExport, photoFile } from '../../browser/mediaSteps.js';
+import { smallExport } from '../../samples/dayOneExport.js';
+
+export default async function tour(page, scene) {
+  await openApp(page);
+  await openTab(page, 'Journal');
+  await tap(page, 'Import from Day One');
+  await scene('directions');
+  await chooseExport(page, Buffer.from('Flour, eggs, milk'), 'Shopping for the long weekend at the coast.txt');
+  await shown(page, /isn’t a Day One export/).waitFor();
+  await scene('refused');
+  await chooseExport(page, await smallExport((await photoFile(page, 'photo.jpg')).buffer));
+  await shown(page, '3 entries imported').waitFor();
+  await scene('report');
+
+  await tap(page, 'Open my journal');
+  await tap(page, 'More');
+  await tap(page, /^Export journal/);
+  await button(page, 'Export without encryption').waitFor();
+  await scene('export');
+  await tap(page, 'Export without encryption');
+  await button(page, 'Share').waitFor();
+  await scene('exported');
+}

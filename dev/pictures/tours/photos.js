@@ -1,0 +1,44 @@
+import { button, field, openApp, openTab, option, tap } from '../../browser/driver.js';
+import { addPhotos, photoFile } from '../../browser/mediaSteps.js';
+
+const LONG_CAPTION =
+  'The ridge just after seven, when the fog let go of the valley and Juniper finally stopped pulling';
+
+export default async function tour(page, scene) {
+  await openApp(page, { sample: 'week', only: 'journal', now: '2027-03-10T09:30' });
+  await openTab(page, 'Journal');
+  await option(page, 'Photos').click();
+  await button(page, /Wildwood/).waitFor();
+  await scene('grid');
+  await tap(page, /Wildwood/);
+  await tap(page, 'From the top of the Wildwood Trail');
+  await field(page, 'Caption').fill(LONG_CAPTION);
+  await tap(page, 'Save');
+  await button(page, LONG_CAPTION).waitFor();
+  await scene('viewer');
+
+  await tap(page, 'Open entry');
+  await button(page, 'Arrange photos').waitFor();
+  await scene('mosaic');
+  const photo = await photoFile(page, 'IMG_2041.jpg', {
+    takenAt: '2026:10:12 18:40:00',
+    position: { lat: 38.71, lng: -9.13 },
+  });
+  await addPhotos(page, [
+    photo,
+    photo,
+    { ...photo, name: 'IMG_2042.jpg', buffer: Buffer.from('broken') },
+    photo,
+    photo,
+    photo,
+  ]);
+  await button(page, 'Use its date').waitFor();
+  await scene('added');
+
+  await tap(page, 'Arrange photos');
+  await button(page, /the cover$/).waitFor();
+  await scene('arrange');
+  await tap(page, 'Photo 2 of 7');
+  await button(page, 'Move later').waitFor();
+  await scene('menu');
+}
