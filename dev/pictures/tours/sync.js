@@ -1,7 +1,9 @@
+import { bodyFields } from '../../../mobile-app/features/journal/model/index.js';
 import { readSyncKey } from '../../../mobile-app/services/sync/index.js';
-import { createPhone } from '../../../test/support/sync/phones.js';
+import { docFromText } from '../../../mobile-app/utils/richText/index.js';
+import { createPhone, syncAll } from '../../../test/support/sync/phones.js';
 import { startRealServer } from '../../../test/support/sync/realServer.js';
-import { field, openApp, sheet, shown, tap } from '../../browser/driver.js';
+import { button, field, openApp, sheet, shown, tap } from '../../browser/driver.js';
 import {
   askForCode,
   enterCode,
@@ -13,10 +15,63 @@ import {
   writeDownKey,
 } from '../../browser/syncSteps.js';
 
+const HOUR_MS = 60 * 60 * 1000;
 const EMAIL = 'maya.lindqvist.landscapes@morrowleaf.test';
 
+const text = (...lines) => ({ body: docFromText(lines.join('\n')) });
+const entryText = (...lines) => bodyFields(text(...lines).body);
+
+/** The later edit of each pair wins, and null deletes the record. */
+const CLASHES = [
+  ['tag', { name: 'allotment' }, { name: 'community garden' }, null],
+  ['note', { title: 'Seeds to order', ...text('Peas') }, text('Peas', 'Chard'), text('Peas', 'Kale')],
+  [
+    'entry',
+    { day: '2027-03-09', time: '20:00', ...entryText('Rain all day') },
+    {
+      ...entryText(
+        'Rain all day',
+        'Juniper refused the long loop, so we sat under the bridge and watched a heron instead.',
+      ),
+      mood: 5,
+    },
+    entryText('Rain all day', 'Soup, then bed.'),
+  ],
+  [
+    'item',
+    { title: 'Ask the nursery whether the bare-root pears can come before the end of winter' },
+    { due: '2027-03-12T10:00', priority: 1 },
+    { due: '2027-03-11T16:00' },
+  ],
+];
+
+async function makeConflicts(first, second) {
+  second.clock.advance(HOUR_MS);
+  for (const [type, fields, earlier, later] of CLASHES) {
+    const { id } = await first.vault.save(type, fields);
+    await syncAll(first, second);
+    first.clock.advance(1000);
+    await first.vault.update(type, id, earlier);
+    await (later ? second.vault.update(type, id, later) : second.vault.remove(type, id));
+  }
+  await syncAll(first, second);
+}
+
+async function reviewConflicts(page, scene) {
+  await tap(page, 'Sync now');
+  await tap(page, 'Review');
+  await button(page, 'Keep both').first().waitFor();
+  await scene('conflicts');
+  for (const title of [/^Ask the nursery/, 'Rain all day']) {
+    await tap(page.getByRole('group', { name: title }), 'Keep both');
+    await page.getByRole('group', { name: title }).waitFor({ state: 'detached' });
+  }
+  await scene('conflicts-more');
+  await tap(page, 'Back');
+}
+
 async function walk(page, scene, server) {
-  await openApp(page, { now: '2027-03-10T09:30' });
+  await openApp(page, { sample: 'week', only: 'planner', now: '2027-03-10T09:30' });
   await openSyncSetUp(page);
   await scene('sign-in');
   await askForCode(page, server, EMAIL);
@@ -37,6 +92,9 @@ async function walk(page, scene, server) {
   await syncKeyCard(page).waitFor();
   await scene('key');
   await tap(page, 'Done');
+
+  await makeConflicts(tablet, await (await createPhone(server)).join({ email: EMAIL, syncKey }, 'Work phone'));
+  await reviewConflicts(page, scene);
 
   await server.database.query('DELETE FROM sessions');
   await tap(page, 'Sync now');

@@ -1,20 +1,13 @@
+import Archive from 'lucide-react-native/icons/archive';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useLatest, useScreens, useSnackbar, useToday, useVault } from '../../../hooks/index.js';
+import { useDevice, useToday, useVault } from '../../../hooks/index.js';
+import { useOffer } from '../../../hooks/useOffer.js';
 import { useUnreadableCount } from '../hooks/useUnreadableCount.js';
 import { claimReminder } from '../services/reminder.js';
 
 const UPKEEP_DELAY_MS = 20_000;
-
-/** Gives `offer(message, label, screen)`: a passing message with a way to a screen. */
-function useOffer() {
-  const show = useSnackbar();
-  const screens = useScreens();
-  return useLatest((message, label, screen) =>
-    show({ message, action: { label, onPress: () => screens.open(screen) } }),
-  );
-}
 
 export function BackupReminder() {
   const { t } = useTranslation();
@@ -22,7 +15,14 @@ export function BackupReminder() {
   const vault = useVault();
   const offer = useOffer();
   useEffect(() => {
-    const remind = (isDue) => isDue && offer(t('backup.overdue.message'), t('backup.overdue.action'), 'ExportBackup');
+    const remind = (isDue) =>
+      isDue &&
+      offer({
+        message: t('backup.overdue.message'),
+        icon: Archive,
+        label: t('backup.overdue.action'),
+        screen: 'ExportBackup',
+      });
     claimReminder(vault, clock.now()).then(remind, console.warn);
   }, [vault, clock, offer, t]);
   return null;
@@ -37,7 +37,12 @@ export function DamageAlert() {
   useEffect(() => {
     if (count === 0 || hasTold.current) return;
     hasTold.current = true;
-    offer(t('backup.damage.title', { count }), t('backup.damage.action'), 'Settings');
+    offer({
+      message: t('backup.damage.title', { count }),
+      isError: true,
+      label: t('backup.damage.action'),
+      screen: 'Settings',
+    });
   }, [count, offer, t]);
   return null;
 }

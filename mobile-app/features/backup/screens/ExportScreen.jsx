@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileLock from 'lucide-react-native/icons/file-lock';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
@@ -7,7 +8,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { HeroMessage } from '../../../components/basics/HeroMessage.jsx';
-import { ActionButton, AppText, Field, JobSheet, Notice, Page, PageScroll } from '../../../components/index.js';
+import {
+  ActionButton,
+  Field,
+  JobSheet,
+  ListRow,
+  Notice,
+  Page,
+  PageScroll,
+  RowGroup,
+} from '../../../components/index.js';
 import {
   useAction,
   useCheckedForm,
@@ -109,9 +119,9 @@ function MadeBackup({ made: { stage, name, size, counts, unreadable, incompleteF
       {incompleteFiles > 0 && (
         <Notice tone="warning" message={t('backup.export.leftOutFiles', { count: incompleteFiles })} />
       )}
-      <AppText variant="small" tone="secondary" centered>
-        {t('backup.export.file', { name, size: formats.fileSize(size) })}
-      </AppText>
+      <RowGroup>
+        <ListRow icon={FileLock} title={name} detail={formats.fileSize(size)} />
+      </RowGroup>
     </BackupOutcome>
   );
 }

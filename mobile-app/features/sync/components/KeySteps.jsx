@@ -42,6 +42,7 @@ export function EnterKeyStep() {
         hint={t('sync.key.hint')}
         variant="strong"
         multiline
+        rows={3}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

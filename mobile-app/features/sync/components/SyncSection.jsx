@@ -1,9 +1,11 @@
 import Cloud from 'lucide-react-native/icons/cloud';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ListRow, Notice, RowGroup, SwitchRow } from '../../../components/index.js';
 import { useAction, useErrorText, useLook, useScreens, useVaultQuery } from '../../../hooks/index.js';
+import { useConflicts } from '../hooks/useConflicts.js';
 import { useSyncLink } from '../hooks/useSyncLink.js';
 import { useSyncStatus } from '../hooks/useSyncStatus.js';
 
@@ -12,6 +14,7 @@ export function SyncSection() {
   const screens = useScreens();
   const { link } = useSyncLink();
   const parked = useVaultQuery(['sync', 'parked'], (vault) => vault.transfer.parkedCount(), { staleTime: 0 });
+  const conflictCount = useConflicts().data?.length;
   const isReady = link.stage === 'ready';
   const openSync = () => screens.open('Sync');
 
@@ -27,6 +30,14 @@ export function SyncSection() {
             title={t(link.stage === 'signedOut' ? 'sync.setUp' : 'sync.finishSetUp')}
             detail={t('sync.setUpDetail')}
             onPress={openSync}
+          />
+        )}
+        {conflictCount > 0 && (
+          <ListRow
+            icon={GitCompareArrows}
+            title={t('sync.conflicts.title')}
+            detail={t('sync.conflicts.count', { count: conflictCount })}
+            onPress={() => screens.open('Conflicts')}
           />
         )}
       </RowGroup>

@@ -1,9 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppState, useLatest, useScreens, useSetting, useSnackbar, useVault } from '../../../hooks/index.js';
+import { useAppState, useLatest, useSetting, useVault } from '../../../hooks/index.js';
+import { useOffer } from '../../../hooks/useOffer.js';
 import { syncLinkSetting } from '../../../services/sync/index.js';
+import { useConflicts } from '../hooks/useConflicts.js';
 import { useSyncRuns } from '../hooks/useSyncRuns.js';
 
 /** Long enough for a burst of edits to go as one push. */
@@ -34,6 +37,7 @@ function Running({ sessionId }) {
   useEffect(() => void (lastRunAt > 0 && syncFiles(JOIN_ANY_RUN)), [lastRunAt, syncFiles]);
 
   useSignInRequest(records.error?.reason === 'signedOut');
+  useConflictNews();
   return null;
 }
 
@@ -58,13 +62,29 @@ function useAfterChanges(drain) {
 
 function useSignInRequest(isSignedOut) {
   const { t } = useTranslation();
-  const show = useSnackbar();
-  const screens = useScreens();
-  const ask = useLatest(() =>
-    show({
-      message: t('sync.trouble.signedOut'),
-      action: { label: t('sync.signIn.confirm'), onPress: () => screens.open('Sync') },
-    }),
-  );
-  useEffect(() => void (isSignedOut && ask()), [isSignedOut, ask]);
+  const offer = useOffer();
+  useEffect(() => {
+    if (isSignedOut)
+      offer({ message: t('sync.signInAgainRequest'), isError: true, label: t('sync.signIn.confirm'), screen: 'Sync' });
+  }, [isSignedOut, offer, t]);
+}
+
+/** Tells of each losing edit once, as it arrives. */
+function useConflictNews() {
+  const { t } = useTranslation();
+  const offer = useOffer();
+  const conflicts = useConflicts().data;
+  const known = useRef(null);
+  useEffect(() => {
+    if (!conflicts) return;
+    const count = known.current ? conflicts.filter(({ id }) => !known.current.has(id)).length : 0;
+    known.current = new Set([...(known.current ?? []), ...conflicts.map(({ id }) => id)]);
+    if (count === 0) return;
+    offer({
+      message: t('sync.conflicts.count', { count }),
+      icon: GitCompareArrows,
+      label: t('sync.conflicts.review'),
+      screen: 'Conflicts',
+    });
+  }, [conflicts, offer, t]);
 }
