@@ -3,6 +3,7 @@ export { AppText } from './basics/AppText.jsx';
 export { Chip, ChipRow } from './basics/Chip.jsx';
 export { Dormant } from './basics/Dormant.jsx';
 export { Glyph } from './basics/Glyph.jsx';
+export { HeroMessage } from './basics/HeroMessage.jsx';
 export { HeroPanel } from './basics/HeroPanel.jsx';
 export { IconButton } from './basics/IconButton.jsx';
 export { IconDisc } from './basics/IconDisc.jsx';

@@ -21,6 +21,17 @@ const sharedColors = {
   onStage: '#FFFFFF',
   paper: '#FFFFFF',
   onPaper: '#1E293B',
+  // The hues again, for bars and rings, where the dark shades that text needs would look muddy.
+  fills: {
+    violet: VIOLET,
+    blue: '#3B82F6',
+    teal: '#14B8A6',
+    green: '#65B32E',
+    amber: '#F5A524',
+    orange: '#F97345',
+    rose: '#EC4899',
+    slate: '#8494AB',
+  },
   progress: {
     brand: ['#A78BFA', '#7C3AED'],
     success: ['#34D399', '#059669'],
@@ -59,7 +70,7 @@ export const palettes = {
       slate: '#475569',
     },
     moods: ['#6366F1', '#38A3D1', '#A78BFA', '#F59E0B', '#10B981'],
-    map: { water: '#E9E4F7', land: '#FFFFFF', outline: '#CDBFE8', grid: '#DDD5F0' },
+    map: { water: '#DDD6F7', land: '#FAF7FD', outline: '#C3B4E6', grid: '#E2DAF3' },
   },
   dark: {
     ...sharedColors,

@@ -28,7 +28,7 @@ export function SnackbarProvider({ children }) {
   );
 }
 
-/** `show({ message, isError?, action?: { label, onPress } })`, or `show(null)` to hide it. */
+/** `show({ message, isError?, icon?, action?: { label, onPress } })`, or `show(null)` to hide it. */
 export const useSnackbar = () => useContext(Show);
 
 export const useCurrentSnack = () => useContext(Current);

@@ -18,6 +18,7 @@ export { useFormats } from './useFormats.js';
 export { useJob } from './useJob.js';
 export { useLatest } from './useLatest.js';
 export { useDiscardQuestion, useLeaveGuard } from './useLeaveGuard.js';
+export { useOffer } from './useOffer.js';
 export { usePerk } from './usePerk.js';
 export { usePermission } from './usePermission.js';
 export { useScreens } from './useScreens.js';

@@ -12,6 +12,11 @@ import { Glyph } from '../basics/Glyph.jsx';
 import { Rise } from '../basics/Rise.jsx';
 import { useTabBarMetrics } from '../navigation/useTabBarMetrics.js';
 
+function glyphOf({ icon, isError }) {
+  if (icon) return { icon, tone: 'accent' };
+  return isError ? { icon: CircleAlert, tone: 'danger' } : { icon: CircleCheck, tone: 'success' };
+}
+
 /** Shows the current message clear of the tab bar, the "+" and the keyboard, or over a sheet's scrim. */
 export function SnackbarHost() {
   const styles = useStyles();
@@ -32,7 +37,7 @@ export function SnackbarHost() {
         <Rise key={snack.key} style={[styles.passThrough, place]}>
           <View style={styles.snack}>
             <View style={styles.words}>
-              <Glyph icon={snack.isError ? CircleAlert : CircleCheck} tone={snack.isError ? 'danger' : 'success'} />
+              <Glyph {...glyphOf(snack)} />
               <AppText variant="small" numberOfLines={snack.isError ? undefined : 3}>
                 {snack.message}
               </AppText>

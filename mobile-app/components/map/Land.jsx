@@ -5,8 +5,10 @@ import { useLook } from '../../context/LookProvider.jsx';
 import { range } from '../../utils/collections.js';
 import { offsetOf } from '../../utils/map/index.js';
 import { countryNames, landPath } from './outlines.js';
+import { townNames } from './townNames.js';
 
 const GRID_STEP = 64;
+const TOWNS_FROM_ZOOM = 4;
 
 /** A grid that is fixed to the ground, so that movement shows far from any coast. */
 function gridPath(camera, { width, height }) {
@@ -21,8 +23,10 @@ function gridPath(camera, { width, height }) {
 }
 
 export const Land = memo(function Land({ camera, width, height }) {
-  const { colors, type } = useLook();
+  const { colors, textScale, type } = useLook();
   const size = { width, height };
+  const nameRoom = { width: 110 * textScale, height: 56 * textScale };
+  const names = camera.zoom < TOWNS_FROM_ZOOM ? countryNames(camera, size) : townNames(camera, size, nameRoom);
   return (
     <Svg aria-hidden {...size}>
       <Path
@@ -33,9 +37,9 @@ export const Land = memo(function Land({ camera, width, height }) {
         strokeWidth={0.8}
       />
       <Path d={gridPath(camera, size)} stroke={colors.map.grid} strokeOpacity={0.6} fill="none" />
-      {countryNames(camera, size).map(({ name, x, y }) => (
+      {names.map(({ name, x, y }) => (
         <Text
-          key={name}
+          key={`${x} ${y}`}
           x={x + width / 2}
           y={y + height / 2}
           textAnchor="middle"

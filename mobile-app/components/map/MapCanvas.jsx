@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useDevice } from '../../context/DeviceProvider.jsx';
 import { useLook } from '../../context/LookProvider.jsx';
 import { createClusters } from '../../utils/map/clusters.js';
-import { cameraAround, MAX_ZOOM, MIN_ZOOM, zoomedBy } from '../../utils/map/index.js';
+import { cameraAround, MAX_ZOOM, MIN_ZOOM, spotAt, zoomedBy } from '../../utils/map/index.js';
 import { IconButton } from '../basics/IconButton.jsx';
 import { Column } from '../basics/Stack.jsx';
 import { MapPin } from './MapPin.jsx';
@@ -16,9 +16,10 @@ import { OutlineMap } from './OutlineMap.jsx';
 import { ScaleBar } from './ScaleBar.jsx';
 
 const TILE_CHECK_MS = 5000;
+const LIFTED_FROM_TOP = 52;
 
 // Outlines show nothing of a town, so without tiles a lone pin is seen from further back.
-const LONE_PIN_OUTLINE_ZOOM = 4;
+const LONE_PIN_OUTLINE_ZOOM = 7;
 
 const plainPin = ({ count }) => <MapPin count={count} />;
 
@@ -50,15 +51,22 @@ export default function MapCanvas({
   if (hasTiles === undefined) return null;
 
   function press(group) {
-    if (group.zoomToSplit === null) return onPressPins(group.pins());
+    if (group.zoomToSplit === null) {
+      if (props.liftsPressed)
+        moveTo({
+          ...camera,
+          ...spotAt({ x: 0, y: size.height / 2 - LIFTED_FROM_TOP }, { ...camera, lat: group.lat, lng: group.lng }),
+        });
+      return onPressPins(group.pins());
+    }
     const around = cameraAround(group.pins(), size, MAX_ZOOM);
     return moveTo({ ...around, zoom: Math.max(around.zoom, group.zoomToSplit) });
   }
 
   const markers = clusters.inView(camera, size).map((group) => ({
     key: group.key,
-    lat: group.lat,
-    lng: group.lng,
+    lat: (props.exact ? group.lead : group).lat,
+    lng: (props.exact ? group.lead : group).lng,
     element: renderPin(group),
     label: labelOf?.(group),
     onPress: onPressPins && (() => press(group)),

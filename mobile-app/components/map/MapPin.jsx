@@ -6,8 +6,21 @@ import { useFormats } from '../../hooks/useFormats.js';
 import { AppText } from '../basics/AppText.jsx';
 import { Glyph } from '../basics/Glyph.jsx';
 
-/** A pin: a `picture` in a frame, or a violet disc. Either shows its `count` when that is over one. */
-export function MapPin({ picture, count = 1 }) {
+/** A pin: a `picture` in a frame or a violet disc, with a `count` over one, above any `caption`. */
+export function MapPin({ caption, ...props }) {
+  const styles = useStyles();
+  if (!caption) return <PinHead {...props} />;
+  return (
+    <View style={styles.captioned}>
+      <PinHead {...props} />
+      <AppText variant="badge" numberOfLines={1} style={styles.caption}>
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+function PinHead({ picture, count = 1 }) {
   const styles = useStyles();
   const formats = useFormats();
   const figure = count > 1 && (
@@ -32,7 +45,10 @@ export function MapPin({ picture, count = 1 }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow, space, type }) => ({
+  // As much room above as the caption takes below, so that the pin stays on its spot.
+  captioned: { maxWidth: 96, alignItems: 'center', paddingTop: type.badge.lineHeight },
+  caption: { paddingHorizontal: 6, overflow: 'hidden', borderRadius: radius.sm, backgroundColor: colors.surface },
   target: { padding: space.xs, alignItems: 'center' },
   raised: { borderWidth: 2, borderColor: colors.onPrimary, backgroundColor: colors.primary, ...shadow.lg },
   disc: {

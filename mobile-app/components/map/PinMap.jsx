@@ -15,6 +15,8 @@ const MapCanvas = lazy(() => import('./MapCanvas.jsx'));
  * @param {(group) => JSX.Element} [props.renderPin] A `<MapPin>`.
  * @param {(pins: object[]) => void} [props.onPressPins] For pins on one spot. A cluster zooms in.
  * @param {boolean} [props.still] A picture that cannot be moved.
+ * @param {boolean} [props.exact] Draws a cluster where its lead is, not in its middle.
+ * @param {boolean} [props.liftsPressed] Moves a pressed pin to the top, clear of a panel below.
  * @param {object} [props.camera] With `onCameraChange`, to steer it from outside.
  */
 export function PinMap({ style, children, ...props }) {

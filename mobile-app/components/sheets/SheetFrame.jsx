@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -18,7 +18,6 @@ import { Row } from '../basics/Stack.jsx';
 
 const OPENING = { duration: motion.openMs };
 const CLOSING = { duration: motion.closeMs };
-const FULL_HEIGHT = ['100%'];
 
 export function SheetFrame({ open, onClose, full, ...content }) {
   const styles = useStyles();
@@ -26,6 +25,9 @@ export function SheetFrame({ open, onClose, full, ...content }) {
   const sheet = useRef(null);
   const position = useSharedValue(-1);
   const [timesShut, setTimesShut] = useState(0);
+  // Measured here, since the library misses its container growing, as when the keyboard goes.
+  const [room, setRoom] = useState(null);
+  const snapPoints = useMemo(() => (full ? [room || '100%'] : undefined), [full, room]);
   const isCovered = useIsSheetCovered(open);
   useBackButton(open, () => onClose?.());
 
@@ -50,7 +52,7 @@ export function SheetFrame({ open, onClose, full, ...content }) {
       </Animated.View>
       {/* The sheet's room ends at the keyboard, so any field inside it stays in view. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: insets.top + space.xl }]}>
-        <View style={styles.room}>
+        <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
           <BottomSheet
             ref={sheet}
             accessible={false}
@@ -58,7 +60,8 @@ export function SheetFrame({ open, onClose, full, ...content }) {
             accessibilityLabel={null}
             animatedIndex={position}
             animationConfigs={OPENING}
-            snapPoints={full ? FULL_HEIGHT : undefined}
+            snapPoints={snapPoints}
+            maxDynamicContentSize={room || undefined}
             enableDynamicSizing={!full}
             enablePanDownToClose={Boolean(onClose)}
             enableContentPanningGesture={false}

@@ -3,7 +3,7 @@ import Supercluster from 'supercluster';
 import { groupBy } from '../collections.js';
 import { boundsOf, MAX_ZOOM, worldWidth } from './camera.js';
 
-const PIN_SPACING = 60;
+const PIN_SPACING = 76;
 
 /**
  * Gathers pins (`{ lat, lng, ... }`) that would overlap. A group's `lead` is whichever of its pins

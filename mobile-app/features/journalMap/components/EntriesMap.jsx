@@ -35,8 +35,9 @@ export function EntriesMap({ entries, renderEntry }) {
 
   const labelOf = ({ lead, count, zoomToSplit }) =>
     t(zoomToSplit === null ? 'journalMap.pin' : 'journalMap.cluster', { count, place: places.labelOf(lead.placeId) });
-  const renderPin = ({ lead, count }) => (
+  const renderPin = ({ lead, count, zoomToSplit }) => (
     <MapPin
+      caption={zoomToSplit === null && places.get(lead.placeId).name}
       count={count}
       picture={lead.thumbnailId && <Thumbnail mediaId={lead.thumbnailId} style={StyleSheet.absoluteFill} />}
     />
@@ -53,6 +54,7 @@ export function EntriesMap({ entries, renderEntry }) {
         )}
       </Row>
       <PinMap
+        liftsPressed
         style={styles.map}
         pins={pins}
         labelOf={labelOf}

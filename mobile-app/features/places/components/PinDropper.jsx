@@ -17,7 +17,7 @@ const DISTRICT_ZOOM = 11;
 const cameraOn = ({ lat, lng }, zoom = STREET_ZOOM) => ({ lat, lng, zoom });
 
 function firstCamera(place, landmarks) {
-  if (isPinned(place)) return cameraOn(place);
+  if (isPinned(place)) return cameraOn(place, place.id ? STREET_ZOOM : DISTRICT_ZOOM);
   return landmarks.length > 0 ? cameraOn(mostCentral(landmarks), DISTRICT_ZOOM) : WORLD_CAMERA;
 }
 
@@ -57,6 +57,7 @@ export function PinDropper({ place, needsName, onSaved }) {
   return (
     <>
       <PinMap
+        exact
         style={styles.map}
         pins={landmarks}
         camera={camera}
@@ -129,7 +130,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, sizes, space, type }) =>
     borderRadius: radius.sm,
     backgroundColor: colors.tint,
   },
-  landmark: { minWidth: sizes.touch, maxWidth: 110, alignItems: 'center', paddingTop: type.badge.lineHeight },
+  landmark: { minWidth: sizes.touch, maxWidth: 88, alignItems: 'center', paddingTop: type.badge.lineHeight },
   dot: {
     width: 12,
     height: 12,

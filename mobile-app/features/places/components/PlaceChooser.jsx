@@ -51,7 +51,7 @@ export function PlaceChooser({ value, onChange, onClose, onDropPin }) {
         <View>
           <PermissionPrompt name="location" />
           {!isDenied && action(LocateFixed, t('places.current'), pickCurrent)}
-          {action(MapPinPlus, t('places.drop'), () => onDropPin({ name: query }))}
+          {action(MapPinPlus, t('places.drop'), () => onDropPin({ ...chosen, id: null, name: query }))}
           {chosen &&
             action(
               MapPinPen,
