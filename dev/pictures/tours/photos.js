@@ -32,9 +32,13 @@ export default async function tour(page, scene) {
     photo,
     photo,
   ]);
-  await button(page, 'Use its date').waitFor();
+  await button(page, 'Use date').waitFor();
   await scene('added');
 
+  await tap(page, 'Photo 2 of 7');
+  await button(page, 'Next photo').waitFor();
+  await scene('filmstrip');
+  await tap(page, 'Back');
   await tap(page, 'Arrange photos');
   await button(page, /the cover$/).waitFor();
   await scene('arrange');

@@ -1,5 +1,6 @@
 import BookX from 'lucide-react-native/icons/book-x';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -8,9 +9,10 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Notice, RowGroup } from '../../../components/index.js';
+import { Glyph, ListRow, Notice, RowGroup } from '../../../components/index.js';
 import { useErrorText, useFormats, useLook } from '../../../hooks/index.js';
 import { groupBy } from '../../../utils/collections.js';
 import { TransferHero } from './TransferHero.jsx';
@@ -23,15 +25,17 @@ const ICONS = {
   undated: CalendarOff,
   journal: BookX,
 };
-const MOST_NAMED = 4;
+const FIRST_NAMED = 4;
 
-export function ImportReport({ report: { entries, photos, memos, alreadyHere, leftBehind, stoppedBy } }) {
+export function ImportReport({ report: { entries, photos, memos, alreadyHere, leftBehind, span, stoppedBy } }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const formats = useFormats();
   const counted = (key, count) => t(key, { count, number: formats.number(count) });
   const isAllOld = entries === 0 && alreadyHere > 0 && !stoppedBy;
+  const dayText = (day) => formats.day(day, 'shortWithYear');
   const sentences = [
+    span?.from < span?.to && t('journalTransfer.report.span', { from: dayText(span.from), to: dayText(span.to) }),
     alreadyHere > 0 && counted('journalTransfer.report.alreadyHere', alreadyHere),
     stoppedBy && t('journalTransfer.report.stopped'),
   ];
@@ -73,15 +77,17 @@ function LeftBehindRow({ reason, items, title }) {
   const names = [
     ...new Set(items.flatMap(({ day, name }) => (day ? formats.day(day, 'shortWithYear') : (name ?? [])))),
   ];
-  const more = names.length - MOST_NAMED;
+  const [named, setNamed] = useState(FIRST_NAMED);
+  const more = names.length - named;
   const where = [
-    ...names.slice(0, MOST_NAMED),
+    ...names.slice(0, named),
     ...(more > 0 ? [t('journalTransfer.report.more', { count: more })] : []),
   ].join(' · ');
   return (
     <ListRow
       icon={ICONS[reason]}
       color={colors.warning}
+      {...(more > 0 && { trailing: <Glyph icon={ChevronDown} />, onPress: () => setNamed(names.length) })}
       title={title}
       detail={`${t(`journalTransfer.leftBehind.${reason}.why`)}\n${where}`.trim()}
     />

@@ -11,8 +11,10 @@ const CONDITIONS = [
   ['clear', /clear|sun|fair|hot/],
 ];
 
+const BEYOND_ANY_WEATHER_C = 100;
+
 export function weatherOf({ temperatureCelsius, weatherCode = '', conditionsDescription = '' } = {}) {
-  if (temperatureCelsius === undefined) return null;
+  if (temperatureCelsius === undefined || Math.abs(temperatureCelsius) > BEYOND_ANY_WEATHER_C) return null;
   const conditionIn = (words) => CONDITIONS.find(([, pattern]) => pattern.test(words.toLowerCase()))?.[0];
   return {
     tempC: Math.round(temperatureCelsius * 10) / 10,

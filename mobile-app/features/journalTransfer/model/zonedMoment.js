@@ -41,7 +41,8 @@ const cachedClockIn = (zone) => (clocks.has(zone) ? clocks : clocks.set(zone, cl
 const phoneClock = (instant) => localWallClock(new Date(instant));
 
 /**
- * An export's time stamp on the clock of the first of `zones` that is known, or else this phone's.
+ * An export's time stamp on the clock of the first of `zones` that is known,
+ * or else its own offset's, or else this phone's.
  * A stamp with no offset is in UTC, and a bare date stays that date.
  * @returns {{ instant: number, moment: string, utcOffsetMin: number } | null}
  */
@@ -51,7 +52,7 @@ export function zonedMoment(stamp, zones) {
   const instant = Date.parse(`${day}T${time ?? '12:00'}${seconds}Z`) - (fixedOffsetOf(offset) ?? 0) * MINUTE_MS;
   if (Number.isNaN(instant)) return null;
 
-  const clock = zones.filter(Boolean).map(cachedClockIn).find(Boolean) ?? phoneClock;
+  const clock = [...zones, offset !== 'Z' && offset].filter(Boolean).map(cachedClockIn).find(Boolean) ?? phoneClock;
   const moment = time ? clock(instant) : wallClock(day, '12:00');
   return { instant, moment, utcOffsetMin: Date.parse(`${moment}:00Z`) / MINUTE_MS - Math.floor(instant / MINUTE_MS) };
 }

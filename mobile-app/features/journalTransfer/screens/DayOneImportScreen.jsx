@@ -32,7 +32,10 @@ export function DayOneImportScreen() {
   const isDone = report && !report.stoppedBy;
 
   const footer = isDone ? (
-    <ActionButton label={t('journalTransfer.report.open')} onPress={close} />
+    <>
+      <ActionButton label={t('journalTransfer.report.open')} onPress={close} />
+      <ActionButton variant="plain" compact label={t('journalTransfer.report.another')} onPress={choose} />
+    </>
   ) : (
     <ActionButton icon={FileArchive} label={t('journalTransfer.import.choose')} onPress={choose} />
   );

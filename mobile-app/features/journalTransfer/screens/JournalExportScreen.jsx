@@ -30,6 +30,7 @@ import {
   useVaultQuery,
 } from '../../../hooks/index.js';
 import { loadWrittenDays } from '../../journal/services/index.js';
+import { useConfirmIdentity } from '../../lock/index.js';
 import { TransferHero } from '../components/TransferHero.jsx';
 import { loadServices } from '../loadServices.js';
 
@@ -129,6 +130,7 @@ function useExport() {
   const vault = useVault();
   const today = useToday();
   const job = useJob();
+  const confirmIdentity = useConfirmIdentity();
   const [made, setMade] = useState(null);
 
   useEffect(() => () => void made?.file.release(), [made]);
@@ -144,5 +146,5 @@ function useExport() {
     }
   }
 
-  return { job, made, make: () => job.run(write) };
+  return { job, made, make: async () => (await confirmIdentity()) && job.run(write) };
 }

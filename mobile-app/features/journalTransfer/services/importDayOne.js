@@ -16,13 +16,17 @@ const workOf = ({ attachments }) => ENTRY_WORK + sumBy(attachments.filter(canImp
 /**
  * @typedef {object} ImportReport
  * @property {number} entries New ones, as are `photos` and `memos`.
+ * @property {{ from: string, to: string }} [span] The days of the first and last of them.
  * @property {number} alreadyHere
  * @property {{ reason: string, day?: string, name?: string }[]} leftBehind
  * @property {Error} [stoppedBy] Cancel or a full disk. What came before is kept, and another import carries on.
  */
 
 function addToReport(report, { task, outcomes }) {
-  if (!task.isTopUp) report.entries += 1;
+  if (!task.isTopUp) {
+    report.entries += 1;
+    report.span = { from: report.span?.from ?? task.fields.day, to: task.fields.day };
+  }
   for (const { photo, memo, trouble } of outcomes) {
     if (photo) report.photos += 1;
     else if (memo) report.memos += 1;

@@ -1,41 +1,60 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph, Tappable } from '../../../components/index.js';
 import { useTabBarMetrics } from '../../../components/navigation/useTabBarMetrics.js';
 import { makeStyles, useLook } from '../../../hooks/index.js';
 import { LiveTimer, LiveWaveform } from './LiveMeter.jsx';
 
-/** A tucked-away recording, floating over every screen, clear of the tab bar and the keyboard. */
+const BELOW_HEADER = 64;
+
+/** Above the tab bar, or with the keyboard up, under the header and clear of the line being typed. */
+function usePillPlace() {
+  const { top } = useSafeAreaInsets();
+  const { plusBottom } = useTabBarMetrics();
+  const [isTyping, setIsTyping] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setIsTyping(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsTyping(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isTyping ? { top: top + BELOW_HEADER } : { bottom: plusBottom };
+}
+
+/** A tucked-away recording, floating over every screen. */
 export function RecordingPill({ phase, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useLook();
-  const { plusBottom } = useTabBarMetrics();
+  const place = usePillPlace();
   const isRecording = phase === 'recording';
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+    <View style={[styles.layer, place]}>
       <Tappable
         label={t('common.labelledValue', { label: t('memos.memo'), value: t(`memos.phase.${phase}`) })}
         onPress={onPress}
-        style={[styles.pill, isRecording && styles.live, { marginBottom: plusBottom }]}
+        style={[styles.pill, isRecording && styles.live]}
       >
         <Glyph icon={isRecording ? Mic : Pause} size={18} tone="onPrimary" />
         <LiveWaveform width={48} height={22} color={colors.onPrimary} />
         <LiveTimer variant="label" tone="onPrimary" />
       </Tappable>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow, sizes, space }) => ({
   layer: {
     position: 'absolute',
-    inset: 0,
+    left: 0,
+    right: 0,
     alignItems: 'center',
-    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
   pill: {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText, Row } from '../../../components/index.js';
+import { withAlpha } from '../../../constants/theme.js';
 import { makeStyles, useLook } from '../../../hooks/index.js';
 import { clamp } from '../../../utils/collections.js';
 import { clockText, resample } from '../model/index.js';
@@ -61,7 +62,7 @@ export function Scrubber({ memo: { waveform, durationSec }, title, position, onS
             height={34}
             lit={Math.ceil((seconds / durationSec || 0) * levels.length)}
             color={colors.accent}
-            dimColor={colors.tintStrong}
+            dimColor={withAlpha(colors.accent, 0.4)}
           />
         </View>
       </GestureDetector>

@@ -8,19 +8,28 @@ import { createWatchedState } from './watchedState.js';
 
 const LEVELS_PER_SECOND = 10;
 const RECENT_LEVELS = 80;
+const NOTE_EVERY_SECONDS = 3;
 const UNHEARD_LEVEL = 0.3;
 const IDLE = { phase: 'idle', entryId: null, seconds: 0, recentLevels: [], survivesLock: true, isTuckedAway: false };
 
 /**
- * The one recording that can be under way. Its `phase` is "idle", "starting", "saving" or the
- * recorder's own state. It holds no vault, so that it can go on while the app is locked.
+ * The one recording that can be under way. Its `phase` is "idle", "starting", "saving", "unsaved"
+ * or the recorder's own state. It outlives every screen.
  */
 function createRecordingSession({ recorder, clock }) {
   const { subscribe, current, change } = createWatchedState(IDLE);
   const inTurn = pLimit(1);
   let live = null;
 
-  function hear(levels, { state, seconds, level }) {
+  /** So that a recording recovered after a crash still has its waveform. */
+  function noteWaveform(vault) {
+    const { recording, note, levels } = live ?? {};
+    return live && noteTake(vault, recording.takeId, { ...note, waveform: waveformOf(levels) }).catch(() => {});
+  }
+
+  function hear(vault, levels, { state, seconds, level }) {
+    if (Math.floor(seconds / NOTE_EVERY_SECONDS) > Math.floor(current().seconds / NOTE_EVERY_SECONDS))
+      inTurn(noteWaveform, vault);
     const slot = Math.floor(seconds * LEVELS_PER_SECOND);
     if (slot >= levels.length) {
       // Android tells no levels from behind the lock screen.
@@ -63,7 +72,7 @@ function createRecordingSession({ recorder, clock }) {
         const note = { entry: { id, day, time, createdAt, utcOffsetMin }, recordedAt: localWallClock(clock.now()) };
         const levels = [];
         try {
-          live = { note, levels, recording: await recorder.start((status) => hear(levels, status)) };
+          live = { note, levels, recording: await recorder.start((status) => hear(vault, levels, status)) };
         } catch (cause) {
           change(IDLE);
           throw new AppError('memos.errors.microphone', {}, { cause });
@@ -80,6 +89,12 @@ function createRecordingSession({ recorder, clock }) {
     /** @returns {Promise<string | null>} The entry that now holds the memo. */
     finish: (vault) => end((take, note) => keepTake({ vault, clock }, take, note)),
     discard: (vault) => end((take) => dropTake(vault, take)),
+
+    /** Leaves no recording on this phone, whether under way or waiting to be recovered. */
+    async erase() {
+      await end((take) => take.release());
+      for (const take of await recorder.takes()) await take.release();
+    },
 
     /** Saves what a crash left behind. @returns {Promise<string[]>} The entries that gained a memo. */
     recover: (vault) =>

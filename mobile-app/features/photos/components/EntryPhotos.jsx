@@ -9,19 +9,32 @@ import {
   PermissionPrompt,
   ProgressTrack,
   Row,
+  Sheet,
 } from '../../../components/index.js';
 import { useErrorText } from '../../../hooks/index.js';
 import { groupBy } from '../../../utils/collections.js';
 import { PhotoMosaic } from './PhotoMosaic.jsx';
 import { PhotoOffer } from './PhotoOffer.jsx';
 
-/** An entry's photos, with whatever its `usePhotoAdder` has to say. It draws nothing if there is neither. */
-export function EntryPhotos({ adder, entry, onUseMoment, onUsePlace }) {
+/** An entry's photos, with whatever its `usePhotoAdder` has to say. It takes no room if there is neither. */
+export function EntryPhotos({ adder, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PhotosAndNotices adder={adder} {...props} />
+      <Sheet open={adder.isCameraRefused} title={t('photos.add.camera')} onClose={adder.dismissRefusal}>
+        <PermissionPrompt name="camera" />
+      </Sheet>
+    </>
+  );
+}
+
+function PhotosAndNotices({ adder, entry, onUseMoment, onUsePlace }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { running, failures, wasCameraRefused } = adder;
+  const { running, failures } = adder;
   const offered = entry.photos.find(({ mediaId }) => mediaId === adder.offered?.mediaId);
-  if (entry.photos.length + running.length + failures.length === 0 && !wasCameraRefused) return null;
+  if (entry.photos.length + running.length + failures.length === 0) return null;
 
   return (
     <Column gap="sm">
@@ -48,7 +61,6 @@ export function EntryPhotos({ adder, entry, onUseMoment, onUsePlace }) {
           onDismiss={adder.dismissOffer}
         />
       )}
-      {wasCameraRefused && <PermissionPrompt name="camera" />}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, useDevice, useDialogs, usePermission, useSnackbar, useVault } from '../../../hooks/index.js';
@@ -42,7 +42,12 @@ export function usePhotoAdder(entry) {
       ],
     });
 
-  return { add, wasCameraRefused, ...batches };
+  return {
+    add,
+    isCameraRefused: wasCameraRefused && camera.isDenied,
+    dismissRefusal: () => setWasCameraRefused(false),
+    ...batches,
+  };
 }
 
 /** The picks that are being stored, and what came of them. Unlike a `useJob`, they outlive the screen. */
@@ -54,12 +59,13 @@ function useBatches(entry) {
   const [running, setRunning] = useState([]);
   const [failures, setFailures] = useState([]);
   const [offered, setOffered] = useState(null);
-  const isShown = useRef(false);
 
-  useEffect(() => {
-    isShown.current = true;
-    return () => void (isShown.current = false);
-  }, []);
+  // The mosaic may be scrolled out of sight, or its screen closed.
+  function announce({ added, failures: failed }) {
+    const names = failed.map(({ name }) => name).join(', ');
+    if (names) show({ message: t('photos.errors.notAdded', { names }), isError: true });
+    else if (added.length > 0) show({ message: t('photos.add.done', { count: added.length }) });
+  }
 
   async function store(files) {
     if (files.length === 0) return;
@@ -73,11 +79,7 @@ function useBatches(entry) {
 
     setOffered(outcome.added.find(({ position }) => position) ?? outcome.added.find(({ takenAt }) => takenAt));
     setFailures((earlier) => [...earlier, ...outcome.failures]);
-    if (!isShown.current && outcome.failures.length > 0)
-      show({
-        message: t('photos.errors.notAdded', { names: outcome.failures.map(({ name }) => name).join(', ') }),
-        isError: true,
-      });
+    announce(outcome);
   }
 
   return {

@@ -2,23 +2,11 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Images from 'lucide-react-native/icons/images';
 import Star from 'lucide-react-native/icons/star';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
-import {
-  AppText,
-  BlankSlate,
-  Glyph,
-  Loaded,
-  Page,
-  Panel,
-  PressesHeld,
-  Row,
-  useBottomRoom,
-} from '../../../components/index.js';
-import { makeStyles, useAction, useDevice, useVault } from '../../../hooks/index.js';
+import { DragGrid } from '../../../components/dragGrid/index.js';
+import { AppText, BlankSlate, Glyph, Loaded, Page, Panel, Row } from '../../../components/index.js';
+import { makeStyles, useAction, useVault } from '../../../hooks/index.js';
 import { Thumbnail } from '../components/Thumbnail.jsx';
 import { usePhotoActions } from '../hooks/usePhotoActions.js';
 import { usePhotoLabel, usePhotos } from '../hooks/usePhotos.js';
@@ -47,15 +35,11 @@ export function ArrangePhotosScreen({ route: { params } }) {
 }
 
 function Board({ entryId, photos }) {
-  const styles = useStyles();
   const { t } = useTranslation();
-  const { haptics } = useDevice();
   const vault = useVault();
   const act = useAction();
   const labelOf = usePhotoLabel();
   const { openMenu } = usePhotoActions();
-  const scroller = useAnimatedRef();
-  const [isDragging, setIsDragging] = useState(false);
 
   const order = (ordered) => act(() => orderPhotos(vault, entryId, ordered.map(idOf)));
   const swapWithNext = (index) => order([...photos.slice(0, index), photos[index + 1], photos[index]]);
@@ -68,11 +52,6 @@ function Board({ entryId, photos }) {
     },
   ];
 
-  function pickUp() {
-    haptics.light();
-    setIsDragging(true);
-  }
-
   const renderPhoto = ({ item: photo, index }) => (
     <PhotoCard
       photo={photo}
@@ -83,27 +62,18 @@ function Board({ entryId, photos }) {
   );
 
   return (
-    <Animated.ScrollView ref={scroller} contentContainerStyle={[styles.board, { paddingBottom: useBottomRoom() }]}>
+    <DragGrid
+      data={photos}
+      keyExtractor={idOf}
+      renderItem={renderPhoto}
+      columns={2}
+      gap={GAP}
+      onDragEnd={({ data }) => order(data)}
+    >
       <AppText variant="small" tone="secondary">
         {t('photos.arrange.hint')}
       </AppText>
-      <PressesHeld value={isDragging}>
-        <Sortable.Grid
-          data={photos}
-          keyExtractor={idOf}
-          renderItem={renderPhoto}
-          columns={2}
-          rowGap={GAP}
-          columnGap={GAP}
-          scrollableRef={scroller}
-          itemEntering={null}
-          itemExiting={null}
-          onDragStart={pickUp}
-          onDragEnd={({ data }) => order(data)}
-          onActiveItemDropped={() => setTimeout(() => setIsDragging(false))}
-        />
-      </PressesHeld>
-    </Animated.ScrollView>
+    </DragGrid>
   );
 }
 
@@ -129,7 +99,6 @@ function PhotoCard({ photo, isCover, label, onPress }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  board: { gap: space.md, paddingHorizontal: space.md, paddingTop: space.sm },
   picture: { aspectRatio: 1.15 },
   badge: {
     position: 'absolute',

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import { ActionButton, AppText, Glyph, Loaded, Row, Tappable } from '../../../components/index.js';
 import { makeStyles, useFormats, useScreens } from '../../../hooks/index.js';
+import { Filmstrip } from '../components/Filmstrip.jsx';
 import { PhotoStage } from '../components/PhotoStage.jsx';
 import { StageButton } from '../components/StageButton.jsx';
 import { usePhotoActions } from '../hooks/usePhotoActions.js';
@@ -73,7 +74,9 @@ function Viewer({ photos, mediaId, entryId }) {
             disabled={index === 0}
             onPress={() => turnTo(index - 1)}
           />
-          {!entryId && (
+          {entryId ? (
+            <Filmstrip photos={photos} index={index} onPick={turnTo} />
+          ) : (
             <ActionButton
               compact
               icon={BookOpen}

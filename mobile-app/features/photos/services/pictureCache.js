@@ -37,7 +37,7 @@ const cachesByVault = new WeakMap();
 export function pictureCachesOf(vault) {
   if (!cachesByVault.has(vault)) {
     cachesByVault.set(vault, {
-      small: createPictureCache(vault, { maxBytes: 16 * MEGABYTE, atOnce: 4 }),
+      small: createPictureCache(vault, { maxBytes: 16 * MEGABYTE, atOnce: 8 }),
       large: createPictureCache(vault, { maxBytes: 16 * MEGABYTE, atOnce: 1 }),
     });
   }
