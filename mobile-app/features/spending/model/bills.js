@@ -29,6 +29,12 @@ function daysDue({ rrule, firstDue }, from, to) {
   return firstDue >= from && firstDue <= to ? [firstDue] : [];
 }
 
+/** The fields that make sure a bill owes a day again. */
+export function reopening(bill, day) {
+  if (daysDue(bill, day, day).length === 0) return { reopened: [...new Set([...bill.reopened, day])] };
+  return bill.settledBefore > day ? { settledBefore: day } : {};
+}
+
 /** Bills' due dates, matched with the `payments` of the ledgers. */
 export function createBillSchedule(bills, payments) {
   const paid = new Map(payments.map((payment) => [`${payment.billId} ${payment.billDay}`, payment]));
@@ -45,7 +51,7 @@ export function createBillSchedule(bills, payments) {
   }
   const duesOn = (daysOf) =>
     sortBy(
-      bills.flatMap((bill) => daysOf(bill).map((day) => dueOn(bill, day))),
+      bills.flatMap((bill) => [...new Set(daysOf(bill))].map((day) => dueOn(bill, day))),
       ({ day }) => day,
       ({ bill }) => bill.name,
     );
@@ -54,12 +60,16 @@ export function createBillSchedule(bills, payments) {
     bills,
 
     /** Everything unpaid up to and including a day, however long overdue. */
-    unpaidThrough: (day) => duesOn((bill) => daysDue(bill, openFrom(bill), day)).filter(isUnpaid),
+    unpaidThrough: (day) =>
+      duesOn((bill) => [...daysDue(bill, openFrom(bill), day), ...bill.reopened.filter((each) => each <= day)]).filter(
+        isUnpaid,
+      ),
 
     /** Paid or not. Payments made under a bill's earlier dates are among them. */
     between: (from, to) =>
       duesOn((bill) => [
-        ...new Set([...daysDue(bill, from, to), ...paidDays(bill).filter((day) => day >= from && day <= to)]),
+        ...daysDue(bill, from, to),
+        ...[...paidDays(bill), ...bill.reopened].filter((day) => day >= from && day <= to),
       ]),
 
     /** A bill's earliest unpaid day, or null when it has none left. */

@@ -92,6 +92,8 @@ export const recordTypes = [
       firstDue: daySchema,
       rrule: orNull(ruleSchema),
       skipped: z.array(daySchema).default([]),
+      // Days of an earlier series whose payments were taken back.
+      reopened: z.array(daySchema).default([]),
       // Nothing earlier is unpaid, so years of a rule need not be gone through.
       settledBefore: orNull(daySchema),
       reminderDays: orNull(z.int().nonnegative()),
@@ -104,6 +106,7 @@ export const recordTypes = [
     name: 'goal',
     fields: {
       name,
+      icon: z.string().default('target'),
       hue: z.string().default('violet'),
       currency,
       targetMinor: z.int().positive(),

@@ -1,4 +1,5 @@
 import { localDay } from '../../../utils/dates/index.js';
+import { reopening } from '../model/index.js';
 
 /** The dates of a transaction that is made at this moment. */
 export const enteredAt = (now) => ({ date: localDay(now), createdAt: now.getTime() });
@@ -14,10 +15,9 @@ export const saveTransaction = (vault, fields, { start, receipt, now }) =>
     return saveEdit(write, 'transaction', start, { createdAt: start?.createdAt ?? now.getTime(), ...fields });
   });
 
-/** Makes sure that a day which is unpaid again is looked at again. */
 export async function reopenBillDay(write, billId, day) {
   const bill = await write.get('bill', billId);
-  if (bill?.settledBefore > day) await write.update('bill', billId, { settledBefore: day });
+  if (bill) await write.update('bill', billId, reopening(bill, day));
 }
 
 export const deleteTransaction = (vault, id) =>

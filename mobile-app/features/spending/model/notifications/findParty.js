@@ -3,9 +3,17 @@ import { findWords, isWord, says, startsWithWord } from './vocabulary.js';
 /** Stands in a sentence where an amount was, so that no name runs into one. */
 export const AMOUNT_MARK = '¤';
 
-const NAME_BREAK = /[,;:?()|•·¤、。]|\s-\s|[\u2190-\u2bff\ud83c-\ud83e]/;
+// Punctuation, an amount or an emoji.
+const NAME_BREAK = /[,;:?()|•·¤、。【】]|\s-\s|[\u2190-\u2bff\ud83c-\ud83e]/;
+const TIME_DATE_OR_CARD = /^(\d+ ?([ap]m|h\d*|uhr)\b|\d+-?[a-z]{3}-?\d|[x*]+\d|[\d./-]{4})/i;
+
+const JAPANESE_CLAUSE_END = /[、()「【】|]|として|¤[をがの]?|(?<=カード|デビット|ペイ|残高|決済)で|(?<=口座)から/;
+const JAPANESE_NAME =
+  /^[\sに]*(.+?)」?(?:さん|様)?(?:にて|から|より|で|に|へ)(?:の|お?支払|ご?利用|送|返金|入金|振|受け|決済|\s*$)/;
+// The same particles follow a card, an account or a time.
 const JAPANESE_MEANS =
   /^(.*(カード|デビット|口座|残高|振替|決済|払い|ペイ|Pay|預金|アプリ)|iD|QUICPay|[\d\s/:年月日時分]*)$/;
+const JAPANESE_GRAMMAR = /^[をがのでに分]|[はがをのにで]$|です|ま[すし]/;
 
 const looksProper = (word) => /^[\p{Lu}\p{Lo}\d&*#+]|\p{Ll}['.@]?\p{Lu}|\w[.@]\w/u.test(word);
 const withoutFullStop = (name) => name.trim().replace(/[.!\s]+$/, '');
@@ -18,6 +26,7 @@ function leadingName(text) {
     .split(NAME_BREAK)[0]
     .trim()
     .split(/\s+/);
+  // An article with a capital is part of the name: "The Fox and Hounds".
   if (isWord('article', words[0]) && !/^\p{Lu}\p{Ll}*$|^(THE|EL|L[AE])$/u.test(words[0])) words.shift();
 
   const goesOn = (index) => {
@@ -29,10 +38,7 @@ function leadingName(text) {
   return withoutFullStop(words.slice(0, end < 0 ? undefined : end).join(' '));
 }
 
-const isOtherParty = (name) =>
-  /\p{L}/u.test(name) &&
-  !startsWithWord('own', name) &&
-  !/^(\d+ ?([ap]m|h\d*|uhr)\b|\d+-?[a-z]{3}-?\d|[x*]+\d|[\d./-]{4})/i.test(name);
+const isOtherParty = (name) => /\p{L}/u.test(name) && !startsWithWord('own', name) && !TIME_DATE_OR_CARD.test(name);
 
 const namesAfter = (kind, sentences) =>
   sentences.flatMap((sentence) => findWords(kind, sentence).map(({ end }) => leadingName(sentence.slice(end))));
@@ -48,41 +54,32 @@ const labelledNames = (sentences) =>
 
 /** "Priya sent you £20" */
 const subjects = (sentences) =>
-  sentences.flatMap((sentence) => {
-    const [verb] = findWords('did', sentence);
-    const before = verb
-      ? sentence
-          .slice(0, verb.start)
-          .split(NAME_BREAK)
-          .at(-1)
-          .replace(/^[^\p{L}\d]+/u, '')
-          .trim()
-      : '';
-    return before === leadingName(before) ? before : [];
-  });
+  sentences.flatMap((sentence) =>
+    ['did', 'spent', 'received', 'refunded']
+      .flatMap((kind) => findWords(kind, sentence))
+      .map(({ start }) => sentence.slice(0, start).split(NAME_BREAK).at(-1))
+      .filter((before) => before.endsWith(' '))
+      .map((before) => before.replace(/^[^\p{L}\d]+/u, '').trim())
+      .filter((before) => before === leadingName(before) && isPlainName(before)),
+  );
 
 /** Japanese marks the other party with a particle after the name. */
 const namesBeforeParticles = (sentences) =>
   sentences
-    .flatMap((sentence) =>
-      sentence.split(/[、()「【】]|\d:\d\d|¤[をがの]?|(?<=カード|デビット|ペイ|残高|決済)で|(?<=口座)から/),
-    )
-    .map(
-      (clause) =>
-        /^[\sに]*(.+?)」?(?:さん|様)?(?:にて|から|より|で|に|へ)(?:の|お?支払|ご?利用|送|返金|入金|振|受け|決済|\s*$)/.exec(
-          clause,
-        )?.[1] ?? '',
-    )
-    .map((name) => name.trim())
+    .flatMap((sentence) => sentence.split(JAPANESE_CLAUSE_END))
+    .map((clause) => JAPANESE_NAME.exec(clause)?.[1].trim() ?? '')
     .filter((name) => !JAPANESE_MEANS.test(name));
 
-/** "Card payment: ¤, Wren & Whistle" */
-const namesBesideAmount = (sentences) =>
-  sentences
-    .filter((sentence) => sentence.includes(AMOUNT_MARK))
-    .flatMap((sentence) => sentence.split(NAME_BREAK))
-    .map(leadingName)
-    .filter((name) => !/[ぁ-ん]/.test(name) && name.length > 2 && isPlainName(name));
+/** "Card payment: £4.20, Wren & Whistle" */
+const namesBesideAmount = ([sentence]) =>
+  sentence
+    // A sentence's first word has a capital whatever it is.
+    .replace(/^[\p{Lu}][\p{Ll}']* (?=¤)/u, '')
+    .split(NAME_BREAK)
+    .map(withoutFullStop)
+    .filter(
+      (part) => part.length > 2 && part === leadingName(part) && !JAPANESE_GRAMMAR.test(part) && isPlainName(part),
+    );
 
 /** Whether some words could be a name alone, with nothing of a bank's wording in them. */
 export const isPlainName = (text) =>

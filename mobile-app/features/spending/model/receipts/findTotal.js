@@ -7,8 +7,8 @@ const TAX = '(gst|sst|hst|vat|tax(es)?|mwst|ust|tva|iva|btw)';
 // What a row is, by the first of these that its words match.
 const ROLES = [
   ['other', /suggest|guide|saving|saved|\bpoints?\b|\bqty\b|quantity|(card|remaining|new|previous|account) balance/],
-  ['change', /\bchange\b|\bbaki\b|ruckgeld|zuruck|\brendu|cambio|troco|\bresto\b/],
-  ['subtotal', /sub.?tot|zwischensumme|sous.?total|\bexcl?(\b|u)|before|\bnetto\b|\bht\b|gross/],
+  ['change', /\bchange\b|\bbaki\b|ruckgeld|zuruck|\brendu|cambio|troco|\bresto\b|釣/],
+  ['subtotal', /sub.?tot|zwischensumme|sous.?total|\bexcl?(\b|u)|before|\bnetto\b|\bht\b|gross|小 ?計/],
   ['final', /total.*(rounded|after|with tip)|rounded total/],
   ['addition', /\bround|\brnd\b|\badj|\btip\b|gratuity|trinkgeld|pourboire|propina|gorjeta/],
   [
@@ -19,11 +19,13 @@ const ROLES = [
   ['card', /visa|master|\bamex\b|debit|credit|card\b|contactless|karte|\bcarte\b|\bcb\b|tarjeta|cartao|multibanco/],
   [
     'cash',
-    /\bcash\b|tender|\bpaid\b|payment|received|accepted|tunai|^bar\b|gegeben|especes|efectivo|entregado|dinheiro|contanti/,
+    /\bcash\b|tender|\bpaid\b|payment|received|accepted|tunai|^bar\b|gegeben|especes|efectivo|entregado|dinheiro|contanti|預/,
   ],
-  ['total', /t[o0]ta+[l1i]|\bttl\b|^nett?\b|^amount\b|^balance\b|jumlah|summe|gesamt|betrag|montant|importe/],
+  ['total', /t[o0]ta+[l1i]|\bttl\b|^nett?\b|^amount\b|^balance\b|jumlah|summe|gesamt|betrag|montant|importe|合 ?計/],
 ];
 const TAX_TABLE = new RegExp(`${TAX} ?(summ|analysis|breakdown|code)`);
+// Only before a decimal comma: elsewhere "2 150.00" is a count and a price.
+const SPACED_THOUSANDS = /(?<=(?<![\d,.])\d{1,3}) (?=\d{3},\d\d\b)/g;
 const WEIGHTS = { final: 5, total: 4, subtotal: 1.5, paid: 4, tendered: 2, adjusted: 5 };
 
 /**
@@ -50,16 +52,19 @@ export function findTotal(rows, currency) {
 function labelledAmounts(rows, exponent) {
   const decimals = exponent > 0 ? ` ?[.,] ?\\d{${exponent}}` : '';
   const price = new RegExp(`(?<!\\d[.,:/]?)(?:\\d{1,3}(?:[.,']\\d{3})+|\\d{1,8})${decimals}(?![.,:/]?\\d| ?%)`, 'g');
-  const entries = rows.map(foldText).flatMap((row) => {
-    const prices = (row.match(price) ?? []).map((figure) => Number(figure.replace(/\D/g, '')));
-    const labels = row.split(price).map((words) => words.replace(/[^a-z0-9]+/g, ' ').replace(/^[\d ]+/, ''));
-    const roles = labels.map((label) => ROLES.find(([, pattern]) => pattern.test(label))?.[0]);
-    if (TAX_TABLE.test(row)) return [{ role: 'taxTable' }];
-    // A label before several amounts heads a row of a table, and a percentage starts a suggested tip.
-    const isTableRow = (index) => index + 1 < prices.length && !roles[index + 1] && prices[index + 1] !== prices[index];
-    if (/^\W*\d+ ?%/.test(row)) return [];
-    return prices.map((minor, index) => ({ minor, role: isTableRow(index) ? undefined : roles[index] }));
-  });
+  const entries = rows
+    .map((row) => foldText(row).replace(SPACED_THOUSANDS, ''))
+    .flatMap((row) => {
+      const prices = (row.match(price) ?? []).map((figure) => Number(figure.replace(/\D/g, '')));
+      const labels = row.split(price).map((words) => words.replace(/[^\p{L}\d]+/gu, ' ').replace(/^[\d ]+/, ''));
+      const roles = labels.map((label) => ROLES.find(([, pattern]) => pattern.test(label))?.[0]);
+      if (TAX_TABLE.test(row)) return [{ role: 'taxTable' }];
+      // A label before several amounts heads a row of a table, and a percentage starts a suggested tip.
+      const isTableRow = (index) =>
+        index + 1 < prices.length && !roles[index + 1] && prices[index + 1] !== prices[index];
+      if (/^\W*\d+ ?%/.test(row)) return [];
+      return prices.map((minor, index) => ({ minor, role: isTableRow(index) ? undefined : roles[index] }));
+    });
 
   // The tax table at the foot has totals of its own.
   const firstTotal = entries.findIndex(isSum);
