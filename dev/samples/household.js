@@ -34,12 +34,13 @@ export const BILLS = [
   },
 ];
 
-export const BUDGETS = { groceries: 48_000, eatingOut: 15_000, coffee: 4000, shopping: 12_000, fun: 6000 };
+export const BUDGETS = { groceries: 48_000, eatingOut: 9000, coffee: 4000, shopping: 12_000, fun: 6000 };
 
 /** `putIn` holds `[months ago, amount]`. */
 export const GOALS = [
   {
     name: 'Kyoto',
+    icon: 'plane',
     hue: 'rose',
     targetMinor: 420_000,
     openingMinor: 150_000,
@@ -52,6 +53,7 @@ export const GOALS = [
   },
   {
     name: 'Kitchen worktops',
+    icon: 'hammer',
     hue: 'teal',
     targetMinor: 240_000,
     openingMinor: 160_000,
@@ -61,7 +63,7 @@ export const GOALS = [
       [0, 20_000],
     ],
   },
-  { name: 'Rainy day', hue: 'blue', targetMinor: 600_000, openingMinor: 185_000, putIn: [[3, 25_000]] },
+  { name: 'Rainy day', icon: 'coins', hue: 'blue', targetMinor: 600_000, openingMinor: 185_000, putIn: [[3, 25_000]] },
 ];
 
 export const DEBTS = [

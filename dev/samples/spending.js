@@ -1,5 +1,4 @@
-import { createTranslator } from '../../mobile-app/i18n/index.js';
-import { addAccount, starterCategoryId } from '../../mobile-app/features/spending/services/index.js';
+import { addAccount, setExtraPayment, starterCategoryId } from '../../mobile-app/features/spending/services/index.js';
 import { range, sortBy, sumBy } from '../../mobile-app/utils/collections.js';
 import { addDays, addMonths, eachDay, firstDayOf, monthOf, twoDigits } from '../../mobile-app/utils/dates/index.js';
 import { occurrencesBetween } from '../../mobile-app/utils/repeats/index.js';
@@ -72,10 +71,14 @@ const visit = ({ merchant, category, least, most }, date, random) => ({
   amountMinor: -random.integer(least, most),
 });
 
+/** "spending.starters.eatingOut" is "Eating out". The app's strings do not load in plain Node. */
+const nameFromKey = (key) =>
+  key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`).replace(/^.*\.(.)/, (_, first) => first.toUpperCase());
+
 /** Saves everything but transactions, and returns those that bills and goals have made since `from`. */
 async function setUpHousehold(vault, from, today) {
   const opened = { openingMinor: 0, openedOn: from, currency };
-  const { result: everyday } = await addAccount(vault, { ...opened, name: 'Everyday' }, createTranslator().t);
+  const { result: everyday } = await addAccount(vault, { ...opened, name: 'Everyday' }, nameFromKey);
   const [, euros] = await saveAll(vault, 'account', [
     { ...opened, name: 'Wallet', kind: 'cash', openingMinor: 6400 },
     { ...opened, name: 'Euros from Lisbon', kind: 'cash', currency: 'EUR', openingMinor: 3550 },
@@ -87,6 +90,7 @@ async function setUpHousehold(vault, from, today) {
     limitMinor,
   }));
   await saveAll(vault, 'budget', budgets);
+  await setExtraPayment(vault, currency, 15_000);
   await saveAll(
     vault,
     'debt',

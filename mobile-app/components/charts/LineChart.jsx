@@ -1,8 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { makeStyles, useLook } from '../../hooks/index.js';
+import { useLook } from '../../hooks/index.js';
 import { AppText } from '../basics/AppText.jsx';
 import { Column, Row } from '../basics/Stack.jsx';
 import { LinePlot } from './LinePlot.jsx';
@@ -15,20 +15,20 @@ const EDGE = 8;
  * @param {object} props
  * @param {{ key: string, values: number[], color: string, dashed?: boolean }[]} props.series The first is shaded.
  * @param {(index: number) => string} props.stepLabel For the bottom axis.
- * @param {(value: number) => string} props.tickLabel For the grid lines.
+ * @param {(value: number) => string} props.tickLabel For the grid lines. Large text leaves no room for these.
  * @param {number} props.index The step that is picked, which `onPick(index)` changes.
  * @param {string} props.pickedText That step and its values, in words.
  * @param {{ index: number, color: string, label: string }} [props.mark] A step of the first line to ring.
  */
 export function LineChart({ label, series, stepLabel, tickLabel, index, onPick, pickedText, mark, height = 200 }) {
-  const styles = useStyles();
   const { largeText, type } = useLook();
   const [width, setWidth] = useState(0);
   const last = Math.max(...series.map(({ values }) => values.length)) - 1;
   const all = series.flatMap(({ values }) => values);
+  const floor = height - EDGE - (mark ? type.badge.lineHeight / 2 : 0);
   const x = scaleLinear([0, last], [EDGE, width - EDGE]);
-  const y = scaleLinear([Math.min(0, ...all), Math.max(1, ...all)], [height - EDGE, type.caption.lineHeight]).nice(4);
-  const ticks = y.ticks(3).filter(Number.isInteger);
+  const y = scaleLinear([Math.min(0, ...all), Math.max(1, ...all)], [floor, EDGE]);
+  const ticks = y.ticks(4).filter(Number.isInteger);
   const labelledSteps = new Set(largeText ? [0, last] : [0, Math.round(last / 2), last]);
 
   function besideMark() {
@@ -37,35 +37,50 @@ export function LineChart({ label, series, stepLabel, tickLabel, index, onPick, 
   }
 
   return (
-    <Column gap="xs" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Scrubber label={label} text={pickedText} index={index} last={last} indexAt={x.invert} onPick={onPick}>
-        <View aria-hidden style={[styles.plot, { height }]}>
-          {width > 0 && <LinePlot {...{ series, x, y, ticks, index, mark, width, height }} />}
-          {ticks.map((tick) => (
-            <AppText key={tick} variant="caption" tone="secondary" style={[styles.tick, { bottom: height - y(tick) }]}>
-              {tickLabel(tick)}
+    <Row gap="xs" style={styles.chart}>
+      <Column grow gap="xs" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <Scrubber label={label} text={pickedText} index={index} last={last} indexAt={x.invert} onPick={onPick}>
+          <View aria-hidden style={[styles.plot, { height }]}>
+            {width > 0 && <LinePlot {...{ series, x, y, ticks, index, mark, width, height }} />}
+            {width > 0 && mark && (
+              <AppText variant="badge" style={[styles.mark, besideMark(), { color: mark.color }]}>
+                {mark.label}
+              </AppText>
+            )}
+          </View>
+        </Scrubber>
+        <Row aria-hidden spread>
+          {[...labelledSteps].map((step) => (
+            <AppText key={step} variant="caption" tone="secondary">
+              {stepLabel(step)}
             </AppText>
           ))}
-          {mark && (
-            <AppText variant="badge" style={[styles.mark, besideMark(), { color: mark.color }]}>
-              {mark.label}
-            </AppText>
-          )}
-        </View>
-      </Scrubber>
-      <Row aria-hidden spread>
-        {[...labelledSteps].map((step) => (
-          <AppText key={step} variant="caption" tone="secondary">
-            {stepLabel(step)}
-          </AppText>
-        ))}
-      </Row>
-    </Column>
+        </Row>
+      </Column>
+      {!largeText && <Scale ticks={ticks} y={y} tickLabel={tickLabel} />}
+    </Row>
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+/** The labels are spaced by margins, not placed, so that the column is as wide as the widest. */
+function Scale({ ticks, y, tickLabel }) {
+  const { lineHeight } = useLook().type.caption;
+  const downwards = [...ticks].reverse();
+  const gapAbove = (tick, index) => y(tick) - (index === 0 ? lineHeight / 2 : y(downwards[index - 1]) + lineHeight);
+  return (
+    <View aria-hidden style={styles.scale}>
+      {downwards.map((tick, index) => (
+        <AppText key={tick} variant="caption" tone="faint" tabular style={{ marginTop: gapAbove(tick, index) }}>
+          {tickLabel(tick)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { alignItems: 'flex-start' },
   plot: { pointerEvents: 'none' },
   mark: { position: 'absolute' },
-  tick: { position: 'absolute', right: 0, paddingLeft: space.xs, borderRadius: 4, backgroundColor: colors.glass },
-}));
+  scale: { alignItems: 'flex-end' },
+});

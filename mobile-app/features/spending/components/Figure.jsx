@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/index.js';
 import { withAlpha } from '../../../constants/theme.js';
-import { makeStyles } from '../../../hooks/index.js';
+import { makeStyles, useLook } from '../../../hooks/index.js';
 
 /** A `value` under its `label`. */
 export function Figure({ label, value, note, tone, variant = 'title', centered }) {
@@ -32,10 +32,13 @@ export const HeroFigure = ({ value, ...props }) => (
 /** Small `figures` side by side, on cards of their own, or on frosted tiles inside a hero card. */
 export function FigureTiles({ figures, onHero }) {
   const tiles = useTileStyles();
+  // The tiles stack before an amount would break across lines.
+  const longest = Math.max(...figures.map(({ value }) => value.length));
+  const flexBasis = Math.max(112, 24 + longest * 10.5) * useLook().textScale;
   return (
     <View style={tiles.line}>
       {figures.map((figure) => (
-        <View key={figure.label} style={[tiles.tile, onHero ? tiles.frosted : tiles.card]}>
+        <View key={figure.label} style={[tiles.tile, { flexBasis }, onHero ? tiles.frosted : tiles.card]}>
           <Figure variant="heading" tone={onHero ? 'onPrimary' : undefined} {...figure} />
         </View>
       ))}
@@ -45,12 +48,12 @@ export function FigureTiles({ figures, onHero }) {
 
 const styles = StyleSheet.create({ figure: { flexShrink: 1, gap: 2 } });
 
-const useTileStyles = makeStyles(({ colors, radius, shadow, space, textScale }) => ({
+const useTileStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 112 * textScale,
+
     paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: radius.md,

@@ -72,5 +72,7 @@ const useStyles = makeStyles(({ largeText, space }) => ({
   },
   line: largeText ? {} : { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: largeText ? {} : { flex: 1, minWidth: 0 },
-  figures: largeText ? {} : { alignItems: 'flex-end', maxWidth: '60%' },
+  figures: largeText
+    ? { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm }
+    : { alignItems: 'flex-end', maxWidth: '60%' },
 }));

@@ -21,19 +21,20 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Tag from 'lucide-react-native/icons/tag';
+import Target from 'lucide-react-native/icons/target';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Tv from 'lucide-react-native/icons/tv';
 import Utensils from 'lucide-react-native/icons/utensils';
-import Wine from 'lucide-react-native/icons/wine';
 import Zap from 'lucide-react-native/icons/zap';
 
-/** What a category can wear. Records store the key. */
-export const CATEGORY_ICONS = {
+/** What a category or a goal can wear. Records store the key. */
+export const NAMED_ICONS = {
   tag: Tag,
+  target: Target,
   basket: ShoppingBasket,
   cutlery: Utensils,
   cup: Coffee,
-  glass: Wine,
+
   bus: Bus,
   car: Car,
   plane: Plane,
@@ -54,6 +55,8 @@ export const CATEGORY_ICONS = {
   briefcase: Briefcase,
   coins: Coins,
 };
+
+export const iconNamed = (key) => NAMED_ICONS[key] ?? Tag;
 
 export const ACCOUNT_ICONS = { bank: Landmark, savings: PiggyBank, cash: Banknote, card: CreditCard };
 

@@ -31,8 +31,12 @@ export function useMerchantMemory(form, { catalogue, isNew }) {
     if (catalogue.accountsIn(currency).some(({ id }) => id === last?.accountId)) fill('accountId', last.accountId);
   }
 
+  // After a tap on a favourite the others stay, so that a slip takes one tap to put right.
+  const favourites = merchants.suggest('', kind === 'income');
+  const isFavourite = favourites.some((each) => each.merchant === merchant);
+
   return {
-    suggestions: merchants.suggest(merchant, kind === 'income'),
+    suggestions: isFavourite ? favourites : merchants.suggest(merchant, kind === 'income'),
     recall,
 
     pick(name) {

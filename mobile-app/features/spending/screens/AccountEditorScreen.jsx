@@ -67,7 +67,6 @@ function AccountEditor({ title, account, isInUse, catalogue }) {
         label={t(account ? 'spending.accounts.opening' : 'spending.accounts.balanceNow')}
         currency={currency}
         autoFocus={!account}
-        shortcuts={[]}
       />
       <Field
         form={form}

@@ -28,7 +28,7 @@ export function BillsScreen({ route: { params = {} } }) {
       actions={<IconButton icon={Plus} label={t('spending.bills.new')} onPress={add} />}
     >
       <Loaded query={useBooks()} ghost={<Ghosts count={2} cardHeight={280} />}>
-        {({ schedule, catalogue, currency }) => (
+        {({ schedule, catalogue }) => (
           <PageScroll>
             {schedule.bills.length === 0 ? (
               <BlankSlate
@@ -40,7 +40,9 @@ export function BillsScreen({ route: { params = {} } }) {
             ) : (
               <>
                 <Segments label={t('spending.bills.title')} options={views} value={view} onChange={setView} />
-                {view === 'calendar' && <BillCalendar schedule={schedule} currency={currency} firstDay={params.day} />}
+                {view === 'calendar' && (
+                  <BillCalendar schedule={schedule} catalogue={catalogue} firstDay={params.day} />
+                )}
                 {view === 'list' && <BillList schedule={schedule} catalogue={catalogue} />}
               </>
             )}

@@ -1,22 +1,12 @@
-import Tag from 'lucide-react-native/icons/tag';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Field,
-  FormPage,
-  HueField,
-  IconButton,
-  IconDisc,
-  Labelled,
-  Row,
-  Segments,
-  TextField,
-} from '../../../components/index.js';
+import { Field, FormPage, IconDisc, Segments, TextField } from '../../../components/index.js';
 import { useCheckedForm, useLook, useVault } from '../../../hooks/index.js';
+import { LookFields } from '../components/categories/LookFields.jsx';
 import { EditorLoader } from '../components/EditorLoader.jsx';
-import { CATEGORY_ICONS } from '../components/icons.js';
+import { iconNamed } from '../components/icons.js';
 import { useDeletion } from '../hooks/useDeletion.js';
 import { categoryForm } from '../model/index.js';
 import { deleteCategory, saveEdit } from '../services/index.js';
@@ -53,39 +43,15 @@ function CategoryEditor({ title, category, catalogue }) {
       closingActions={[deletion]}
     >
       <View style={styles.preview}>
-        <IconDisc icon={CATEGORY_ICONS[values.icon] ?? Tag} color={hues[values.hue]} size={80} />
+        <IconDisc icon={iconNamed(values.icon)} color={hues[values.hue]} size={80} />
       </View>
       {!category && (
         <Field form={form} name="isIncome" as={Segments} label={t('spending.editor.kind')} options={sides} />
       )}
       <Field form={form} name="name" as={TextField} label={t('common.name')} autoFocus={!category} />
-      <Field form={form} name="hue" as={HueField} label={t('spending.categories.colour')} />
-      <Field form={form} name="icon" as={IconChoice} label={t('spending.categories.icon')} />
+      <LookFields form={form} />
     </FormPage>
   );
 }
 
-function IconChoice({ label, value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <Labelled label={label}>
-      <Row role="group" aria-label={label} wrap>
-        {Object.entries(CATEGORY_ICONS).map(([key, icon]) => (
-          <IconButton
-            key={key}
-            icon={icon}
-            label={t(`spending.icons.${key}`)}
-            active={key === value}
-            onPress={() => onChange(key)}
-            style={styles.icon}
-          />
-        ))}
-      </Row>
-    </Labelled>
-  );
-}
-
-const styles = StyleSheet.create({
-  preview: { alignItems: 'center' },
-  icon: { flexGrow: 1, flexBasis: 52, maxWidth: 72 },
-});
+const styles = StyleSheet.create({ preview: { alignItems: 'center' } });

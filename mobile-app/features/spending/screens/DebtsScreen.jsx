@@ -69,6 +69,7 @@ function Plan({ debts, currency }) {
     STRATEGIES.map((each) => [each, planDebtPayoff(planned, { strategy: each, extraMinor })]),
   );
   const plan = plans[strategy];
+  const withoutExtra = extraMinor > 0 ? planDebtPayoff(planned, { strategy }) : null;
   const monthAfter = (count) => formats.month(addMonths(monthOf(today), count), 'shortWithYear');
   const monthsFor = (debt) => plan?.clearedAfter[planned.indexOf(debt)];
 
@@ -100,8 +101,18 @@ function Plan({ debts, currency }) {
         money={money}
         monthAfter={monthAfter}
       />
-      <ExtraPayment extraMinor={extraMinor} money={money} />
-      <PayoffChart plans={plans} strategy={strategy} money={money} monthAfter={monthAfter} />
+      <ExtraPayment
+        extraMinor={extraMinor}
+        savedMinor={withoutExtra?.interestMinor - plan?.interestMinor}
+        money={money}
+      />
+      <PayoffChart
+        plans={plans}
+        withoutExtra={withoutExtra}
+        strategy={strategy}
+        money={money}
+        monthAfter={monthAfter}
+      />
       <Section title={t('spending.debts.order')} note={t('spending.debts.note')}>
         {sortBy(debts, (debt) => monthsFor(debt) ?? Infinity).map((debt) => (
           <DebtRow key={debt.id} debt={debt} clearedIn={monthsFor(debt) > 0 && monthAfter(monthsFor(debt))} />
@@ -111,7 +122,7 @@ function Plan({ debts, currency }) {
   );
 }
 
-function ExtraPayment({ extraMinor, money }) {
+function ExtraPayment({ extraMinor, savedMinor, money }) {
   const { t } = useTranslation();
   const vault = useVault();
   const [isOpen, setIsOpen] = useState(false);
@@ -119,7 +130,13 @@ function ExtraPayment({ extraMinor, money }) {
   return (
     <>
       <RowGroup>
-        <ListRow icon={HandCoins} title={title} value={money.tidy(extraMinor)} onPress={() => setIsOpen(true)} />
+        <ListRow
+          icon={HandCoins}
+          title={title}
+          detail={savedMinor > 0 && t('spending.debts.saves', { amount: money.rounded(savedMinor) })}
+          value={money.tidy(extraMinor)}
+          onPress={() => setIsOpen(true)}
+        />
       </RowGroup>
       <Sheet open={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <AmountQuestion

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { DayField, Field, FormPage, HueField, TextField } from '../../../components/index.js';
+import { DayField, Field, FormPage, TextField } from '../../../components/index.js';
 import { useCheckedForm, useToday, useVault } from '../../../hooks/index.js';
 import { typedAmount } from '../../../utils/money/index.js';
 import { AmountField } from '../components/amounts/AmountField.jsx';
+import { LookFields } from '../components/categories/LookFields.jsx';
 import { EditorLoader } from '../components/EditorLoader.jsx';
 import { useMoney } from '../hooks/useMoney.js';
 import { goalForm } from '../model/index.js';
@@ -29,6 +30,7 @@ function GoalEditor({ title, goal, catalogue }) {
     targetMinor: goal ? typedAmount(goal.targetMinor, money) : '',
     openingMinor: goal?.openingMinor ? typedAmount(goal.openingMinor, money) : '',
     deadline: goal?.deadline ?? null,
+    icon: goal?.icon ?? 'target',
     hue: goal?.hue ?? 'teal',
   });
 
@@ -67,7 +69,7 @@ function GoalEditor({ title, goal, catalogue }) {
         optional
         min={useToday()}
       />
-      <Field form={form} name="hue" as={HueField} label={t('spending.categories.colour')} />
+      <LookFields form={form} />
     </FormPage>
   );
 }

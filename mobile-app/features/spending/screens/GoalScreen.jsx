@@ -118,7 +118,7 @@ function GoalProgress({ goal }) {
   const { colors } = useLook();
   const money = useMoney(goal.currency);
   const slices = [
-    { key: 'saved', label: t('spending.goals.saved'), value: goal.savedMinor, color: colors.hues[goal.hue] },
+    { key: 'saved', label: t('spending.goals.saved'), value: goal.savedMinor, color: colors.fills[goal.hue] },
     { key: 'left', label: t('spending.goals.toGo'), value: goal.leftMinor, color: colors.border },
   ].map((slice) => ({ ...slice, text: money.tidy(slice.value) }));
   const figure = {

@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,25 +14,26 @@ import {
   Row,
   Segments,
 } from '../../../components/index.js';
-import { makeStyles, useToday, useVaultQuery } from '../../../hooks/index.js';
+import { makeStyles, useToday } from '../../../hooks/index.js';
 import { addMonths, monthOf } from '../../../utils/dates/index.js';
 import { PremiumOnly } from '../../premium/index.js';
-import { CategoryReport, CategoryRing } from '../components/reports/CategoryReport.jsx';
+import { CategoryReport } from '../components/reports/CategoryReport.jsx';
 import { MerchantReport } from '../components/reports/MerchantReport.jsx';
 import { MonthlyReport } from '../components/reports/MonthlyReport.jsx';
+import { ReportsTeaser } from '../components/reports/ReportsTeaser.jsx';
 import { usePeriodName } from '../hooks/usePeriodName.js';
+import { useReport } from '../hooks/useReport.js';
 import { periodAround } from '../model/index.js';
-import { loadReport } from '../services/index.js';
 
 const VIEWS = { category: CategoryReport, merchant: MerchantReport, month: MonthlyReport };
 const MONTHS_IN = { month: 1, year: 12 };
 
 export function ReportsScreen() {
   const { t } = useTranslation();
-  const thisMonth = periodAround('month', monthOf(useToday()));
+
   return (
     <Page title={t('spending.reports.title')}>
-      <PremiumOnly perk="reports" preview={<Report period={thisMonth} as={CategoryRing} />}>
+      <PremiumOnly perk="reports" preview={<ReportsTeaser />}>
         <Hub />
       </PremiumOnly>
     </Page>
@@ -42,6 +42,7 @@ export function ReportsScreen() {
 
 function Hub() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const periodName = usePeriodName();
   const thisMonth = monthOf(useToday());
   const [view, setView] = useState('category');
@@ -64,7 +65,7 @@ function Hub() {
         onChange={setView}
       />
       <Row wrap>
-        <View style={useStyles().pager}>
+        <View style={styles.pager}>
           <PeriodPager unit={unit} title={periodName(period)} onStep={step} atEnd={period.to >= thisMonth} />
         </View>
         {view !== 'month' && (
@@ -78,10 +79,7 @@ function Hub() {
 
 function Report({ period, as: Body }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const query = useVaultQuery(['spending', 'report', period, today], (vault) => loadReport(vault, period, today), {
-    placeholderData: keepPreviousData,
-  });
+  const query = useReport(period);
   const blank = (
     <BlankSlate icon={ChartColumn} title={t('spending.reports.none')} message={t('spending.reports.why')} />
   );

@@ -76,7 +76,7 @@ function Overview({ catalogue, safe, spentTodayMinor, budgets, dues, recent, rev
         <MoneyTools />
       </Rise>
       <HomeBudgets lines={budgets} catalogue={catalogue} />
-      <HomeBills dues={dues} catalogue={catalogue} />
+      <HomeBills dues={dues} />
       <HomeTransactions transactions={recent} catalogue={catalogue} />
       <AdSpot list="spending" />
     </>

@@ -30,15 +30,19 @@ async function loadStart(vault, { id, draft = {} }) {
 /** Params: the `id` of a transaction, or a `draft` of some fields for a new one. */
 export function TransactionEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
-  const title = t(params.id ? 'spending.editor.edit' : 'spending.editor.new');
+
   return (
-    <EditorLoader title={title} load={(vault) => loadStart(vault, params)} needsAccount>
-      {(loaded) => <TransactionEditor title={title} {...loaded} />}
+    <EditorLoader
+      title={t(params.id ? 'spending.editor.edit' : 'spending.editor.titles.spend')}
+      load={(vault) => loadStart(vault, params)}
+      needsAccount
+    >
+      {(loaded) => <TransactionEditor {...loaded} />}
     </EditorLoader>
   );
 }
 
-function TransactionEditor({ title, start, bill, catalogue }) {
+function TransactionEditor({ start, bill, catalogue }) {
   const { t } = useTranslation();
   const vault = useVault();
   const today = useToday();
@@ -71,7 +75,7 @@ function TransactionEditor({ title, start, bill, catalogue }) {
 
   return (
     <FormPage
-      title={title}
+      title={start.id ? t(`spending.kinds.${values.kind}`) : t(`spending.editor.titles.${values.kind}`)}
       form={form}
       onSave={save}
       saveLabel={start.status === 'review' ? t('spending.review.accept') : undefined}

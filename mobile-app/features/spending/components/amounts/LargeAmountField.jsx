@@ -8,14 +8,24 @@ import { AmountChips, amountInputProps } from './AmountField.jsx';
 const LONGEST_AT_FULL_SIZE = 8;
 
 /** The amount that a screen is about, in large figures, with a `button` beside it. */
-export function LargeAmountField({ label, currency, value, onChange, error, hint, shortcuts, button, ...props }) {
+export function LargeAmountField({
+  label,
+  currency,
+  value,
+  onChange,
+  onBlur,
+  error,
+  shortcuts = [],
+  button,
+  ...props
+}) {
   const styles = useStyles();
   const money = useMoney(currency);
   const variant = (money.symbol() + value).length > LONGEST_AT_FULL_SIZE ? 'title' : 'figure';
   return (
-    <Labelled error={error} hint={hint}>
+    <Labelled error={error}>
       <View style={[styles.card, error && styles.invalid]}>
-        <Row wrap spread gap="none">
+        <Row wrap spread>
           <AppText variant="label" tone="secondary">
             {label}
           </AppText>
@@ -32,6 +42,8 @@ export function LargeAmountField({ label, currency, value, onChange, error, hint
             variant={variant}
             value={value}
             onChange={onChange}
+            // It has the focus from the start, so leaving it empty is no mistake yet.
+            onBlur={() => value && onBlur()}
             style={styles.input}
             {...props}
           />

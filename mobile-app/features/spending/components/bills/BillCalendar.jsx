@@ -1,3 +1,6 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,36 +8,38 @@ import { StyleSheet } from 'react-native';
 
 import { ListRow, MonthGrid, MonthPager, Panel } from '../../../../components/index.js';
 import { useFormats, useLook, useScreens, useToday } from '../../../../hooks/index.js';
-import { groupBy } from '../../../../utils/collections.js';
+import { groupBy, sortBy } from '../../../../utils/collections.js';
 import { addDays, firstDayOf, lastDayOf, monthOf } from '../../../../utils/dates/index.js';
+import { useCategoryLook } from '../../hooks/useCategoryLook.js';
 import { useMoney } from '../../hooks/useMoney.js';
 import { isUnpaid, totalDue } from '../../model/index.js';
 import { FigureTiles } from '../Figure.jsx';
+import { BillDay } from './BillDay.jsx';
 import { DueSection } from './DueSection.jsx';
 
-/** A month of due dates. Picking a day narrows the list to it. */
-export function BillCalendar({ schedule, currency, firstDay }) {
+/** A month of due dates, those still to pay first. Picking a day narrows the list to it. */
+export function BillCalendar({ schedule, catalogue, firstDay }) {
   const { t } = useTranslation();
   const today = useToday();
   const formats = useFormats();
   const screens = useScreens();
-  const money = useMoney(currency);
+  const money = useMoney(catalogue.currency);
   const [{ month, day }, setShown] = useState({ month: monthOf(firstDay ?? today), day: firstDay });
 
-  const dues = schedule.between(firstDayOf(month), lastDayOf(month));
   const carriedOver = month === monthOf(today) ? schedule.unpaidThrough(addDays(firstDayOf(month), -1)) : [];
-  const outgoing = [...carriedOver, ...dues].filter(({ bill }) => !bill.isIncome && bill.currency === currency);
-  const marks = useMarks(dues);
+  const dues = sortBy([...carriedOver, ...schedule.between(firstDayOf(month), lastDayOf(month))], (due) =>
+    Number(!isUnpaid(due)),
+  );
+  const outgoing = dues.filter(({ bill }) => !bill.isIncome && bill.currency === money.currency);
+  const totalIn = (wanted) => money.exact(totalDue(outgoing.filter(({ state }) => state === wanted)));
+  const marks = useMarks(dues, catalogue);
 
   return (
     <>
       <FigureTiles
         figures={[
-          { label: t('spending.bills.toPay'), value: money.exact(totalDue(outgoing.filter(isUnpaid))) },
-          {
-            label: t('spending.bills.outgoing.done'),
-            value: money.exact(totalDue(outgoing.filter(({ state }) => state === 'paid'))),
-          },
+          { label: t('spending.bills.toPay'), value: totalIn('unpaid') },
+          { label: t('spending.bills.outgoing.done'), value: totalIn('paid') },
         ]}
       />
       <Panel style={styles.calendar}>
@@ -43,6 +48,7 @@ export function BillCalendar({ schedule, currency, firstDay }) {
             month={month}
             value={day}
             marks={marks}
+            Cell={BillDay}
             onChange={(next) => setShown({ month, day: next === day ? undefined : next })}
           />
         </MonthPager>
@@ -50,7 +56,7 @@ export function BillCalendar({ schedule, currency, firstDay }) {
       <DueSection
         title={day ? formats.day(day, 'long') : t('spending.bills.dueInMonth', { month: formats.month(month, 'long') })}
         action={day && { label: t('spending.bills.wholeMonth'), onPress: () => setShown({ month }) }}
-        dues={day ? dues.filter((due) => due.day === day) : [...carriedOver, ...dues]}
+        dues={dues.filter((due) => !day || due.day === day)}
         blank={
           <ListRow
             icon={Plus}
@@ -64,18 +70,20 @@ export function BillCalendar({ schedule, currency, firstDay }) {
   );
 }
 
-function useMarks(dues) {
+/** For each day, the look of its first unpaid due date, or a tick. */
+function useMarks(dues, catalogue) {
   const today = useToday();
   const { colors } = useLook();
-  function colorOf(due) {
-    if (!isUnpaid(due)) return colors.outline;
-    if (due.bill.isIncome) return colors.success;
-    return due.day < today ? colors.danger : colors.brand;
+  const lookOf = useCategoryLook(catalogue);
+  function lookFor(due) {
+    if (!isUnpaid(due)) return { icon: Check, color: colors.faint, isSettled: true };
+    if (due.day < today) return { icon: CircleAlert, color: colors.danger };
+    return catalogue.category(due.bill.categoryId)
+      ? lookOf(due.bill.categoryId)
+      : { icon: Banknote, color: colors.accent };
   }
-  const byDay = [...groupBy(dues, ({ day }) => day)];
-  return Object.fromEntries(
-    byDay.map(([day, own]) => [day, { colors: own.map(colorOf), label: own.map(({ bill }) => bill.name).join(', ') }]),
-  );
+  const markOf = (own) => ({ ...lookFor(own[0]), label: own.map(({ bill }) => bill.name).join(', ') });
+  return Object.fromEntries([...groupBy(dues, ({ day }) => day)].map(([day, own]) => [day, markOf(own)]));
 }
 
-const styles = StyleSheet.create({ calendar: { paddingHorizontal: 10, paddingTop: 10, paddingBottom: 6 } });
+const styles = StyleSheet.create({ calendar: { padding: 10 } });

@@ -26,7 +26,7 @@ export function BudgetRing({ lines, catalogue, month }) {
     ...lines.map(({ categoryId, spentMinor: value }) => ({
       key: categoryId,
       label: lookOf(categoryId).name,
-      color: lookOf(categoryId).color,
+      color: lookOf(categoryId).fill,
       value,
     })),
     { key: 'left', label: t('spending.budgets.left'), color: colors.border, value: Math.max(0, leftMinor) },

@@ -9,28 +9,39 @@ import { sortBy } from '../../../../utils/collections.js';
 import { STRATEGIES } from '../../model/index.js';
 import { STRATEGY_LOOKS } from './StrategyCards.jsx';
 
-/** What is owed month by month under each strategy that ends. The chosen one is the solid line. */
-export function PayoffChart({ plans, strategy, money, monthAfter }) {
+const A_YEAR_ON = 12;
+
+/** What is owed month by month under each plan that ends. The chosen one is the solid line. */
+export function PayoffChart({ plans, withoutExtra, strategy, money, monthAfter }) {
   const { t } = useTranslation();
   const { hues } = useLook().colors;
-  const [wanted, setWanted] = useState(0);
+  const [wanted, setWanted] = useState(A_YEAR_ON);
   const series = sortBy(
     STRATEGIES.filter((key) => plans[key]),
     (key) => Number(key !== strategy),
   ).map((key) => ({
     key,
+    name: t(`spending.debts.strategies.${key}.name`),
     values: plans[key].balances,
     color: hues[STRATEGY_LOOKS[key].hue],
     dashed: key !== strategy,
   }));
+  if (withoutExtra)
+    series.push({
+      key: 'without',
+      name: t('spending.debts.without'),
+      values: withoutExtra.balances,
+      color: hues.slate,
+      dashed: true,
+    });
   const lastMonth = Math.max(0, ...series.map(({ values }) => values.length - 1));
   if (lastMonth === 0) return null;
 
   const index = Math.min(wanted, lastMonth);
   const heading = t('spending.debts.owedIn', { month: monthAfter(index) });
-  const reading = ({ key, values }) =>
+  const reading = ({ name, values }) =>
     t('common.labelledValue', {
-      label: t(`spending.debts.strategies.${key}.name`),
+      label: name,
       value: money.rounded(values[index] ?? 0),
     });
 

@@ -1,5 +1,4 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { AppText, Column, IconDisc, Panel, ProgressTrack, Row } from '../../../.
 import { useFormats, useLook } from '../../../../hooks/index.js';
 import { useMoney } from '../../hooks/useMoney.js';
 import { goalState, shareSaved } from '../../model/index.js';
+import { iconNamed } from '../icons.js';
 
 export function GoalCard({ goal, onPress }) {
   const { t } = useTranslation();
@@ -17,7 +17,9 @@ export function GoalCard({ goal, onPress }) {
   return (
     <Panel onPress={onPress} style={styles.card}>
       <Row style={styles.heading}>
-        {!largeText && <IconDisc icon={goal.leftMinor > 0 ? Target : PartyPopper} color={color} size={44} />}
+        {!largeText && (
+          <IconDisc icon={goal.leftMinor > 0 ? iconNamed(goal.icon) : PartyPopper} color={color} size={44} />
+        )}
         <Column gap="none" grow>
           <AppText variant="strong" numberOfLines={3}>
             {goal.name}
@@ -40,7 +42,7 @@ export function GoalCard({ goal, onPress }) {
           {t('spending.outOf', { amount: money.tidy(goal.targetMinor) })}
         </AppText>
       </Row>
-      <ProgressTrack label={goal.name} fraction={shareSaved(goal)} color={color} />
+      <ProgressTrack label={goal.name} fraction={shareSaved(goal)} color={colors.fills[goal.hue]} />
       <GoalStatus goal={goal} />
     </Panel>
   );

@@ -10,7 +10,7 @@ import { BudgetRow } from '../budgets/BudgetRow.jsx';
 import { Section } from '../Section.jsx';
 import { TransactionRow } from '../transactions/TransactionRow.jsx';
 
-const SHOWN = 4;
+const SHOWN = 3;
 
 export function HomeBudgets({ lines, catalogue }) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function HomeBudgets({ lines, catalogue }) {
   );
 }
 
-export function HomeBills({ dues, catalogue }) {
+export function HomeBills({ dues }) {
   const { t } = useTranslation();
   const screens = useScreens();
   return (
@@ -49,7 +49,6 @@ export function HomeBills({ dues, catalogue }) {
       title={t('spending.home.upcomingBills')}
       action={dues.length > 0 && seeAll(t, 'spending.home.allBills', () => screens.open('Bills'))}
       dues={dues.slice(0, SHOWN)}
-      catalogue={catalogue}
       blank={
         <ListRow
           icon={CalendarClock}

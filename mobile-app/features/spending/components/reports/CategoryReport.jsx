@@ -9,40 +9,30 @@ import { useMoney } from '../../hooks/useMoney.js';
 import { MoneyRow } from '../MoneyRow.jsx';
 import { RingWithFigure } from '../RingWithFigure.jsx';
 
-export function CategoryRing({ byCategory, spentMinor, catalogue }) {
-  const { t } = useTranslation();
-  const money = useMoney(catalogue.currency);
-  const lookOf = useCategoryLook(catalogue);
-  const slices = byCategory.map(({ key, minor }) => ({
-    key,
-    label: lookOf(key).name,
-    color: lookOf(key).color,
-    value: minor,
-    text: money.exact(minor),
-  }));
-  return (
-    <Panel style={styles.ring}>
-      <RingWithFigure
-        label={t('spending.reports.byCategory')}
-        slices={slices}
-        figure={{ label: t('spending.reports.spent'), value: money.exact(spentMinor) }}
-      />
-    </Panel>
-  );
-}
-
-export function CategoryReport(report) {
-  const { byCategory, period, catalogue } = report;
+export function CategoryReport({ byCategory, spentMinor, period, catalogue }) {
   const { t } = useTranslation();
   const screens = useScreens();
   const formats = useFormats();
   const money = useMoney(catalogue.currency);
   const lookOf = useCategoryLook(catalogue);
+  const openList = (categoryId) => screens.open('Transactions', { filter: { categoryId, period } });
+
+  const slices = byCategory.map(({ key, minor }) => ({
+    key,
+    label: lookOf(key).name,
+    color: lookOf(key).fill,
+    value: minor,
+    text: money.exact(minor),
+  }));
+  const total = { label: t('spending.reports.spent'), value: money.exact(spentMinor) };
   // A category that was refunded more than it took has no slice.
   const drawnMinor = sumBy(byCategory, ({ minor }) => Math.max(0, minor));
+
   return (
     <>
-      <CategoryRing {...report} />
+      <Panel onPress={openList} style={styles.ring}>
+        <RingWithFigure label={t('spending.reports.byCategory')} slices={slices} figure={total} />
+      </Panel>
       <RowGroup>
         {byCategory.map(({ key, minor, visits }) => (
           <MoneyRow
@@ -52,7 +42,7 @@ export function CategoryReport(report) {
             detail={t('spending.reports.payments', { count: visits })}
             amount={money.exact(minor)}
             aside={minor > 0 && formats.percent(minor / drawnMinor)}
-            onPress={() => screens.open('Transactions', { filter: { categoryId: key, period } })}
+            onPress={() => openList(key)}
           />
         ))}
       </RowGroup>

@@ -28,7 +28,7 @@ export function MerchantReport({ byMerchant, period, catalogue }) {
           onPress={() => screens.open('Merchant', { merchant, lastMonth: period.to })}
           style={styles.row}
         >
-          <ProgressTrack label={merchant} fraction={minor / byMerchant[0].minor} color={lookOf(categoryId).color} />
+          <ProgressTrack label={merchant} fraction={minor / byMerchant[0].minor} color={lookOf(categoryId).fill} />
         </MoneyRow>
       ))}
       {moreRow}
