@@ -1,40 +1,46 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { useDialogs, useFormats, useScreens, useVault } from '../../../hooks/index.js';
-import { isBlankDoc } from '../../../utils/richText/index.js';
+import { useAction, useDevice, useDialogs, useFormats, useScreens, useVault } from '../../../hooks/index.js';
+import { shareText } from '../../../services/shareText.js';
+import { isBlankDoc, markdownOf } from '../../../utils/richText/index.js';
 import { useSaveAsTemplate } from '../../templates/index.js';
 import { useMoveToTrash } from '../../trash/index.js';
-import { bodyFields } from '../model/index.js';
+import { previewOf } from '../model/preview.js';
 
 /** Gives `openMenu()`, for the editor's header. */
-export function useEditorMenu({ entry, draft, flush }) {
+export function useEditorMenu({ entry: { id, day }, draft, flush }) {
   const { t } = useTranslation();
+  const { files } = useDevice();
   const formats = useFormats();
   const vault = useVault();
+  const act = useAction();
   const dialogs = useDialogs();
   const screens = useScreens();
   const trash = useMoveToTrash();
   const saveAsTemplate = useSaveAsTemplate();
 
+  const keepAsTemplate = () => saveAsTemplate(draft.body(), previewOf(draft.body()).title);
+  const share = () =>
+    act(() => shareText(files, { name: `${day}.md`, mimeType: 'text/markdown', text: markdownOf(draft.body()) }));
+
   async function remove() {
     if (!(await flush())) return;
-    const isGone = !(await vault.get('entry', entry.id)) || (await trash('entry', entry.id)).ok;
+    const isGone = !(await vault.get('entry', id)) || (await trash('entry', id)).ok;
     if (isGone) screens.close();
   }
 
-  return () =>
-    dialogs.menu({
-      title: formats.day(entry.day, 'longWithYear'),
+  return function openMenu() {
+    const disabled = isBlankDoc(draft.body());
+    return dialogs.menu({
+      title: formats.day(day, 'longWithYear'),
       actions: [
-        {
-          label: t('templates.saveEntry'),
-          icon: LayoutTemplate,
-          disabled: isBlankDoc(draft.body()),
-          onPress: () => saveAsTemplate(draft.body(), bodyFields(draft.body()).preview.title),
-        },
+        { label: t('templates.saveEntry'), icon: LayoutTemplate, disabled, onPress: keepAsTemplate },
+        { label: t('journal.editor.share'), icon: Share, disabled, onPress: share },
         { label: t('journal.delete'), icon: Trash, danger: true, onPress: remove },
       ],
     });
+  };
 }

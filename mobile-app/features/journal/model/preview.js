@@ -8,7 +8,8 @@ const ENDS_IN_PUNCTUATION = /[.,:;!?…”。、！？]$/;
 const shortened = (text, length) =>
   text.length <= length ? text : `${text.slice(0, length).replace(/[\ud800-\udbff]$/, '')}…`;
 
-const runTogether = (lines) =>
+/** Lines as one, with a dot after those that would otherwise run into the next. */
+export const runTogether = (lines) =>
   lines
     .map((line, index) => (index === lines.length - 1 || ENDS_IN_PUNCTUATION.test(line) ? line : `${line} ·`))
     .join(' ');

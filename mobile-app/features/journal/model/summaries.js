@@ -3,6 +3,7 @@ import { totalSeconds } from '../../memos/model/index.js';
 import { coverOf } from '../../photos/model/index.js';
 import { MOODS, overallMood } from './moods.js';
 
+// Enough for a year whose photos all come from one month.
 const COVERS_KEPT = 6;
 
 /**

@@ -4,6 +4,7 @@ import { monthOf } from '../../../utils/dates/index.js';
 import { loadPlaces } from '../../places/services/index.js';
 import { loadTags } from '../../tags/services/index.js';
 import { firstLineOf, isNarrowed, newestFirst, NO_FILTERS, passesFilters, searchableTextOf } from '../model/index.js';
+import { runTogether } from '../model/preview.js';
 import { loadMonth } from './entries.js';
 
 const sortedMonths = new WeakMap();
@@ -86,7 +87,8 @@ export async function loadCalendarMonth(vault, month, filters) {
 export function entrySnippet(entry, matcher) {
   const text = searchableTextOf(entry).trim();
   const { title } = entry.preview;
-  return matcher.snippet(text.startsWith(title) ? text.slice(title.length) : text);
+  const rest = text.startsWith(title) ? text.slice(title.length) : text;
+  return matcher.snippet(runTogether(rest.trim().split(/\s*\n/)));
 }
 
 /** For the search in the drawer. */

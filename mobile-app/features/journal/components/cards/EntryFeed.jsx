@@ -1,37 +1,71 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
-import { PageList, SectionTitle } from '../../../../components/index.js';
-import { space } from '../../../../constants/theme.js';
+import { AppText, PageList, SectionTitle } from '../../../../components/index.js';
+import { makeStyles, useLatest } from '../../../../hooks/index.js';
 import { groupBy } from '../../../../utils/collections.js';
 import { EntryCard } from './EntryCard.jsx';
+
+const AT_ONCE = { minimumViewTime: 0 };
 
 /**
  * A long list of cards under headings. `sectionOf(entry)` gives the key of its section, and must
  * keep its identity; `headingOf(key)` gives SectionTitle's props. The rest are PageList's.
  */
 export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) {
+  const styles = useStyles();
+  const sections = useMemo(() => groupBy(entries, sectionOf), [entries, sectionOf]);
   const items = useMemo(
-    () => [...groupBy(entries, sectionOf)].flatMap(([section, inSection]) => [{ id: section, section }, ...inSection]),
-    [entries, sectionOf],
+    () => [...sections].flatMap(([section, inSection]) => [{ id: section, section }, ...inSection]),
+    [sections],
   );
+
+  // Cards give only the day of the month, so a heading that has scrolled away floats above them.
+  const [passed, setPassed] = useState(null);
+  const noteTop = useLatest(({ viewableItems: [top] }) => setPassed(top?.item?.day && sectionOf(top.item)));
+
   const renderItem = ({ item }) => (
     <View style={item.section ? styles.heading : styles.card}>
       {item.section ? <SectionTitle {...headingOf(item.section)} /> : <EntryCard entry={item} matcher={matcher} />}
     </View>
   );
   return (
-    <PageList
-      data={items}
-      keyExtractor={({ id }) => id}
-      getItemType={({ section }) => (section ? 'heading' : 'card')}
-      renderItem={renderItem}
-      {...props}
-    />
+    <View style={styles.feed}>
+      <PageList
+        data={items}
+        keyExtractor={({ id }) => id}
+        getItemType={({ section }) => (section ? 'heading' : 'card')}
+        renderItem={renderItem}
+        viewabilityConfig={AT_ONCE}
+        onViewableItemsChanged={noteTop}
+        {...props}
+      />
+      {sections.has(passed) && (
+        <View aria-hidden style={styles.floating}>
+          <AppText variant="badge" tone="accent">
+            {headingOf(passed).title}
+          </AppText>
+        </View>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+  feed: { flex: 1 },
   heading: { paddingTop: space.sm, paddingBottom: 10 },
   card: { paddingBottom: 10 },
-});
+  floating: {
+    position: 'absolute',
+    top: space.xs,
+    alignSelf: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.tintStrong,
+    backgroundColor: colors.tint,
+    pointerEvents: 'none',
+    ...shadow.md,
+  },
+}));
