@@ -25,6 +25,7 @@ async function tourFinding(page, scene) {
   await scene('list');
   await button(page, /^They want a lawn/).evaluate((card) => card.scrollIntoView({ block: 'center' }));
   await scene('cards');
+  await field(page, 'Search your journal').evaluate((input) => input.scrollIntoView({ block: 'end' }));
   await field(page, 'Search your journal').fill('theo');
   await shown(page, /entries found/).waitFor();
   await scene('search');

@@ -1,0 +1,56 @@
+import { button, expect, field, openFromDrawer, option, sheet, shown, tap, test } from './support/index.js';
+import { entryText, openJournal } from './support/journal.js';
+
+test.beforeEach(({ page }) => openJournal(page, { sample: 'week' }));
+
+test('search ignores accents and reads Japanese, and filters carry over to the calendar', async ({ page }) => {
+  const search = field(page, 'Search your journal');
+  await search.fill('CAFE');
+  await expect(shown(page, '1 entry found')).toBeVisible();
+  await expect(shown(page, 'café')).toBeVisible();
+  await search.fill('芳寺');
+  await expect(button(page, /^Homework for Kyoto/)).toBeVisible();
+  await search.fill('zeppelin');
+  await tap(page, 'Show all entries');
+
+  await tap(page, 'Filters');
+  await tap(sheet(page), 'With memos');
+  await tap(page, 'Done');
+  await expect(shown(page, '2 entries found')).toBeVisible();
+  await option(page, 'Calendar').click();
+  await tap(page, /^Tuesday, March 9, 2027, 1 entry/);
+  await expect(button(page, /^The tiles came/)).toBeVisible();
+  await expect(button(page, 'Monday, March 8, 2027')).toBeVisible();
+  await tap(page, 'Remove With memos');
+  await expect(button(page, /^Monday, March 8, 2027, 2 entries/)).toBeVisible();
+});
+
+test('the list scrolls back to the first entry, and an entry leads to the next', async ({ page }) => {
+  const oldest = button(page, /^My name on a door/);
+  await button(page, /^Eight miles/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(oldest).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await oldest.click();
+  await tap(page, 'Later entry');
+  await expect(entryText(page)).toContainText('Juniper came home');
+});
+
+test('On this day gathers earlier years', async ({ page }) => {
+  await tap(page, 'On this day: 2 entries');
+  await expect(shown(page, '3 years ago')).toBeVisible();
+  await expect(button(page, /^Juniper came home/)).toBeVisible();
+  await tap(page, 'The day after');
+  await expect(shown(page, 'Nothing from this date yet')).toBeVisible();
+});
+
+test('Year in Review sums up any year, and leads to its months', async ({ page }) => {
+  await openFromDrawer(page, 'Year in Review');
+  await expect(shown(page, '9 entries')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Longest streak: 6 days' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Voice memos: 2 min' })).toBeVisible();
+  await tap(page, 'Previous year');
+  await tap(page, 'March: 1 day written');
+  await expect(button(page, /^Juniper came home/)).toBeVisible();
+});
