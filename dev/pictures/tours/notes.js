@@ -1,4 +1,5 @@
 import { button, field, openApp, openTab, option, sheet, shown, tap } from '../../browser/driver.js';
+import { editInTwoPlaces } from '../../browser/noteConflict.js';
 
 const LONG_TITLE = 'Everything to ask the nursery about bare-root fruit trees before the end of winter';
 
@@ -8,6 +9,10 @@ async function library(page, scene) {
   await field(page, 'Search notes').fill('garden');
   await shown(page, '2 notes found').waitFor();
   await scene('search');
+  await visit(page, 'Kyoto in spring', async () => {
+    await shown(page, '1 of 2').waitFor();
+    await scene('find');
+  });
   await tap(page, 'Clear');
   await tap(page, 'Folders');
   await button(page, 'More for Work').waitFor();
@@ -51,7 +56,9 @@ async function visit(page, title, look) {
 
 async function blocks(page, scene) {
   await visit(page, 'Kitchen renovation', async () => {
+    await tap(page, 'All tools');
     await scene('checklist');
+    await tap(page, 'All tools');
     await shown(page, 'Delgado').click();
     await scene('table');
   });
@@ -66,6 +73,15 @@ async function blocks(page, scene) {
     await tap(page, 'Back');
     await button(page, 'Edit drawing').waitFor();
   });
+}
+
+async function conflict(page, scene) {
+  await editInTwoPlaces(page);
+  await scene('conflict-notice');
+  await tap(page, 'Review');
+  await button(page, 'Discard').waitFor();
+  await scene('conflict');
+  await tap(page, 'Discard');
 }
 
 async function history(page, scene) {
@@ -97,5 +113,5 @@ export default async function tour(page, scene) {
   await scene('empty');
   await openApp(page, { sample: 'week', only: 'notes' });
   await openTab(page, 'Notes');
-  for (const part of [library, writing, blocks, history]) await part(page, scene);
+  for (const part of [library, writing, blocks, conflict, history]) await part(page, scene);
 }

@@ -8,6 +8,7 @@ import { useLatest } from '../../hooks/useLatest.js';
 import { createBridge } from './bridge.js';
 import { EditorHost } from './EditorHost.jsx';
 import { EditorBars } from './toolbar/EditorBars.jsx';
+import { FindBar } from './toolbar/FindBar.jsx';
 import { useCaretInView } from './useCaretInView.js';
 
 /**
@@ -18,6 +19,7 @@ import { useCaretInView } from './useCaretInView.js';
  * @param {object} props
  * @param {{ key: string, icon: any, label: string, onPress: Function }[]} [props.tools] They lead the toolbar.
  * @param {Object<string, string>} [props.placeholderLabels] What each template placeholder is called.
+ * @param {string} [props.sought] A search to show the matches of at first.
  * @param {object} [props.wikilinks] Turns `[[` on. `titles` holds each linked note's title by id, or null
  *   for a deleted one, and `renderSuggestions(query)` draws what shows above the toolbar.
  * @param {(event: object) => void} [props.onEvent] Hears of wikilinks and drawings: see web/nodes/.
@@ -26,6 +28,7 @@ export function RichTextEditor({
   ref,
   initialDoc,
   autoFocus,
+  sought = null,
   header,
   footer,
   tools,
@@ -36,10 +39,12 @@ export function RichTextEditor({
 }) {
   const [bridge] = useState(() => createBridge(initialDoc));
   const { scrollProps, textProps, scrollToLine } = useCaretInView(bridge);
+  const [findQuery, setFindQuery] = useState(sought);
   const isInFront = useIsFocused();
   const isCovered = useIsAnySheetOpen() || !isInFront;
 
-  const hear = useLatest(({ patch, event }) => {
+  const hear = useLatest(({ patch, event, status }) => {
+    if (status?.isFocused) setFindQuery(null);
     if (patch) onChange?.(bridge.getDoc());
     if (event) onEvent?.(event);
   });
@@ -48,7 +53,20 @@ export function RichTextEditor({
   useEffect(() => {
     if (autoFocus) bridge.focus();
   }, [bridge, autoFocus]);
-  useImperativeHandle(ref, () => handleOf(bridge, scrollToLine), [bridge, scrollToLine]);
+  useImperativeHandle(ref, () => ({ ...handleOf(bridge, scrollToLine), find: () => setFindQuery('') }), [
+    bridge,
+    scrollToLine,
+  ]);
+
+  const findBar = findQuery !== null && (
+    <FindBar
+      bridge={bridge}
+      firstQuery={findQuery}
+      autoFocus={findQuery === '' && !isCovered}
+      scrollToLine={scrollToLine}
+      onClose={() => setFindQuery(null)}
+    />
+  );
 
   return (
     <>
@@ -60,7 +78,7 @@ export function RichTextEditor({
         {footer && <View style={styles.beside}>{footer}</View>}
         <Pressable aria-hidden tabIndex={-1} onPress={() => bridge.focus('end')} style={styles.rest} />
       </ScrollView>
-      <EditorBars bridge={bridge} tools={tools} renderSuggestions={wikilinks?.renderSuggestions} />
+      <EditorBars bridge={bridge} tools={tools} findBar={findBar} renderSuggestions={wikilinks?.renderSuggestions} />
     </>
   );
 }

@@ -14,12 +14,12 @@ const labelled = { icon: NoteIcon, labelKey: 'common.tabs.notes' };
 
 async function find(vault, query, { limit }) {
   const { notes } = await findNotes(vault, query, { limit });
-  return notes.map(({ id, title, excerpt, snippet, editedAt }) => ({
+  return notes.map(({ id, title, snippet, sought, editedAt }) => ({
     id,
-    title: title || excerpt || snippet.text,
+    title: title || snippet.text,
     snippet,
     day: localDay(new Date(editedAt)),
-    open: { screen: 'NoteEditor', params: { id } },
+    open: { screen: 'NoteEditor', params: { id, sought } },
   }));
 }
 

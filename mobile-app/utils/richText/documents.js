@@ -25,6 +25,8 @@ const isNode = (node, depth) =>
   depth < DEEPEST &&
   typeof node?.type === 'string' &&
   (node.type !== 'text' || typeof node.text === 'string') &&
+  (node.type !== 'wikilink' || typeof node.attrs?.title === 'string') &&
+  (node.type !== 'placeholder' || typeof node.attrs?.name === 'string') &&
   isListOf(node.marks, (mark) => typeof mark?.type === 'string') &&
   isListOf(node.content, (child) => isNode(child, depth + 1));
 

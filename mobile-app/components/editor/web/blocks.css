@@ -146,7 +146,10 @@
 .rich-text pre code {
   display: block;
   padding: 0;
+  overflow-x: auto;
+  border-radius: 0;
   background: none;
+  white-space: pre;
 }
 
 .rich-text :is(.hljs-comment, .hljs-meta) {

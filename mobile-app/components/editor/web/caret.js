@@ -9,13 +9,14 @@ export function caretAt(view, position) {
   return { top: Math.round(top - origin), bottom: Math.round(bottom - origin) };
 }
 
-/** Brings the caret's cell into view in a wide table. Scrolling up and down is the app's job. */
-export function revealSideways(view) {
-  const { node } = view.domAtPos(view.state.selection.head);
-  const cell = (node.closest ? node : node.parentElement).closest('td, th');
-  if (cell) {
-    const frame = cell.closest('.tableWrapper');
-    const [inner, outer] = [cell, frame].map((element) => element.getBoundingClientRect());
+/** Brings a position into view in a wide table or line of code. Scrolling up and down is the app's job. */
+export function revealSideways(view, position = view.state.selection.head) {
+  const { node } = view.domAtPos(position);
+  const element = node.closest ? node : node.parentElement;
+  const frame = element.closest('.tableWrapper, pre code');
+  if (frame) {
+    const inner = element.closest('td, th')?.getBoundingClientRect() ?? view.coordsAtPos(position);
+    const outer = frame.getBoundingClientRect();
     frame.scrollLeft += Math.min(
       Math.max(0, inner.right + SIDE_ROOM - outer.right),
       inner.left - SIDE_ROOM - outer.left,

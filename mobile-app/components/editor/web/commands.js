@@ -3,9 +3,11 @@ import { closeHistory, undoDepth } from '@tiptap/pm/history';
 import { Selection } from '@tiptap/pm/state';
 
 import { caretAt, firstBlankOrEnd } from './caret.js';
+import { find } from './find.js';
 import { LIST_STEPS } from './listSteps.js';
 import { WIKILINK_COMMANDS } from './nodes/wikilink.js';
 import { readDoc } from './readDoc.js';
+import { TABLE_STEPS } from './tableSteps.js';
 
 const FORMATS = {
   bold: (chain) => chain.toggleBold(),
@@ -25,18 +27,10 @@ const FORMATS = {
 
 const STEPS = {
   ...LIST_STEPS,
+  ...TABLE_STEPS,
   unlink: (chain) => chain.unsetLink(),
   indentCode: (chain) => chain.command(({ tr }) => Boolean(tr.insertText('  ', tr.selection.from))),
   leaveCode: (chain) => chain.exitCode(),
-  addRow: (chain) => chain.addRowAfter(),
-  addRowAbove: (chain) => chain.addRowBefore(),
-  addColumn: (chain) => chain.addColumnAfter(),
-  addColumnBefore: (chain) => chain.addColumnBefore(),
-  removeRow: (chain) => chain.deleteRow(),
-  removeColumn: (chain) => chain.deleteColumn(),
-  nextCell: (chain, can) => (can.goToNextCell() ? chain : chain.addRowAfter()).goToNextCell(),
-  headerRow: (chain) => chain.toggleHeaderRow(),
-  removeTable: (chain) => chain.deleteTable(),
 };
 
 /** Keeps an edit apart, in the undo history, from the typing on either side of it. */
@@ -100,6 +94,7 @@ function focus(editor, place) {
 export const COMMANDS = {
   ...WIKILINK_COMMANDS,
   focus,
+  find,
   headingTop: ({ state, view }, index) =>
     caretAt(view, findChildren(state.doc, ({ type }) => type.name === 'heading')[index].pos + 1).top,
   echo: () => null,

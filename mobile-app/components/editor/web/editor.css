@@ -131,6 +131,16 @@ body {
   white-space: nowrap;
 }
 
+.rich-text .match {
+  border-radius: 3px;
+  color: var(--text);
+  background: var(--selection);
+}
+
+.rich-text .match.current {
+  outline: 2px solid var(--accent);
+}
+
 .rich-text .ProseMirror-selectednode {
   outline: 2px solid var(--accent);
 }

@@ -5,6 +5,7 @@ import { StarterKit } from '@tiptap/starter-kit';
 
 import { safeAddress } from '../../../utils/richText/index.js';
 import { CodeColours } from './codeColours.js';
+import { Matches } from './find.js';
 import { inkNode } from './nodes/ink.js';
 import { placeholderNode } from './nodes/placeholder.js';
 import { taskItemNode } from './nodes/taskItem.js';
@@ -39,6 +40,7 @@ export const extensionsFor = (page) => [
   TaskList,
   Highlight,
   CodeColours,
+  Matches,
   taskItemNode(page),
   placeholderNode(page),
   wikilinkNode(page),

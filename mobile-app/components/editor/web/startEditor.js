@@ -76,7 +76,7 @@ export function startEditor({ element, doc, settings, report }) {
       handleClick: (view, position) => void report({ caret: caretAt(view, position) }),
     },
   });
-  editor.view.dispatch(editor.state.tr.setSelection(firstBlankOrEnd(editor.state.doc)));
+  editor.view.dispatch(editor.state.tr.setSelection(firstBlankOrEnd(editor.state.doc)).setMeta('addToHistory', false));
   reportChanges(editor, report);
 
   return {

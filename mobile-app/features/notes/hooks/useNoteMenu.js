@@ -1,5 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
+import TextSearch from 'lucide-react-native/icons/text-search';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs, useFormats, useScreens } from '../../../hooks/index.js';
@@ -43,6 +44,7 @@ export function useNoteMenu({ editor, draft, help }) {
       message: [t('notes.words', { count, number: formats.number(count) }), help.allowance].filter(Boolean).join(' · '),
       actions: [
         ...help.actionsFor(selection),
+        { label: t('notes.find'), icon: TextSearch, onPress: () => editor.current.find() },
         headings.length >= HEADINGS_FOR_CONTENTS && {
           label: t('notes.contents'),
           icon: TableOfContents,

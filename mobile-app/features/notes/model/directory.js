@@ -2,7 +2,7 @@ import { LIVE } from '../../../services/vault/index.js';
 import { sortBy } from '../../../utils/collections.js';
 import { foldText } from '../../../utils/foldText.js';
 import { nameKey, tidyName } from '../../../utils/names.js';
-import { freeName, withDistinctTitles } from './titles.js';
+import { freeName, oldestFirst, withDistinctTitles } from './titles.js';
 
 // An autosave changes one bucket. The others keep their identity, and so are not read again.
 const readBuckets = new WeakMap();
@@ -44,8 +44,10 @@ export function createNoteDirectory(listings, tree) {
     titleOf: (id) => get(id)?.title,
 
     /** What a note may be called in a folder: the title, with a suffix if another note there has it. */
-    freeTitle: ({ id, title, folderId }) =>
-      freeName(title, (key) => withKey(key).some((other) => other.id !== id && isIn(other, folderId))),
+    freeTitle({ id, title, folderId }) {
+      const inFolder = (key) => withKey(key).filter((note) => isIn(note, folderId));
+      return freeName(title, (key) => ![undefined, id].includes(oldestFirst(inFolder(key))[0]?.id));
+    },
 
     /** The note that `[[title]]` means: the one in this folder, or else the latest. */
     titled: (title, folderId) => sortBy(withKey(nameKey(title)), (note) => !isIn(note, folderId), newestFirst)[0],

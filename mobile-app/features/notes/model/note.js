@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { searchWords } from '../../../services/search/index.js';
@@ -22,8 +21,7 @@ const shelvesOf = (notes) =>
     tagIds: [...new Set(held.flatMap(({ tagIds }) => tagIds))],
   }));
 
-function keepLoser({ id, title, body, updatedAt }, winner) {
-  if (title === winner?.title && isEqual(body, winner.body)) return null;
+function keepLoser({ id, title, body, updatedAt }) {
   const fields = { noteId: id, reason: 'conflict', title, body, savedAt: updatedAt, words: wordCount(body) };
   return { type: 'noteVersion', fields };
 }
@@ -53,6 +51,7 @@ export const noteType = defineRecordType(
       preview: (note) => note.preview,
       words: (note) => searchWords(note.title, plainTextOf(note.body)),
     },
+    incidentalFields: ['folderId', 'tagIds', 'pinned', 'editedAt', 'trashedAt'],
     keepLoser,
   }),
 );

@@ -4,6 +4,7 @@ import { sumBy } from '../../../utils/collections.js';
 import { docFromMarkdown, markdownOf, plainTextOf } from '../../../utils/richText/index.js';
 
 const ATOMS = new Set(['hardBreak', 'wikilink', 'placeholder', 'ink', 'horizontalRule']);
+const HELD_MARKS = ['link', 'code'];
 const HAS_WORDS = /\p{L}{2}/u;
 
 /** How many of the editor's positions a node takes up. */
@@ -24,8 +25,7 @@ function slice(nodes, from, to = Infinity) {
 }
 
 const lineOf = (content) => ({ type: 'doc', content: [{ type: 'paragraph', content }] });
-const isUntouchable = ({ type, marks }) =>
-  type !== 'text' || marks?.some((mark) => ['link', 'code'].includes(mark.type));
+const isUntouchable = ({ type, marks }) => type !== 'text' || marks?.some((mark) => HELD_MARKS.includes(mark.type));
 const isMarked = (node) => isUntouchable(node) || node.marks?.length > 0;
 const markersIn = (nodes) => plainTextOf(lineOf(nodes)).match(/[*{}`]|~~|==/g)?.length ?? 0;
 
@@ -47,7 +47,7 @@ function decode({ nodes, held }, answer) {
 
   const content = line.content.slice(1).map(({ marks = [], ...node }) => {
     if (node.type === 'placeholder') return held[node.attrs.name - 1];
-    const kept = marks.filter(({ type }) => type !== 'link');
+    const kept = marks.filter(({ type }) => !HELD_MARKS.includes(type));
     return kept.length > 0 ? { ...node, marks: kept } : node;
   });
   return markersIn(content) > markersIn(nodes) ? null : content;

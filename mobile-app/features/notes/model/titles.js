@@ -11,6 +11,13 @@ export function freeName(wanted, isTaken) {
   return `${stem} (${number})`;
 }
 
+export const oldestFirst = (notes) =>
+  sortBy(
+    notes,
+    ({ createdAt }) => createdAt,
+    ({ id }) => id,
+  );
+
 /** Two phones can each give a folder's note the same title. The later notes then show with a suffix. */
 export function withDistinctTitles(notes, tree) {
   const placeOf = (note, key) => `${tree.resolve(note.folderId)}/${key}`;
@@ -20,11 +27,7 @@ export function withDistinctTitles(notes, tree) {
   );
   const shownTitles = new Map();
   for (const twins of [...places.values()].filter(({ length }) => length > 1)) {
-    for (const note of sortBy(
-      twins,
-      ({ createdAt }) => createdAt,
-      ({ id }) => id,
-    ).slice(1)) {
+    for (const note of oldestFirst(twins).slice(1)) {
       const title = freeName(note.title, (key) => places.has(placeOf(note, key)));
       places.set(placeOf(note, nameKey(title)), [note]);
       shownTitles.set(note.id, title);

@@ -7,12 +7,12 @@ import { useScreens, useVaultSnapshot } from '../../../hooks/index.js';
 import { NotePage } from '../components/editor/NotePage.jsx';
 import { useNoteDraft } from '../hooks/useNoteDraft.js';
 
-/** Opens the note `id`, or begins one with a `folderId` and `tagIds`. */
+/** Opens the note `id`, at the matches of a search that was `sought`, or begins one with a `folderId` and `tagIds`. */
 export function NoteScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const query = useVaultSnapshot((vault) => (params.id ? vault.get('note', params.id) : null));
   const opened = params.id ? query.data : params;
-  if (opened && !opened.trashedAt) return <OpenNote opened={opened} />;
+  if (opened && !opened.trashedAt) return <OpenNote opened={opened} sought={params.sought} />;
   return (
     <Page title={t('notes.note')}>
       <Loaded query={query}>{() => <DeletedNote />}</Loaded>
@@ -20,14 +20,12 @@ export function NoteScreen({ route: { params = {} } }) {
   );
 }
 
-function OpenNote({ opened }) {
+function OpenNote({ opened, sought }) {
   const { t } = useTranslation();
   const editor = useRef(null);
   const draft = useNoteDraft(opened, editor);
-  if (!draft.isDeleted)
-    return (
-      <NotePage key={draft.generation} editor={editor} draft={draft} isNew={!opened.id && draft.generation === 0} />
-    );
+  const atFirst = draft.generation === 0 && { isNew: !opened.id, sought };
+  if (!draft.isDeleted) return <NotePage key={draft.generation} editor={editor} draft={draft} {...atFirst} />;
   return (
     <Page title={t('notes.note')}>
       <DeletedNote />

@@ -58,7 +58,10 @@ export function warmNoteSearch(vault) {
   loadDirectory(vault).catch(() => {});
 }
 
-/** @returns {Promise<NotePage>} Matches in the title come first. Each note has a `snippet` and `titleRanges`. */
+/**
+ * Matches in the title come first. Each note has a `snippet` and `titleRanges`, and the query as `sought` if its text has it.
+ * @returns {Promise<NotePage>}
+ */
 export async function findNotes(vault, query, { limit, ...scope }) {
   const matcher = createMatcher(query);
   const [ids, { directory, isWanted }] = await Promise.all([findIds(vault, 'note', matcher), loadScope(vault, scope)]);
@@ -81,11 +84,16 @@ export async function findNotes(vault, query, { limit, ...scope }) {
     'note',
     best.map(({ id }) => id),
   );
-  const notes = withDistinctTitles(opened, directory.tree).map(({ body, ...note }) => ({
-    ...note,
-    excerpt: excerptOf(note.preview, directory.titleOf),
-    titleRanges: matcher.ranges(note.title),
-    snippet: matcher.snippet(plainTextOf(note.links.length > 0 ? withCurrentTitles(body, directory.titleOf) : body)),
-  }));
+  const notes = withDistinctTitles(opened, directory.tree).map(({ body, ...note }) => {
+    const snippet = matcher.snippet(
+      plainTextOf(note.links.length > 0 ? withCurrentTitles(body, directory.titleOf) : body),
+    );
+    return {
+      ...note,
+      snippet,
+      titleRanges: matcher.ranges(note.title),
+      sought: snippet.ranges.length > 0 ? query : undefined,
+    };
+  });
   return { notes, total: matches.length };
 }

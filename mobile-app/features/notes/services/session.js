@@ -27,7 +27,9 @@ export function createNoteSession({ vault, clock }, opened) {
   let isWriting = false;
 
   async function changesIn(wanted) {
-    const changes = Object.fromEntries(Object.entries(wanted).filter(([name, value]) => value !== savedDraft[name]));
+    const changes = Object.fromEntries(
+      Object.entries(wanted).filter(([name, value]) => !isEqual(value, savedDraft[name])),
+    );
     if ('title' in changes || 'folderId' in changes)
       changes.title = (await loadDirectory(vault)).freeTitle({ ...wanted, id });
     return changes;
@@ -67,8 +69,8 @@ export function createNoteSession({ vault, clock }, opened) {
       const wanted = draft;
       if (wanted === savedDraft || (!isStored && isBlankNote(wanted))) return;
       const changes = await changesIn(wanted);
-      const { result } = await vault.write((transaction) => store(transaction, changes));
-      base = { ...base, ...Object.fromEntries(Object.keys(changes).map((name) => [name, result[name]])) };
+      await vault.write((transaction) => store(transaction, changes));
+      base = { ...base, ...changes };
       savedDraft = wanted;
       isStored = true;
       isWriting ||= 'body' in changes;

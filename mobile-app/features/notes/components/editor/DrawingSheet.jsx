@@ -1,4 +1,5 @@
 import Redo from 'lucide-react-native/icons/redo-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,12 @@ function Pad({ strokes, onChange, onDone }) {
       <Row>
         <IconButton icon={Undo} label={t('notes.drawing.undo')} disabled={!history.canUndo} onPress={history.undo} />
         <IconButton icon={Redo} label={t('notes.drawing.redo')} disabled={!history.canRedo} onPress={history.redo} />
+        <IconButton
+          icon={Trash}
+          label={t('notes.drawing.clear')}
+          disabled={history.value.length === 0}
+          onPress={() => history.set([])}
+        />
         <Column grow>
           <ActionButton label={t('common.done')} onPress={onDone} />
         </Column>

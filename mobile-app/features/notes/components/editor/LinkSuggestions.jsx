@@ -46,7 +46,7 @@ export function LinkSuggestions({ query, directory, noteId, onChoose }) {
 function Choice({ icon, label, detail, tone, ...props }) {
   const styles = useStyles();
   return (
-    <Tappable wide role="menuitem" style={styles.choice} {...props}>
+    <Tappable wide role="menuitem" style={[styles.choice, tone && styles.stressed]} {...props}>
       <Glyph icon={icon} size={18} tone={tone} />
       <Column gap="none" grow>
         <AppText variant="label" tone={tone} numberOfLines={1}>
@@ -62,10 +62,11 @@ function Choice({ icon, label, detail, tone, ...props }) {
   );
 }
 
-const useStyles = makeStyles(({ radius, shadow, sizes, space }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow, sizes, space }) => ({
   panel: { marginHorizontal: -space.sm, marginBottom: space.xs, borderRadius: radius.md + space.xs, ...shadow.lg },
   // Above a keyboard there is room for little, and half a row shows that the list scrolls.
   list: { maxHeight: sizes.touch * 3.5 },
+  stressed: { backgroundColor: colors.tint },
   choice: {
     minHeight: sizes.touch,
     flexDirection: 'row',

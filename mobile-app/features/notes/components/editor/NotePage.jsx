@@ -17,7 +17,7 @@ import { useWritingHelp } from '../../hooks/useWritingHelp.jsx';
 import { Backlinks } from './Backlinks.jsx';
 import { NoteHeading } from './NoteHeading.jsx';
 
-export function NotePage({ editor, draft, isNew }) {
+export function NotePage({ editor, draft, isNew, sought }) {
   const { t } = useTranslation();
   const act = useAction();
   const moments = useMomentWords();
@@ -62,6 +62,7 @@ export function NotePage({ editor, draft, isNew }) {
         initialDoc={draft.body}
         label={t('notes.text')}
         placeholder={t('notes.placeholder')}
+        sought={sought}
         tools={tools}
         wikilinks={wikilinks}
         onChange={draft.setBody}

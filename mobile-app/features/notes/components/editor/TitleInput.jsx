@@ -26,6 +26,8 @@ export function TitleInput({ value, autoFocus, onChange, onNext }) {
         multiline
         scrollEnabled={false}
         returnKeyType="next"
+        submitBehavior="submit"
+        // A browser knows only this older name for it.
         blurOnSubmit
         onSubmitEditing={onNext}
         style={[styles.words, styles.input]}

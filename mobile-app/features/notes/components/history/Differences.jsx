@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { makeStyles } from '../../../../hooks/index.js';
 import { compareDocs } from '../../model/index.js';
 
 const LINES_AT_ONCE = 120;
+const THIN_SPACE = '\u2009';
 
 /** Two documents as one text, in which what came is underlined and what went is struck through. */
 export function Differences({ before, after, addedLabel, removedLabel, sameLabel }) {
@@ -51,9 +52,10 @@ function Line({ pieces, labels }) {
   return (
     <AppText tone={spoken.length > 0 ? 'text' : 'secondary'} accessibilityHint={spoken.join('. ')}>
       {pieces.map(({ text, change }, index) => (
-        <Text key={index} style={styles[change]}>
-          {text}
-        </Text>
+        <Fragment key={index}>
+          {change && pieces[index - 1]?.change && THIN_SPACE}
+          <Text style={styles[change]}>{text}</Text>
+        </Fragment>
       ))}
     </AppText>
   );

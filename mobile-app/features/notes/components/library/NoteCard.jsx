@@ -35,7 +35,7 @@ export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames
         wide
         label={title}
         accessibilityHint={[snippet.text, progress, when, folder?.name].filter(Boolean).join('. ')}
-        onPress={() => screens.open('NoteEditor', { id: note.id })}
+        onPress={() => screens.open('NoteEditor', { id: note.id, sought: note.sought })}
         onLongPress={() => menu({ title, actions: Object.values(actions) })}
         style={styles.card}
       >
