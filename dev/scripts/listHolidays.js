@@ -8,6 +8,9 @@ import { groupBy, range } from '../../mobile-app/utils/collections.js';
 import { addDays, dayOf } from '../../mobile-app/utils/dates/index.js';
 import { projectPath } from './expo.js';
 
+// Many days off in these countries are a region's own.
+const WITH_REGIONS = ['AU', 'CA', 'CH', 'DE', 'ES', 'GB'];
+
 const DAY_MS = 86_400_000;
 const firstYear = new Date().getFullYear() - 1;
 const years = range(12).map((index) => firstYear + index);
@@ -31,19 +34,27 @@ function packDays(holidays) {
   return new Set(byYear).size === 1 ? byYear[0] : byYear.join(',');
 }
 
-function describeCountry(code) {
-  const calendar = new Holidays(code, { types: ['public'] });
-  const holidays = [firstYear - 1, ...years].flatMap((year) => calendar.getHolidays(year, 'en')).flatMap(daysOf);
+function holidaysOf(country, state) {
+  const calendar = new Holidays({ country, state }, { types: ['public'] });
+  const language = country === 'US' ? 'en-us' : 'en';
+  const holidays = [firstYear - 1, ...years].flatMap((year) => calendar.getHolidays(year, language)).flatMap(daysOf);
   const packed = [...groupBy(holidays, ({ name }) => name)].map(([name, days]) => [name, packDays(days)]);
-  return {
-    name: new Intl.DisplayNames('en', { type: 'region' }).of(code),
-    holidays: Object.fromEntries(packed.filter(([, days]) => days !== '')),
-  };
+  return Object.fromEntries(packed.filter(([, days]) => days !== ''));
 }
 
-const countries = Object.fromEntries(
-  Object.keys(new Holidays().getCountries()).map((code) => [code, describeCountry(code)]),
-);
+function calendarsOf(country) {
+  const name = new Intl.DisplayNames('en', { type: 'region' }).of(country);
+  const states = WITH_REGIONS.includes(country) ? Object.entries(new Holidays().getStates(country, 'en')) : [];
+  return [
+    [country, { name, holidays: holidaysOf(country) }],
+    ...states.map(([state, stateName]) => [
+      `${country}-${state}`,
+      { name: `${name} (${stateName})`, holidays: holidaysOf(country, state) },
+    ]),
+  ];
+}
+
+const countries = Object.fromEntries(Object.keys(new Holidays().getCountries()).flatMap(calendarsOf));
 writeFileSync(
   projectPath('mobile-app/features/holidays/holidays.generated.json'),
   `${JSON.stringify({ firstYear, countries })}\n`,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SelectRow } from '../../../components/index.js';
 import { useDevice } from '../../../hooks/index.js';
-import { sortByName } from '../../../utils/collections.js';
+import { sortBy, sortByName } from '../../../utils/collections.js';
 import { useHolidayCountry, useHolidayData } from '../hooks/useHolidays.js';
 
 export function HolidaySettings() {
@@ -14,13 +14,16 @@ export function HolidaySettings() {
   const data = useHolidayData();
 
   const options = useMemo(() => {
-    const all = Object.entries(data?.countries ?? {}).map(([value, { name }]) => ({ value, label: name }));
-    const suggested = all.filter(({ value }) => value === region);
-    return [
-      ...suggested.map((option) => ({ ...option, detail: t('holidays.suggested') })),
-      { value: null, label: t('common.none') },
-      ...sortByName(all, ({ label }) => label).filter((option) => !suggested.includes(option)),
-    ];
+    const all = Object.entries(data?.countries ?? {}).map(([value, { name }]) => ({
+      value,
+      label: name,
+      detail: value === region ? t('holidays.suggested') : undefined,
+    }));
+    const homeFirst = sortBy(
+      sortByName(all, ({ label }) => label),
+      ({ value }) => value.split('-')[0] !== region,
+    );
+    return [{ value: null, label: t('common.none') }, ...homeFirst];
   }, [data, region, t]);
 
   return (

@@ -1,6 +1,6 @@
 import { defineSetting } from '../../../services/settings/index.js';
 
-/** A country's code, or null for no holidays. Until the person chooses, the phone's region decides. */
+/** Such as "US" or "GB-SCT", or null for no holidays. Until the person chooses, the phone's region decides. */
 export const holidayCountrySetting = defineSetting('holidayCountry', undefined);
 
 const NONE = [];
