@@ -4,7 +4,7 @@ module.exports = {
   plugins: [
     // A plugin's changes are made after those of the plugins below it.
     './plugins/withoutPush.cjs',
-    ['expo-notifications', { icon: './assets/adaptiveIcon.png', color: palettes.light.primary }],
+    ['expo-notifications', { icon: './assets/notificationIcon.png', color: palettes.light.primary }],
     './plugins/withWidgetColors.cjs',
     '@bacons/apple-targets',
   ],

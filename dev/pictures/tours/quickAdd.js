@@ -1,4 +1,4 @@
-import { openApp, sheet, tap } from '../../browser/driver.js';
+import { openApp, openFromDrawer, sheet, tap } from '../../browser/driver.js';
 
 export default async function tour(page, scene) {
   const write = (text) => sheet(page).getByRole('textbox').fill(text);
@@ -12,7 +12,7 @@ export default async function tour(page, scene) {
   await tap(page, '1 h');
   await tap(sheet(page), 'Priority');
   await scene('priority');
-  await tap(page, 'Close');
+  await page.getByRole('radio', { name: 'None' }).click();
   await write('Order bulbs #');
   await scene('suggestions');
   await write('tomorrow');
@@ -22,4 +22,14 @@ export default async function tour(page, scene) {
     'Go over the planting plan for the long border with the whole committee every other Tuesday and Thursday 6:30-8pm until June 30 at Leach Botanical Garden #work #volunteering !1',
   );
   await scene('everything');
+  await write('Remind me to call Priya at 6');
+  await tap(page, 'Save');
+  await page.getByRole('heading', { name: 'Show titles in reminders?' }).waitFor();
+  await scene('first-reminder');
+  await tap(page, 'Keep them private');
+  await openFromDrawer(page, 'Settings');
+  await page.getByRole('switch', { name: 'Show titles in reminders' }).hover();
+  await scene('settings');
+  await tap(page, /^Holidays country/);
+  await scene('holidays');
 }

@@ -1,8 +1,15 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useContributions, useDevice, useFormats, useNow, usePermission, useScreens } from '../../../hooks/index.js';
-import { useUpkeep } from '../../../hooks/useUpkeep.js';
+import {
+  useContributions,
+  useDevice,
+  useFormats,
+  useNow,
+  usePermission,
+  useScreens,
+  useUpkeep,
+} from '../../../hooks/index.js';
 import { reschedule } from '../services/index.js';
 
 /** Keeps the system's notifications in step with the data, and opens what a tapped one is about. */

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useFormats, useToday } from '../../../hooks/index.js';
-import { useUpkeep } from '../../../hooks/useUpkeep.js';
+import { useDevice, useFormats, useToday, useUpkeep } from '../../../hooks/index.js';
 import { useIsLockOn } from '../../lock/index.js';
 import { createPublisher, loadSnapshot } from '../services/index.js';
 

@@ -1,26 +1,19 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton, Column, Row } from '../../../../components/index.js';
-import { useDialogs, useScreens } from '../../../../hooks/index.js';
-import { tagName } from '../../../tags/model/index.js';
-import {
-  withDismissed,
-  withMark,
-  withPicked,
-  withTagRenamed,
-  withText,
-  withTitle,
-} from '../../model/quickAdd/draft/draft.js';
+import { useScreens } from '../../../../hooks/index.js';
+import { withDismissed, withMark, withPicked, withText } from '../../model/quickAdd/draft/draft.js';
 import { itemDraftOf } from '../../model/quickAdd/draft/itemDraftOf.js';
 import { withSuggestion } from '../../model/quickAdd/draft/suggestions.js';
 import { DraftPreview } from './DraftPreview.jsx';
 import { Examples } from './Examples.jsx';
 import { FieldSheet } from './FieldSheet.jsx';
 import { SentenceField } from './SentenceField.jsx';
-import { Shortcuts } from './Shortcuts.jsx';
+import { Shortcuts, Suggestions } from './Shortcuts.jsx';
 import { useDraft } from './useDraft.js';
+import { useFieldEditor } from './useFieldEditor.js';
 import { useSaveDraft } from './useSaveDraft.js';
 
 const MARKS = { tags: '#', place: '@' };
@@ -28,12 +21,11 @@ const MARKS = { tags: '#', place: '@' };
 /** The content of the Quick Add sheet. Its ref tells whether it `hasText`. */
 export function Composer({ ref, preset, onDone }) {
   const { t } = useTranslation();
-  const { askText } = useDialogs();
   const screens = useScreens();
   const { draft, understood, suggestions, edit, setDraft } = useDraft(preset);
   const saveDraft = useSaveDraft(onDone);
   const input = useRef(null);
-  const [picking, setPicking] = useState(null);
+  const { editField, sheetProps } = useFieldEditor(understood, edit);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const hasText = draft.text.trim() !== '';
   useImperativeHandle(ref, () => ({ hasText }), [hasText]);
@@ -45,19 +37,7 @@ export function Composer({ ref, preset, onDone }) {
     input.current.focus();
   }
 
-  async function rename(field, value, apply) {
-    const label = t(`quickAdd.fields.${field}`);
-    const answer = await askText({ title: label, label, hideLabel: true, value, confirmLabel: t('common.done') });
-    if (answer) apply(answer);
-  }
-
-  function editField({ field, name }) {
-    if (field === 'title') return rename(field, understood.title, (title) => edit(withTitle, title));
-    if (field === 'place') return rename(field, understood.place, (place) => edit(withPicked, field, place));
-    if (field === 'tags') return rename(field, name, (text) => edit(withTagRenamed, name, tagName(text)));
-    Keyboard.dismiss();
-    return setPicking(field);
-  }
+  const addField = (field) => (MARKS[field] ? keepTyping(withMark(draft, MARKS[field])) : editField({ field }));
 
   function save() {
     if (understood.title) return saveDraft(item(), understood);
@@ -80,12 +60,14 @@ export function Composer({ ref, preset, onDone }) {
         onChange={(text) => setDraft((last) => withText(last, text))}
         onSubmit={save}
       />
-      <Shortcuts
-        understood={understood}
-        suggestions={suggestions}
-        onAdd={(field) => (MARKS[field] ? keepTyping(withMark(draft, MARKS[field])) : editField({ field }))}
-        onAccept={(suggestion) => keepTyping(withSuggestion(draft, suggestion))}
-      />
+      {suggestions.length > 0 ? (
+        <Suggestions
+          suggestions={suggestions}
+          onAccept={(suggestion) => keepTyping(withSuggestion(draft, suggestion))}
+        />
+      ) : (
+        <Shortcuts understood={understood} onAdd={addField} />
+      )}
       {hasText || Object.values(draft.assumed).some(Boolean) ? (
         <DraftPreview
           understood={understood}
@@ -101,12 +83,7 @@ export function Composer({ ref, preset, onDone }) {
         <ActionButton variant="soft" label={t('quickAdd.editDetails')} onPress={editDetails} style={styles.second} />
         <ActionButton label={t('common.save')} onPress={save} style={styles.main} />
       </Row>
-      <FieldSheet
-        field={picking}
-        understood={understood}
-        onPick={(value) => edit(withPicked, picking, value)}
-        onClose={() => setPicking(null)}
-      />
+      <FieldSheet understood={understood} {...sheetProps} />
     </Column>
   );
 }

@@ -40,7 +40,7 @@ export function DraftPreview({ understood, assumed, onEdit, onDismiss, onSwitch 
         <Chip
           icon={ArrowLeftRight}
           color={colors.accent}
-          label={t(`quickAdd.kinds.${kind}`)}
+          label={t(`planner.kinds.${kind}`)}
           spokenLabel={t(`quickAdd.switchFrom.${kind}`)}
           onPress={() => onSwitch(kind === 'event' ? 'task' : 'event')}
         />
@@ -50,7 +50,7 @@ export function DraftPreview({ understood, assumed, onEdit, onDismiss, onSwitch 
           <Rise key={`${chip.field} ${chip.name}`} style={styles.chip}>
             <Chip
               icon={FIELD_LOOKS[chip.field].icon}
-              color={colors.hues[chip.hue ?? FIELD_LOOKS[chip.field].hue]}
+              color={chip.color ?? colors.hues[FIELD_LOOKS[chip.field].hue]}
               label={chip.label}
               spokenLabel={chip.field === 'remind' ? chip.label : spoken(chip.field, chip.label)}
               onPress={WITHOUT_PICKER.includes(chip.field) ? undefined : () => onEdit(chip)}

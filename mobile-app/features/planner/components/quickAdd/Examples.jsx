@@ -12,7 +12,7 @@ import { PreviewWell } from './PreviewWell.jsx';
 const PAIRS = [
   ['lunch', 'plants'],
   ['yoga', 'rent'],
-  ['laundry', 'club'],
+  ['stretch', 'club'],
 ];
 
 /** Two sentences to learn from, different each day, where the preview will be. */

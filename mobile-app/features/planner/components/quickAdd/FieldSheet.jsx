@@ -1,30 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import {
-  ActionButton,
-  Chip,
-  ChipRow,
-  DayChooser,
-  Glyph,
-  ListRow,
-  Sheet,
-  Stepper,
-  TimeChooser,
-} from '../../../../components/index.js';
+import { ActionButton, Chip, ChipRow, DayChooser, Sheet, Stepper, TimeChooser } from '../../../../components/index.js';
 import { RepeatBuilder } from '../../../../components/repeats/index.js';
 import { useFormats, useToday } from '../../../../hooks/index.js';
-import { PRIORITIES } from '../../model/itemTypes.js';
-import { FIELD_LOOKS } from './fieldLooks.js';
 
 const CHOOSERS = {
   date: DayChooser,
   time: TimeChooser,
   durationMin: DurationChooser,
   rrule: RepeatBuilder,
-  priority: PriorityChooser,
 };
 
 const USUAL_DURATIONS = [15, 30, 45, 60, 90, 120, 180];
@@ -77,25 +62,3 @@ function DurationChooser({ value, onChange }) {
     </>
   );
 }
-
-function PriorityChooser({ value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <View role="radiogroup" aria-label={t('quickAdd.fields.priority')}>
-      {[...PRIORITIES, 0].map((priority) => (
-        <ListRow
-          key={priority}
-          role="radio"
-          aria-checked={priority === value}
-          icon={FIELD_LOOKS.priority.icon}
-          title={t(`quickAdd.priorities.${priority}`)}
-          trailing={priority === value ? <Glyph icon={Check} tone="accent" /> : null}
-          onPress={() => onChange(priority)}
-          style={styles.option}
-        />
-      ))}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ option: { paddingHorizontal: 0 } });

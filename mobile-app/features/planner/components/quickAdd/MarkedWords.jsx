@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { Text } from 'react-native';
 
-import { withAlpha } from '../../../../constants/theme.js';
+import { palettes, withAlpha } from '../../../../constants/theme.js';
 import { makeStyles } from '../../../../hooks/index.js';
 import { FIELD_LOOKS } from './fieldLooks.js';
 
@@ -21,10 +21,11 @@ export function MarkedWords({ text, spans }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, scheme }) =>
+const useStyles = makeStyles(() =>
   Object.fromEntries(
     Object.entries(FIELD_LOOKS).map(([field, { hue }]) => {
-      const wash = withAlpha(colors.hues[hue], scheme === 'dark' ? 0.28 : 0.16);
+      // The bright hues make the cleaner highlighter in both schemes.
+      const wash = withAlpha(palettes.dark.hues[hue], 0.28);
       // A shadow widens the highlight, where padding would move the letters.
       return [field, { backgroundColor: wash, borderRadius: 5, boxShadow: `0px 0px 0px 1.5px ${wash}` }];
     }),

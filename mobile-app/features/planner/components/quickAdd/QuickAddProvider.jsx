@@ -11,13 +11,10 @@ const QuickAdd = createContext(null);
 export function QuickAddProvider({ children }) {
   const { t } = useTranslation();
   const askToDiscard = useDiscardQuestion();
-  const [visit, setVisit] = useState({ number: 0, isOpen: false });
+  const [visit, setVisit] = useState({ isOpen: false });
   const composer = useRef(null);
 
-  const open = useCallback(
-    (preset = {}) => setVisit((last) => (last.isOpen ? last : { number: last.number + 1, isOpen: true, preset })),
-    [],
-  );
+  const open = useCallback((preset = {}) => setVisit((last) => (last.isOpen ? last : { isOpen: true, preset })), []);
 
   function close() {
     Keyboard.dismiss();
@@ -32,7 +29,7 @@ export function QuickAddProvider({ children }) {
     <QuickAdd value={open}>
       {children}
       <Sheet open={visit.isOpen} title={t('common.quickAdd')} onClose={leave}>
-        <Composer key={visit.number} ref={composer} preset={visit.preset} onDone={close} />
+        <Composer ref={composer} preset={visit.preset} onDone={close} />
       </Sheet>
     </QuickAdd>
   );

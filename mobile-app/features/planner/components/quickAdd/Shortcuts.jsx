@@ -1,52 +1,43 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
-import { Chip } from '../../../../components/index.js';
-import { makeStyles } from '../../../../hooks/index.js';
+import { Chip, ChipRow } from '../../../../components/index.js';
+import { useLook } from '../../../../hooks/index.js';
 import { FIELD_LOOKS } from './fieldLooks.js';
 
 const ADDABLE = ['date', 'time', 'priority', 'tags', 'place', 'rrule', 'durationMin'];
 
-/** One line under the field: saved names while a #tag or @place is typed, and otherwise what can be added. */
-export function Shortcuts({ understood, suggestions, onAdd, onAccept }) {
+/** What the sentence has not said yet, for those who would rather tap. */
+export function Shortcuts({ understood, onAdd }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const isSuggesting = suggestions.length > 0;
-  const missing = ADDABLE.filter((field) => field === 'tags' || !understood[field]);
   return (
-    <ScrollView
-      key={isSuggesting}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.scroller}
-      contentContainerStyle={styles.line}
-    >
-      {suggestions.map((suggestion) => (
+    <ChipRow scroll inSheet>
+      {ADDABLE.filter((field) => field === 'tags' || !understood[field]).map((field) => (
         <Chip
-          key={suggestion.name}
-          icon={FIELD_LOOKS[suggestion.field].icon}
-          label={suggestion.name}
-          selected
-          aria-pressed={undefined}
-          accessibilityState={undefined}
-          onPress={() => onAccept(suggestion)}
+          key={field}
+          icon={FIELD_LOOKS[field].icon}
+          label={t(`quickAdd.fields.${field}`)}
+          onPress={() => onAdd(field)}
         />
       ))}
-      {!isSuggesting &&
-        missing.map((field) => (
-          <Chip
-            key={field}
-            icon={FIELD_LOOKS[field].icon}
-            label={t(`quickAdd.fields.${field}`)}
-            onPress={() => onAdd(field)}
-          />
-        ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  scroller: { flexGrow: 0, marginHorizontal: -space.lg },
-  line: { gap: space.sm, paddingHorizontal: space.lg },
-}));
+/** Saved names, in the shortcuts' place while a #tag or an @place is typed. */
+export function Suggestions({ suggestions, onAccept }) {
+  const { colors } = useLook();
+  const { icon, hue } = FIELD_LOOKS[suggestions[0].field];
+  return (
+    <ChipRow scroll inSheet>
+      {suggestions.map((suggestion) => (
+        <Chip
+          key={suggestion.name}
+          icon={icon}
+          color={colors.hues[hue]}
+          label={suggestion.name}
+          onPress={() => onAccept(suggestion)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -76,9 +76,12 @@ const AS_AN_ORDINAL = [
   ({ after }) => /^ +(?:and|&|or) +(?:the +)?\d+(?:st|nd|rd|th)/.test(after),
 ];
 
+// "Friday is bin day".
+const OPENING_IS = String.raw`(?<=^\w+) is`;
+
 /** `pins` is what the day says about a repeat: "weekly at 3 on Friday" is every Friday. */
 const rule = (term, unless, pins) => ({
-  term: phrase`(?:${LEAD} )?${term}`.means((lead, date) => ({ date, lead, pins })),
+  term: phrase`(?:${LEAD} )?${term}${OPENING_IS}?`.means((lead, date) => ({ date, lead, pins })),
   unless: [...IN_ANY_FORM, ...unless],
 });
 

@@ -24,6 +24,7 @@ const LEAD = words({
 });
 
 const MEALS = wordSet('breakfast brunch lunch dinner supper drinks');
+const OCCASIONS = wordSet('meeting call standup class lecture practice shift work workshop gym appointment');
 const SETS_A_FIGURE =
   /\b(?:look +$|(?:increase|reduce|raise|lower|multiply|divide|keep|cap|price[ds]?|valued?|sell|rated?) )/;
 
@@ -35,7 +36,7 @@ const IN_ANY_FORM = [
   isWorkTitle,
   stealsParticle,
   // "Move it to Friday at 3": its day was only mentioned.
-  ({ before }) => /\b(?:to|from|about|last) +(?:next +)?(?:\w+day|tomorrow) +$/.test(before),
+  ({ before }) => /\b(?:to|from|about|last) +(?:next +)?(?:\w+day|tomorrow) +(?:at +)?$/.test(before),
 ];
 
 const AS_A_CLEAR_TIME = [
@@ -75,7 +76,8 @@ const AS_A_BARE_NUMBER = [
 ];
 
 const isPlainNumbers = ({ start, end }) => start.isBare && end.isBare;
-const isIntroduced = (around) => /^(?:from|between|at|@)/.test(around.words);
+const isIntroduced = (around) =>
+  /^(?:from|between|at|@)/.test(around.words) || MEALS.has(around.previous) || OCCASIONS.has(around.previous);
 
 const AS_A_RANGE = [
   isRescheduling,

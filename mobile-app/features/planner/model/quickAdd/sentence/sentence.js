@@ -58,11 +58,18 @@ export function createSentence(text, dismissed, context) {
     return found;
   }
 
+  /** "Saturday or Sunday", "at 8am and 8pm". An item has one of each, and taking either would mislead. */
+  const arePaired = (first, second) =>
+    /^ +(?:and|or|&) +$/.test(
+      sentence.copy.slice(Math.min(first.end, second.end), Math.max(first.start, second.start)),
+    );
+
   /** Claims the likeliest phrase that these rules find, and gives its meaning. */
   function take(field, rules) {
     const found = rules.flatMap(candidatesFor);
     const whole = found.filter((candidate) => !found.some((other) => isInside(candidate, other)));
-    const best = sortBy(whole, ...LIKELIHOOD).pop();
+    const single = whole.filter((candidate) => !whole.some((other) => arePaired(candidate, other)));
+    const best = sortBy(single, ...LIKELIHOOD).pop();
     if (best) claim({ field, start: best.start, end: best.end });
     return best?.value;
   }

@@ -70,7 +70,7 @@ export const BARE_CLOCK = oneOf(
   phrase`${TWO_FIGURE_HOUR}${figures('[0-5][05]')}(?: ?(?:hours|hrs|h))?`.means((hour, minute) =>
     bare(counted(hour, minute)),
   ),
-  phrase`${figures('1[3-9]|2[0-3]')}`.means((hour) => bare(counted(hour))),
+  phrase`${figures('0[1-9]|1[3-9]|2[0-3]')}`.means((hour) => bare(counted(hour))),
   phrase`${LOOSE}`.means(bare),
 );
 
