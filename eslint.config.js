@@ -67,7 +67,7 @@ const TRANSLATED = [
 ];
 
 export default [
-  { ignores: ['build/', '**/.expo/', 'mobile-app/android/', 'mobile-app/ios/', '**/*.generated.*'] },
+  { ignores: ['build/', '*/dist/', '**/.expo/', 'mobile-app/android/', 'mobile-app/ios/', '**/*.generated.*'] },
   ...expo,
   {
     languageOptions: { ecmaVersion: 'latest' },

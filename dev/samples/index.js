@@ -1,4 +1,5 @@
 import { localDay } from '../../mobile-app/utils/dates/index.js';
+import * as chats from './chats.js';
 import * as journal from './journal.js';
 import * as notes from './notes.js';
 import * as pdfs from './pdfs.js';
@@ -6,7 +7,7 @@ import * as planner from './planner.js';
 import { createRandom } from './random.js';
 import * as spending from './spending.js';
 
-const AREAS = { planner, journal, notes, spending, pdfs };
+const AREAS = { planner, journal, chats, notes, spending, pdfs };
 
 /**
  * Fills a vault with a believable "week" or a seeded "decade". It runs in Node too: the backup and

@@ -1,4 +1,5 @@
 import { openLock } from '../features/lock/services/index.js';
+import { recordingSessionOf } from '../features/memos/services/index.js';
 import { eraseVault } from '../services/vault/erase.js';
 import { inspectVault } from '../services/vault/index.js';
 import { pause } from '../utils/pause.js';
@@ -27,6 +28,7 @@ export async function startUp(platform, delays = RETRY_AFTER_MS) {
 
 /** Leaves this phone as it was before the app was first opened. */
 export async function eraseEverything(platform) {
+  await recordingSessionOf(platform).erase();
   await eraseVault(platform);
   await Promise.all(['lock', 'sessionToken', 'syncKey'].map((name) => platform.keyStore.remove(name)));
   await Promise.all(

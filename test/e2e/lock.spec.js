@@ -44,7 +44,7 @@ test('it locks in the background, and unlocking returns to the draft', async ({ 
   await field(page, 'Name').fill('half a thou');
   await setAppState(page, 'background');
   await expect(shown(page, 'Morrowleaf is locked')).toBeVisible();
-  await expect(phone(page).locator('input')).toBeHidden();
+  await expect(phone(page).locator('input:visible')).toHaveCount(0);
   expect(await page.evaluate(() => window.standIns.screenPrivacy.get())).toBe(true);
   await setAppState(page, 'active');
   await tap(page, 'Recognise me');

@@ -62,12 +62,16 @@ it('erases records, media, secrets and what the system holds, and a late write c
   );
 
   await cutOff();
-  await eraseEverything({ ...platform, ...system });
+  await eraseEverything({
+    ...platform,
+    ...system,
+    recorder: { takes: async () => [{ release: () => cleared.push('recording') }] },
+  });
   await expect(vault.save('tag', { name: 'late' })).rejects.toThrow();
   expect([await statusOf(platform), keyStore.secrets.size, await chunks.fileIds(), cleared.length]).toEqual([
     'new',
     0,
     [],
-    3,
+    4,
   ]);
 });

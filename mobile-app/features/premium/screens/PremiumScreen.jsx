@@ -8,17 +8,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionButton,
-  AppText,
-  Glyph,
-  HeroPanel,
-  Notice,
-  Page,
-  PageScroll,
-  Panel,
-  Points,
-} from '../../../components/index.js';
+import { ActionButton, HeroMessage, Notice, Page, PageScroll, Panel, Points } from '../../../components/index.js';
 import { useDevice, useJob, useScreens, useSetting, useVault } from '../../../hooks/index.js';
 import { PERKS, premiumSetting } from '../../../services/premium/index.js';
 import { noteStoreAnswer, purchaseNoteSetting } from '../services/index.js';
@@ -59,13 +49,11 @@ export function PremiumScreen() {
         {Boolean(outcome) && (
           <Notice tone={TROUBLES.includes(outcome) ? 'warning' : 'accent'} message={t(`premium.outcomes.${outcome}`)} />
         )}
-        <HeroPanel>
-          <Glyph icon={isPremium ? BadgeCheck : Sparkles} size={24} tone="onPrimary" />
-          <AppText role="heading" aria-level={2} variant="display" tone="onPrimary">
-            {t(isPremium ? 'premium.ownedTitle' : 'premium.offerTitle')}
-          </AppText>
-          <AppText tone="onPrimary">{t(isPremium ? 'premium.ownedMessage' : 'premium.offerMessage')}</AppText>
-        </HeroPanel>
+        <HeroMessage
+          icon={isPremium ? BadgeCheck : Sparkles}
+          title={t(isPremium ? 'premium.ownedTitle' : 'premium.offerTitle')}
+          message={t(isPremium ? 'premium.ownedMessage' : 'premium.offerMessage')}
+        />
         <Panel>
           <Points points={points} />
         </Panel>
