@@ -16,7 +16,7 @@ const ACTIVE_PROJECTS = 8;
 const TAGS = ['work', 'home', 'family', 'errands', 'travel', 'health'];
 
 /** A few daily habits, then weekly and monthly rounds, and many anniversaries. */
-export function sampleRule(index, random) {
+function sampleRule(index, random) {
   const weekday = () => random.pick(['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU']);
   if (index < 5) return `FREQ=DAILY;INTERVAL=${random.integer(1, 3)}`;
   if (index < 60) return `FREQ=WEEKLY;INTERVAL=${random.integer(1, 4)};BYDAY=${weekday()}`;

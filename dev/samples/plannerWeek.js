@@ -5,7 +5,7 @@ import { ensureTags } from '../../mobile-app/features/tags/services/index.js';
 import { addDays, wallClock } from '../../mobile-app/utils/dates/index.js';
 
 const PROJECTS = {
-  garden: { name: 'Alder Street garden', color: 'teal' },
+  garden: { name: 'Hendersons', color: 'teal' },
   kitchen: { name: 'Kitchen', color: 'orange' },
   race: { name: 'Half marathon', color: 'blue' },
   kyoto: { name: 'Kyoto in spring', color: 'rose' },
@@ -14,10 +14,10 @@ const PROJECTS = {
 
 const PLACES = {
   studio: { name: 'The studio', lat: 45.5289, lng: -122.6832 },
-  site: { name: 'Alder Street', lat: 45.5178, lng: -122.6291 },
+  site: { name: 'Alder St', lat: 45.5178, lng: -122.6291 },
   park: { name: 'Forest Park', lat: 45.5395, lng: -122.7247 },
   cafe: { name: 'Café Rowan', lat: 45.4972, lng: -122.6224 },
-  nursery: { name: 'Sauvie Island nursery', lat: 45.6494, lng: -122.8034 },
+  nursery: { name: 'Nursery', lat: 45.6494, lng: -122.8034 },
   coast: { name: 'Cannon Beach', lat: 45.8918, lng: -123.9615 },
   tiles: { name: 'Tile showroom' },
 };
@@ -31,7 +31,7 @@ const ITEMS = [
   task(-1, 'Send the Okafors their invoice', { priority: 1, durationMin: 15, tags: ['work'] }),
 
   event(0, '07:00', 45, 'Easy 5 miles with Juniper', { project: 'race', place: 'park' }),
-  event(0, '09:00', 75, 'Site walk with the Hendersons', { project: 'garden', place: 'site' }),
+  event(0, '09:00', 75, 'Site walk with Ruth', { project: 'garden', place: 'site' }),
   task(0, 'Call the cabinet maker', { time: '11:30', durationMin: 30, project: 'kitchen' }),
   event(0, '12:30', 60, 'Lunch with Priya', { place: 'cafe', tags: ['family'] }),
   event(0, '15:00', 90, 'Planting plan review', { project: 'garden', place: 'studio' }),

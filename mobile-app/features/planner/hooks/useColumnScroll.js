@@ -6,7 +6,7 @@ import { useLook } from '../../../hooks/index.js';
 import { clamp } from '../../../utils/collections.js';
 import { minuteHeight } from '../components/timeline/columnMetrics.js';
 
-const HEADROOM = 88;
+const HEADROOM_MIN = 55;
 const EDGE = 40;
 const FASTEST_NUDGE = 10;
 
@@ -22,7 +22,7 @@ export function useColumnScroll() {
   return useMemo(() => {
     const scrollTo = (y, animated) => scrollRef.current?.scrollTo({ y: Math.max(y, 0), animated });
     const column = {
-      show: (minute, animated = false) => void scrollTo(minute * scale - HEADROOM, animated && !isStill),
+      show: (minute, animated = false) => void scrollTo((minute - HEADROOM_MIN) * scale, animated && !isStill),
       measure: () =>
         viewportRef.current.measureInWindow((x, top, width, height) => {
           Object.assign(place.current, { top, bottom: top + height - bottomRoom + EDGE });

@@ -50,6 +50,8 @@ export function useDayPlan({ day, items, wakingHours, onProposed }) {
     isOpen: Boolean(spans),
     proposals,
     unplaced: tasks.filter(({ key }) => !spans[key]),
+    // Not those that the person left out, whose span is null.
+    crowdedOut: tasks.filter(({ key }) => !(key in spans)),
     adjusted: proposals.find(({ item }) => item.key === adjustedTask?.key),
     holds: (item) => tasks.some(({ key }) => key === item.key),
     place: (item, span) => setDraft({ ...draft, spans: { ...spans, [item.key]: span } }),

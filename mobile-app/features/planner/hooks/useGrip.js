@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture, PointerType } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useLatest } from '../../../hooks/index.js';
@@ -16,25 +16,21 @@ const { MOUSE } = PointerType;
 export function useGrip(grip, subjectAt) {
   const { lift, move, release } = grip;
   const touch = useLatest((y, absoluteY) => grip.touch(subjectAt(y), absoluteY));
-  const downY = useSharedValue(0);
 
   return useMemo(() => {
     const pan = () =>
       Gesture.Pan()
-        .onBegin(({ y, absoluteY }) => {
-          downY.set(absoluteY);
-          scheduleOnRN(touch, y, absoluteY);
-        })
+        .onBegin(({ y, absoluteY }) => scheduleOnRN(touch, y, absoluteY))
         .onStart(() => scheduleOnRN(lift))
         .onUpdate(({ absoluteY }) => scheduleOnRN(move, absoluteY))
         .onEnd((_, completed) => scheduleOnRN(release, completed));
 
     const byMouse = pan()
-      .manualActivation(true)
-      .onTouchesMove(({ pointerType, allTouches }, manager) => {
+      .minDistance(SLOP)
+      .onTouchesDown(({ pointerType }, manager) => {
         'worklet';
-        if (pointerType === MOUSE && Math.abs(allTouches[0].absoluteY - downY.get()) > SLOP) manager.activate();
+        if (pointerType !== MOUSE) manager.fail();
       });
     return Gesture.Race(pan().activateAfterLongPress(HOLD_MS), byMouse);
-  }, [touch, lift, move, release, downY]);
+  }, [touch, lift, move, release]);
 }

@@ -23,8 +23,7 @@ export function tasksToPlan(todaysItems, openItems, now) {
  * @returns {Object<string, { start: number, end: number }>} Spans by task key. What does not fit has none.
  */
 export function planDay(tasks, todaysItems, wakingHours, now) {
-  const fixed = todaysItems.filter((item) => !tasks.some(({ key }) => key === item.key));
-  const gaps = freeGaps(fixed, dayOf(now), wakingHours, minutesOf(timeOf(now)));
+  const gaps = freeGaps(todaysItems, dayOf(now), wakingHours, minutesOf(timeOf(now)));
   const spans = {};
   for (const task of tasks) {
     const gap = gaps.find(({ start, end }) => nextStep(start) + roomFor(task) <= end);

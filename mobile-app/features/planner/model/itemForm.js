@@ -12,6 +12,7 @@ import {
   timeSchema,
   wallClock,
 } from '../../../utils/dates/index.js';
+import { tidyName } from '../../../utils/names.js';
 import { nextOccurrences, ruleMovedTo } from '../../../utils/repeats/index.js';
 import { itemFields } from './itemTypes.js';
 import { scheduleFields, scheduleOf, USUAL_EVENT_MIN } from './schedule.js';
@@ -28,6 +29,7 @@ const eventMinutes = (values) => minutesBetween(startIn(values), endIn(values));
 export const itemFormSchema = z
   .object({
     ...detailsOf(itemFields),
+    title: itemFields.title.overwrite(tidyName),
     kind: itemFields.kind,
     allDay: itemFields.allDay,
     durationMin: itemFields.durationMin,

@@ -1,4 +1,4 @@
-import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import Clock from 'lucide-react-native/icons/clock';
 import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { PlannerList } from '../components/list/PlannerList.jsx';
 import { Timeline } from '../components/timeline/Timeline.jsx';
 import { TimelinePreview } from '../components/timeline/TimelinePreview.jsx';
 
-const VIEWS = { list: List, timeline: ChartGantt };
+const VIEWS = { list: List, timeline: Clock };
 const NARROWEST_WITH_ICONS = 375;
 
 export function PlannerScreen() {

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field, FormPage, Segments, TextField } from '../../../../components/index.js';
+import { Field, FormPage, Segments } from '../../../../components/index.js';
 import { RepeatField } from '../../../../components/repeats/index.js';
 import { useCheckedForm, useNow, useVault } from '../../../../hooks/index.js';
 import { PlaceField } from '../../../places/index.js';
@@ -18,6 +18,7 @@ import { formValuesOf, itemFieldsOf, itemFormSchema, withScheduleChange } from '
 import { SCOPES } from '../../model/seriesEdits.js';
 import { createItem } from '../../services/itemEdits.js';
 import { ProjectField } from '../projects/ProjectField.jsx';
+import { GrowingField } from './GrowingField.jsx';
 import { PriorityField } from './PriorityField.jsx';
 import { ReminderField } from './ReminderField.jsx';
 import { EventTimes, TaskTimes } from './TimeFields.jsx';
@@ -67,7 +68,17 @@ export function ItemForm({ item }) {
       startsUnsaved={isNew && item.title !== ''}
       closingActions={isNew ? [] : closingActionsFor(item, { t, actions, isDirty })}
     >
-      <Field form={form} name="title" as={TextField} label={t('planner.editor.title')} autoFocus={!item.title} />
+      <Field
+        form={form}
+        name="title"
+        as={GrowingField}
+        variant="strong"
+        label={t('planner.editor.title')}
+        autoFocus={!item.title}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <Field form={form} name="notes" as={GrowingField} label={t('planner.editor.notes')} />
       {!item.done && (
         <Segments
           label={t('planner.editor.kind')}
@@ -97,7 +108,6 @@ export function ItemForm({ item }) {
       <Field form={form} name="projectId" as={ProjectField} />
       <Field form={form} name="tagIds" as={TagField} />
       <Field form={form} name="placeId" as={PlaceField} />
-      <Field form={form} name="notes" as={TextField} label={t('planner.editor.notes')} multiline />
     </FormPage>
   );
 }

@@ -4,7 +4,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Hash from 'lucide-react-native/icons/hash';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import MapIcon from 'lucide-react-native/icons/map';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -35,7 +35,7 @@ function useFilterChoices() {
     tagId: useTags().all.map(({ id, name }) => [id, { label: name, icon: Hash }]),
     priority: PRIORITIES.map((priority) => [
       priority,
-      { label: t('planner.priorityNumber', { priority }), icon: Flag, color: colors[PRIORITY_TONES[priority]] },
+      { label: t(`planner.priorities.${priority}`), icon: Flag, color: colors[PRIORITY_TONES[priority]] },
     ]),
   }).filter(([, choices]) => choices.length > 0);
 }
@@ -52,6 +52,12 @@ export function ListTools({ filter, onFilter, showsCompleted, onShowCompleted })
   const inForce = parts.flatMap(([part, choices]) =>
     choices.filter(([value]) => value === filter[part]).map(([, chip]) => [part, chip]),
   );
+
+  // A filter whose project or tag has gone would have no chip to remove it by.
+  const orphan = ['projectId', 'tagId'].find((part) => filter[part] && !inForce.some(([name]) => name === part));
+  useEffect(() => {
+    if (orphan) onFilter({ ...filter, [orphan]: null });
+  }, [orphan, filter, onFilter]);
 
   return (
     <View style={styles.tools}>

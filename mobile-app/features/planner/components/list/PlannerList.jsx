@@ -30,12 +30,14 @@ export function PlannerList() {
   );
   return (
     <>
-      <ListTools
-        filter={filter}
-        onFilter={setFilter}
-        showsCompleted={showsCompleted}
-        onShowCompleted={setShowsCompleted}
-      />
+      {(hasItems !== false || showsCompleted) && (
+        <ListTools
+          filter={filter}
+          onFilter={setFilter}
+          showsCompleted={showsCompleted}
+          onShowCompleted={setShowsCompleted}
+        />
+      )}
       <ItemList
         // Another choice is another list, which starts at its top.
         key={JSON.stringify([showsCompleted, choices, text !== ''])}

@@ -17,12 +17,16 @@ export function BlockFace({ look, color, hasHandle }) {
   const wash = withAlpha(color, scheme === 'dark' ? 0.17 : 0.11);
   const fills = {
     event: { backgroundColor: wash },
-    solid: { backgroundColor: color },
+    // At full strength the dark theme's hues glare.
+    solid:
+      scheme === 'dark'
+        ? [styles.outlined, { backgroundColor: withAlpha(color, 0.36), borderColor: color }]
+        : { backgroundColor: color },
     task: [styles.outlined, { borderColor: withAlpha(color, 0.45) }],
     done: [styles.outlined, { borderColor: colors.border }],
     proposed: [styles.proposed, { backgroundColor: wash, borderColor: color }],
   };
-  const handleColor = withAlpha(look === 'solid' ? colors.surface : color, 0.4);
+  const handleColor = withAlpha(look === 'solid' ? colors.onPrimary : color, 0.4);
   return (
     <View style={[styles.face, look === 'solid' && styles.raised]}>
       <View style={[styles.fill, fills[look]]}>
@@ -85,10 +89,10 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   outlined: { borderWidth: 1 },
   proposed: { borderWidth: 1.5, borderStyle: 'dashed' },
   bar: { flex: 1, width: 4 },
-  handle: { position: 'absolute', bottom: 3, alignSelf: 'center', width: 24, height: 3, borderRadius: radius.full },
+  handle: { position: 'absolute', bottom: 4, right: 10, width: 20, height: 3, borderRadius: radius.full },
   words: { flex: 1, overflow: 'hidden', paddingTop: EDGE, paddingLeft: 14, paddingRight: 10 },
   oneLine: { flexDirection: 'row', alignItems: 'center', paddingTop: 0, columnGap: space.sm },
   aside: { flexGrow: 1, flexBasis: 0 },
-  onSolid: { color: colors.surface },
+  onSolid: { color: colors.onPrimary },
   struck: { textDecorationLine: 'line-through' },
 }));

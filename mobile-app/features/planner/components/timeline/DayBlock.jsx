@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { CheckCircle, Tappable } from '../../../../components/index.js';
-import { useLook } from '../../../../hooks/index.js';
+import { useFormats, useLook } from '../../../../hooks/index.js';
 import { useGrip } from '../../hooks/useGrip.js';
 import { useTick } from '../../hooks/useTick.js';
+import { joinFacts } from '../../model/itemWords.js';
 import { BlockFace, BlockWords } from './BlockFace.jsx';
 import { placement } from './columnMetrics.js';
 
@@ -20,9 +21,10 @@ function lookOf({ item, isProposed }, isDone, isUnderWay) {
 }
 
 /** An event or a task in the column. Dragging moves it, and dragging its foot changes its length. */
-export const DayBlock = memo(function DayBlock({ block, isUnderWay, isLifted, labels, actions, grip, onOpen }) {
+export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, labels, actions, grip, onOpen }) {
   const { t } = useTranslation();
   const theme = useLook();
+  const formats = useFormats();
   const { item, span, drawn, isProposed } = block;
   const [isDone, toggle] = useTick(item, actions.toggleDone);
   const place = placement(theme, drawn, block);
@@ -34,9 +36,11 @@ export const DayBlock = memo(function DayBlock({ block, isUnderWay, isLifted, la
     isResizing: endsHere && y > place.height - Math.min(HANDLE_HEIGHT, place.height / 3),
   }));
 
-  const look = lookOf(block, isDone, isUnderWay);
+  const look = lookOf(block, isDone, minutesLeft > 0);
   const color = labels.colorOf(item);
-  const details = [isProposed ? labels.span(span) : labels.hours(item), labels.placeOf(item)];
+  const hours = isProposed ? labels.span(span) : labels.hours(item);
+  const where = labels.placeOf(item);
+  const countdown = look === 'solid' && t('timeline.left', { duration: formats.duration(minutesLeft) });
   const hasCheckbox = item.kind === 'task' && !isProposed && isRoomy && block.width >= NARROWEST_WITH_CHECKBOX;
 
   return (
@@ -50,7 +54,7 @@ export const DayBlock = memo(function DayBlock({ block, isUnderWay, isLifted, la
         )}
         <Tappable
           wide
-          label={[item.title, ...details, isProposed && t('timeline.plan.proposed')].filter(Boolean).join(', ')}
+          label={[item.title, hours, where, isProposed && t('timeline.plan.proposed')].filter(Boolean).join(', ')}
           onPress={() => onOpen(item)}
           style={styles.body}
         >
@@ -58,7 +62,7 @@ export const DayBlock = memo(function DayBlock({ block, isUnderWay, isLifted, la
             look={look}
             height={place.height}
             title={item.title}
-            details={details}
+            details={[joinFacts(hours, countdown), where]}
             style={hasCheckbox && styles.afterCheckbox}
           />
         </Tappable>

@@ -29,7 +29,7 @@ export function DayColumn({ day, layout, wakingHours, nowMinute, dragged, labels
           <DayBlock
             key={index}
             {...{ block, labels, actions, grip }}
-            isUnderWay={holdsMinute(block.span, nowMinute)}
+            minutesLeft={holdsMinute(block.span, nowMinute) ? block.span.end - nowMinute : 0}
             isLifted={dragged?.item.key === block.item.key}
             onOpen={block.isProposed ? onAdjust : actions.open}
           />

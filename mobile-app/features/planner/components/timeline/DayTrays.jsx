@@ -7,8 +7,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText, Chip } from '../../../../components/index.js';
 import { makeStyles, useFormats, useFrame, useLook } from '../../../../hooks/index.js';
+import { MINUTES_PER_DAY } from '../../../../utils/dates/index.js';
 import { useHolidays } from '../../../holidays/index.js';
 import { useGrip } from '../../hooks/useGrip.js';
+import { roomFor } from '../../model/daySpans.js';
 import { joinFacts } from '../../model/itemWords.js';
 import { gutterWidth } from './columnMetrics.js';
 
@@ -20,14 +22,16 @@ export function DayTrays({ day, items, unplaced, ...shared }) {
   const { colors, largeText } = useLook();
   const holidaysOn = useHolidays();
   const isTight = useFrame().height < SHORTEST_WITH_TWO_TRAYS || largeText;
-  const untimed = (wanted) => items.filter(({ kind, allDay, done }) => kind === wanted && allDay && !done);
+  const untimed = items.filter(({ kind, allDay, done }) => kind === 'task' && allDay && !done);
+  // An event of a day or more has its title far up the column, out of sight.
+  const dayLong = items.filter((item) => item.kind === 'event' && (item.allDay || roomFor(item) >= MINUTES_PER_DAY));
 
-  const tasks = (unplaced || untimed('task')).map((task, index) => <TaskChip key={index} task={task} {...shared} />);
+  const tasks = (unplaced || untimed).map((task, index) => <TaskChip key={index} task={task} {...shared} />);
   if (unplaced) return <Tray label={t('timeline.plan.unplaced')} chips={tasks} />;
 
   const allDay = [
     ...holidaysOn(day).map((name) => <Chip key={name} icon={PartyPopper} color={colors.success} label={name} />),
-    ...untimed('event').map((event) => (
+    ...dayLong.map((event) => (
       <Chip
         key={event.key}
         icon={Calendar}
@@ -37,7 +41,7 @@ export function DayTrays({ day, items, unplaced, ...shared }) {
       />
     )),
   ];
-  if (isTight) return <Tray label={t('planner.allDay')} chips={[...allDay, ...tasks]} />;
+  if (isTight && allDay.length > 0) return <Tray label={t('planner.allDay')} chips={[...allDay, ...tasks]} />;
   return (
     <>
       <Tray label={t('planner.allDay')} chips={allDay} />

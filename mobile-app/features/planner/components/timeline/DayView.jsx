@@ -13,6 +13,7 @@ import { layOutDay, openingMinute } from '../../model/dayLayout.js';
 import { fieldsAfterDrag, momentAt } from '../../model/daySpans.js';
 import { isTimed } from '../../model/schedule.js';
 import { wakingHoursSetting } from '../../services/settings.js';
+import { DayBar } from './DayBar.jsx';
 import { DayColumn } from './DayColumn.jsx';
 import { DaySummary } from './DaySummary.jsx';
 import { DayTrays } from './DayTrays.jsx';
@@ -54,6 +55,7 @@ export function DayView({ day, items, labels, onChangeDay }) {
       ) : (
         <DaySummary {...{ day, items, wakingHours, nowMinute, onChangeDay }} onPlan={plan.propose} />
       )}
+      <DayBar blocks={layout.blocks} {...{ wakingHours, nowMinute, labels }} />
       <DayTrays {...shared} items={items} unplaced={plan.isOpen && plan.unplaced} />
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
         <ScrollView
@@ -68,7 +70,7 @@ export function DayView({ day, items, labels, onChangeDay }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+const useStyles = makeStyles(({ colors, radius, scheme, shadow, space }) => ({
   viewport: {
     flex: 1,
     overflow: 'hidden',
@@ -77,7 +79,8 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
     borderTopRightRadius: radius.lg,
     borderTopWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    // The colour of night, which shows around waking hours.
+    backgroundColor: scheme === 'dark' ? colors.background : colors.surfaceMuted,
     ...shadow.lg,
   },
 }));

@@ -7,7 +7,7 @@ import { AppText, Glyph } from '../../../../components/index.js';
 import { withAlpha } from '../../../../constants/theme.js';
 import { makeStyles, useFormats, useLook } from '../../../../hooks/index.js';
 import { labelMinuteIn, minuteTappedIn } from '../../model/dayLayout.js';
-import { lengthOf, SHORTEST_DRAWN_MIN } from '../../model/daySpans.js';
+import { holdsMinute, lengthOf, SHORTEST_DRAWN_MIN } from '../../model/daySpans.js';
 import { minuteHeight, placement } from './columnMetrics.js';
 
 /** A free stretch, labelled with its length. A tap gives `onAdd` the minute that it meant. */
@@ -19,7 +19,8 @@ export const FreeGap = memo(function FreeGap({ gap, nowMinute, labels, onAdd }) 
   const touchedMinute = useRef(null);
   const { span, drawn } = gap;
   const isPast = span.end <= nowMinute;
-  const words = t('timeline.free', { duration: formats.duration(lengthOf(span)) });
+  const usable = holdsMinute(span, nowMinute) ? { ...span, start: nowMinute } : span;
+  const words = t('timeline.free', { duration: formats.duration(lengthOf(usable)) });
   const labelTop = (labelMinuteIn(drawn, nowMinute) - drawn.start) * minuteHeight(theme);
 
   // A key or a screen reader presses without touching anywhere.
@@ -35,7 +36,7 @@ export const FreeGap = memo(function FreeGap({ gap, nowMinute, labels, onAdd }) 
   return (
     <Pressable
       role="button"
-      aria-label={`${words}, ${labels.span(span)}`}
+      aria-label={`${words}, ${labels.span(usable)}`}
       accessibilityHint={t('timeline.gapHint')}
       onPressIn={noteTouch}
       onPress={add}

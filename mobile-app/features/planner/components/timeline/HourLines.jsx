@@ -2,22 +2,22 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/index.js';
-import { withAlpha } from '../../../../constants/theme.js';
+
 import { makeStyles, useLook } from '../../../../hooks/index.js';
 import { range } from '../../../../utils/collections.js';
-import { subtractSpans, wakingSpans, WHOLE_DAY } from '../../model/daySpans.js';
+import { wakingSpans } from '../../model/daySpans.js';
 import { gutterWidth, minuteHeight, placement } from './columnMetrics.js';
 
 const HOURS = range(23).map((index) => (index + 1) * 60);
 
-/** The column's ruling, with the night shaded. */
+/** The column's ruling, with waking hours lit. */
 export const HourLines = memo(function HourLines({ wakingHours, labels }) {
   const styles = useStyles();
   const theme = useLook();
   return (
     <View aria-hidden style={styles.sheet}>
-      {subtractSpans([WHOLE_DAY], wakingSpans(wakingHours)).map((night) => (
-        <View key={night.start} style={[placement(theme, night), styles.night]} />
+      {wakingSpans(wakingHours).map((span) => (
+        <View key={span.start} style={[placement(theme, span), styles.awake]} />
       ))}
       {HOURS.map((minute) => (
         <View key={minute} style={[styles.hour, { top: minute * minuteHeight(theme) }]}>
@@ -32,10 +32,10 @@ export const HourLines = memo(function HourLines({ wakingHours, labels }) {
 });
 
 const useStyles = makeStyles((theme) => {
-  const { colors, scheme, space, type } = theme;
+  const { colors, space, type } = theme;
   return {
     sheet: { position: 'absolute', inset: 0 },
-    night: { backgroundColor: scheme === 'dark' ? withAlpha(colors.background, 0.6) : withAlpha(colors.brand, 0.05) },
+    awake: { backgroundColor: colors.surface },
     hour: {
       position: 'absolute',
       left: 0,

@@ -10,8 +10,8 @@ import { lengthOf } from '../../model/daySpans.js';
 export function PlanReview({ plan }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { proposals, unplaced, adjusted } = plan;
-  const names = unplaced.map(({ title }) => title).join(', ');
+  const { proposals, crowdedOut, adjusted } = plan;
+  const names = crowdedOut.map(({ title }) => title).join(', ');
 
   function settle(span) {
     plan.place(adjusted.item, span);
@@ -39,7 +39,7 @@ export function PlanReview({ plan }) {
       </Row>
       <Sheet open={Boolean(adjusted)} title={adjusted?.item.title} onClose={() => plan.adjust(null)}>
         <TimeChooser value={adjusted && timeFromMinutes(adjusted.span.start)} onChange={startAt} />
-        <ActionButton variant="plain" label={t('timeline.plan.leaveOut')} onPress={() => settle(undefined)} />
+        <ActionButton variant="plain" label={t('timeline.plan.leaveOut')} onPress={() => settle(null)} />
       </Sheet>
     </Row>
   );
@@ -48,7 +48,8 @@ export function PlanReview({ plan }) {
 const useStyles = makeStyles(({ colors, radius, space, textScale }) => ({
   review: {
     marginHorizontal: space.md,
-    marginVertical: space.xs,
+    marginTop: space.sm,
+    marginBottom: space.xs,
     padding: space.sm,
     paddingLeft: space.md,
     columnGap: 0,
