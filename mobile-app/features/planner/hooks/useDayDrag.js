@@ -74,8 +74,9 @@ function createGrip({ column, haptics, show, drop }) {
       haptics.light();
       show(drag);
     },
-    async release(completed) {
+    async release(y, completed) {
       if (!drag) return;
+      if (completed) move(y);
       const { item, span, origin } = drag;
       drag = undefined;
       stop();

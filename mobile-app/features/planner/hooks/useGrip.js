@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { Gesture, PointerType } from 'react-native-gesture-handler';
-
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useLatest } from '../../../hooks/index.js';
@@ -23,7 +22,7 @@ export function useGrip(grip, subjectAt) {
         .onBegin(({ y, absoluteY }) => scheduleOnRN(touch, y, absoluteY))
         .onStart(() => scheduleOnRN(lift))
         .onUpdate(({ absoluteY }) => scheduleOnRN(move, absoluteY))
-        .onEnd((_, completed) => scheduleOnRN(release, completed));
+        .onEnd(({ absoluteY }, completed) => scheduleOnRN(release, absoluteY, completed));
 
     const byMouse = pan()
       .minDistance(SLOP)

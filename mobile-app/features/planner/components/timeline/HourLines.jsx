@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/index.js';
-
 import { makeStyles, useLook } from '../../../../hooks/index.js';
 import { range } from '../../../../utils/collections.js';
 import { wakingSpans } from '../../model/daySpans.js';
