@@ -1,6 +1,6 @@
 // Steps for photos, voice memos and the Day One import.
 import { withExif } from '../samples/exif.js';
-import { chooseFiles, field, openTab, shown, tap } from './driver.js';
+import { chooseFiles, field, openTab, tap } from './driver.js';
 
 /** Runs in the page. */
 function paintQuarters({ colors, size: [width, height] }) {
@@ -46,7 +46,7 @@ export async function recordMemo(page, seconds) {
   await tap(page, 'Record a memo');
   await recordUntil(page, seconds);
   await tap(page, 'Done');
-  await shown(page, 'Voice memo saved').waitFor();
+  await page.getByRole('timer').waitFor({ state: 'hidden' });
 }
 
 export const chooseExport = (page, buffer, name = 'Day One.zip') =>

@@ -1,5 +1,5 @@
 // This build of zip.js needs no WebAssembly or Blob, only the web streams that Expo gives Hermes.
-// Its version is pinned: later ones hold an import() of a variable, which Hermes cannot compile.
+// Its version is pinned: 2.54 holds an import() of a variable, which Hermes cannot compile.
 import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import { sourceOfBytes, textToBytes } from '../../../utils/bytes.js';
