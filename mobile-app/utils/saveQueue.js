@@ -1,4 +1,4 @@
-const SAVE_WITHIN_MS = 500;
+const SAVE_WITHIN_MS = 700;
 const RETRY_MS = 3000;
 
 /**

@@ -45,6 +45,17 @@ test('an untouched entry leaves nothing behind, and one left in mid-sentence is 
   await expect(shown(page, '1 entry')).toBeVisible();
 });
 
+test('leaving the app stores the text at once, without waiting for a timer', async ({ page }) => {
+  const storedEntries = () =>
+    page.evaluate(() => window.standIns.database.all("SELECT id FROM records WHERE type = 'entry'", []));
+  await openJournal(page);
+  await startEntry(page);
+  await page.clock.pauseAt('2027-03-10T23:00-05:00');
+  await page.keyboard.type('Must dash');
+  await page.evaluate(() => window.standIns.appState.set('background'));
+  await expect.poll(storedEntries).toHaveLength(1);
+});
+
 test('a full disk is told, leaving asks first, and the text is stored once there is room', async ({ page }) => {
   await openJournal(page);
   await startEntry(page);

@@ -21,10 +21,14 @@ async function useTemplate(page, name) {
 
 test.beforeEach(({ page }) => openJournal(page));
 
-test('a template is added to what is written, and undone in one step', async ({ page }) => {
+test('templates are added to what is written, and each is undone in one step', async ({ page }) => {
   await startEntry(page, 'Already here');
   await useTemplate(page, 'Evening review');
   await expect(entryText(page)).toHaveText(/^Already hereWednesday evening.*No tasks ticked off/);
+  await useTemplate(page, 'Gratitude');
+  await expect(entryText(page)).toContainText('What can wait until tomorrow?Grateful on Wednesday');
+  await tap(page, 'Undo edit');
+  await expect(entryText(page)).toHaveText(/tomorrow\?$/);
   await tap(page, 'Undo edit');
   await expect(entryText(page)).toHaveText('Already here');
 });

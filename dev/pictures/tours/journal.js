@@ -60,6 +60,19 @@ async function tourEntry(page, scene) {
   await tap(page, 'Back');
 }
 
+async function tourLongTitle(page, scene) {
+  await tap(page, 'Write about this day');
+  await field(page, 'Entry text').click();
+  await page.keyboard.type('# ');
+  await page.keyboard.insertText(
+    'The day we missed the train at Llanfairpwllgwyngyllgogerychwyrndrobwll and walked instead',
+  );
+  await scene('long-title');
+  await tap(page, 'Back');
+  await button(page, /^The day we missed/).evaluate((card) => card.scrollIntoView({ block: 'center' }));
+  await scene('long-card');
+}
+
 async function tourYear(page, scene) {
   await openFromDrawer(page, 'Year in Review');
   await tap(page, 'Previous year');
@@ -83,6 +96,7 @@ export default async function tour(page, scene) {
   await tourFinding(page, scene);
   await tourYear(page, scene);
   await tourEntry(page, scene);
+  await tourLongTitle(page, scene);
   await tap(page, 'More');
   await tap(page, 'Daily reminder');
   await page.getByRole('switch', { name: 'Remind me to write' }).click();

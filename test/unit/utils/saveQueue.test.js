@@ -32,7 +32,7 @@ test('a change during a slow save waits for it, and is saved next', async () => 
   const save = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 2000)));
   const { touch, statuses } = queueFor(save);
   touch();
-  await pass(600);
+  await pass(900);
   touch();
   await pass(1000);
   expect(save).toHaveBeenCalledTimes(1);

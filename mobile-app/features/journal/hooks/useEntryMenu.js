@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { useAction, useDialogs, useFormats, useVault } from '../../../hooks/index.js';
+import { useAction, useDialogs, useFormats, useLatest, useVault } from '../../../hooks/index.js';
 import { useMoveToTrash } from '../../trash/index.js';
 import { firstLineOf } from '../model/index.js';
 
@@ -14,7 +14,7 @@ export function useEntryMenu() {
   const act = useAction();
   const dialogs = useDialogs();
   const trash = useMoveToTrash();
-  return (entry) =>
+  return useLatest((entry) =>
     dialogs.menu({
       title: firstLineOf(entry) || formats.day(entry.day, 'long'),
       actions: [
@@ -25,5 +25,6 @@ export function useEntryMenu() {
         },
         { label: t('journal.delete'), icon: Trash, danger: true, onPress: () => trash('entry', entry.id) },
       ],
-    });
+    }),
+  );
 }

@@ -45,7 +45,7 @@ export const entryType = defineRecordType(
       // Media that an imported export lacked, for a later import to fill in.
       awaitedFiles: z.array(z.string()).optional(),
     },
-    describe: (entry) => firstLineOf(entry),
+    describe: firstLineOf,
     bucket: (entry) => monthOf(entry.day),
     longFields: ['body'],
     summaries: { days: writtenDaysOf, figures: figuresOf },

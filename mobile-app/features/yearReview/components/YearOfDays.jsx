@@ -35,9 +35,11 @@ export function YearOfDays({ review }) {
               <MoodFace mood={mood} size={16} />
             </Key>
           ))}
-          <Key label={t('yearReview.noMood')}>
-            <View style={styles.unrated} />
-          </Key>
+          {review.days.some(({ mood }) => !mood) && (
+            <Key label={t('yearReview.noMood')}>
+              <View style={styles.unrated} />
+            </Key>
+          )}
         </Row>
       </Panel>
     </Column>
@@ -87,8 +89,8 @@ function SmallMonth({ month, written }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   panel: { paddingHorizontal: space.sm },
-  month: { width: '33.33%', gap: space.xs, paddingHorizontal: space.sm, paddingBottom: space.xs },
+  month: { width: '33.33%', gap: space.xs, paddingHorizontal: space.sm, paddingBottom: space.sm },
   days: { aspectRatio: 7 / 6 },
-  legend: { justifyContent: 'center', columnGap: 12, paddingHorizontal: space.xl + space.md },
+  legend: { justifyContent: 'center', columnGap: 12, paddingHorizontal: space.sm },
   unrated: { width: 12, height: 12, borderRadius: space.xs, backgroundColor: colors.faint },
 }));

@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlankSlate, Column, Ghosts, Loaded, Page, PageScroll, PeriodPager, Rise } from '../../../components/index.js';
@@ -50,16 +50,22 @@ function YearPager({ review: { year, years }, onChange }) {
 }
 
 function Review({ review }) {
+  // What lies below the first screenful is drawn just after it.
+  const isTopShown = useDeferredValue(true, false);
   return (
     <Column gap="lg">
       <Rise>
         <YearTotals review={review} />
       </Rise>
       <YearPhotos review={review} />
-      <MoodByMonth review={review} />
-      <YearOfDays review={review} />
-      <YearPlaces review={review} />
-      <YearSummary year={review.year} />
+      {isTopShown && (
+        <>
+          <MoodByMonth review={review} />
+          <YearOfDays review={review} />
+          <YearPlaces review={review} />
+          <YearSummary year={review.year} />
+        </>
+      )}
     </Column>
   );
 }

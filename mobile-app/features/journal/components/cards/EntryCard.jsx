@@ -10,25 +10,25 @@ import { dayParts, weekdayOf } from '../../../../utils/dates/index.js';
 import { Thumbnail } from '../../../photos/index.js';
 import { coverOf } from '../../../photos/model/index.js';
 import { usePlaces } from '../../../places/index.js';
-import { useEntryMenu } from '../../hooks/useEntryMenu.js';
+
 import { firstLineOf } from '../../model/index.js';
 import { entrySnippet } from '../../services/index.js';
 import { MoodFace } from '../MoodFace.jsx';
 import { EntryFacts } from './EntryFacts.jsx';
 
 /** An entry in a list. With a search's `matcher` it takes the whole entry, and shows what matched. */
-export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear }) {
+export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear, onMenu }) {
   const styles = useStyles();
   const { largeText } = useLook();
   const screens = useScreens();
-  const openMenu = useEntryMenu();
+
   const place = usePlaces().labelOf(entry.placeId);
   const cover = entry.photos.length > 0 && <Cover photos={entry.photos} />;
   return (
     <Panel
       label={useSpokenEntry(entry, place)}
       onPress={() => screens.open('EntryEditor', { id: entry.id })}
-      onLongPress={() => openMenu(entry)}
+      onLongPress={onMenu && (() => onMenu(entry))}
       style={styles.card}
     >
       <DateStamp entry={entry} />

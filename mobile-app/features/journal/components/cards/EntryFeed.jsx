@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { AppText, PageList, SectionTitle } from '../../../../components/index.js';
 import { makeStyles, useLatest } from '../../../../hooks/index.js';
 import { groupBy } from '../../../../utils/collections.js';
+import { useEntryMenu } from '../../hooks/useEntryMenu.js';
 import { EntryCard } from './EntryCard.jsx';
 
+const DRAWN_AHEAD = 200;
 const AT_ONCE = { minimumViewTime: 0 };
 
 /**
@@ -14,6 +16,7 @@ const AT_ONCE = { minimumViewTime: 0 };
  */
 export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) {
   const styles = useStyles();
+  const openMenu = useEntryMenu();
   const sections = useMemo(() => groupBy(entries, sectionOf), [entries, sectionOf]);
   const items = useMemo(
     () => [...sections].flatMap(([section, inSection]) => [{ id: section, section }, ...inSection]),
@@ -26,7 +29,11 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) 
 
   const renderItem = ({ item }) => (
     <View style={item.section ? styles.heading : styles.card}>
-      {item.section ? <SectionTitle {...headingOf(item.section)} /> : <EntryCard entry={item} matcher={matcher} />}
+      {item.section ? (
+        <SectionTitle {...headingOf(item.section)} />
+      ) : (
+        <EntryCard entry={item} matcher={matcher} onMenu={openMenu} />
+      )}
     </View>
   );
   return (
@@ -36,6 +43,7 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) 
         keyExtractor={({ id }) => id}
         getItemType={({ section }) => (section ? 'heading' : 'card')}
         renderItem={renderItem}
+        drawDistance={DRAWN_AHEAD}
         viewabilityConfig={AT_ONCE}
         onViewableItemsChanged={noteTop}
         {...props}

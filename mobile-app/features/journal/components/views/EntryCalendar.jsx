@@ -15,6 +15,7 @@ import { makeStyles, useFormats, useScreens, useToday } from '../../../../hooks/
 import { groupBy } from '../../../../utils/collections.js';
 import { firstDayOf, monthOf } from '../../../../utils/dates/index.js';
 import { coverOf } from '../../../photos/model/index.js';
+import { useEntryMenu } from '../../hooks/useEntryMenu.js';
 import { useJournalQuery } from '../../hooks/useJournalQuery.js';
 import { overallMood } from '../../model/index.js';
 import { loadCalendarMonth } from '../../services/index.js';
@@ -69,12 +70,13 @@ function DayEntries({ day, entries, canWrite }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const screens = useScreens();
+  const openMenu = useEntryMenu();
   if (entries.length === 0 && !canWrite) return null;
   return (
     <Column style={styles.entries}>
       <SectionTitle title={formats.day(day, 'long')} />
       {entries.map((entry) => (
-        <EntryCard key={entry.id} entry={entry} />
+        <EntryCard key={entry.id} entry={entry} onMenu={openMenu} />
       ))}
       {canWrite && (
         <ActionButton

@@ -27,7 +27,7 @@ function useGrowingList(filters) {
   return { query, grow: () => canGrow && setReach({ filters, limit: Math.ceil(limit * 1.5) + FIRST_PAGE }) };
 }
 
-/** Every entry by date. `welcome` stands above them until a search or a filter takes its place. */
+/** Every entry that passes the filters, by date. */
 export function EntryList({ filters, filterBar, welcome, onClearFilters }) {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -46,7 +46,7 @@ export function EntryList({ filters, filterBar, welcome, onClearFilters }) {
             detail: t('journal.count', { count: monthCounts.get(month) }),
           })}
           onEndReached={grow}
-          onEndReachedThreshold={1}
+          onEndReachedThreshold={0.75}
           ListHeaderComponent={
             <Column style={styles.header}>
               {filterBar}

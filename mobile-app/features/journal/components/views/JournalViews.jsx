@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { Segments } from '../../../../components/index.js';
 import { space } from '../../../../constants/theme.js';
+import { useLatest } from '../../../../hooks/index.js';
 import { monthOf } from '../../../../utils/dates/index.js';
 import { PhotoGrid } from '../../../photos/index.js';
 import { NO_FILTERS } from '../../model/index.js';
 import { FilterBar } from '../filters/FilterBar.jsx';
-import { OnThisDayCard } from '../home/OnThisDayCard.jsx';
-import { OtherStarts } from '../home/OtherStarts.jsx';
-import { StreakPanel } from '../home/StreakPanel.jsx';
+import { Welcome } from '../home/Welcome.jsx';
 import { EntryCalendar } from './EntryCalendar.jsx';
 import { EntryList } from './EntryList.jsx';
 import { FilteredMap } from './FilteredMap.jsx';
@@ -25,18 +24,11 @@ export function JournalViews({ writtenDays }) {
   const [calendarFocus, setCalendarFocus] = useState(null);
   const filtering = { filters, filterBar: <FilterBar filters={filters} onChange={setFilters} /> };
 
-  function showDay(day) {
+  const showDay = useLatest((day) => {
     setCalendarFocus({ month: monthOf(day), day });
     setView('calendar');
-  }
-
-  const welcome = (
-    <>
-      <StreakPanel writtenDays={writtenDays} onShowDay={showDay} />
-      <OtherStarts />
-      <OnThisDayCard writtenDays={writtenDays} />
-    </>
-  );
+  });
+  const welcome = <Welcome writtenDays={writtenDays} onShowDay={showDay} />;
 
   return (
     <>
