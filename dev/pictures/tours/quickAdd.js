@@ -10,6 +10,7 @@ export default async function tour(page, scene) {
   await tap(page, /^Duration: /);
   await scene('duration');
   await tap(page, '1 h');
+  await tap(page, 'Remove Duration: 1 h');
   await tap(sheet(page), 'Priority');
   await scene('priority');
   await page.getByRole('radio', { name: 'None' }).click();

@@ -59,6 +59,15 @@ it.each([
   expect(read(draft)).toEqual({ ...read(typed(text)), [field]: value, spans: expect.any(Array) });
 });
 
+it('keeps the start of a range whose duration is dismissed', () => {
+  const draft = withDismissed(typed('Call Friday 2-3pm'), read, { field: 'durationMin' });
+  expect(read(draft)).toMatchObject({ kind: 'task', date: '2027-03-12', time: '14:00', durationMin: null });
+});
+
+it('leaves out of the title a # that got no name', () => {
+  expect(read(withMark(withMark(typed('Call'), '@'), '#')).title).toBe('Call');
+});
+
 it('takes a new title as it is', () => {
   const draft = withTitle(typed('Tomorrow call Sam at 3pm'), read, 'Plan for Monday');
   expect(read(draft)).toMatchObject({ title: 'Plan for Monday', date: '2027-03-11', time: '15:00' });

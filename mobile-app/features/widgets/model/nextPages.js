@@ -1,4 +1,4 @@
-import { addMinutes, dayOf, timeOf, wallClock } from '../../../utils/dates/index.js';
+import { addMinutes, dayOf, MINUTES_PER_DAY, timeOf, wallClock } from '../../../utils/dates/index.js';
 import { endOf, isTimed } from '../../planner/model/index.js';
 import { linkTo, PLANNER_LINK } from './links.js';
 
@@ -14,7 +14,7 @@ function pageFor(from, event, { t, formats, titleOf, placeOf }) {
     from,
     label: formats.relativeDay(dayOf(event.start), dayOf(from)),
     title: titleOf(event),
-    time: t('widgets.range', { start, end }),
+    time: endOf(event) < addMinutes(event.start, MINUTES_PER_DAY) ? t('widgets.range', { start, end }) : start,
     place: placeOf(event),
     link: linkTo(event),
   };

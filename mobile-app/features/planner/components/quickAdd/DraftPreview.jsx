@@ -21,7 +21,8 @@ export function DraftPreview({ understood, assumed, onEdit, onDismiss, onSwitch 
   const { title, kind } = understood;
   const shownTitle = title || t('quickAdd.noTitle');
   const spoken = (field, value) => t('common.labelledValue', { label: t(`quickAdd.fields.${field}`), value });
-  const canDismiss = (chip) => Boolean(assumed[chip.field]) || spansOf(understood, chip).length > 0;
+  const canDismiss = (chip) =>
+    chip.field === 'durationMin' || Boolean(assumed[chip.field]) || spansOf(understood, chip).length > 0;
 
   return (
     <PreviewWell label={t('quickAdd.preview')}>

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useRepeatWords } from '../../../../components/repeats/index.js';
 import { useFormats, useLook, useToday, useVaultQuery } from '../../../../hooks/index.js';
-import { addMinutes, timeOf, wallClock } from '../../../../utils/dates/index.js';
+import { minutesOf } from '../../../../utils/dates/index.js';
+import { createItemWords } from '../../model/itemWords.js';
 import { USUAL_EVENT_MIN } from '../../model/schedule.js';
 import { PRIORITY_TONES } from '../PriorityMark.jsx';
 
@@ -20,13 +21,13 @@ export function useDraftChips(understood, projectId = null) {
 
   const { kind, date, lastDate, time, durationMin, rrule, place, tags, priority, remind } = understood;
   const lasts = durationMin ?? (kind === 'event' ? USUAL_EVENT_MIN : null);
-  const endTime = time && lasts && timeOf(addMinutes(wallClock(date, time), lasts));
-  const fromTo = (write, start, end) =>
-    end ? t('quickAdd.range', { start: write(start), end: write(end) }) : write(start);
+  const [from, to] = [date, lastDate].map((day) => day && formats.relativeDay(day, today));
+  const start = time && minutesOf(time);
+  const { span } = createItemWords({ t, formats, today });
 
   return [
-    date && { field: 'date', label: fromTo((day) => formats.relativeDay(day, today), date, lastDate) },
-    time && { field: 'time', label: fromTo(formats.time, time, endTime) },
+    date && { field: 'date', label: to ? t('planner.range', { from, to }) : from },
+    time && { field: 'time', label: lasts ? span({ start, end: start + lasts }) : formats.time(time) },
     !time && kind === 'event' && { field: 'time', label: t('planner.allDay') },
     durationMin && (time || kind === 'task') && { field: 'durationMin', label: formats.duration(durationMin) },
     rrule && { field: 'rrule', label: repeatWords(rrule, date) },

@@ -41,6 +41,8 @@ export const spansOf = ({ spans }, { field, name }) =>
 /** Turns a field's words back into title. */
 export function withDismissed(draft, read, chip) {
   const ranges = spansOf(read(draft), chip).map(({ start, end }) => ({ start, end }));
+  // The length of "2-3pm" has no words of its own.
+  if (chip.field === 'durationMin' && ranges.length === 0) return withPicked(draft, read, chip.field, null);
   return {
     ...draft,
     dismissed: [...draft.dismissed, ...ranges],
@@ -83,9 +85,7 @@ export function withTagRenamed(draft, read, name, newName) {
 }
 
 /** Starts a tag or a place at the end of the text, which brings up the saved ones. */
-export const withMark = (draft, mark) =>
-  withReplaced(
-    draft,
-    { start: draft.text.trimEnd().length, end: draft.text.length },
-    draft.text.trim() ? ` ${mark}` : mark,
-  );
+export function withMark(draft, mark) {
+  const { length } = draft.text.replace(/(?:^|\s)[#@]$/, '').trimEnd();
+  return withReplaced(draft, { start: length, end: draft.text.length }, length > 0 ? ` ${mark}` : mark);
+}

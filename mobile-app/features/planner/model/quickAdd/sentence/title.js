@@ -1,6 +1,7 @@
 const SEPARATORS = '\\s\\u200b,;:|·•—–-';
 const AT_START = new RegExp(`^(?:[${SEPARATORS}]|\\.(?!\\w))+`);
 const AT_END = new RegExp(`[${SEPARATORS}]+$`);
+const MARK_WITHOUT_NAME = /(?:^| )[#@] ?$/;
 
 /** Joins what stood on either side of a phrase, keeping one of the marks that set it off. */
 function closeGap(left, right) {
@@ -24,6 +25,7 @@ export function titleWithout(text, spans) {
   const endedInPhrase = pieces[pieces.length - 1].replace(AT_START, '') === '' && spans.length > 0;
   return (endedInPhrase ? joined.replace(AT_END, '') : joined)
     .replace(/\s+/g, ' ')
+    .replace(MARK_WITHOUT_NAME, '')
     .trim()
     .replace(/^["“]([^"“”]+)["”]$/, '$1');
 }

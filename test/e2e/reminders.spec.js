@@ -1,0 +1,49 @@
+import { expect, expectNothingInTheClear, field, openApp, openFromDrawer, shown, tap, test } from './support/index.js';
+import { addItems, checkbox } from './support/planner.js';
+
+const now = '2027-03-10T09:30';
+
+const pending = (page) =>
+  expect.poll(() =>
+    page.evaluate(() => window.standIns.notifications.pending.get().map(({ at, title }) => `${at} ${title}`)),
+  );
+
+test('a repeat’s reminders are private until titles are turned on, follow a completion, and open the item', async ({
+  page,
+}) => {
+  await openApp(page, { now });
+  await tap(page, 'Quick Add');
+  await field(page, 'What’s the plan?').fill('Remind me to take penicillin daily at 6pm for 2 days');
+  await tap(page, 'Save');
+  await tap(page, 'Keep them private');
+  await pending(page).toEqual(['2027-03-10T18:00 A task is due', '2027-03-11T18:00 A task is due']);
+  await expectNothingInTheClear(page, ['penicillin']);
+
+  await checkbox(page, 'take penicillin').click();
+  await pending(page).toEqual(['2027-03-11T18:00 A task is due']);
+  await openFromDrawer(page, 'Settings');
+  await page.getByRole('switch', { name: 'Show titles in reminders' }).click();
+  await pending(page).toEqual(['2027-03-11T18:00 take penicillin']);
+
+  await page.evaluate(() => window.standIns.notifications.tap(window.standIns.notifications.pending.get()[0]));
+  await expect(field(page, 'Title')).toHaveValue('take penicillin');
+});
+
+test('a refused permission shows in the editor, and reminders start once it is given', async ({ page }) => {
+  await openApp(page, { now });
+  await page.evaluate(() => window.standIns.permissions.knobs.notifications.set('denied'));
+  await addItems(page, 'Post the parcel tomorrow');
+  await tap(page, /^Post the parcel/);
+  await tap(page, /^Reminder: /);
+  await page.getByRole('radio', { name: 'On the day' }).click();
+  await expect(shown(page, /^Notifications are off/)).toBeVisible();
+  await tap(page, 'Open settings');
+  expect(await page.evaluate(() => window.standIns.permissions.timesSettingsOpened)).toBe(1);
+  await tap(page, 'Save');
+
+  await page.evaluate(() => {
+    window.standIns.permissions.knobs.notifications.set('granted');
+    window.standIns.appState.set('active');
+  });
+  await pending(page).toEqual(['2027-03-11T07:00 A task is due']);
+});
