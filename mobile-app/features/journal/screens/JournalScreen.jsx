@@ -20,7 +20,12 @@ export function JournalScreen() {
   const actions = (
     <>
       <JournalMenu />
-      <IconButton variant="filled" icon={SquarePen} label={t('journal.new')} onPress={write} />
+      <IconButton
+        variant={query.data?.length === 0 ? 'bordered' : 'filled'}
+        icon={SquarePen}
+        label={t('journal.new')}
+        onPress={write}
+      />
     </>
   );
   return (

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, PageList, SectionTitle } from '../../../../components/index.js';
 import { makeStyles, useLatest } from '../../../../hooks/index.js';
@@ -23,7 +23,7 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) 
     [sections],
   );
 
-  // Cards give only the day of the month, so a heading that has scrolled away floats above them.
+  // Cards give only the day of the month, so a heading that has scrolled away stays pinned above them.
   const [passed, setPassed] = useState(null);
   const noteTop = useLatest(({ viewableItems: [top] }) => setPassed(top?.item?.day && sectionOf(top.item)));
 
@@ -49,8 +49,8 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) 
         {...props}
       />
       {sections.has(passed) && (
-        <View aria-hidden style={styles.floating}>
-          <AppText variant="badge" tone="accent">
+        <View aria-hidden style={styles.pinned}>
+          <AppText variant="label" tone="secondary">
             {headingOf(passed).title}
           </AppText>
         </View>
@@ -59,21 +59,20 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) 
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   feed: { flex: 1 },
   heading: { paddingTop: space.sm, paddingBottom: 10 },
   card: { paddingBottom: 10 },
-  floating: {
+  pinned: {
     position: 'absolute',
-    top: space.xs,
-    alignSelf: 'center',
-    paddingHorizontal: 12,
-    paddingVertical: 5,
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: colors.tintStrong,
-    backgroundColor: colors.tint,
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: space.md + space.xs,
+    paddingVertical: 6,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
     pointerEvents: 'none',
-    ...shadow.md,
   },
 }));

@@ -15,7 +15,9 @@ export function TagChips({ value, onChange }) {
       {tags.map(({ id, name }) => (
         <Chip key={id} icon={Hash} label={name} spokenLabel={t('journal.editor.tag', { name })} onPress={open} />
       ))}
-      {tags.length === 0 && <Chip icon={Hash} label={t('journal.editor.addTags')} onPress={open} />}
+      {tags.length === 0 && (
+        <Chip icon={Hash} label={t('tags.title')} spokenLabel={t('journal.editor.addTags')} onPress={open} />
+      )}
       <TagSheet open={isOpen} onClose={() => setIsOpen(false)} value={value} onChange={onChange} />
     </>
   );
