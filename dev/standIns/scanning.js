@@ -14,10 +14,10 @@ export const textRecognition = {
   /** "working", "held" (calls wait until it changes) or "failing". */
   health: createKnob('working', 'textRecognition'),
 
-  async recognise({ blob }) {
+  async recognise({ blob }, { layout = 'rows' } = {}) {
     while (textRecognition.health.get() === 'held') await untilChanged(textRecognition.health);
     if (textRecognition.health.get() === 'failing') throw new Error('Text recognition failed');
     const { recognise } = await import('./tesseract.js');
-    return recognise(blob);
+    return recognise(blob, layout);
   },
 };

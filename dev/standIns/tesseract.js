@@ -1,6 +1,11 @@
 // Real recognition for the browser. Every part is served from node_modules, none from tesseract's CDN.
 import language from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz';
-import { createWorker, OEM } from 'tesseract.js';
+import { createWorker, OEM, PSM } from 'tesseract.js';
+
+const LAYOUTS = {
+  rows: {},
+  page: { tessedit_pageseg_mode: PSM.AUTO, debug_file: '/dev/null' },
+};
 
 let starting;
 
@@ -21,9 +26,9 @@ const lineOf = ({ text, bbox, words }) => ({
   words: words.map((word) => ({ text: word.text, box: boxOf(word.bbox), confidence: word.confidence / 100 })),
 });
 
-export async function recognise(picture) {
+export async function recognise(picture, layout) {
   starting ??= startWorker();
-  const { data } = await (await starting).recognize(picture, {}, { blocks: true });
+  const { data } = await (await starting).recognize(picture, LAYOUTS[layout], { blocks: true });
   const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
   return { lines: paragraphs.flatMap((paragraph) => paragraph.lines).map(lineOf) };
 }

@@ -14,7 +14,7 @@ import {
   test,
 } from './support/index.js';
 
-const RECOGNITION = { timeout: 120_000 };
+const PATIENTLY = { timeout: 120_000 };
 
 const setRecognition = (page, health) =>
   page.evaluate((value) => window.standIns.textRecognition.health.set(value), health);
@@ -35,14 +35,14 @@ test('check 10: a word printed on page 2 of a scanned PDF is found, and highligh
   const scans = await Promise.all(sheets.map((lines) => photograph(page, lines)));
   await setRecognition(page, 'held');
   await importPdfs(page, { 'Letters.pdf': await imagePdf(scans.map(({ buffer }) => buffer)) });
-  await expect(shown(page, '0 of 3 pages')).toBeVisible(RECOGNITION);
+  await expect(shown(page, '0 of 3 pages')).toBeVisible(PATIENTLY);
 
   await page.reload();
   await openTab(page, 'PDFs');
   await field(page, 'Search PDFs').fill('pergola');
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   await setRecognition(page, 'working');
-  await button(page, /^Letters Page 2 .*pergola/).click(RECOGNITION);
+  await button(page, /^Letters Page 2 .*pergola/).click(PATIENTLY);
 
   const sheet = await drawnPage(page, 2);
   await expect(button(page, 'Page 2 of 3')).toBeVisible();
@@ -71,10 +71,10 @@ test('pages are scanned, retaken and reordered into one PDF, and a sideways one 
   await tap(page, 'Keep editing');
   await tap(page, 'Save PDF');
 
-  await field(page, 'Search PDFs').fill('trellis', RECOGNITION);
-  await expect(button(page, /^Delivery note Page 1/)).toBeVisible(RECOGNITION);
+  await field(page, 'Search PDFs').fill('trellis', PATIENTLY);
+  await expect(button(page, /^Delivery note Page 1/)).toBeVisible(PATIENTLY);
   await field(page, 'Search PDFs').fill('wisteria');
-  await expect(button(page, /^Delivery note Page 2/)).toBeVisible(RECOGNITION);
+  await expect(button(page, /^Delivery note Page 2/)).toBeVisible(PATIENTLY);
 });
 
 test('without the camera, scanning says how to allow it', async ({ page }) => {
@@ -89,7 +89,7 @@ test('of several files, a protected one asks for its password and the faulty one
     'Torn.pdf': (await textPdf(['One'])).subarray(0, 300),
     'Quillon payslip.pdf': await protectedPdf(['Marzipan allowance'], 'tulip-harbour'),
   });
-  await field(page, 'Password').fill('guess', RECOGNITION);
+  await field(page, 'Password').fill('guess', PATIENTLY);
   await tap(page, 'Unlock');
   await expect(shown(page, 'That password didn’t open it')).toBeVisible();
   await field(page, 'Password').fill('tulip-harbour');
@@ -105,11 +105,11 @@ test('of several files, a protected one asks for its password and the faulty one
 
 test('the library sorts, renames, and deletes with Undo', async ({ page }) => {
   await importPdfs(page, { 'Boiler.pdf': await textPdf(['One']), 'Census.pdf': await textPdf(['One', 'Two']) });
-  await expect(titles(page)).toHaveText([/^Census2 pages/, /^Boiler1 page/], RECOGNITION);
+  const leftOf = async (name) => (await button(page, name).boundingBox(PATIENTLY))?.x;
+  await expect.poll(() => leftOf(/^Census, 2 pages/), PATIENTLY).toBeLessThan(100);
   await tap(page, 'Sort by: Newest');
   await option(page, 'Title').click();
-  await expect(titles(page).first()).toBeVisible();
-  await expect.poll(async () => (await button(page, /^Boiler/).boundingBox()).x).toBeLessThan(100);
+  await expect.poll(() => leftOf(/^Boiler, 1 page/)).toBeLessThan(100);
 
   await tap(page, 'More for Census');
   await tap(page, 'Rename');
@@ -132,7 +132,7 @@ test('a PDF’s scripts never run, and nothing is loaded from elsewhere', async 
       happenings.push(url);
   });
   await importPdfs(page, { 'Eager.pdf': await eagerPdf(remote) });
-  await button(page, /^Eager/).click(RECOGNITION);
+  await button(page, /^Eager/).click(PATIENTLY);
   const sheet = await drawnPage(page, 1);
   await sheet.click({ position: { x: 100, y: 50 } });
   await tap(sheet, 'Page 3');

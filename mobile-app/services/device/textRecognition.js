@@ -6,9 +6,10 @@ const wordOf = ({ text, boundingBox }) => ({ text, box: boundingBox, confidence:
 /**
  * Reads the text in a picture on the phone itself: Vision on iOS, ML Kit on Android.
  * @typedef {object} TextRecognition
- * @property {(picture: PlainFile) => Promise<{ lines: RecognisedLine[] }>} recognise
+ * @property {(picture: PlainFile, hints?: { layout: 'rows' | 'page' }) => Promise<{ lines: RecognisedLine[] }>} recognise
  *   Takes an upright JPEG or PNG, and leaves it to the caller to release. Text that is set far apart,
- *   such as an item and its price, can come as separate lines.
+ *   such as an item and its price, can come as separate lines. A "page" may have columns and figures,
+ *   which the phones' engines work out for themselves.
  *
  * @typedef {{ text: string, box: PixelBox, words: RecognisedWord[] }} RecognisedLine
  * @typedef {{ text: string, box: PixelBox, confidence: number }} RecognisedWord

@@ -1,7 +1,7 @@
 import { cornersOf, shownBoundsOf } from '../../../mobile-app/features/pdfs/model/geometry.js';
 import { sheetOf } from '../../../mobile-app/features/pdfs/model/pages.js';
 import { readPendingPages } from '../../../mobile-app/features/pdfs/services/reading.js';
-import { searchPdfs } from '../../../mobile-app/features/pdfs/services/searching.js';
+import { findMatches, searchPdfs } from '../../../mobile-app/features/pdfs/services/searching.js';
 import {
   loadReadings,
   loadRecognisedLines,
@@ -14,10 +14,11 @@ import { textPdf } from '../../support/pdfFiles.js';
 
 const word = (text, x) => ({ text, confidence: 1, box: { x, y: 100, width: 180, height: 40 } });
 const LETTER = { lines: [{ words: [word('Permit', 100), word('approved', 300)] }] };
+const ONE_PIXEL = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mPsjvn2HwAFzQLeWHkYwAAAAABJRU5ErkJggg==';
 const NOTHING = { lines: [] };
 
 /** A PDF with one page of text and two of none. Each "picture" just names its sheet, which `read` is given. */
-async function setUp(read) {
+async function setUp(read, file) {
   const seen = [];
   const recognise = async ({ bytes }) => read(seen[seen.push(JSON.parse(bytesToText(bytes))) - 1]);
   const tools = await createPdfTools({ textRecognition: { recognise } });
@@ -25,7 +26,7 @@ async function setUp(read) {
   const picture = ({ sheet }) => ({ jpeg: toBase64(textToBytes(JSON.stringify(sheet))), scale: 2 });
   tools.workshop.run = (name, details, options) =>
     name === 'drawPage' ? picture(details) : run(name, details, options);
-  return { tools, seen, pdf: await tools.add(await textPdf(['', 'Covering note', ''])) };
+  return { tools, seen, pdf: await tools.add(file ?? (await textPdf(['', 'Covering note', '']))) };
 }
 
 const numbersOf = async (vault, query) =>
@@ -46,6 +47,17 @@ it('turns a sideways scan until it reads, and keeps its words where they lie', a
   const [[{ box }]] = await loadRecognisedLines(tools.vault, pdf.id, 0);
   const bounds = shownBoundsOf(sheetOf(pdf, 0), cornersOf(box));
   expect(bounds).toEqual([326.5, 50, 353.5, 140].map((edge) => expect.closeTo(edge)));
+});
+
+it('adds a scan’s words to a stamp that the page already has as text, without doubling the stamp', async () => {
+  const stamp = { ...word('Received', 120), box: { x: 120, y: 170, width: 170, height: 30 } };
+  const stamped = await textPdf(['Received'], async (document) =>
+    document.getPage(0).drawImage(await document.embedPng(ONE_PIXEL)),
+  );
+  const { tools, pdf } = await setUp(() => ({ lines: [...LETTER.lines, { words: [stamp] }] }), stamped);
+  await readPendingPages(tools);
+  expect(await findMatches(tools.vault, pdf, 'received')).toHaveLength(1);
+  expect(await findMatches(tools.vault, pdf, 'permit')).toHaveLength(1);
 });
 
 it('goes on after a restart from where it stopped', async () => {

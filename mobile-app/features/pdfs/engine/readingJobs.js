@@ -36,9 +36,18 @@ async function measurePages(document, _, { reportProgress }) {
 const hasPicture = async (page) =>
   (await page.getOperatorList()).fnArray.some((operation) => PICTURE_OPERATIONS.includes(operation));
 
+async function readLines(document, { page }) {
+  try {
+    return embeddedLines((await (await document.getPage(page + 1)).getTextContent()).items);
+  } catch {
+    // A page whose text is damaged may still draw, and can then be recognised.
+    return [];
+  }
+}
+
 async function readPageText(document, index) {
   const page = await document.getPage(index + 1);
-  const text = textOf(embeddedLines((await page.getTextContent()).items));
+  const text = textOf(await readLines(document, { page: index }));
   const isScan = text === '' || (hasLittleText(text) && (await hasPicture(page)));
   page.cleanup();
   return { text, isScan };
@@ -46,8 +55,7 @@ async function readPageText(document, index) {
 
 async function readText(document, { pages }) {
   const texts = [];
-  // A page whose text is damaged may still draw, and can then be recognised.
-  for (const page of pages) texts.push(await readPageText(document, page).catch(() => ({ text: '', isScan: true })));
+  for (const page of pages) texts.push(await readPageText(document, page));
   return texts;
 }
 
@@ -67,7 +75,7 @@ async function drawPage(document, { sheet, longestSide }) {
   }
 }
 
-const JOBS = { measurePages, readText, drawPage, readContents };
+const JOBS = { measurePages, readLines, readText, drawPage, readContents };
 
 export async function serveReadingJobs(ports) {
   const documents = new LRUCache({ max: OPEN_DOCUMENTS, dispose: ({ close }) => close() });

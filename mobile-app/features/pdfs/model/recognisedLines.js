@@ -1,5 +1,5 @@
 import { sortBy, sumBy } from '../../../utils/collections.js';
-import { boxOfShown } from './geometry.js';
+import { boxOfShown, gapTo, pointOf } from './geometry.js';
 
 const WORTH_KEEPING = 0.2;
 const SURE = 0.7;
@@ -50,3 +50,11 @@ export const recognisedLines = ({ lines }, sheet, scale) =>
     .map(({ words }) => words.filter(({ text, confidence }) => text.trim() && confidence >= WORTH_KEEPING))
     .filter((words) => words.length > 0)
     .map((words) => lineOnPage(words, sheet, scale));
+
+/** Drops the words that lie where the page already has text of its own. */
+export function withoutWordsOf(embedded, lines) {
+  const boxes = embedded.flat().map(({ box }) => box);
+  const middleOf = (box) => pointOf(box, [box[2] / 2, box[3] / 2]);
+  const isNew = (word) => boxes.every((box) => Math.hypot(...gapTo(box, middleOf(word.box))) > 0);
+  return lines.map((words) => words.filter(isNew)).filter((words) => words.length > 0);
+}

@@ -2,14 +2,16 @@
 // it resumes after a restart and takes up PDFs that arrive by sync or from a backup.
 import { fromBase64 } from '../../../utils/bytes.js';
 import { stopIfCancelled } from '../../../utils/errors.js';
+import { shownSize } from '../model/geometry.js';
 import { sheetOf } from '../model/pages.js';
 import { textOf } from '../model/pageText.js';
-import { judgeReading, recognisedLines } from '../model/recognisedLines.js';
+import { judgeReading, recognisedLines, withoutWordsOf } from '../model/recognisedLines.js';
 import { loadPdf, runOn } from './documents.js';
 import { loadReadings, saveTexts, setTextState } from './texts.js';
 
 const PAGES_PER_STEP = 25;
 const PICTURE_PIXELS = 2400;
+const MOST_PIXELS_PER_POINT = 600 / 72;
 const TURNS_TO_TRY = [0, 90, 270, 180];
 const AFTER_LAUNCH_MS = 1500;
 const RETRY_MS = 30_000;
@@ -20,11 +22,13 @@ async function readEmbedded(tools, pdf, pages, signal) {
 }
 
 async function recogniseSheet(tools, pdf, sheet, signal) {
-  const { jpeg, scale } = await runOn(tools, pdf, 'drawPage', { sheet, longestSide: PICTURE_PIXELS }, { signal });
+  const { width, height } = shownSize(sheet);
+  const longestSide = Math.min(PICTURE_PIXELS, Math.max(width, height) * MOST_PIXELS_PER_POINT);
+  const { jpeg, scale } = await runOn(tools, pdf, 'drawPage', { sheet, longestSide }, { signal });
   const picture = await tools.files.create('page.jpg', 'image/jpeg');
   try {
     await picture.append(fromBase64(jpeg));
-    const reading = await tools.textRecognition.recognise(picture);
+    const reading = await tools.textRecognition.recognise(picture, { layout: 'page' });
     return { ...judgeReading(reading), lines: recognisedLines(reading, sheet, scale) };
   } finally {
     await picture.release();
@@ -40,9 +44,9 @@ async function recognise(tools, pdf, [page], signal) {
     if (!best || attempt.score > best.score) best = attempt;
     if (attempt.isUpright) break;
   }
-  const { lines } = best;
-  // A photograph has no words, and keeps its caption.
-  return [lines.length > 0 ? { page, state: 'recognised', text: textOf(lines), lines } : { page, state: 'embedded' }];
+  const embedded = await runOn(tools, pdf, 'readLines', { page }, { signal });
+  const lines = withoutWordsOf(embedded, best.lines);
+  return [{ page, state: 'recognised', text: textOf([...embedded, ...lines]), lines }];
 }
 
 /** Embedded text is quick, so all of it comes before any recognition. */

@@ -34,8 +34,6 @@ export async function retryFailedPages(vault) {
   }
 }
 
-/** The word boxes of a recognised page. Null for any other, whose boxes come from the file. */
-export async function loadRecognisedLines(vault, pdfId, page) {
-  const text = await vault.get('pdfText', textId(pdfId, page));
-  return text?.state === 'recognised' ? text.lines : null;
-}
+/** What was recognised on a page. It comes after any text of the page's own, whose boxes are in the file. */
+export const loadRecognisedLines = async (vault, pdfId, page) =>
+  (await vault.get('pdfText', textId(pdfId, page)))?.lines ?? [];

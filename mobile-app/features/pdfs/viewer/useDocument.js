@@ -12,8 +12,11 @@ export function useDocument({ id, size, password }, ports) {
     opening
       .then(({ document, failure }) => {
         const readEmbedded = createLineReader(document);
-        const readLines = async (page) => (await ports.readRecognised(page)) ?? readEmbedded(page);
-        setSource({ document, readLines: (page) => readLines(page).catch(() => []) });
+        async function readLines(page) {
+          const parts = await Promise.allSettled([readEmbedded(page), ports.readRecognised(page)]);
+          return parts.flatMap(({ value }) => value ?? []);
+        }
+        setSource({ document, readLines });
         return failure;
       })
       .catch(({ name, message }) => ports.onFail({ name, message }));

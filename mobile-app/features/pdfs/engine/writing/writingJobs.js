@@ -60,7 +60,7 @@ async function writeCopy({ file, title, pageCount, sheets }, ports) {
   for (const [position, sheet] of sheets.entries()) {
     const { marks, lines } = await ports.readPage(sheet.page);
     pages[position].setRotation(degrees(sheet.rotation));
-    if (lines?.length > 0) addTextLayer(pages[position], lines, await loadFont());
+    if (lines.length > 0) addTextLayer(pages[position], lines, await loadFont());
     for (const mark of marks) await addAnnotation(pages[position], sheet, mark, loadFont);
     await step(ports, 1)(position / sheets.length);
   }
