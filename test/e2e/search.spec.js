@@ -1,13 +1,19 @@
 import { expect, field, openApp, openFromDrawer, shown, tap, test } from './support/index.js';
 
 test('one search finds plans, entries, notes, transactions and PDF pages, and opens them', async ({ page }) => {
+  const groups = page.getByRole('heading', { level: 2 });
+  const search = (text) => field(page, 'Search everything').fill(text);
   await openApp(page, { sample: 'week', now: '2027-03-10T20:00' });
   await openFromDrawer(page, 'Search');
-  await field(page, 'Search everything').fill('KÍTCH');
-  await expect(page.getByRole('heading', { level: 2 })).toHaveCount(5);
+
+  await search('KÍTCH');
+  await expect(groups).toContainText(['Planner', 'Notes', 'PDFs']);
+  await search('coffee');
+  await expect(groups).toContainText(['Journal', 'Spending']);
+  await search('zzyzx (');
+  await expect(shown(page, 'Nothing matches')).toBeVisible();
+
+  await search('noodles tiles');
   await tap(page, /^The tiles came/);
   await expect(field(page, 'Entry text')).toContainText('The tiles came');
-  await tap(page, 'Back');
-  await field(page, 'Search everything').fill('zzyzx (');
-  await expect(shown(page, 'Nothing matches')).toBeVisible();
 });

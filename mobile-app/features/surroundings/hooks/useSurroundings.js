@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useId, useRef, useState } from 'react';
 
 import { useDevice, useLatest, usePermission, useSetting, useToday, useVault } from '../../../hooks/index.js';
-import { isPinned, usePlaces } from '../../places/index.js';
-import { findSamePlace } from '../../places/model/index.js';
+import { usePlaces } from '../../places/index.js';
+import { findSamePlace, isPinned } from '../../places/model/index.js';
 import { ensurePlace } from '../../places/services/index.js';
 import { autoPlaceSetting, healthOnSetting, joinHealth } from '../model/index.js';
 
@@ -32,15 +33,16 @@ function useFilledField(entry, onChange, { name, source, find }) {
   }, [source, lookUp, put]);
 }
 
-/** A promise that is kept once `condition` has been true. */
-function useArrivalOf(condition) {
-  const [{ promise, resolve }] = useState(() => {
-    const deferred = {};
-    deferred.promise = new Promise((keep) => (deferred.resolve = keep));
-    return deferred;
-  });
-  useEffect(() => void (condition && resolve()), [condition, resolve]);
-  return promise;
+/** Where the phone is, asked once, and whether a saved place is already there. */
+function useHere(isWanted) {
+  const { location } = useDevice();
+  const vault = useVault();
+  async function queryFn() {
+    const spot = await location.current();
+    return spot && { ...spot, isSaved: Boolean(findSamePlace(await vault.list('place'), spot)) };
+  }
+  const { data } = useQuery({ queryKey: ['surroundings', useId()], queryFn, enabled: isWanted, gcTime: 0 });
+  return isWanted ? data : null;
 }
 
 /**
@@ -48,31 +50,26 @@ function useArrivalOf(condition) {
  * here and now, so an entry that is backdated loses them.
  */
 export function useSurroundings(entry, onChange, { isNew, isStored }) {
-  const stored = useArrivalOf(isStored);
-  const { health, location, weather } = useDevice();
+  const { health, weather } = useDevice();
   const vault = useVault();
   const [isHealthOn] = useSetting(healthOnSetting);
   const [wantsPlace] = useSetting(autoPlaceSetting);
   const { isGranted } = usePermission('location');
   const [openedOn] = useState(useToday());
   const isNow = isNew && entry.day === openedOn;
-  const place = usePlaces().get(entry.placeId);
+  const here = useHere(isNow && wantsPlace && isGranted);
+  const spot = [usePlaces().get(entry.placeId), here].find(isPinned);
 
   useFilledField(entry, onChange, {
     name: 'placeId',
-    source: isNow && wantsPlace && isGranted,
-    async find() {
-      const spot = await location.current();
-      if (!spot) return null;
-      // An untouched entry leaves nothing behind, so a new place waits until the entry is stored.
-      if (!findSamePlace(await vault.list('place'), spot)) await stored;
-      return ensurePlace(vault, spot);
-    },
+    // An untouched entry leaves nothing behind, so a new place waits until the entry is stored.
+    source: here && (here.isSaved || isStored),
+    find: () => ensurePlace(vault, here),
   });
   useFilledField(entry, onChange, {
     name: 'weather',
-    source: isNow && isPinned(place) && place.id,
-    find: () => weather.get(place.lat, place.lng),
+    source: isNow && spot && `${spot.lat.toFixed(1)} ${spot.lng.toFixed(1)}`,
+    find: () => weather.get(spot.lat, spot.lng),
   });
   useFilledField(entry, onChange, {
     name: 'health',
