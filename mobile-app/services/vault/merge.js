@@ -14,6 +14,12 @@ function joinVectors(first, second) {
   return joined;
 }
 
+// A phone whose storage was put back to an older copy counts the same edits twice. Time gives it away.
+const supersedes = (revision, other) =>
+  covers(revision.vector, other.vector) &&
+  !covers(other.vector, revision.vector) &&
+  revision.updatedAt >= other.updatedAt;
+
 const isLater = (first, second) =>
   first.updatedAt === second.updatedAt ? first.editId > second.editId : first.updatedAt > second.updatedAt;
 
@@ -26,12 +32,12 @@ const substanceOf = ({ fields }, { incidentalFields }) =>
 const addsNothing = (loser, winner, type) =>
   loser.deleted ||
   loser.editId === winner.editId ||
-  hasSeenEdit(winner, loser) ||
+  (hasSeenEdit(winner, loser) && !isEqual(winner.vector, loser.vector)) ||
   (!winner.deleted && isEqual(substanceOf(loser, type), substanceOf(winner, type)));
 
 /** The revision that preserves a losing edit. Every phone makes the very same one. */
-export function copyOfLoser(loser, winningRecord, typeNamed) {
-  const kept = typeNamed(loser.type).keepLoser(recordOf(loser), winningRecord);
+export function copyOfLoser(loser, typeNamed) {
+  const kept = typeNamed(loser.type).keepLoser(recordOf(loser));
   if (!kept) return null;
   return {
     id: derivedId('conflict', loser.id, loser.editId),
@@ -51,14 +57,12 @@ export function copyOfLoser(loser, winningRecord, typeNamed) {
  */
 export function mergeRevisions(local, incoming, typeNamed) {
   if (!local) return { winner: incoming, copy: null };
-  const localCovers = covers(local.vector, incoming.vector);
-  const incomingCovers = covers(incoming.vector, local.vector);
-  if (localCovers && (!incomingCovers || local.editId === incoming.editId)) return { winner: local, copy: null };
-  if (incomingCovers && !localCovers) return { winner: incoming, copy: null };
+  if (isSameRevision(local, incoming) || supersedes(local, incoming)) return { winner: local, copy: null };
+  if (supersedes(incoming, local)) return { winner: incoming, copy: null };
 
   const [later, loser] = isLater(incoming, local) ? [incoming, local] : [local, incoming];
   return {
     winner: { ...later, vector: joinVectors(local.vector, incoming.vector) },
-    copy: addsNothing(loser, later, typeNamed(loser.type)) ? null : copyOfLoser(loser, recordOf(later), typeNamed),
+    copy: addsNothing(loser, later, typeNamed(loser.type)) ? null : copyOfLoser(loser, typeNamed),
   };
 }

@@ -8,10 +8,16 @@ const CACHED_BUCKETS = 200;
 const IDS_PER_QUERY = 500;
 const HEAD_COLUMNS = 'id, type, updatedAt, deleted, head';
 
+const defaultsOf = ({ schema }) =>
+  Object.entries(schema.shape)
+    .filter(([, field]) => ['default', 'prefault'].includes(field.type))
+    .map(([name, field]) => [name, field.parse(undefined)]);
+
 /** Opens records on demand and keeps recent buckets in memory. */
-export function createReader({ tables, codec, typeNamed }) {
+export function createReader({ tables, codec, types, typeNamed }) {
   const buckets = createPromiseCache(CACHED_BUCKETS);
   const damage = createListeners();
+  const defaults = new Map();
   const unreadable = new Map();
   let unreadableList = [];
 
@@ -22,8 +28,21 @@ export function createReader({ tables, codec, typeNamed }) {
     damage.tell();
   }
 
+  /** A record that an earlier release stored gains the defaults of the fields added since. */
+  async function openRow(row) {
+    const revision = await codec.open(row);
+    const type = types.get(row.type);
+    if (!type || revision.deleted) return revision;
+    if (!defaults.has(type)) defaults.set(type, defaultsOf(type));
+    for (const [name, value] of defaults.get(type)) {
+      if (!(name in revision.fields) && ('body' in row || !type.longFields.includes(name)))
+        revision.fields[name] = value;
+    }
+    return revision;
+  }
+
   async function openRows(rows) {
-    const results = await Promise.allSettled(rows.map(codec.open));
+    const results = await Promise.allSettled(rows.map(openRow));
     const failed = rows.filter((_, index) => results[index].status === 'rejected');
     changeUnreadable(() => failed.forEach(({ id, type }) => unreadable.set(id, { id, type })));
     return results.map((result) => result.value).filter(Boolean);

@@ -13,6 +13,7 @@ export const CONFLICTS = 'conflicts';
  * @param {object} definition
  * @param {string} definition.name
  * @param {object} definition.fields A zod shape, applied to every write. Other fields are kept.
+ *   A field added later needs a default, which older records take as they are read.
  * @param {(record) => string} definition.describe A line that tells a person which record this is.
  * @param {(record) => string} [definition.bucket] The group that it loads with: LIVE, or a month.
  * @param {string[]} [definition.longFields] Sealed apart, and returned only by `get` and `scan`.
@@ -22,9 +23,8 @@ export const CONFLICTS = 'conflicts';
  *   undefined for none. Rebuilt when renamed, like a summary.
  * @param {(record) => string[]} [definition.mediaIds] Every media record that it uses.
  *   Media that no record uses are swept away.
- * @param {(loser, winner) => {type, fields} | null} [definition.keepLoser] What a losing edit becomes.
- *   By default, a copy in CONFLICTS whose `conflictOf` names the original. `winner` (null for a
- *   deletion) may decide whether there is a copy, but not its fields.
+ * @param {(loser) => {type, fields} | null} [definition.keepLoser] What a losing edit becomes.
+ *   By default, a copy in CONFLICTS whose `conflictOf` names the original.
  * @param {string[]} [definition.incidentalFields] A losing edit that differs only in these is not kept.
  * @param {boolean} [definition.local] Stays on this phone: never in a backup, never synced.
  * @param {boolean} [definition.outlivesDeletion] Its tombstone keeps its fields.

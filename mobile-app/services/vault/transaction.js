@@ -64,8 +64,8 @@ export function beginTransaction({ reader, typeNamed, editor }) {
     return staged.get(id).after;
   }
 
-  async function keepOverwritten(revision, winningRecord) {
-    const copy = copyOfLoser(revision, winningRecord, typeNamed);
+  async function keepOverwritten(revision) {
+    const copy = copyOfLoser(revision, typeNamed);
     if (!copy) return;
     await load([copy.id]);
     if (!latest(copy.id)) stage(copy);
@@ -111,9 +111,8 @@ export function beginTransaction({ reader, typeNamed, editor }) {
       const edited = differingFields(fields, base);
       if (Object.keys(edited).length === 0) return record;
       const overwritten = record ? Object.keys(differingFields(edited, record)) : [];
-      const next = { ...(record ?? base), ...edited };
-      if (overwritten.some((name) => !isEqual(record[name], base[name]))) await keepOverwritten(latest(id), next);
-      return edit(typeName, id, fieldsOf(next));
+      if (overwritten.some((name) => !isEqual(record[name], base[name]))) await keepOverwritten(latest(id));
+      return edit(typeName, id, fieldsOf({ ...(record ?? base), ...edited }));
     },
 
     async remove(typeName, id) {

@@ -24,7 +24,7 @@ export async function assembleVault({ tables, sealer, state, dataKey, phoneId, r
 
   const inWriteTurn = pLimit(1);
   const codec = createRowCodec({ sealer, dataKey, typeNamed });
-  const reader = createReader({ tables, codec, typeNamed });
+  const reader = createReader({ tables, codec, types, typeNamed });
   const summaries = await openSummaries({
     tables,
     sealer,

@@ -72,3 +72,13 @@ it('a revision from elsewhere gains defaults, and keeps unknown fields at any de
   });
   expect(understood({ ...START, fields: { title: 7, marks: [] } }, nested)).toBeNull();
 });
+
+it('a phone that was put back to an older copy of itself loses neither its new edit nor the ones it forgot', () => {
+  const forgotten = edit(START, 'a', 2, { title: 'Forgotten' });
+  for (const elsewhere of [forgotten, edit(forgotten, 'a', 3, { title: 'Forgotten' })]) {
+    expect(merge(edit(START, 'a', 9, { title: 'New' }), elsewhere)).toMatchObject({
+      winner: { fields: { title: 'New' } },
+      copy: { fields: { title: 'Forgotten' } },
+    });
+  }
+});

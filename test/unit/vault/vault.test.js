@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { CONFLICTS, defineRecordType } from '../../../mobile-app/services/vault/index.js';
+import { CONFLICTS, defineRecordType, openVault } from '../../../mobile-app/services/vault/index.js';
 import { sumBy } from '../../../mobile-app/utils/collections.js';
 import { createTestVault } from '../../support/testVault.js';
 
@@ -38,6 +38,15 @@ describe('records', () => {
     clock.advance(-60_000);
     const second = await vault.update('page', first.id, { title: 'Egret' });
     expect(second).toMatchObject({ fromTheFuture: 1, text: MARCH.text, updatedAt: first.updatedAt + 1 });
+  });
+
+  it('gain the default of a field that a later release added', async () => {
+    const { vault, platform } = await setUp();
+    await vault.save('page', MARCH);
+    const fields = { ...definition.fields, tagIds: z.array(z.string()).default([]) };
+    const updated = await openVault({ ...platform, recordTypes: [defineRecordType({ ...definition, fields })] });
+    const [listed] = await updated.list('page', '2027-03');
+    expect([listed.tagIds, listed.text]).toEqual([[], undefined]);
   });
 
   it('are not rewritten by a save that changes nothing', async () => {
