@@ -16,7 +16,7 @@ const record = z.object({
 });
 const hasNoTwins = (records) => new Set(records.map(({ id }) => id)).size === records.length;
 const push = z.object({ records: z.array(record).refine(hasNoTwins, 'must not name an id twice') });
-const pull = z.object({ since: stampText });
+const pull = z.object({ since: stampText, limit: z.coerce.number().int().positive().optional() });
 
 export const syncRoutes = ({ records, limits }) =>
   Router()
@@ -28,5 +28,5 @@ export const syncRoutes = ({ records, limits }) =>
     })
 
     .get('/pull', async ({ session, query }, response) => {
-      response.json(await records.pull(session, checked(pull, query).since));
+      response.json(await records.pull(session, checked(pull, query)));
     });

@@ -76,7 +76,7 @@ export function createRecords({ database, limits }) {
       }),
 
     /** `stamp` is the `since` of the next pull. */
-    async pull(session, since) {
+    async pull(session, { since, limit }) {
       // Read with the session, before the rows: every stamp up to this one has committed.
       const { id: accountId, lastStamp } = session.account;
       const findUpTo = async (last, attributes, limit) => {
@@ -85,7 +85,7 @@ export function createRecords({ database, limits }) {
       };
 
       const waiting = await findUpTo(lastStamp, ['stamp', 'size'], limits.recordsPerPage + 1);
-      const page = onePage(waiting);
+      const page = onePage(waiting).slice(0, limit);
       const hasMore = page.length < waiting.length;
       const stamp = hasMore ? page.at(-1).stamp : lastStamp;
       const records = await findUpTo(stamp, SENT_FIELDS);

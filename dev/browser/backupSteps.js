@@ -1,9 +1,8 @@
 // Steps that the backup tests and the backup tour share.
 import { readFile } from 'node:fs/promises';
 
+import { PASSPHRASE } from '../../test/support/backups.js';
 import { chooseFiles, field, tap } from './driver.js';
-
-export const PASSPHRASE = 'juniper by the weir';
 
 export async function typeNewPassphrase(page, again = PASSPHRASE) {
   await field(page, 'Passphrase').fill(PASSPHRASE);

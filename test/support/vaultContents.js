@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { fillVault } from '../../dev/samples/index.js';
 import { sortBy } from '../../mobile-app/utils/collections.js';
-import { createTestVault } from './testVault.js';
 
 /** Every revision that travels, tombstones too, in the order of their ids. */
 export async function revisionsOf(vault) {
@@ -22,10 +20,3 @@ export async function contentsOf(vault) {
   }
   return { revisions, files };
 }
-
-export async function fillWithWeek(phone) {
-  await fillVault(phone.vault, 'week', { now: phone.clock.now() });
-  return phone;
-}
-
-export const createWeekVault = async () => fillWithWeek(await createTestVault());

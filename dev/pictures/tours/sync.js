@@ -59,7 +59,8 @@ async function makeConflicts(first, second) {
 
 async function reviewConflicts(page, scene) {
   await tap(page, 'Sync now');
-  await tap(page, 'Review');
+  await tap(page, 'Back');
+  await tap(page, /^Edits to review 4 edits/);
   await button(page, 'Keep both').first().waitFor();
   await scene('conflicts');
   for (const title of [/^Ask the nursery/, 'Rain all day']) {
@@ -68,6 +69,7 @@ async function reviewConflicts(page, scene) {
   }
   await scene('conflicts-more');
   await tap(page, 'Back');
+  await tap(page, /^Up to date/);
 }
 
 async function walk(page, scene, server) {

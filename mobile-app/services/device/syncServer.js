@@ -17,7 +17,7 @@ const REFUSALS = ['wrongCode', 'wrongKey', 'restored', 'tooLarge', 'tooManyCodes
  * @property {(sessionId?: string) => Promise} signOut This session, unless another is named.
  * @property {(code: string) => Promise} deleteAccount
  * @property {(records: object[]) => Promise<{ results, stampBefore, stamp }>} push
- * @property {(since: number) => Promise<{ records, stamp, hasMore }>} pull
+ * @property {(since: number) => Promise<{ records, stamp, hasMore }>} pull It also takes a `limit`.
  * @property {(fileIds: string[]) => Promise<{ ids, stamp }>} listMedia The chunks that it holds.
  * @property {(id: string, bytes: Uint8Array) => Promise<{ stamp } | null>} putMedia Null if the file was deleted.
  * @property {(id: string) => Promise<Uint8Array | null>} getMedia
@@ -97,7 +97,8 @@ function connect({ address, token }) {
     signOut: (sessionId = 'current') => call('DELETE', `/account/sessions/${sessionId}`),
     deleteAccount: (code) => call('DELETE', '/account', { json: { code } }),
     push: (records, options) => call('POST', '/sync/push', { ...options, json: { records }, reply: replies.pushed }),
-    pull: (since, options) => call('GET', `/sync/pull?since=${since}`, { ...options, reply: replies.pulled }),
+    pull: (since, { limit, ...options } = {}) =>
+      call('GET', `/sync/pull?since=${since}${limit ? `&limit=${limit}` : ''}`, { ...options, reply: replies.pulled }),
     listMedia: (fileIds, options) => call('GET', `/media?files=${fileIds}`, { ...options, reply: replies.chunks }),
     putMedia: (id, bytes, options) =>
       call('PUT', `/media/${id}`, { ...options, bytes, reply: replies.stored, emptyOn: 'deleted' }),

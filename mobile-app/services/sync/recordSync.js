@@ -1,14 +1,18 @@
+import { inBatches } from '../../utils/collections.js';
 import { SyncTrouble } from './trouble.js';
 
 /** The server's limit. A larger record would have its whole batch refused. */
 const LARGEST_CIPHERTEXT = 4 * 1024 * 1024;
 const MOST_PASSES = 3;
+const LARGEST_BATCH = 500;
+const SHRINK_BY = 8;
 
 /** Pulls what other phones wrote, merges it, and pushes what the server lacks. */
 export function createRecordSync({ vault, connection, envelopes }) {
   const { replica } = vault;
   const refetchedStamps = new Set();
   let mayNeedMedia = false;
+  let batchSize = LARGEST_BATCH;
 
   async function receive(round, rows, reached, options) {
     const arrivals = await Promise.all(
@@ -24,7 +28,7 @@ export function createRecordSync({ vault, connection, envelopes }) {
     let since = damaged.reduce((earliest, stamp) => Math.min(earliest, stamp - 1), round.cursor());
     try {
       for (let isDone = false; !isDone;) {
-        const { records, stamp, hasMore } = await connection.pull(since, round.options());
+        const { records, stamp, hasMore } = await connection.pull(since, { ...round.options(), limit: batchSize });
         if (stamp <= since) break;
         await receive(round, records, { cursor: stamp, seen: stamp }, { moreFollow: hasMore });
         [since, isDone] = [stamp, !hasMore];
@@ -57,18 +61,30 @@ export function createRecordSync({ vault, connection, envelopes }) {
   }
 
   /** @returns {Promise<{ refusal: SyncTrouble | null }>} Why some records stay in the outbox, though the rest went. */
-  return async function syncRecords(round) {
-    const outcomes = new Set(['conflict']);
-    for (let pass = 0; pass < MOST_PASSES && outcomes.has('conflict'); pass += 1) {
-      outcomes.clear();
+  async function exchange(round) {
+    let outcomes = ['conflict'];
+    for (let pass = 0; pass < MOST_PASSES && outcomes.includes('conflict'); pass += 1) {
+      outcomes = [];
       await pull(round);
       if (mayNeedMedia) await vault.media.reviveUsed();
       mayNeedMedia = false;
-      for await (const batch of replica.outbox()) {
-        for (const outcome of await pushBatch(round, batch)) outcomes.add(outcome);
+      for await (const page of replica.outbox()) {
+        for (const batch of inBatches(page, batchSize)) outcomes.push(...(await pushBatch(round, batch)));
       }
     }
-    const reason = ['full', 'tooLarge'].find((outcome) => outcomes.has(outcome));
+    const reason = ['full', 'tooLarge'].find((outcome) => outcomes.includes(outcome));
     return { refusal: reason ? new SyncTrouble(reason) : null };
+  }
+
+  // On a slow line a full batch would time out on every retry, so batches shrink until they get through.
+  return async function syncRecords(round) {
+    try {
+      const outcome = await exchange(round);
+      batchSize = LARGEST_BATCH;
+      return outcome;
+    } catch (error) {
+      if (error.reason === 'slow') batchSize = Math.ceil(batchSize / SHRINK_BY);
+      throw error;
+    }
   };
 }

@@ -126,7 +126,7 @@ export function createMemoryServer(options = {}) {
             [...account.records.values()].filter(({ stamp }) => stamp > since),
             ({ stamp }) => stamp,
           );
-          const records = waiting.slice(0, limits.recordsPerPage);
+          const records = waiting.slice(0, limits.recordsPerPage).slice(0, call?.limit);
           const hasMore = records.length < waiting.length;
           return { records, hasMore, stamp: hasMore ? records.at(-1).stamp : account.lastStamp };
         }),

@@ -4,7 +4,8 @@ import { createRandom } from '../../../dev/samples/random.js';
 import { CONFLICTS, fieldsOf } from '../../../mobile-app/services/vault/index.js';
 import { groupBy, range, sumBy } from '../../../mobile-app/utils/collections.js';
 import { createClock, nodeCipher } from '../nodePlatform.js';
-import { contentsOf, createWeekVault, revisionsOf } from '../vaultContents.js';
+import { contentsOf, revisionsOf } from '../vaultContents.js';
+import { createWeekVault } from '../weekVault.js';
 import { createMemoryServer } from './memoryServer.js';
 import { createPhone, newPerson, syncAll } from './phones.js';
 

@@ -3,7 +3,8 @@ import { backUp, restore } from '../../support/backups.js';
 import { createPhone, newPerson, syncAll } from '../../support/sync/phones.js';
 import { startRealServer } from '../../support/sync/realServer.js';
 import { createTestVault } from '../../support/testVault.js';
-import { contentsOf, createWeekVault, fillWithWeek } from '../../support/vaultContents.js';
+import { contentsOf } from '../../support/vaultContents.js';
+import { createWeekVault, fillWithWeek } from '../../support/weekVault.js';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 

@@ -82,6 +82,18 @@ describe('records', () => {
     expect(await digested()).toBe(300);
   });
 
+  it('get through a line too slow for a full batch, in smaller ones', async () => {
+    const { server, first, second, before } = await setUp();
+    for (const index of range(20)) await first.vault.save('page', { title: `${index}` });
+    const syncWithRetries = (phone) => phone.sync().catch(phone.sync).catch(phone.sync);
+    before('pull', () => (server.faults.failWith = null));
+    before('push', ({ length }) => (server.faults.failWith = length > 10 && 'slow'));
+    await syncWithRetries(first);
+    before('pull', (_, { limit }) => (server.faults.failWith = limit > 10 && 'slow'));
+    await syncWithRetries(second);
+    expect(await titlesIn(second.vault)).toHaveLength(20);
+  });
+
   it.each([
     ['altered', ({ latest }) => ({ ...latest, ciphertext: `AAAA${latest.ciphertext.slice(4)}` })],
     ['swapped', ({ latest, neighbour }) => ({ ...neighbour, id: latest.id })],

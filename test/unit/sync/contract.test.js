@@ -67,6 +67,7 @@ describe.each([
     const second = await phone.pull(first.stamp);
     expect([first.hasMore, second.hasMore, second.stamp]).toEqual([true, false, pushed.stamp]);
     expect([...first.records, ...second.records]).toMatchObject(records);
+    expect(await phone.pull(0, { limit: 1 })).toMatchObject({ records: [records[0]], hasMore: true });
     expect(await phone.push([{ ...records[0], updatedAt: 2 }])).toMatchObject({ stampBefore: pushed.stamp });
     expect((await phone.pull(second.stamp)).records).toMatchObject([{ id: records[0].id, updatedAt: 2 }]);
   });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { HeroMessage } from '../../../components/basics/HeroMessage.jsx';
-import { ActionButton, Page, PageScroll, Rise } from '../../../components/index.js';
+import { ActionButton, HeroMessage, Page, PageScroll, Rise } from '../../../components/index.js';
 import { useScreens } from '../../../hooks/index.js';
 import { BackupContents } from './BackupContents.jsx';
 

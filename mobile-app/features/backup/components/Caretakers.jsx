@@ -2,8 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useToday, useVault } from '../../../hooks/index.js';
-import { useOffer } from '../../../hooks/useOffer.js';
+import { useDevice, useOffer, useToday, useVault } from '../../../hooks/index.js';
 import { useUnreadableCount } from '../hooks/useUnreadableCount.js';
 import { claimReminder } from '../services/reminder.js';
 

@@ -8,8 +8,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { HeroMessage } from '../../../components/basics/HeroMessage.jsx';
-import { ActionButton, Field, Page, PageScroll, Points, RowGroup, SwitchRow } from '../../../components/index.js';
+import {
+  ActionButton,
+  Field,
+  HeroMessage,
+  Page,
+  PageScroll,
+  Points,
+  RowGroup,
+  SwitchRow,
+} from '../../../components/index.js';
 import { useCheckedForm, useFormats, useSubmit } from '../../../hooks/index.js';
 import { dayOf, localWallClock, timeOf } from '../../../utils/dates/index.js';
 import { tally } from '../model/tally.js';

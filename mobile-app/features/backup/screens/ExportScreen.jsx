@@ -7,10 +7,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { HeroMessage } from '../../../components/basics/HeroMessage.jsx';
 import {
   ActionButton,
   Field,
+  HeroMessage,
   JobSheet,
   ListRow,
   Notice,

@@ -22,7 +22,7 @@ export function CreateKeyStep() {
   return (
     <KeyPage {...keyForm} title={t('sync.key.yours')} message={t('sync.key.createMessage')}>
       <SyncKeyCard syncKey={syncKey} />
-      <Field form={keyForm.form} name="isWritten" as={RequiredSwitch} label={t('sync.key.written')} />
+      <Field {...keyForm.bind('isWritten')} as={RequiredSwitch} label={t('sync.key.written')} />
     </KeyPage>
   );
 }
@@ -35,8 +35,7 @@ export function EnterKeyStep() {
   return (
     <KeyPage {...keyForm} title={t('sync.key.enterHeading')} message={t('sync.key.enterMessage')} onLost={startAgain}>
       <Field
-        form={keyForm.form}
-        name="syncKey"
+        {...keyForm.bind('syncKey')}
         as={TextField}
         label={t('sync.key.label')}
         hint={t('sync.key.hint')}
@@ -74,15 +73,14 @@ function useKeyForm(schema, values) {
   return useServerForm(schema, { ...values, phoneName }, { onSubmit, blame: { wrongKey: 'syncKey' } });
 }
 
-function KeyPage({ form, title, message, onLost, children, ...submitting }) {
+function KeyPage({ bind, title, message, onLost, children, ...submitting }) {
   const { t } = useTranslation();
   const { signOut } = useLeaving();
   return (
     <SetUpPage hero={{ icon: KeyRound, title, message }} submitLabel={t('sync.key.turnOn')} {...submitting}>
       {children}
       <Field
-        form={form}
-        name="phoneName"
+        {...bind('phoneName')}
         as={TextField}
         icon={Smartphone}
         label={t('sync.key.phoneName')}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { HeroMessage } from '../../../components/basics/HeroMessage.jsx';
-import { ActionButton, Page, PageScroll } from '../../../components/index.js';
+import { ActionButton, HeroMessage, Page, PageScroll } from '../../../components/index.js';
 
 /** One step of setting up: a `hero`, its fields, and the button of a `useServerForm`. */
 export function SetUpPage({ hero, submitLabel, submit, isSubmitting, children }) {

@@ -39,7 +39,7 @@ export function SignInSteps() {
 function EmailStep({ target, onSent }) {
   const { t } = useTranslation();
   const { account } = useSyncLink();
-  const { form, ...submitting } = useServerForm(signInSchema, target, {
+  const { bind, ...submitting } = useServerForm(signInSchema, target, {
     onSubmit: (checked) => account.requestCode(checked).then(() => onSent(checked)),
     blame: { unreachable: 'address', notAServer: 'address', tooManyCodes: 'email', codeNotSent: 'email' },
   });
@@ -51,8 +51,7 @@ function EmailStep({ target, onSent }) {
     >
       <Field
         {...AS_TYPED}
-        form={form}
-        name="address"
+        {...bind('address')}
         icon={Server}
         label={t('sync.signIn.address')}
         placeholder={t('sync.signIn.addressExample')}
@@ -61,8 +60,7 @@ function EmailStep({ target, onSent }) {
       />
       <Field
         {...AS_TYPED}
-        form={form}
-        name="email"
+        {...bind('email')}
         icon={Mail}
         label={t('sync.signIn.email')}
         hint={t('sync.signIn.emailHint')}
@@ -79,7 +77,7 @@ function CodeStep({ target, onChangeTarget }) {
   const { t } = useTranslation();
   const { account } = useSyncLink();
   const act = useAction();
-  const { form, ...submitting } = useServerForm(
+  const { bind, ...submitting } = useServerForm(
     codeSchema,
     { code: '' },
     {
@@ -100,8 +98,7 @@ function CodeStep({ target, onChangeTarget }) {
     >
       <Field
         {...CODE_INPUT}
-        form={form}
-        name="code"
+        {...bind('code')}
         as={TextField}
         label={t('sync.signIn.code')}
         variant="title"

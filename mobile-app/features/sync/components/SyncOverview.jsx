@@ -7,8 +7,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeroMessage } from '../../../components/basics/HeroMessage.jsx';
-import { ActionButton, ListRow, Notice, Page, PageScroll, RowGroup, Sheet } from '../../../components/index.js';
+import {
+  ActionButton,
+  HeroMessage,
+  ListRow,
+  Notice,
+  Page,
+  PageScroll,
+  RowGroup,
+  Sheet,
+} from '../../../components/index.js';
 import { useAction, useErrorText, useFormats } from '../../../hooks/index.js';
 import { useConfirmIdentity } from '../../lock/index.js';
 import { useLeaving } from '../hooks/useLeaving.js';

@@ -3,8 +3,7 @@ import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppState, useLatest, useSetting, useVault } from '../../../hooks/index.js';
-import { useOffer } from '../../../hooks/useOffer.js';
+import { useAppState, useLatest, useOffer, useSetting, useVault } from '../../../hooks/index.js';
 import { syncLinkSetting } from '../../../services/sync/index.js';
 import { useConflicts } from '../hooks/useConflicts.js';
 import { useSyncRuns } from '../hooks/useSyncRuns.js';
