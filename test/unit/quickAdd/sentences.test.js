@@ -23,12 +23,7 @@ const KNOWN_MISSES = {
     'Ping Mo in 3d',
     'Haircut tomorrow at 4 for 30',
   ],
-  round3: [
-    'Watch 3:10 to Yuma',
-    'Watch Any Given Sunday',
-    'Read Tomorrow, and Tomorrow, and Tomorrow',
-    'Add @media queries',
-  ],
+  round3: ['Watch Any Given Sunday', 'Read Tomorrow, and Tomorrow, and Tomorrow', 'Add @media queries'],
 };
 
 const parse = ({ text, now, locale }) => parseQuickAdd(text, { now: new Date(now), locale });

@@ -78,9 +78,8 @@ const useStyles = makeStyles(({ sizes, space, textScale }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingLeft: space.xs,
-    paddingRight: space.sm,
+    paddingHorizontal: space.sm,
   },
   chip: { maxWidth: '100%' },
-  nudge: { padding: space.xs },
+  nudge: { padding: space.sm },
 }));

@@ -48,6 +48,6 @@ export function Examples({ onTry }) {
 }
 
 const useStyles = makeStyles(({ sizes, space }) => ({
-  line: { minHeight: sizes.touch, paddingHorizontal: space.xs },
+  line: { minHeight: sizes.touch, paddingHorizontal: space.sm },
   example: { justifyContent: 'center', paddingVertical: 2 },
 }));

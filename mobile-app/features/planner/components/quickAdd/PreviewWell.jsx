@@ -15,8 +15,7 @@ export function PreviewWell({ label, children }) {
 const useStyles = makeStyles(({ colors, radius, scheme, sizes, space }) => ({
   well: {
     minHeight: 3 * sizes.touch + space.md,
-    paddingHorizontal: 12,
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderRadius: radius.lg,
     backgroundColor: withAlpha(colors.brand, scheme === 'dark' ? 0.12 : 0.07),
   },

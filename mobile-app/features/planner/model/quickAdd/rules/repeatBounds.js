@@ -1,8 +1,8 @@
-import { firstDayOf, lastDayOf } from '../../../../../utils/dates/index.js';
+import { firstDayOf, lastDayOf, monthOf } from '../../../../../utils/dates/index.js';
 import { TAKEN } from '../sentence/workingCopy.js';
 import { MONTH } from '../terms/calendar.js';
 import { ANY_DAY, seenLater } from '../terms/dates.js';
-import { laterOf, nextMonthNumbered } from '../terms/dayMath.js';
+import { laterOf, nextMonthNumbered, weekdayInWeekOf } from '../terms/dayMath.js';
 import { NUMBER } from '../terms/numbers.js';
 import { oneOf, phrase } from '../terms/phrases.js';
 import { STRETCH } from '../terms/relativeDays.js';
@@ -10,6 +10,8 @@ import { describesNoun, hasNounAfter } from './traps.js';
 
 const STARTING = '(?:starting|starts|beginning|from|as of)(?: on| from)?';
 const UNTIL = "(?:until|till|'?til|through|thru|ending|ends)(?: on)?";
+const REST_OF = '(?:for )?(?:the rest of (?:the|this)|this)';
+const SUNDAY = 0;
 
 const COMING_MONTH = phrase`(?:in )?${MONTH}`.means((number, { today }) => nextMonthNumbered(number, today));
 
@@ -36,6 +38,8 @@ export const REPEAT_END_RULES = [
       phrase`(?:${UNTIL}|to) ${seenLater(ANY_DAY)}`.means(lastDay),
       phrase`(?:through|thru) ${COMING_MONTH}`.means((month) => ({ until: () => lastDayOf(month) })),
       phrase`${UNTIL} ${COMING_MONTH}`.means((month) => ({ until: () => firstDayOf(month) })),
+      phrase`${REST_OF} week`.means(({ today }) => ({ until: () => weekdayInWeekOf(today, SUNDAY) })),
+      phrase`${REST_OF} month`.means(({ today }) => ({ until: () => lastDayOf(monthOf(today)) })),
       phrase`for (?:the next )?${STRETCH}`.means((stretch) => ({ stretch })),
     ),
     unless: [describesNoun],

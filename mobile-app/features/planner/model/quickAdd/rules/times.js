@@ -24,7 +24,7 @@ const LEAD = words({
 });
 
 const MEALS = wordSet('breakfast brunch lunch dinner supper drinks');
-const OCCASIONS = wordSet('meeting call standup class lecture practice shift work workshop gym appointment');
+const OCCASIONS = wordSet('meeting call standup class lecture practice shift work workshop gym pilates hours');
 const SETS_A_FIGURE =
   /\b(?:look +$|(?:increase|reduce|raise|lower|multiply|divide|keep|cap|price[ds]?|valued?|sell|rated?) )/;
 
@@ -50,9 +50,8 @@ const AS_A_CLEAR_TIME = [
     (/\d/.test(around.words) ? describesNoun(around) : !around.closes && !around.follows),
   // "Class 4A".
   (around) => /^\d+[AP]$/.test(around.typed) && !followsWhen(around),
-  // "Read John 3:16", but not "call John 3:15".
-  (around) =>
-    /^\d+:\d[^05]$/.test(around.words) && !followsWhen(around) && /\b(?:read|memori[sz]e|study) /.test(around.before),
+  // "Read John 3:16".
+  (around) => /^\d+:\d\d$/.test(around.words) && /\b(?:read|memori[sz]e) +(?:\d +)?\w+ +$/.test(around.before),
 ];
 
 const isUsualHour = (around) => /^(?:\d\d?(?:\.\d\d)?|[01]\d{3})$|ish$/.test(around.words);
@@ -87,6 +86,8 @@ const AS_A_RANGE = [
   // "Pages 10-12", "room 4 - 5pm".
   (around, range) =>
     isLabel(around, range) && !isIntroduced(around) && (isPlainNumbers(range) || /^\d+ +- /.test(around.words)),
+  // "Review slides 4-9", but not "office hours 2-4".
+  (around, range) => isPlainNumbers(range) && !isIntroduced(around) && /[^isu]s$/.test(around.previous),
   // "8-10 people".
   (around, range) =>
     isPlainNumbers(range) && (isMeasure(around) || !(around.closes || (around.opens && around.follows))),

@@ -27,9 +27,11 @@ export const isPurpose = ({ closes }, { lead }) => lead === 'for' && !closes;
 /** In "swing by Friday", the "by" is the verb's. */
 export const stealsParticle = ({ previous }, { lead }) => lead === 'by' && TAKES_BY.has(previous);
 
-/** "Watch 28 Days Later": the verb's object, with a capital that a date would not have. */
-export const isWorkTitle = ({ previous, typed }) =>
-  TAKES_A_TITLE.has(previous) && /^[A-Z\d]/.test(typed) && /[A-Z][a-z]|the 13th/.test(typed.replace(DAY_OR_MONTH, ''));
+/** "Watch Wednesday", "read Midnight Sun": the verb's object, with a capital that a date would not have. */
+export function isWorkTitle({ before, previous, typed }) {
+  if (!TAKES_A_TITLE.has(previous) || !/^[A-Z\d]/.test(typed)) return false;
+  return /^ *(?:re)?watch +$/.test(before) || /[A-Z][a-z]/.test(typed.replace(DAY_OR_MONTH, ''));
+}
 
 /** "Tomorrow Never Dies", "24 Hour Fitness". */
 export const isPartOfName = ({ typed, runsIntoName, opens }) => runsIntoName && !opens && /[A-Z][a-z]/.test(typed);

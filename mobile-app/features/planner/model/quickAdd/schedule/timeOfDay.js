@@ -15,19 +15,17 @@ export const USUAL_MINUTES = {
   night: 20 * HOUR,
 };
 
-const TELLING_WORDS = [
-  ['morning', /\b(?:breakfast|morning|sunrise|wake|get up|alarm)\b/i],
-  [
-    'evening',
-    /\b(?:dinner|supper|drinks|cocktails|beers?|pub|movies?|cinema|concert|gig|theat(?:er|re)|opera|karaoke|trivia|poker|party|fireworks|sunset|bed|bedtime|evening|night)\b/i,
-  ],
-];
+const MORNING_WORDS = /\b(?:breakfast|morning|sunrise|wake|get up|alarm)\b/;
+const EVENING_WORDS =
+  /\b(?:dinner|supper|movies?|cinema|concert|gig|theat(?:er|re)|opera|book club|bowling|trivia|poker|party|evening)\b/;
+const NIGHT_WORDS = /\b(?:drinks|cocktails|beers?|pub|karaoke|fireworks|(?:^|to )bed|bedtime|night)\b/;
+const ERRAND = /^\W*(?:buy|book|order|plan|get|return|call|email|fix|test) (?!up|club|drinks|dinner)/;
 
-/** "Dinner at 8" is in the evening. Late hours say too little: a party at 11 may be a child's. */
+/** "Dinner at 8" is in the evening. A party at 11 may be a child's, and its cake is bought by day. */
 function partToldBy(title, { minutes }) {
-  const [part] = TELLING_WORDS.find(([, pattern]) => pattern.test(title)) ?? [];
-  if (part === 'morning') return minutes >= 4 * HOUR ? part : undefined;
-  return minutes < 10 * HOUR || /\b(?:bed|bedtime|drinks|night)\b/i.test(title) ? part : undefined;
+  if (ERRAND.test(title)) return undefined;
+  if (MORNING_WORDS.test(title) && minutes >= 4 * HOUR) return 'morning';
+  return NIGHT_WORDS.test(title) || (EVENING_WORDS.test(title) && minutes < 10 * HOUR) ? 'evening' : undefined;
 }
 
 const isNight = (part) => part === 'night' || part === 'tonight';

@@ -1,6 +1,7 @@
 // Each term here means a Cycle.
 import { DAY_PART, MONTH, NTH, PERIOD, period, THROUGH, times, WEEKDAY, WEEKDAY_NAME } from './calendar.js';
 import { WRITTEN_DATE } from './dates.js';
+import { calendarDay } from './dayMath.js';
 import { NUMBER, ORDINAL } from './numbers.js';
 import { itself, listOf, oneOf, phrase, words } from './phrases.js';
 
@@ -98,6 +99,10 @@ export const PLACED_CYCLES = [
   phrase`(?:on )?(?:the )?${listOf(NTH)} ${WEEKDAY_NAME}(?<=day)s`.means((nths, weekday) =>
     monthlyOn(period('month'), { nths, weekdays: [weekday] }),
   ),
+  phrase`${EVERY} ${MONTH}`.means((month, { today }) => ({
+    ...period('year'),
+    date: calendarDay({ month, dayOfMonth: 1 }, today),
+  })),
   phrase`${EVERY} ${WRITTEN_DATE}`.means((date) => ({ ...period('year'), date })),
 ];
 
