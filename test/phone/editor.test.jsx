@@ -15,6 +15,10 @@ import { docFromText } from '../../mobile-app/utils/richText/index.js';
 
 const mockWebView = { injectJavaScript: jest.fn(), requestFocus: jest.fn() };
 
+// Under Jest no bundler serves the page.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  default: () => ({ url: 'http://localhost/' }),
+}));
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => true }));
 jest.mock('react-native-webview', () => {
   const { useImperativeHandle } = jest.requireActual('react');

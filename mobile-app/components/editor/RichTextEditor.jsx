@@ -84,10 +84,11 @@ export function RichTextEditor({
 }
 
 /** Each edit is one undo step. */
-const handleOf = ({ run, focus, flush, getDoc }, scrollToLine) => ({
+const handleOf = ({ run, focus, flush, getDoc, getStatus }, scrollToLine) => ({
   focus,
   flush,
   getDoc,
+  getSelection: () => getStatus().selection,
   blur: () => run('blur'),
   undo: () => run('undo').then(getDoc),
   /** Adds a document's blocks after the caret's, and gives the whole. It overwrites nothing. */

@@ -2,7 +2,15 @@ import { createListeners } from '../../utils/listeners.js';
 import { applyPatch } from './patches.js';
 
 const LONGEST_FLUSH_MS = 600;
-const FIRST_STATUS = { active: [], possible: [], isFocused: false, href: null, language: null, linkQuery: null };
+const FIRST_STATUS = {
+  active: [],
+  possible: [],
+  selection: [],
+  isFocused: false,
+  href: null,
+  language: null,
+  linkQuery: null,
+};
 
 /**
  * The app's side of the editor, which on a phone lives in a WebView that the system may kill.

@@ -38,6 +38,7 @@ export default {
       ...labelled,
       type: 'note',
       titleOf: (note, { t }) => note.title || excerptOf(note.preview) || t('notes.untitled'),
+      excerptOf: (note) => excerptOf(note.preview),
       onRestore: (transaction, note) => settleRestored(transaction, note),
       onErase: (transaction, note) => eraseVersions(transaction, note),
     },

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /**
  * A document is ProseMirror JSON. Its blocks are paragraph, heading {level}, bulletList, orderedList
  * {start}, listItem, taskList, taskItem {checked}, blockquote, horizontalRule, codeBlock {language},
@@ -14,24 +12,9 @@ import { z } from 'zod';
  * @property {{ type: string, attrs?: object }[]} [marks]
  */
 
-const DEEPEST = 100;
 const WORDLESS_CONTENT = new Set(['ink', 'table', 'wikilink', 'placeholder']);
 
 export const EMPTY_DOC = { type: 'doc', content: [{ type: 'paragraph' }] };
-
-const isListOf = (value, isRight) => value === undefined || (Array.isArray(value) && value.every(isRight));
-
-const isNode = (node, depth) =>
-  depth < DEEPEST &&
-  typeof node?.type === 'string' &&
-  (node.type !== 'text' || typeof node.text === 'string') &&
-  (node.type !== 'wikilink' || typeof node.attrs?.title === 'string') &&
-  (node.type !== 'placeholder' || typeof node.attrs?.name === 'string') &&
-  isListOf(node.marks, (mark) => typeof mark?.type === 'string') &&
-  isListOf(node.content, (child) => isNode(child, depth + 1));
-
-// Checked in place: a recursive zod object would copy a long document on every autosave.
-export const docSchema = z.custom((doc) => doc?.type === 'doc' && isNode(doc, 0));
 
 /** True when there is nothing to keep: no words, link, table or drawing. */
 export function isBlankDoc(node) {

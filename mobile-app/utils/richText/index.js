@@ -1,5 +1,6 @@
-export { docFromText, docSchema, EMPTY_DOC, findNodes, isBlankDoc, mapNodes } from './documents.js';
+export { docFromText, EMPTY_DOC, findNodes, isBlankDoc, mapNodes } from './documents.js';
 export { docFromMarkdown } from './fromMarkdown.js';
 export { plainTextOf, wordCount, wordsOf } from './plainText.js';
+export { docSchema } from './schema.js';
 export { markdownOf } from './toMarkdown.js';
 export { safeAddress } from './addresses.js';

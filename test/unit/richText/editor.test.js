@@ -67,14 +67,14 @@ describe('the bridge', () => {
 
   test('holds a command until a page answers it, through a restart', async () => {
     const bridge = createBridge(EMPTY_DOC);
-    const answer = bridge.run('selection');
+    const answer = bridge.run('undo');
     const pages = [1, 2, 3].map(() => ({ run: jest.fn() }));
     bridge.connect(pages[0]);
     bridge.connect(pages[1]);
     bridge.hear({ answer: { id: pages[1].run.mock.calls[0][0].id, value: [] } });
     bridge.connect(pages[2]);
     expect(await answer).toEqual([]);
-    expect(pages.map(namesSentTo)).toEqual([['selection'], ['selection'], []]);
+    expect(pages.map(namesSentTo)).toEqual([['undo'], ['undo'], []]);
   });
 
   test('never leaves a flush waiting on a dead page', async () => {

@@ -101,8 +101,6 @@ export const COMMANDS = {
   blur: ({ view }) => view.dom.blur(),
   undo: ({ commands }) => commands.undo(),
   redo: ({ commands }) => commands.redo(),
-  selection: ({ state: { selection } }) =>
-    selection.empty ? [] : selection.ranges.map(({ $from, $to }) => ({ from: $from.pos, to: $to.pos })),
 
   format: (editor, name) => FORMATS[name](editor.chain()).run(),
   step: asOneStep((editor, name) => STEPS[name](editor.chain(), editor.can()).scrollIntoView().run()),

@@ -19,7 +19,7 @@ const formatOf = ({ type, attrs }) => (type.name === 'heading' && attrs.level ==
 
 /** What the toolbar shows. It reads only around the caret, so it costs the same in any length of text. */
 export function statusOf({ state, isFocused }, hasCaret) {
-  const { $from } = state.selection;
+  const { $from, empty, ranges } = state.selection;
   const ancestors = hasCaret ? ancestorsOf($from) : [];
   const marks = hasCaret ? marksAt(state) : [];
   const href = marks.find(({ type }) => type.name === 'link')?.attrs.href ?? null;
@@ -27,6 +27,7 @@ export function statusOf({ state, isFocused }, hasCaret) {
   return {
     isFocused,
     href,
+    selection: empty ? [] : ranges.map((range) => ({ from: range.$from.pos, to: range.$to.pos })),
     active: [...marks, ...ancestors].map(formatOf),
     possible: [...history, ...listStepsAt($from)],
     place: href ? 'link' : (ancestors.map(({ type }) => PLACES[type.name]).find(Boolean) ?? null),

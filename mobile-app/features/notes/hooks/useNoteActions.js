@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, useDevice, useScreens, useVault } from '../../../hooks/index.js';
-import { textToBytes } from '../../../utils/bytes.js';
+import { shareText } from '../../../services/shareText.js';
 import { useMoveToTrash } from '../../trash/index.js';
 import { duplicateNote, loadNote, markdownOfNote, moveNote, pinNote } from '../services/index.js';
 import { useFolderQuestion } from './useFolderQuestion.js';
@@ -38,13 +38,8 @@ export function useNoteActions() {
 
   async function share(id) {
     const note = await loadNote(vault, id);
-    const file = await files.create(`${note.title || t('notes.untitled')}.md`, 'text/markdown');
-    try {
-      await file.append(textToBytes(await markdownOfNote(vault, note, t('editor.drawing'))));
-      await files.share(file);
-    } finally {
-      await file.release();
-    }
+    const text = await markdownOfNote(vault, note, t('editor.drawing'));
+    await shareText(files, { name: `${note.title || t('notes.untitled')}.md`, mimeType: 'text/markdown', text });
   }
 
   return (note) => ({

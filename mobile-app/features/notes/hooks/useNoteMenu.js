@@ -33,7 +33,7 @@ export function useNoteMenu({ editor, draft, help }) {
   });
 
   return async () => {
-    const selection = await editor.current.run('selection');
+    const selection = editor.current.getSelection();
     await draft.flush();
     const doc = editor.current.getDoc();
     const count = wordCount(doc);
