@@ -5,16 +5,7 @@ const LONG_TITLE =
   'Write to the neighbourhood association about the street trees, the new bike lane and who waters the planters in August';
 
 export default async function tour(page, scene) {
-  await openApp(page, { now });
-  await button(page, 'Add your first task').waitFor();
-  await scene('empty');
-  await option(page, 'Timeline').click();
-  await scene('upsell');
-  await option(page, 'List').click();
-  await tap(page, 'Map');
-  await scene('map-empty');
-
-  await openApp(page, { sample: 'week', only: 'planner' });
+  await openApp(page, { now, sample: 'week', only: 'planner' });
   await button(page, /^Lunch with Priya/).waitFor();
   await scene('list');
   await button(page, /^Lunch with Priya/).hover();

@@ -7,6 +7,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Field, FormPage, Segments } from '../../../../components/index.js';
 import { RepeatField } from '../../../../components/repeats/index.js';
@@ -76,7 +77,8 @@ export function ItemForm({ item }) {
         label={t('planner.editor.title')}
         autoFocus={!item.title}
         returnKeyType="done"
-        submitBehavior="blurAndSubmit"
+        blurOnSubmit
+        onSubmitEditing={Keyboard.dismiss}
       />
       <Field form={form} name="notes" as={GrowingField} label={t('planner.editor.notes')} />
       {!item.done && (
