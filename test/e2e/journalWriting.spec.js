@@ -23,7 +23,7 @@ test('an entry saves itself, survives a reload and is not stored in the clear', 
   await field(page, 'Find or add a tag').fill('birdwatching');
   await tap(page, 'Done');
   await entryText(page).click();
-  await page.keyboard.type('Kingfisher by the footbridge');
+  await page.keyboard.insertText('Kingfisher by the footbridge');
   await expect(shown(page, '4 words · Saved')).toBeVisible();
 
   await page.reload();

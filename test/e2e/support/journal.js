@@ -1,7 +1,7 @@
 import { expect, field, openApp, openTab, tap } from './index.js';
 
 /** A Wednesday evening. */
-export const JOURNAL_NOW = '2027-03-10T19:00';
+const JOURNAL_NOW = '2027-03-10T19:00';
 
 export const entryText = (page) => field(page, 'Entry text');
 

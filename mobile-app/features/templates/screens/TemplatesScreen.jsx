@@ -1,10 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
-import { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
-import { ActionButton, IconButton, Loaded, Page, PageScroll } from '../../../components/index.js';
+import { DragGrid } from '../../../components/dragGrid/index.js';
+import { ActionButton, IconButton, Loaded, Page } from '../../../components/index.js';
 import { space } from '../../../constants/theme.js';
 import { useAction, useScreens, useVault } from '../../../hooks/index.js';
 import { NoTemplates } from '../components/NoTemplates.jsx';
@@ -29,36 +28,26 @@ function Library({ templates, onCreate }) {
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
-  const scroller = useAnimatedRef();
   const openMenu = useTemplateMenu(templates);
+  const restore = () => act(() => restoreBuiltIns(vault, t), t('templates.restored'));
+  const footer = (
+    <>
+      {templates.length > 0 ? <WeekdayDefaults templates={templates} /> : <NoTemplates onCreate={onCreate} />}
+      <ActionButton variant="plain" compact icon={RotateCcw} label={t('templates.restore')} onPress={restore} />
+    </>
+  );
   return (
-    <PageScroll ref={scroller} gap="lg">
-      {templates.length === 0 ? (
-        <NoTemplates onCreate={onCreate} />
-      ) : (
-        <>
-          <Sortable.Grid
-            customHandle
-            columns={1}
-            rowGap={space.sm}
-            activeItemScale={1.02}
-            dragActivationDelay={0}
-            overDrag="vertical"
-            scrollableRef={scroller}
-            data={templates}
-            renderItem={({ item }) => <TemplateCard template={item} onMenu={openMenu} />}
-            onDragEnd={({ data }) => act(() => orderTemplates(vault, data))}
-          />
-          <WeekdayDefaults templates={templates} />
-        </>
-      )}
-      <ActionButton
-        variant="plain"
-        compact
-        icon={RotateCcw}
-        label={t('templates.restore')}
-        onPress={() => act(() => restoreBuiltIns(vault, t), t('templates.restored'))}
-      />
-    </PageScroll>
+    <DragGrid
+      customHandle
+      columns={1}
+      gap={space.sm}
+      activeItemScale={1.02}
+      dragActivationDelay={0}
+      overDrag="vertical"
+      data={templates}
+      renderItem={({ item }) => <TemplateCard template={item} onMenu={openMenu} />}
+      onDragEnd={({ data }) => act(() => orderTemplates(vault, data))}
+      footer={footer}
+    />
   );
 }
