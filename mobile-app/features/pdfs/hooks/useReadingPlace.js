@@ -3,11 +3,11 @@ import { useRef, useState } from 'react';
 import { useDevice, useVault } from '../../../hooks/index.js';
 import { loadPlace, savePlace } from '../services/documents.js';
 
-/** The `page` being read. It opens at `firstPage`, or else where the PDF was left, and is saved at each rest. */
+/** The `page` being read, once one shows. It opens at `firstPage`, or else where the PDF was left, and is saved at each rest. */
 export function useReadingPlace(pdf, firstPage) {
   const vault = useVault();
   const { clock } = useDevice();
-  const [page, setPage] = useState(firstPage);
+  const [page, setPage] = useState(null);
   // Also for a WebView that the system has killed and started again.
   const latest = useRef(firstPage === undefined ? null : { page: firstPage });
 

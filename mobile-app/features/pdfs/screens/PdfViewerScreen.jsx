@@ -119,7 +119,13 @@ function Viewer({ pdf, params }) {
     <Page {...whileReading} {...whileFinding} {...whileAnnotating}>
       <Stage ref={scroller} {...{ pdf, pagesLeft, reading, finding, annotating }}>
         <FindCount finding={finding} isPartial={pagesLeft > 0} />
-        {number > 0 && !annotating.tool && <Chip label={t('pdfs.pageOf', { number, total })} onPress={askWhereTo} />}
+        {number > 0 && !annotating.tool && (
+          <Chip
+            label={t('pdfs.position', { number, total })}
+            spokenLabel={t('pdfs.pageOf', { number, total })}
+            onPress={askWhereTo}
+          />
+        )}
       </Stage>
       <ContentsSheet
         open={showsContents}

@@ -38,13 +38,13 @@ async function recogniseSheet(tools, pdf, sheet, signal) {
 /** Turns the page until it reads well, and otherwise keeps the best attempt. */
 async function recognise(tools, pdf, [page], signal) {
   const sheet = sheetOf(pdf, page);
+  const embedded = await runOn(tools, pdf, 'readLines', { page }, { signal });
   let best = null;
   for (const turn of TURNS_TO_TRY) {
     const attempt = await recogniseSheet(tools, pdf, { ...sheet, rotation: (sheet.rotation + turn) % 360 }, signal);
     if (!best || attempt.score > best.score) best = attempt;
     if (attempt.isUpright) break;
   }
-  const embedded = await runOn(tools, pdf, 'readLines', { page }, { signal });
   const lines = withoutWordsOf(embedded, best.lines);
   return [{ page, state: 'recognised', text: textOf([...embedded, ...lines]), lines }];
 }

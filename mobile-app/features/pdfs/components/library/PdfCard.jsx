@@ -25,7 +25,7 @@ export function PdfCard({ pdf, onOpen, onMenu }) {
           <Cover pdf={pdf} />
         </View>
         <Column gap="xs" style={styles.words}>
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={2} style={styles.title}>
             {pdf.title}
           </AppText>
           <Row gap="xs" style={styles.facts}>
@@ -47,7 +47,7 @@ export function PdfCard({ pdf, onOpen, onMenu }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, largeText, space }) => ({
+const useStyles = makeStyles(({ colors, largeText, space, type }) => ({
   cell: { flex: 1, padding: CARD_GAP / 2 },
   card: { flex: 1, flexDirection: largeText ? 'row' : 'column' },
   stand: {
@@ -57,6 +57,7 @@ const useStyles = makeStyles(({ colors, largeText, space }) => ({
     backgroundColor: colors.tint,
   },
   words: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between', padding: 12, paddingBottom: 14 },
+  title: { minHeight: largeText ? 0 : 2 * type.label.lineHeight },
   facts: { marginRight: space.lg },
   more: { position: 'absolute', right: CARD_GAP / 2, bottom: CARD_GAP / 2 },
 }));

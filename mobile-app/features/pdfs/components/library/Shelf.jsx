@@ -1,4 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +25,12 @@ export function Shelf({ pdfs, notices }) {
   const columns = useLook().largeText ? 1 : 2;
   const unfinished = unfinishedOf(pdfs);
   const open = ({ id }) => screens.open('PdfViewer', { id });
+
+  const list = useRef(null);
+  const hasNotices = notices.length > 0;
+  useEffect(() => {
+    if (hasNotices) list.current.scrollToTop();
+  }, [hasNotices]);
 
   async function chooseSort() {
     const options = Object.keys(SORTS).map((value) => ({ value, label: t(`pdfs.sort.by.${value}`) }));
@@ -61,6 +68,7 @@ export function Shelf({ pdfs, notices }) {
   return (
     <View style={styles.grid}>
       <PageList
+        ref={list}
         key={columns}
         numColumns={columns}
         data={SORTS[sort](pdfs)}

@@ -65,7 +65,7 @@ function Contents({ pdf, marks, onChoose }) {
         onChange={setList}
         options={['chapters', 'marks'].map((value) => ({ value, label: t(`pdfs.contents.lists.${value}.name`) }))}
       />
-      <Loaded query={query}>
+      <Loaded query={list === 'marks' ? { data: [] } : query}>
         {(chapters) => (
           <FlatList
             data={list === 'marks' ? markRows : chapters.map(chapterRow)}

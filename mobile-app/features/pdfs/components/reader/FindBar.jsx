@@ -37,4 +37,4 @@ export function FindCount({ finding: { query, index, count }, isPartial }) {
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1, minWidth: 0 }, count: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ field: { flex: 1, minWidth: 0 }, count: { maxWidth: '100%', marginRight: 'auto' } });

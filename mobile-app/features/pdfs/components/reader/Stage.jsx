@@ -52,7 +52,8 @@ export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, child
 
   return (
     <View style={styles.stage}>
-      <Suspense fallback={<Ghosts count={1} cardHeight={480} />}>
+      <View style={styles.behind}>{reading.page === null && <Ghosts count={1} cardHeight={480} />}</View>
+      <Suspense>
         <PageScroller
           ref={ref}
           dom={STILL_WEB_VIEW}
@@ -92,6 +93,7 @@ export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, child
 
 const useStyles = makeStyles(({ colors, scheme, space }) => ({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: scheme === 'dark' ? colors.surface : colors.tint },
+  behind: { position: 'absolute', inset: 0 },
   floating: {
     position: 'absolute',
     left: space.md,
@@ -100,7 +102,7 @@ const useStyles = makeStyles(({ colors, scheme, space }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     columnGap: space.sm,
     pointerEvents: 'box-none',
   },
