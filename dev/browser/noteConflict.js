@@ -2,7 +2,7 @@ import { button, field, shown, tap } from './driver.js';
 
 const setDiskFull = (page, isFull) => page.evaluate((value) => window.standIns.disk.isFull.set(value), isFull);
 
-async function addItem(page, words) {
+async function addWords(page, words) {
   await field(page, 'Note text').waitFor();
   await tap(page, 'Checklist');
   await page.keyboard.type(` and ${words}`);
@@ -17,11 +17,11 @@ export async function editInTwoPlaces(page) {
   const link = page.getByRole('link', { name: 'Priya’s dal' });
   await tap(page, 'Groceries');
   await setDiskFull(page, true);
-  await addItem(page, 'Saffron');
+  await addWords(page, 'Saffron');
   await link.click();
   await tap(page, 'Groceries');
   await link.waitFor();
-  await addItem(page, 'Tahini');
+  await addWords(page, 'Tahini');
   await setDiskFull(page, false);
   await button(page, 'Review').waitFor();
   for (const next of [button(page, 'Groceries'), link, button(page, 'New note')]) {

@@ -25,7 +25,9 @@ test('check 7: restoring the first of two edits, 6 minutes apart, brings its bod
   await backToList(page);
   await page.clock.fastForward('06:00');
   await tap(page, 'Speech');
-  await noteText(page).fill('Something else entirely.');
+  await noteText(page).click();
+  await page.keyboard.press('ControlOrMeta+A');
+  await page.keyboard.type('Something else entirely.');
   await backToList(page);
 
   await tap(page, 'Speech');

@@ -88,6 +88,7 @@ const handleOf = ({ run, focus, flush, getDoc, getStatus }, scrollToLine) => ({
   focus,
   flush,
   getDoc,
+  isFocused: () => getStatus().isFocused,
   getSelection: () => getStatus().selection,
   blur: () => run('blur'),
   undo: () => run('undo').then(getDoc),

@@ -130,6 +130,7 @@
 
 .rich-text pre {
   padding: 12px 14px;
+  overflow-x: auto;
   tab-size: 2;
 }
 
@@ -146,8 +147,8 @@
 .rich-text pre code {
   display: block;
   padding: 0;
-  overflow-x: auto;
-  border-radius: 0;
+  width: max-content;
+  min-width: 100%;
   background: none;
   white-space: pre;
 }

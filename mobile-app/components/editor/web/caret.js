@@ -13,7 +13,7 @@ export function caretAt(view, position) {
 export function revealSideways(view, position = view.state.selection.head) {
   const { node } = view.domAtPos(position);
   const element = node.closest ? node : node.parentElement;
-  const frame = element.closest('.tableWrapper, pre code');
+  const frame = element.closest('.tableWrapper, pre');
   if (frame) {
     const inner = element.closest('td, th')?.getBoundingClientRect() ?? view.coordsAtPos(position);
     const outer = frame.getBoundingClientRect();

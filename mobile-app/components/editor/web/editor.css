@@ -138,7 +138,8 @@ body {
 }
 
 .rich-text .match.current {
-  outline: 2px solid var(--accent);
+  color: var(--surface);
+  background: var(--accent);
 }
 
 .rich-text .ProseMirror-selectednode {

@@ -1,6 +1,6 @@
 import { Mark, markInputRule } from '@tiptap/core';
 import { TaskList } from '@tiptap/extension-list';
-import { TableKit } from '@tiptap/extension-table';
+import { TableKit, TableView } from '@tiptap/extension-table';
 import { StarterKit } from '@tiptap/starter-kit';
 
 import { safeAddress } from '../../../utils/richText/index.js';
@@ -20,13 +20,25 @@ const Highlight = Mark.create({
   },
 });
 
+/** What scrolls sideways says that it is editable, which tells assistive tools that the caret can reach all of it. */
+class ScrollingTable extends TableView {
+  constructor(...parameters) {
+    super(...parameters);
+    this.dom.contentEditable = 'true';
+  }
+}
+
 /** Every editor reads every kind of block, so text can move between an entry and a note unharmed. */
 export const extensionsFor = (page) => [
   StarterKit.configure({
     heading: { levels: [1, 2, 3] },
     underline: false,
     dropcursor: false,
-    codeBlock: { enableTabIndentation: true, tabSize: 2, HTMLAttributes: { spellcheck: 'false' } },
+    codeBlock: {
+      enableTabIndentation: true,
+      tabSize: 2,
+      HTMLAttributes: { spellcheck: 'false', contenteditable: 'true' },
+    },
     code: { HTMLAttributes: { spellcheck: 'false' } },
     trailingNode: { notAfter: ['heading', 'bulletList', 'orderedList', 'taskList', 'blockquote'] },
     link: {
@@ -36,7 +48,7 @@ export const extensionsFor = (page) => [
       HTMLAttributes: { target: null, rel: null },
     },
   }),
-  TableKit,
+  TableKit.configure({ table: { View: ScrollingTable } }),
   TaskList,
   Highlight,
   CodeColours,

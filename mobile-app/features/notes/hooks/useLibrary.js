@@ -1,7 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { useSetting, useVaultQuery } from '../../../hooks/index.js';
+import { useLatest, useSetting, useVaultQuery } from '../../../hooks/index.js';
+import { sortByName } from '../../../utils/collections.js';
 import { useTags } from '../../tags/index.js';
 import { findNotes, loadLibrary, sortOrderSetting } from '../services/index.js';
 import { useFolders } from './useNoteQueries.js';
@@ -17,9 +18,12 @@ export function useLibrary(folderId) {
 
   const folders = useFolders().data;
   const tagDirectory = useTags();
-  const usedTags = tagDirectory.of(folders?.tagIdsIn(folderId) ?? []);
+  const tags = useMemo(
+    () => sortByName(tagDirectory.of(folders?.tagIdsIn(folderId) ?? [])),
+    [tagDirectory, folders, folderId],
+  );
   // A filter ends with the last note that had its tag, since its chip goes too.
-  const tagId = usedTags.some(({ id }) => id === chosenTagId) ? chosenTagId : null;
+  const tagId = tags.some(({ id }) => id === chosenTagId) ? chosenTagId : null;
 
   const search = text.trim();
   const view = { folderId, tagId, order, limit };
@@ -33,22 +37,19 @@ export function useLibrary(folderId) {
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
 
-  function showMore() {
-    if (!query.isFetching && query.data?.total > limit) setView((last) => ({ ...last, limit: limit + NEXT_PAGE }));
-  }
+  const showMore = useLatest(() => {
+    const hasMore = query.data?.notes.length >= limit && query.data.total > limit;
+    if (hasMore) setView((last) => ({ ...last, limit: limit + NEXT_PAGE }));
+  });
+  const setTagId = useLatest((value) => narrow({ chosenTagId: value }));
 
   return {
     query,
-    folderId,
-    folders,
-    tagDirectory,
-    tags: tagDirectory.all.filter((tag) => usedTags.includes(tag)),
     text,
-    tagId,
     setText: (value) => narrow({ text: value }),
-    setTagId: (value) => narrow({ chosenTagId: value }),
-    showMore,
     /** What a note that is begun here starts with. */
     newNote: { folderId, tagIds: tagId ? [tagId] : [] },
+    /** None of these changes with a keystroke, so the list renders only for new results. */
+    listProps: { folderId, folders, tagDirectory, tags, tagId, setTagId, showMore },
   };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { useIsAnySheetOpen } from '../../../context/SheetStackProvider.jsx';
 import { useAction, useAppState, useAutosave, useDevice, useLatest, useVault } from '../../../hooks/index.js';
 import { createNoteSession } from '../services/index.js';
 
@@ -12,6 +13,7 @@ export function useNoteDraft(opened, editor) {
   const vault = useVault();
   const act = useAction();
   const navigation = useNavigation();
+  const isUnderSheet = useIsAnySheetOpen();
   const { clock } = useDevice();
   const [session] = useState(() => createNoteSession({ vault, clock }, opened));
   const [shown, setShown] = useState(() => ({ ...session.draft(), generation: 0, isDeleted: false }));
@@ -24,18 +26,26 @@ export function useNoteDraft(opened, editor) {
   const pause = useLatest(async () => (await flush()) && (await act(session.pause)).ok);
 
   const catchUp = useLatest(async () => {
-    const { value: news = 'same' } = await act(session.catchUp);
-    setShown((last) => ({
-      ...last,
-      ...session.draft(),
-      generation: last.generation + Number(news === 'changed'),
-      isDeleted: news === 'deleted',
-    }));
+    const { value: news } = await act(session.catchUp);
+    if (news === 'changed') setShown((last) => ({ ...session.draft(), generation: last.generation + 1 }));
+    return news;
   });
 
+  const comeBack = useLatest(async () => {
+    const isDeleted = (await catchUp()) === 'deleted';
+    setShown((last) => ({ ...last, ...session.draft(), isDeleted }));
+  });
+
+  // A sync or an Undo shows at once to someone who is reading. Text never moves under someone who is writing.
+  const hearWrite = useLatest(({ types }) => {
+    const isReading = navigation.isFocused() && !isUnderSheet && editor.current?.isFocused() === false;
+    if (types.has('note') && isReading) catchUp();
+  });
+
+  useEffect(() => vault.subscribe(hearWrite), [vault, hearWrite]);
   useEffect(() => navigation.addListener('blur', pause), [navigation, pause]);
-  useEffect(() => navigation.addListener('focus', catchUp), [navigation, catchUp]);
-  useAppState((state) => ({ background: pause, active: catchUp })[state]?.());
+  useEffect(() => navigation.addListener('focus', comeBack), [navigation, comeBack]);
+  useAppState((state) => ({ background: pause, active: comeBack })[state]?.());
 
   return {
     ...shown,

@@ -7,6 +7,8 @@ import { loadTags } from '../../tags/services/index.js';
 import { arrange, excerptOf, withCurrentTitles, withDistinctTitles } from '../model/index.js';
 import { loadDirectory, loadTree } from './notes.js';
 
+const STRETCHES = /[^]{1,3000}\S*/g;
+
 export const sortOrderSetting = defineSetting('noteOrder', 'edited');
 
 /**
@@ -52,6 +54,14 @@ export async function loadLibrary(vault, { order, limit, ...scope }) {
   return { notes, total: wanted.length };
 }
 
+/** A snippet weighs every word that it is given, which for a very long note would hold up the whole list. */
+function firstMatchingStretch(text, matcher) {
+  const stretches = text.match(STRETCHES) ?? [];
+  return stretches.length > 1
+    ? (stretches.find((stretch) => matcher.ranges(stretch).length > 0) ?? stretches[0])
+    : text;
+}
+
 /** Opens what a search reads, ahead of the first letter. A failure is left for the search to report. */
 export function warmNoteSearch(vault) {
   warmSearch(vault, 'note');
@@ -85,9 +95,8 @@ export async function findNotes(vault, query, { limit, ...scope }) {
     best.map(({ id }) => id),
   );
   const notes = withDistinctTitles(opened, directory.tree).map(({ body, ...note }) => {
-    const snippet = matcher.snippet(
-      plainTextOf(note.links.length > 0 ? withCurrentTitles(body, directory.titleOf) : body),
-    );
+    const text = plainTextOf(note.links.length > 0 ? withCurrentTitles(body, directory.titleOf) : body);
+    const snippet = matcher.snippet(firstMatchingStretch(text, matcher));
     return {
       ...note,
       snippet,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ChipRow, Glyph, Row, Tappable } from '../../../../components/index.js';
 import { withAlpha } from '../../../../constants/theme.js';
 import { makeStyles, useFormats, useLook, useScreens } from '../../../../hooks/index.js';
+import { useFirstFewFirst } from '../../hooks/useFirstFewFirst.js';
 
 /** The folders directly inside one, side by side. */
 export function FolderTiles({ folders, parentId }) {
@@ -12,7 +13,7 @@ export function FolderTiles({ folders, parentId }) {
   const { colors } = useLook();
   const formats = useFormats();
   const screens = useScreens();
-  const children = folders.childrenOf(parentId);
+  const children = useFirstFewFirst(folders.childrenOf(parentId));
   if (children.length === 0) return null;
 
   return (

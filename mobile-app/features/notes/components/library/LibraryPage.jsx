@@ -3,7 +3,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Ghosts, IconButton, Loaded, Page, Row, SearchField } from '../../../../components/index.js';
-import { makeStyles, useDialogs, useScreens, useSetting, useVault } from '../../../../hooks/index.js';
+import { makeStyles, useDialogs, useLatest, useScreens, useSetting, useVault } from '../../../../hooks/index.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
 import { SORT_ORDERS } from '../../model/index.js';
 import { sortOrderSetting, warmNoteSearch } from '../../services/index.js';
@@ -16,10 +16,11 @@ export function LibraryPage({ folderId, title, action }) {
   const vault = useVault();
   const screens = useScreens();
   const library = useLibrary(folderId);
-  const { folders, text, setText } = library;
+  const { text, setText, listProps } = library;
+  const { folders } = listProps;
   const count = folders?.countIn(folderId);
   const place = folders?.labelOf(folders.get(folderId)?.parentId);
-  const newNote = () => screens.open('NoteEditor', library.newNote);
+  const newNote = useLatest(() => screens.open('NoteEditor', library.newNote));
 
   return (
     <Page
@@ -46,7 +47,7 @@ export function LibraryPage({ folderId, title, action }) {
         </Row>
       )}
       <Loaded query={library.query}>
-        {(page) => (folders ? <NoteList page={page} library={library} onNewNote={newNote} /> : <Ghosts />)}
+        {(page) => (folders ? <NoteList page={page} {...listProps} onNewNote={newNote} /> : <Ghosts />)}
       </Loaded>
     </Page>
   );

@@ -1,12 +1,11 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Hash from 'lucide-react-native/icons/hash';
 import SearchX from 'lucide-react-native/icons/search-x';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BlankSlate, Chip, ChipRow, Column, GroupedRow, PageList, SectionTitle } from '../../../../components/index.js';
+import { BlankSlate, Column, GroupedRow, PageList, SectionTitle } from '../../../../components/index.js';
 import { makeStyles, useFormats, useLatest, useToday } from '../../../../hooks/index.js';
 import { AdSpot } from '../../../premium/index.js';
 import { useNoteActions } from '../../hooks/useNoteActions.js';
@@ -14,6 +13,7 @@ import { inSections } from '../../model/index.js';
 import { FolderTiles } from '../folders/FolderTiles.jsx';
 import { ConflictNotice } from '../history/ConflictNotice.jsx';
 import { NoteCard } from './NoteCard.jsx';
+import { TagFilter } from './TagFilter.jsx';
 
 function useRows({ notes, total, order, search }) {
   const { t } = useTranslation();
@@ -30,12 +30,19 @@ function useRows({ notes, total, order, search }) {
   ]);
 }
 
-export function NoteList({ page, library, onNewNote }) {
+export const NoteList = memo(function NoteList({
+  page,
+  folders,
+  folderId,
+  tagDirectory,
+  showMore,
+  onNewNote,
+  ...tagFilter
+}) {
   const styles = useStyles();
   const list = useRef(null);
   const rows = useRows(page);
   const actionsFor = useLatest(useNoteActions());
-  const { folders, folderId, tagDirectory, tags, tagId, setTagId } = library;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [page.search, page.order]);
 
   const renderRow = ({ item: { title, note, first, last } }) =>
@@ -65,24 +72,12 @@ export function NoteList({ page, library, onNewNote }) {
       keyExtractor={({ key }) => key}
       getItemType={({ note }) => (note ? 'note' : 'section')}
       renderItem={renderRow}
-      onEndReached={library.showMore}
-      onEndReachedThreshold={1}
+      onEndReached={showMore}
+      onEndReachedThreshold={0.75}
       ListHeaderComponent={
         <Column gap="xs">
           {!page.search && <FolderTiles folders={folders} parentId={folderId} />}
-          {tags.length > 0 && (
-            <ChipRow scroll>
-              {tags.map(({ id, name }) => (
-                <Chip
-                  key={id}
-                  icon={Hash}
-                  label={name}
-                  selected={id === tagId}
-                  onPress={() => setTagId(id === tagId ? null : id)}
-                />
-              ))}
-            </ChipRow>
-          )}
+          <TagFilter {...tagFilter} />
           {!page.search && !folderId && <ConflictNotice />}
         </Column>
       }
@@ -90,7 +85,7 @@ export function NoteList({ page, library, onNewNote }) {
       ListFooterComponent={rows.length > 0 && page.total <= page.notes.length ? <AdSpot list="notes" /> : null}
     />
   );
-}
+});
 
 function NoNotes({ search, isInFolder, onNewNote }) {
   const { t } = useTranslation();
