@@ -20,7 +20,7 @@ function neverCached(request, response, next) {
 
 export function createApi({ database, logger, proxyHops = 0, allowedOrigins = [], ...services }) {
   const signedIn = requireSession(services.accounts);
-  const mayHaveData = [signedIn, requireKey, requireKnownStamp];
+  const mayHaveData = [signedIn, requireKey, requireKnownStamp(services.records)];
 
   async function reportHealth(request, response) {
     await database.sequelize.authenticate().catch((cause) => {

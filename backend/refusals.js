@@ -5,7 +5,7 @@ const REFUSALS = {
   needsKey: [403, 'Show the proof of the sync key first.'],
   wrongKey: [403, 'This account has another sync key.'],
   notFound: [404, 'There is nothing here.'],
-  restored: [409, 'The server never gave this session that stamp. Merge and upload everything again.'],
+  restored: [409, 'The server has no record of that stamp. Merge and upload everything again.'],
   deleted: [410, 'The record of this file has been deleted.'],
   tooLarge: [413, 'The request is too large.'],
   tooManyCodes: [429, 'Too many codes were asked for. Try again in an hour.'],

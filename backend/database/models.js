@@ -21,8 +21,6 @@ export function defineModels(sequelize) {
     hasKey: startingAt(false, BOOLEAN),
     // The phone's name, which it has encrypted.
     label: startingAt('', TEXT),
-    // The highest stamp that this session has been given.
-    lastStamp: startingAt(0, BIGINT),
     lastSeenAt: startingAt(NOW, DATE),
   });
   Session.belongsTo(Account);
@@ -38,6 +36,9 @@ export function defineModels(sequelize) {
     ciphertext: TEXT,
   });
 
+  // The last stamp of each recent write: the history by which a restore is noticed.
+  const Stamp = sequelize.define('stamp', { accountId: key(UUID), stamp: key(BIGINT) });
+
   const Chunk = sequelize.define('chunk', {
     accountId: key(UUID),
     fileId: key(TEXT),
@@ -49,5 +50,5 @@ export function defineModels(sequelize) {
   const Code = sequelize.define('code', { addressHash: key(TEXT), codeHash: TEXT, tries: INTEGER, expiresAt: DATE });
   const SendCount = sequelize.define('sendCount', { keyHash: key(TEXT), count: INTEGER, expiresAt: DATE });
 
-  return { Account, Session, Record, Chunk, Code, SendCount };
+  return { Account, Session, Record, Stamp, Chunk, Code, SendCount };
 }

@@ -15,8 +15,9 @@ export function requireKey(request, response, next) {
   next();
 }
 
-/** A phone that has seen more than its session was ever given is talking to a database restored from an old dump. */
-export function requireKnownStamp(request, response, next) {
-  if (checked(stampText, request.get('Sync-Seen')) > request.session.lastStamp) throw new Refusal('restored');
+/** A phone that has seen a stamp of which there is no record is talking to a database restored from an old dump. */
+export const requireKnownStamp = (records) => async (request, response, next) => {
+  const seen = checked(stampText, request.get('Sync-Seen'));
+  if (!(await records.hasIssued(request.session.account, seen))) throw new Refusal('restored');
   next();
-}
+};

@@ -4,13 +4,15 @@ import { Refusal } from '../refusals.js';
 
 /** What a row costs an account beside its content, so that empty ones are not free. */
 const ROW_BYTES = 200;
+const HISTORY_MICROSECONDS = 90 * 24 * 60 * 60 * 1e6;
 
 export const sizeOf = (content) => content.length + ROW_BYTES;
 
-/** Remembers that a session has been told of a stamp. `requireKnownStamp` relies on it. */
-export async function noteGiven({ Session }, session, stamp, transaction) {
-  if (stamp <= session.lastStamp) return;
-  await Session.update({ lastStamp: stamp }, { where: { id: session.id, lastStamp: { [Op.lt]: stamp } }, transaction });
+/** A phone that has been away for longer than this history reaches merely compares everything again. */
+async function addToHistory({ Stamp }, { id: accountId, lastStamp }, stampBefore, transaction) {
+  await Stamp.create({ accountId, stamp: lastStamp }, { returning: false, transaction });
+  const oldestKept = Math.min(stampBefore, lastStamp - HISTORY_MICROSECONDS);
+  await Stamp.destroy({ where: { accountId, stamp: { [Op.lt]: oldestKept } }, transaction });
 }
 
 /**
@@ -39,6 +41,6 @@ export const writeToAccount = (database, session, limits, write) =>
     });
 
     await account.save({ transaction });
-    await noteGiven(database, session, account.lastStamp, transaction);
+    if (account.lastStamp > stampBefore) await addToHistory(database, account, stampBefore, transaction);
     return { ...result, stampBefore, stamp: account.lastStamp };
   });

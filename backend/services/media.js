@@ -1,5 +1,5 @@
 import { Refusal } from '../refusals.js';
-import { noteGiven, sizeOf, writeToAccount } from './ledger.js';
+import { sizeOf, writeToAccount } from './ledger.js';
 
 /** Encrypted chunks of files, each addressed by `{ fileId, index }`. */
 export function createMedia({ database, limits }) {
@@ -33,7 +33,6 @@ export function createMedia({ database, limits }) {
       // Read after the chunks, so that it covers each of them.
       const account = await Account.findByPk(session.accountId);
       if (!account) throw new Refusal('signedOut');
-      await noteGiven(database, session, account.lastStamp);
       return { ids: rows.map(({ fileId, index }) => `${fileId}.${index}`), stamp: account.lastStamp };
     },
   };

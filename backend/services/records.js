@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 
-import { noteGiven, sizeOf, writeToAccount } from './ledger.js';
+import { sizeOf, writeToAccount } from './ledger.js';
 
 const SENT_FIELDS = ['id', 'type', 'updatedAt', 'deleted', 'ciphertext', 'stamp'];
 const REPLACED_FIELDS = ['type', 'updatedAt', 'deleted', 'ciphertext', 'stamp', 'size'];
@@ -18,7 +18,7 @@ function chargeFor({ ciphertext, deleted }, held) {
 }
 
 export function createRecords({ database, limits }) {
-  const { Record, Chunk } = database;
+  const { Record, Stamp, Chunk } = database;
 
   /** As many rows as fit in one reply, and always the first. */
   function onePage(rows) {
@@ -75,7 +75,10 @@ export function createRecords({ database, limits }) {
         return { results: judged.map(({ id, status, stamp }) => ({ id, status, stamp, record: rivals.get(id) })) };
       }),
 
-    /** `stamp` is the `since` of the next pull. */
+    hasIssued: async ({ id: accountId, lastStamp }, stamp) =>
+      stamp === 0 || stamp === lastStamp || (await Stamp.count({ where: { accountId, stamp } })) > 0,
+
+    /** `cursor` is the `since` of the next pull. */
     async pull(session, { since, limit }) {
       // Read with the session, before the rows: every stamp up to this one has committed.
       const { id: accountId, lastStamp } = session.account;
@@ -87,10 +90,8 @@ export function createRecords({ database, limits }) {
       const waiting = await findUpTo(lastStamp, ['stamp', 'size'], limits.recordsPerPage + 1);
       const page = onePage(waiting).slice(0, limit);
       const hasMore = page.length < waiting.length;
-      const stamp = hasMore ? page.at(-1).stamp : lastStamp;
-      const records = await findUpTo(stamp, SENT_FIELDS);
-      await noteGiven(database, session, stamp);
-      return { records, stamp, hasMore };
+      const cursor = hasMore ? page.at(-1).stamp : lastStamp;
+      return { records: await findUpTo(cursor, SENT_FIELDS), cursor, hasMore, stamp: lastStamp };
     },
   };
 }

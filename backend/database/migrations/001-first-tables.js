@@ -23,7 +23,6 @@ export async function up({ context: { queryInterface, transaction } }) {
     token_hash: required(TEXT, { unique: true }),
     has_key: required(BOOLEAN),
     label: required(TEXT),
-    last_stamp: required(BIGINT),
     last_seen_at: required(DATE),
   });
   await queryInterface.addIndex('sessions', ['account_id'], { transaction });
@@ -39,6 +38,8 @@ export async function up({ context: { queryInterface, transaction } }) {
     ciphertext: required(TEXT),
   });
   await queryInterface.addIndex('records', ['account_id', 'stamp'], { unique: true, transaction });
+
+  await createTable('stamps', { account_id: owner({ primaryKey: true }), stamp: key(BIGINT) });
 
   await createTable('chunks', {
     account_id: owner({ primaryKey: true }),

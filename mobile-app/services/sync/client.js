@@ -13,6 +13,7 @@ export const loadLastSync = (vault) => vault.state.read(LAST_SYNC);
 /**
  * Keeps one vault in step with one session's account. Records and files run apart, so that text
  * never waits for media. Each run does all that it can, then throws if something was refused.
+ * A vault has one client at a time, since the client holds the highest stamp seen.
  * @param {import('../device/syncServer.js').SyncConnection} options.connection
  */
 export async function openSyncClient({ vault, cipher, clock, connection, syncKey, sessionId }) {

@@ -28,10 +28,13 @@ export function createRecordSync({ vault, connection, envelopes }) {
     let since = damaged.reduce((earliest, stamp) => Math.min(earliest, stamp - 1), round.cursor());
     try {
       for (let isDone = false; !isDone;) {
-        const { records, stamp, hasMore } = await connection.pull(since, { ...round.options(), limit: batchSize });
-        if (stamp <= since) break;
-        await receive(round, records, { cursor: stamp, seen: stamp }, { moreFollow: hasMore });
-        [since, isDone] = [stamp, !hasMore];
+        const { records, cursor, hasMore, stamp } = await connection.pull(since, {
+          ...round.options(),
+          limit: batchSize,
+        });
+        if (cursor <= since) break;
+        await receive(round, records, { cursor, seen: stamp }, { moreFollow: hasMore });
+        [since, isDone] = [cursor, !hasMore];
       }
     } finally {
       replica.announce();

@@ -28,7 +28,7 @@ export const replies = {
     sessions: z.array(z.object({ id: z.guid(), label: z.string(), lastSeenAt: z.int() })),
   }),
   pushed: z.object({ results: z.array(result), stampBefore: stamp, stamp }),
-  pulled: z.object({ records: z.array(record), stamp, hasMore: z.boolean() }),
+  pulled: z.object({ records: z.array(record), cursor: stamp, stamp, hasMore: z.boolean() }),
   stored: z.object({ stamp }),
   chunks: z.object({ ids: z.array(z.string()), stamp }),
 };

@@ -15,6 +15,7 @@ const copyOf = (map, copyValue) => new Map([...map].map(([key, value]) => [key, 
 const copyOfState = ({ accounts, sessions }) => ({
   accounts: copyOf(accounts, (account) => ({
     ...account,
+    stamps: new Set(account.stamps),
     records: new Map(account.records),
     chunks: new Map(account.chunks),
   })),
@@ -41,9 +42,14 @@ export function createMemoryServer(options = {}) {
   const redeem = (email, code) =>
     unusedCodes.has(email) && codes.get(email) === code ? unusedCodes.delete(email) : refuse('wrongCode');
   const hasRoom = (account, bytes) => bytes <= 0 || usedBytesOf(account) + bytes <= limits.accountBytes;
-  const nextStamp = (account) => (account.lastStamp = time += 1);
   const endSessions = (matches) =>
     state.sessions.forEach((session, token) => matches(session) && state.sessions.delete(token));
+
+  function nextStamp(account) {
+    time += 1;
+    account.stamps.add(time);
+    return (account.lastStamp = time);
+  }
 
   function store(account, { baseStamp, ...record }) {
     const held = account.records.get(record.id);
@@ -64,10 +70,8 @@ export function createMemoryServer(options = {}) {
     function withData({ seen = 0 } = {}, answer) {
       const session = signedIn();
       if (!session.hasKey) refuse('signedOut');
-      if (seen > session.lastStamp) refuse('restored');
-      const reply = answer(state.accounts.get(session.email));
-      session.lastStamp = Math.max(session.lastStamp, reply?.stamp ?? 0);
-      return reply;
+      const account = state.accounts.get(session.email);
+      return account.stamps.has(seen) ? answer(account) : refuse('restored');
     }
 
     return {
@@ -79,10 +83,17 @@ export function createMemoryServer(options = {}) {
       signIn(email, code) {
         redeem(email, code);
         if (!state.accounts.has(email)) {
-          state.accounts.set(email, { id: randomUUID(), email, lastStamp: 0, records: new Map(), chunks: new Map() });
+          state.accounts.set(email, {
+            id: randomUUID(),
+            email,
+            lastStamp: 0,
+            stamps: new Set([0]),
+            records: new Map(),
+            chunks: new Map(),
+          });
         }
         const [newToken, id, account] = [randomUUID(), randomUUID(), state.accounts.get(email)];
-        state.sessions.set(newToken, { id, email, label: '', lastStamp: 0 });
+        state.sessions.set(newToken, { id, email, label: '' });
         return { token: newToken, sessionId: id, accountId: account.id, hasKey: Boolean(account.proof) };
       },
 
@@ -128,7 +139,12 @@ export function createMemoryServer(options = {}) {
           );
           const records = waiting.slice(0, limits.recordsPerPage).slice(0, call?.limit);
           const hasMore = records.length < waiting.length;
-          return { records, hasMore, stamp: hasMore ? records.at(-1).stamp : account.lastStamp };
+          return {
+            records,
+            hasMore,
+            cursor: hasMore ? records.at(-1).stamp : account.lastStamp,
+            stamp: account.lastStamp,
+          };
         }),
 
       listMedia: (fileIds, call) =>

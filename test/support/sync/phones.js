@@ -40,7 +40,7 @@ export async function createPhone(server, overrides) {
 
   return Object.assign(phone, {
     account: () => createSyncAccount(phone.vault, device),
-    client: async () => (client ??= await phone.account().openClient()),
+    client: () => (client ??= phone.account().openClient()),
 
     async signIn({ email }) {
       await phone.account().requestCode({ address: ADDRESS, email });

@@ -12,7 +12,7 @@ import { createScratchDatabase } from './postgres.js';
 
 const ENTRY = fileURLToPath(new URL('../../../backend/index.js', import.meta.url));
 const CODE_SECRET = 'a secret that only these tests use';
-const DUMPED_TABLES = ['accounts', 'sessions', 'records', 'chunks'];
+const DUMPED_TABLES = ['accounts', 'sessions', 'records', 'stamps', 'chunks'];
 
 /** The real server in this process, on a free loopback port and a database of its own. */
 export async function startRealServer({ limits, ...options } = {}) {

@@ -68,9 +68,9 @@ it('a reader misses none of 10,000 records from 8 writers on 3 processes', async
     const ids = [];
     for (let since = 0, isLast = false, turn = 0; !isLast; turn += 1) {
       const wasWriting = isWriting;
-      const page = await through(turn).pull(since, { seen: since });
+      const page = await through(turn).pull(since);
       ids.push(...page.records.map(({ id }) => id));
-      [since, isLast] = [page.stamp, !wasWriting && !page.hasMore];
+      [since, isLast] = [page.cursor, !wasWriting && !page.hasMore];
     }
     return ids;
   }

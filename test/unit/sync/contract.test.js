@@ -64,12 +64,12 @@ describe.each([
     const records = range(7).map(() => opaqueRecord());
     const pushed = await phone.push(records);
     const first = await phone.pull(0);
-    const second = await phone.pull(first.stamp);
-    expect([first.hasMore, second.hasMore, second.stamp]).toEqual([true, false, pushed.stamp]);
+    const second = await phone.pull(first.cursor);
+    expect([first.hasMore, second.hasMore, second.cursor]).toEqual([true, false, pushed.stamp]);
     expect([...first.records, ...second.records]).toMatchObject(records);
     expect(await phone.pull(0, { limit: 1 })).toMatchObject({ records: [records[0]], hasMore: true });
     expect(await phone.push([{ ...records[0], updatedAt: 2 }])).toMatchObject({ stampBefore: pushed.stamp });
-    expect((await phone.pull(second.stamp)).records).toMatchObject([{ id: records[0].id, updatedAt: 2 }]);
+    expect((await phone.pull(second.cursor)).records).toMatchObject([{ id: records[0].id, updatedAt: 2 }]);
   });
 
   it('keeps chunks byte for byte, until their record is deleted', async () => {
@@ -119,6 +119,15 @@ describe.each([
     await second.push([opaqueRecord()]);
     await expectRefusal(first.pull(lost.stamp, { seen: lost.stamp }), 'restored');
     expect((await first.pull(early.stamp, { seen: early.stamp })).records).toHaveLength(1);
+  });
+
+  it('notices a restore to a later dump that never held what the phone has seen', async () => {
+    const phone = await signIn(server);
+    const restoreEmpty = await server.dump();
+    const { stamp: seen } = await phone.push([opaqueRecord()]);
+    await restoreEmpty();
+    await phone.push([opaqueRecord()]);
+    await expectRefusal(phone.pull(seen, { seen }), 'restored');
   });
 
   it('lists an account’s phones, and ends the session of one that is signed out', async () => {

@@ -57,11 +57,11 @@ export function useSyncStatus() {
       fileCount > 0 && t('sync.filesWaiting', counted(fileCount)),
     ].filter(Boolean),
 
-    /** Also cuts short the wait before a retry. */
+    /** Starts over, since a run under way may have pulled already or be waiting to retry. */
     async syncNow() {
-      if (records.failureReason) await queryClient.cancelQueries({ queryKey: keyOf('syncRecords') });
+      await queryClient.cancelQueries({ queryKey: keyOf('syncRecords') });
       if (files.failureReason) await queryClient.cancelQueries({ queryKey: keyOf('syncFiles') });
-      await records.refetch({ cancelRefetch: false });
+      await records.refetch();
       await queryClient.invalidateQueries({ queryKey: keyOf('account') });
     },
   };
