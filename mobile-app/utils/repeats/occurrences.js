@@ -8,6 +8,7 @@ import {
   addDays,
   addMonths,
   dayOf,
+  dayParts,
   daysBetween,
   firstDayOf,
   monthOf,
@@ -48,6 +49,12 @@ function periodBefore({ unit, interval, weekStart }, firstDay, day) {
   return firstDayOf(addMonths(origin, months));
 }
 
+/** rrule sifts a whole year for a birthday, which most weeks need not ask about. */
+const missesMonths = (months, from, to) =>
+  months.length > 0 &&
+  monthsBetween(monthOf(from), monthOf(to)) <= 1 &&
+  ![from, to].some((day) => months.includes(dayParts(day).month));
+
 /** The days from `from` that fit the pattern which `firstDay` sets, whatever the rule's own start and end. */
 export function patternDays(rule, firstDay, { from, to, limit = Infinity }) {
   const days = [];
@@ -55,6 +62,7 @@ export function patternDays(rule, firstDay, { from, to, limit = Infinity }) {
   const { unit, interval, weekStart, weekdays, monthDays, months, positions } = withShortMonths(
     spelledOut(rule, firstDay),
   );
+  if (to && missesMonths(months, from, to)) return days;
   const options = {
     freq: FREQUENCIES[unit],
     interval,

@@ -18,7 +18,9 @@ export function useTick(task, toggleDone) {
     if (isPending) return;
     setTicked(version);
     if (!task.done) haptics.success();
-    if (!isStill) await pause(motion.openMs);
+    // The write waits for the frame that shows the tick.
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+    await pause(isStill ? 0 : motion.openMs);
     if (!(await toggleDone(task)).ok) setTicked(null);
   }
 

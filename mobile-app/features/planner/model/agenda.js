@@ -4,7 +4,7 @@ import { dayOfItem, isOverdue, momentOf } from './schedule.js';
 import { firstOccurrence, occurrencesOf, upcomingOccurrences } from './series.js';
 
 /** Upcoming goes day by day for this long, then month by month. */
-export const DAYS_IN_DETAIL = 7;
+const DAYS_IN_DETAIL = 7;
 
 export const priorityRank = (item) => item.priority || Infinity;
 

@@ -1,4 +1,4 @@
-export { buildAgenda, inDayOrder } from './agenda.js';
+export { inDayOrder } from './agenda.js';
 export { blankItem, recordTypes } from './itemTypes.js';
 export * from './quickAdd/index.js';
 export { endOf, isOverdue, isTimed, momentOf, scheduleFields, scheduleOf } from './schedule.js';
