@@ -48,6 +48,7 @@ test.each([
     '![](dayone-moment://A)\n# Day\n\n![](dayone-moment:/audio/B)\n[](dayone-moment:/pdfAttachment/C)\n\ufffcTea',
     '# Day\n\nTea',
   ],
+  ['a space inside its bold', '**Mood: **fine, **a *b* c** and **d**', '**Mood:** fine, **a *b* c** and **d**'],
   ['a bare address', 'See https://example\\.com/a\\-b', 'See https://example.com/a-b'],
   ['a link to another entry', '[Tuesday](dayone://view?entryId=AB)', 'Tuesday'],
   ['other line ends', 'One\r\nTwo\u2028Three\u200b', 'One\nTwo\nThree'],

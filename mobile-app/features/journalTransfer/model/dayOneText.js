@@ -5,6 +5,7 @@ const MEDIA_LINK = /!?\[((?:\\.|[^[\]\\\n])*)\]\(dayone-moment:\/+(?:(\w+)\/)?([
 const CODE = /(^```[^\n`]*\n[^]*?^```$|`[^`\n]*[^`\n\\]`)/m;
 const BETWEEN_CODE_LINES = /\n```\n+```\n/g;
 const BARE_ADDRESS = /(\]\()?(?:https?:\/\/|www\\?\.)\S+/g;
+const BOLD = /(\*{2,3})( *)([^*\s].*?)( *)\1/g;
 const PROSE_INDENT = /\n[ \t]+(?![ \t]|[-*+] |\d+[.)] )/g;
 
 const unescaped = (text) => text.replace(/\\([!-/:-@[-`{-~])/g, '$1');
@@ -21,6 +22,8 @@ const tidyProse = (markdown) =>
   markdown
     .replace(/!\[\]\((https?:[^)\s]+)\)/g, '$1')
     .replace(BARE_ADDRESS, (address, isInLink) => (isInLink ? address : unescaped(address)))
+    // Markdown ignores a marker with a space on its inner side.
+    .replace(BOLD, '$2$1$3$1$4')
     // A paragraph that starts with a tab is prose, not code.
     .replace(PROSE_INDENT, '\n');
 

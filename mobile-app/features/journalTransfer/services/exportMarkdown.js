@@ -42,6 +42,7 @@ export async function exportMarkdown(vault, file, { signal, onProgress } = {}) {
   });
 
   for await (const entry of vault.scan('entry')) {
+    stopIfCancelled(signal);
     if (entry.trashedAt) continue;
     const paths = { ...pathsOf(entry), date: instantOf(wallClock(entry.day, entry.time)) };
     const mediaPaths = await addMedia(vault, zip, entry, paths);

@@ -1,10 +1,14 @@
 // This build of zip.js needs no WebAssembly or Blob, only the web streams that Expo gives Hermes.
 // Its version is pinned: 2.54 holds an import() of a variable, which Hermes cannot compile.
+import { concatBytes } from '@noble/hashes/utils.js';
 import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import { sourceOfBytes, textToBytes } from '../../../utils/bytes.js';
+import { sumBy } from '../../../utils/collections.js';
 
-configure({ useWebWorkers: false, chunkSize: 256 * 1024 });
+const PIECE_BYTES = 256 * 1024;
+
+configure({ useWebWorkers: false, chunkSize: PIECE_BYTES });
 
 class SourceReader extends Reader {
   constructor(source) {
@@ -53,12 +57,18 @@ export async function readZip(source) {
 
 /** Writes a zip through `append` as it goes. Wait for each file before adding the next. */
 export function writeZip(append) {
-  const { stream, rethrow } = sinkOf(append);
+  // Each file comes as several small pieces, and each append opens the file anew.
+  const waiting = [];
+  const flush = () => append(concatBytes(...waiting.splice(0)));
+  const { stream, rethrow } = sinkOf(async (bytes) => {
+    waiting.push(bytes);
+    if (sumBy(waiting, ({ length }) => length) >= PIECE_BYTES) await flush();
+  });
   const zip = new ZipWriter(stream);
   const add = (path, source, options) => zip.add(path, new SourceReader(source), options).catch(rethrow);
   return {
     addText: (path, text, lastModDate) => add(path, sourceOfBytes(textToBytes(text)), { lastModDate }),
     addMedia: (path, source, lastModDate) => add(path, source, { lastModDate, level: 0 }),
-    close: () => zip.close().catch(rethrow),
+    close: () => zip.close().then(flush, rethrow),
   };
 }
