@@ -92,8 +92,17 @@ test('a debt that is never paid off gets a date once there is an extra payment',
   await expectNothingInTheClear(page, ['Furniture store card']);
 });
 
-test('the forecast is scrubbed with a finger or the keys', async ({ page }) => {
+test('a typed payment settles its bill, and the forecast is scrubbed by finger or keys', async ({ page }) => {
   await startWithTheSample(page);
+  const internet = page.getByRole('checkbox', { name: 'Paid: Internet, Mar 22' });
+  await expect(internet).not.toBeChecked();
+  await tap(page, 'New transaction');
+  await field(page, 'Amount').fill('65');
+  await page.getByRole('switch', { name: 'Settles “Internet” for Mar 22' }).click();
+  await tap(page, 'Save');
+  await expectScreen(page, 'Spending');
+  await expect(internet).toBeHidden();
+
   await tap(page, 'Forecast');
   const line = page.getByRole('slider', { name: 'Forecast balance' });
   await line.press('ArrowLeft');

@@ -54,7 +54,7 @@ export function useMerchantMemory(form, { catalogue, isNew }) {
 
     amountShortcuts(money) {
       const usual = amount === '' && known(merchant);
-      if (usual?.currency !== money.currency) return [];
+      if (!usual?.last || usual.currency !== money.currency) return [];
       const minor = Math.abs(usual.last.amountMinor);
       return [{ label: t('spending.editor.lastTime', { amount: money.exact(minor) }), minor }];
     },

@@ -8,16 +8,16 @@ import { isConfirmed, isSpending, newestFirst } from './ledger.js';
  * @typedef {object} BreakdownRow
  * @property {number} minor Spent, less refunds; or received, where `isIncome`.
  * @property {number} visits Refunds are not visits.
- * @property {object} last The date, amount and account of the newest.
+ * @property {object} [last] The amount and account of the newest.
  */
 
-/** @returns {BreakdownRow[]} Transfers and corrections are in none of them. */
+/** @returns {BreakdownRow[]} Newest first. Transfers and corrections are in none of them. */
 export function breakdownOf(transactions) {
   const counted = transactions.filter((each) => isConfirmed(each) && (isSpending(each) || each.kind === 'income'));
   const keyOf = (each) => [each.kind === 'income', each.currency, each.categoryId, nameKey(each.merchant)].join();
 
   return [...groupBy(newestFirst(counted), keyOf).values()].map((group) => {
-    const [{ kind, currency, categoryId, merchant, date, createdAt, amountMinor, accountId }] = group;
+    const [{ kind, currency, categoryId, merchant, amountMinor, accountId }] = group;
     const net = sumBy(group, (each) => each.amountMinor);
     return {
       isIncome: kind === 'income',
@@ -26,10 +26,23 @@ export function breakdownOf(transactions) {
       merchant,
       minor: kind === 'income' ? net : 0 - net,
       visits: group.filter((each) => each.kind !== 'refund').length,
-      last: { date, createdAt, amountMinor, accountId },
+      last: { amountMinor, accountId },
     };
   });
 }
+
+/** Rows as a summary stores them, without `last`. Ten years of them open at once, so size counts. */
+export const packRows = (rows) =>
+  [...groupBy(rows, (row) => [row.isIncome, row.currency, row.categoryId].join()).values()].map((group) => {
+    const [{ isIncome, currency, categoryId }] = group;
+    return { isIncome, currency, categoryId, merchants: group.map((row) => [row.merchant, row.minor, row.visits]) };
+  });
+
+/** @returns {BreakdownRow[]} */
+export const unpackRows = (packed = []) =>
+  packed.flatMap(({ isIncome, currency, categoryId, merchants }) =>
+    merchants.map(([merchant, minor, visits]) => ({ isIncome, currency, categoryId, merchant, minor, visits })),
+  );
 
 export const totalOf = (rows) => sumBy(rows, ({ minor }) => minor);
 

@@ -1,29 +1,30 @@
 import { groupBy, sortBy } from '../../../utils/collections.js';
-import { addDays, monthOf } from '../../../utils/dates/index.js';
+import { monthOf } from '../../../utils/dates/index.js';
 import { foldText } from '../../../utils/foldText.js';
 import { nameKey } from '../../../utils/names.js';
 import { totalOf, visitsOf } from './breakdown.js';
 
-const RECENT_DAYS = 90;
 const SUGGESTIONS = 8;
 const TREND_MONTHS = 3;
 
-/** Everyone who has been paid or has paid, each with the category, amount and account of the last time. */
-export function createMerchantDirectory(rows, today) {
-  const recentFrom = addDays(today, -RECENT_DAYS);
+/**
+ * Everyone who has been paid or has paid, with the category that they last had. Those in the
+ * `recent` rows also have their `last` amount and account. Both lists come newest first.
+ */
+export function createMerchantDirectory(recent, history) {
   const keyOf = (merchant, isIncome) => `${isIncome} ${nameKey(merchant)}`;
-  const newest = sortBy(
-    rows.filter(({ merchant }) => merchant),
-    ({ last }) => last.date,
-    ({ last }) => last.createdAt,
-  ).reverse();
+  // Years repeat the same few names, and making a key of each is the slow part.
+  const onceEach = [...groupBy(history, (row) => row.isIncome + row.merchant).values()].map(
+    (rows) => rows.find(({ categoryId }) => categoryId) ?? rows[0],
+  );
+  const named = [...recent, ...onceEach].filter(({ merchant }) => merchant);
   const byKey = new Map(
-    [...groupBy(newest, (row) => keyOf(row.merchant, row.isIncome))].map(([key, group]) => [
+    [...groupBy(named, (row) => keyOf(row.merchant, row.isIncome))].map(([key, rows]) => [
       key,
       {
-        ...group[0],
-        categoryId: group.find(({ categoryId }) => categoryId)?.categoryId ?? null,
-        visits: visitsOf(group.filter(({ last }) => last.date >= recentFrom)),
+        ...rows[0],
+        categoryId: rows.find(({ categoryId }) => categoryId)?.categoryId ?? null,
+        visits: visitsOf(rows.filter(({ last }) => last)),
       },
     ]),
   );

@@ -5,7 +5,7 @@ import { defineRecordType, LIVE } from '../../../services/vault/index.js';
 import { daySchema, monthOf } from '../../../utils/dates/index.js';
 import { typedAmount } from '../../../utils/money/index.js';
 import { ruleSchema } from '../../../utils/repeats/index.js';
-import { breakdownOf } from './breakdown.js';
+import { breakdownOf, packRows } from './breakdown.js';
 import { ledgerOf } from './ledger.js';
 
 export const ACCOUNT_KINDS = ['bank', 'savings', 'cash', 'card'];
@@ -45,7 +45,7 @@ const transactionType = defineRecordType({
   },
   describe: (record) => `${record.merchant} ${typedAmount(record.amountMinor, record)} ${record.currency}`.trim(),
   bucket: ({ status, date }) => (status === 'review' ? LIVE : monthOf(date)),
-  summaries: { ledger: (records) => ledgerOf(records), breakdown: (records) => breakdownOf(records) },
+  summaries: { ledger: (records) => ledgerOf(records), packedRows: (records) => packRows(breakdownOf(records)) },
   digests: {
     words: (record) =>
       record.status === 'confirmed'

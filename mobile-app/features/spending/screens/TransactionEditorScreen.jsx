@@ -1,19 +1,20 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Scale from 'lucide-react-native/icons/scale';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DayField, Field, FormPage, Notice, Segments, TextField } from '../../../components/index.js';
-import { useCheckedForm, useDevice, useFormats, useToday, useVault } from '../../../hooks/index.js';
+import { DayField, Field, FormPage, Segments, TextField } from '../../../components/index.js';
+import { useCheckedForm, useDevice, useToday, useVault } from '../../../hooks/index.js';
 import { AppError } from '../../../utils/errors.js';
 import { LargeAmountField } from '../components/amounts/LargeAmountField.jsx';
+import { SettlesSwitch } from '../components/bills/SettlesSwitch.jsx';
 import { AccountFields } from '../components/editor/AccountFields.jsx';
+import { EditorNotice } from '../components/editor/EditorNotice.jsx';
 import { MerchantFields } from '../components/editor/MerchantFields.jsx';
 import { ReceiptCard, ScanButtons } from '../components/editor/ReceiptCard.jsx';
 import { EditorLoader } from '../components/EditorLoader.jsx';
+import { useBillMatch } from '../hooks/useBillMatch.js';
 import { useDeletion } from '../hooks/useDeletion.js';
 import { useMerchantMemory } from '../hooks/useMerchantMemory.js';
-import { useMoneyIn } from '../hooks/useMoney.js';
+import { useMoney } from '../hooks/useMoney.js';
 import { useReceiptScan } from '../hooks/useReceiptScan.js';
 import { hasMerchant, isConfirmed, transactionFields, transactionForm, transactionValues } from '../model/index.js';
 import { deleteTransaction, saveTransaction } from '../services/index.js';
@@ -46,7 +47,6 @@ function TransactionEditor({ start, bill, catalogue }) {
   const { t } = useTranslation();
   const vault = useVault();
   const today = useToday();
-  const formats = useFormats();
   const { clock, locale } = useDevice();
   const form = useCheckedForm(
     transactionForm(locale.tag, catalogue),
@@ -56,14 +56,19 @@ function TransactionEditor({ start, bill, catalogue }) {
   const { currency } = catalogue.account(values.accountId);
   const memory = useMerchantMemory(form, { catalogue, isNew: !start.id });
   const scan = useReceiptScan(form, { currency, isNew: !start.id, onMerchant: memory.pick });
-  const moneyIn = useMoneyIn();
+  const money = useMoney(currency);
+  const match = useBillMatch(values, { currency, isLinked: Boolean(bill) });
 
   const save = (checked) =>
-    saveTransaction(vault, transactionFields(checked, { catalogue, start }), {
-      start,
-      receipt: checked.receipt,
-      now: clock.now(),
-    });
+    saveTransaction(
+      vault,
+      { ...transactionFields(checked, { catalogue, start }), ...match.fields },
+      {
+        start,
+        receipt: checked.receipt,
+        now: clock.now(),
+      },
+    );
   const deletion = useDeletion(
     isConfirmed(start),
     () => deleteTransaction(vault, start.id),
@@ -71,7 +76,6 @@ function TransactionEditor({ start, bill, catalogue }) {
   );
   const kinds = CHOSEN_KINDS.filter((kind) => kind !== 'transfer' || catalogue.accounts.length > 1);
   const isKindFixed = values.kind === 'correction' || start.goalId || bill;
-  const isForeign = start.status === 'review' && start.currency !== currency;
 
   return (
     <FormPage
@@ -92,21 +96,7 @@ function TransactionEditor({ start, bill, catalogue }) {
           onChange={memory.refit}
         />
       )}
-      {bill && (
-        <Notice
-          icon={CalendarCheck}
-          message={t('spending.editor.settles', { name: bill.name, day: formats.day(start.billDay, 'short') })}
-        />
-      )}
-      {values.kind === 'correction' && <Notice icon={Scale} message={t('spending.editor.correction')} />}
-      {isForeign && (
-        <Notice
-          message={t('spending.editor.foreign', {
-            amount: moneyIn(start.currency).exact(Math.abs(start.amountMinor)),
-            currency,
-          })}
-        />
-      )}
+      <EditorNotice start={start} bill={bill} currency={currency} />
       <Field
         form={form}
         name="amount"
@@ -114,9 +104,10 @@ function TransactionEditor({ start, bill, catalogue }) {
         label={t('spending.editor.amount')}
         currency={currency}
         autoFocus={!start.id}
-        shortcuts={memory.amountShortcuts(moneyIn(currency))}
+        shortcuts={memory.amountShortcuts(money)}
         button={hasMerchant(values) && !values.receipt && <ScanButtons scan={scan} />}
       />
+      {match.due && <SettlesSwitch due={match.due} value={match.isOn} onChange={match.setIsOn} />}
       <ReceiptCard scan={scan} receipt={values.receipt} />
       {hasMerchant(values) && (
         <MerchantFields form={form} memory={memory} catalogue={catalogue} isIncome={values.kind === 'income'} />

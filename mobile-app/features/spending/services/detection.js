@@ -84,7 +84,7 @@ export async function loadReview(vault, today) {
   async function itemFor(detected) {
     const known = merchants.named(detected.merchant, detected.kind === 'income');
     const accounts = catalogue.accountsIn(detected.currency);
-    const account = accounts.find(({ id }) => id === known?.last.accountId) ?? accounts[0];
+    const account = accounts.find(({ id }) => id === known?.last?.accountId) ?? accounts[0];
     return {
       detected,
       suggestion: { accountId: account?.id ?? null, categoryId: known?.categoryId ?? null },

@@ -1,10 +1,10 @@
 import { createMatcher, findIds } from '../../../services/search/index.js';
+import { shareText } from '../../../services/shareText.js';
 import { LIVE } from '../../../services/vault/index.js';
-import { textToBytes } from '../../../utils/bytes.js';
 import { stopIfCancelled } from '../../../utils/errors.js';
 import { createMoneyFormats } from '../../../utils/money/index.js';
 import { nameKey } from '../../../utils/names.js';
-import { categoryKeyOf, newestFirst, passesFilter, transactionsCsv } from '../model/index.js';
+import { categoryKeyOf, newestFirst, passesFilter, transactionsCsv, unpackRows } from '../model/index.js';
 import { loadCatalogue } from './books.js';
 
 const PAGE = { rows: 60, months: 12 };
@@ -12,7 +12,7 @@ const PAGE = { rows: 60, months: 12 };
 /** The months that can hold something for a filter, newest first. Summaries rule out the rest unopened. */
 async function monthsFor(vault, { period, accountId, goalId, categoryId, merchant }, catalogue) {
   const ledgers = await vault.summary('transaction', 'ledger');
-  const breakdowns = categoryId || merchant ? await vault.summary('transaction', 'breakdown') : null;
+  const breakdowns = categoryId || merchant ? await vault.summary('transaction', 'packedRows') : null;
   const fits = (row) =>
     (!categoryId || categoryKeyOf(row, catalogue) === categoryId) &&
     (!merchant || nameKey(row.merchant) === nameKey(merchant));
@@ -20,7 +20,7 @@ async function monthsFor(vault, { period, accountId, goalId, categoryId, merchan
   return [...ledgers.keys()]
     .filter((month) => month !== LIVE && (!period || (month >= period.from && month <= period.to)))
     .filter((month) => [accountId, goalId].every((id) => !id || id in ledgers.get(month).changes))
-    .filter((month) => !breakdowns || breakdowns.get(month)?.some(fits))
+    .filter((month) => !breakdowns || unpackRows(breakdowns.get(month)).some(fits))
     .reverse();
 }
 
@@ -72,13 +72,8 @@ export async function exportTransactions(vault, filter, { files, t, signal, onPr
     transactions.push(...(await read(month)));
     onProgress?.((index + 1) / months.length);
   }
-  const file = await files.create(t('spending.csv.fileName'), 'text/csv');
-  try {
-    await file.append(textToBytes(transactionsCsv(transactions, { catalogue, t })));
-    await files.share(file);
-  } finally {
-    await file.release();
-  }
+  const text = transactionsCsv(transactions, { catalogue, t });
+  await shareText(files, { name: t('spending.csv.fileName'), mimeType: 'text/csv', text });
 }
 
 /** For the search in the drawer. */

@@ -1,4 +1,4 @@
-import { addMonths, monthOf } from '../../../utils/dates/index.js';
+import { addDays, addMonths, monthOf } from '../../../utils/dates/index.js';
 import { nameKey } from '../../../utils/names.js';
 import {
   breakdownOf,
@@ -9,22 +9,24 @@ import {
   merchantInsights,
   totalOf,
   totalsBy,
+  unpackRows,
 } from '../model/index.js';
-import { loadCatalogue } from './books.js';
+import { loadCatalogue, loadMonthsAround } from './books.js';
 
 const INSIGHT_MONTHS = 12;
+const RECENT_DAYS = 31;
 
 /** For each month of a period, its spending `rows` and its income, in the home currency and up to today. */
 export async function loadBreakdowns(vault, { from, to }, today) {
   const thisMonth = monthOf(today);
   const [catalogue, stored, current] = await Promise.all([
     loadCatalogue(vault),
-    vault.summary('transaction', 'breakdown'),
+    vault.summary('transaction', 'packedRows'),
     vault.list('transaction', thisMonth),
   ]);
   const rowsOf = (month) => {
     if (month === thisMonth) return breakdownOf(countedBy(today, current));
-    return (month < thisMonth && stored.get(month)) || [];
+    return month < thisMonth ? unpackRows(stored.get(month)) : [];
   };
 
   const months = eachMonth(from, to).map((month) => {
@@ -69,5 +71,10 @@ export async function loadMerchantInsights(vault, { merchant, lastMonth }, today
   };
 }
 
-export const loadMerchants = async (vault, today) =>
-  createMerchantDirectory([...(await vault.summary('transaction', 'breakdown')).values()].flat(), today);
+export async function loadMerchants(vault, today) {
+  const [recent, stored] = await Promise.all([
+    loadMonthsAround(vault, addDays(today, -RECENT_DAYS), today),
+    vault.summary('transaction', 'packedRows'),
+  ]);
+  return createMerchantDirectory(breakdownOf(recent), unpackRows([...stored.values()].reverse().flat()));
+}

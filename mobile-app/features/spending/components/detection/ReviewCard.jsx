@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton, Column, Notice, Panel, Row, SwitchRow } from '../../../../components/index.js';
+import { ActionButton, Column, Notice, Panel, Row } from '../../../../components/index.js';
 import { useAction, useFormats, useScreens, useToday, useVault } from '../../../../hooks/index.js';
 import { localWallClock } from '../../../../utils/dates/index.js';
 import { useCategoryLook } from '../../hooks/useCategoryLook.js';
 import { useMoney } from '../../hooks/useMoney.js';
 import { acceptDetected, dismissDetected } from '../../services/index.js';
+import { SettlesSwitch } from '../bills/SettlesSwitch.jsx';
 import { MoneyRow } from '../MoneyRow.jsx';
 
 /** One of `loadReview`'s items, to accept, edit or dismiss. */
@@ -53,14 +54,7 @@ export function ReviewCard({ item, catalogue }) {
             })}
           />
         )}
-        {due && (
-          <SwitchRow
-            bare
-            label={t('spending.review.settles', { name: due.bill.name, day: formats.day(due.day, 'short') })}
-            value={settles}
-            onChange={setSettles}
-          />
-        )}
+        {due && <SettlesSwitch due={due} value={settles} onChange={setSettles} />}
         <Row wrap>
           <ActionButton
             compact
