@@ -1,3 +1,4 @@
+import { fromBase64 } from '../../mobile-app/utils/bytes.js';
 import { chooseFiles, plainFileOf } from './browserFiles.js';
 
 /** The tags that a phone's picker reads, in its spelling. */
@@ -25,13 +26,15 @@ export const imageTools = {
     const bitmap = await createImageBitmap(blob);
     const scale = Math.min(1, longestSide / Math.max(bitmap.width, bitmap.height));
     const [width, height] = [bitmap.width, bitmap.height].map((side) => Math.max(1, Math.round(side * scale)));
-    const canvas = new OffscreenCanvas(width, height);
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
     const brush = Object.assign(canvas.getContext('2d'), { fillStyle: 'white', imageSmoothingQuality: 'high' });
     brush.fillRect(0, 0, width, height);
     brush.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();
+    // Not toBlob, which waits up to a second for the page to be idle.
+    const bytes = fromBase64(canvas.toDataURL('image/jpeg', quality).split(',')[1]);
     return {
-      ...plainFileOf(await canvas.convertToBlob({ type: 'image/jpeg', quality }), 'picture.jpg'),
+      ...plainFileOf(new Blob([bytes], { type: 'image/jpeg' }), 'picture.jpg'),
       width,
       height,
     };

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DragGrid } from '../../../components/dragGrid/index.js';
 import { AppText, BlankSlate, Glyph, Loaded, Page, Panel, Row } from '../../../components/index.js';
-import { makeStyles, useAction, useVault } from '../../../hooks/index.js';
+import { makeStyles, useAction, useFrame, useLook, useVault } from '../../../hooks/index.js';
 import { Thumbnail } from '../components/Thumbnail.jsx';
 import { usePhotoActions } from '../hooks/usePhotoActions.js';
 import { usePhotoLabel, usePhotos } from '../hooks/usePhotos.js';
@@ -40,6 +40,8 @@ function Board({ entryId, photos }) {
   const act = useAction();
   const labelOf = usePhotoLabel();
   const { openMenu } = usePhotoActions();
+  // The grid is slow to notice that its tiles changed size.
+  const layoutKey = `${useFrame().width} ${useLook().textScale}`;
 
   const order = (ordered) => act(() => orderPhotos(vault, entryId, ordered.map(idOf)));
   const swapWithNext = (index) => order([...photos.slice(0, index), photos[index + 1], photos[index]]);
@@ -63,6 +65,7 @@ function Board({ entryId, photos }) {
 
   return (
     <DragGrid
+      key={layoutKey}
       data={photos}
       keyExtractor={idOf}
       renderItem={renderPhoto}
