@@ -2,8 +2,9 @@ import { useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useBottomRoom } from '../../../components/index.js';
-import { useLook } from '../../../hooks/index.js';
+import { useFrame, useLook } from '../../../hooks/index.js';
 import { clamp } from '../../../utils/collections.js';
+import { MINUTES_PER_DAY } from '../../../utils/dates/index.js';
 import { minuteHeight } from '../components/timeline/columnMetrics.js';
 
 const HEADROOM_MIN = 55;
@@ -13,6 +14,7 @@ const FASTEST_NUDGE = 10;
 /** The day column's scrolling, in minutes. `y` is always a distance from the top of the window. */
 export function useColumnScroll() {
   const scale = minuteHeight(useLook());
+  const minutesInView = useFrame().height / scale;
   const isStill = useReducedMotion();
   const bottomRoom = useBottomRoom();
   const viewportRef = useRef(null);
@@ -23,6 +25,11 @@ export function useColumnScroll() {
     const scrollTo = (y, animated) => scrollRef.current?.scrollTo({ y: Math.max(y, 0), animated });
     const column = {
       show: (minute, animated = false) => void scrollTo((minute - HEADROOM_MIN) * scale, animated && !isStill),
+      /** At least what `show(minute)` brings into view. */
+      spanShownFor(minute) {
+        const start = clamp(minute - HEADROOM_MIN, 0, MINUTES_PER_DAY - minutesInView);
+        return { start, end: start + minutesInView };
+      },
       measure: () =>
         viewportRef.current.measureInWindow((x, top, width, height) => {
           Object.assign(place.current, { top, bottom: top + height - bottomRoom + EDGE });
@@ -41,5 +48,5 @@ export function useColumnScroll() {
       place.current.offset = nativeEvent.contentOffset.y;
     };
     return { column, viewportRef, scrollProps: { ref: scrollRef, onScroll, scrollEventThrottle: 1 } };
-  }, [scale, isStill, bottomRoom]);
+  }, [scale, minutesInView, isStill, bottomRoom]);
 }

@@ -17,7 +17,7 @@ const HALF_HOUR = 30;
 // A gap's label lies within its first hour, and a tap anywhere there means its start.
 const HEAD_MIN = 60;
 
-const overlap = (first, second) => first.start < second.end && second.start < first.end;
+export const overlap = (first, second) => first.start < second.end && second.start < first.end;
 
 /** The part of a span that the day's column shows. */
 export function drawnSpan(span) {

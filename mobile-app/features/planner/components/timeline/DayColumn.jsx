@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { makeStyles, useLatest, useLook } from '../../../../hooks/index.js';
 import { MINUTES_PER_DAY, timeFromMinutes } from '../../../../utils/dates/index.js';
-import { drawnSpan } from '../../model/dayLayout.js';
+import { drawnSpan, overlap } from '../../model/dayLayout.js';
 import { holdsMinute, WHOLE_DAY } from '../../model/daySpans.js';
 import { useQuickAdd } from '../quickAdd/QuickAddProvider.jsx';
 import { BlockFace, BlockWords } from './BlockFace.jsx';
@@ -12,8 +12,8 @@ import { FreeGap } from './FreeGap.jsx';
 import { HourLines } from './HourLines.jsx';
 import { TimeMarker } from './TimeMarker.jsx';
 
-/** Twenty-four hours, with the blocks and gaps of `layout`. */
-export function DayColumn({ day, layout, wakingHours, nowMinute, dragged, labels, actions, grip, onAdjust }) {
+/** Twenty-four hours, with the gaps of `layout` and those of its blocks that are `within` a span. */
+export function DayColumn({ day, layout, within, wakingHours, nowMinute, dragged, labels, actions, grip, onAdjust }) {
   const styles = useColumnStyles();
   const openQuickAdd = useQuickAdd();
   const addAt = useLatest((minute) => openQuickAdd({ day, time: timeFromMinutes(minute) }));
@@ -25,15 +25,18 @@ export function DayColumn({ day, layout, wakingHours, nowMinute, dragged, labels
         {layout.gaps.map((gap, index) => (
           <FreeGap key={index} gap={gap} nowMinute={nowMinute} labels={labels} onAdd={addAt} />
         ))}
-        {layout.blocks.map((block, index) => (
-          <DayBlock
-            key={index}
-            {...{ block, labels, actions, grip }}
-            minutesLeft={holdsMinute(block.span, nowMinute) ? block.span.end - nowMinute : 0}
-            isLifted={dragged?.item.key === block.item.key}
-            onOpen={block.isProposed ? onAdjust : actions.open}
-          />
-        ))}
+        {layout.blocks.map(
+          (block, index) =>
+            overlap(block.drawn, within) && (
+              <DayBlock
+                key={index}
+                {...{ block, labels, actions, grip }}
+                minutesLeft={holdsMinute(block.span, nowMinute) ? block.span.end - nowMinute : 0}
+                isLifted={dragged?.item.key === block.item.key}
+                onOpen={block.isProposed ? onAdjust : actions.open}
+              />
+            ),
+        )}
         {dragged && <LiftedBlock {...dragged} labels={labels} />}
       </View>
       {holdsMinute(WHOLE_DAY, nowMinute) && <TimeMarker isNow minute={nowMinute} labels={labels} />}

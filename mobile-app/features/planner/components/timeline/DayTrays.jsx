@@ -15,9 +15,10 @@ import { joinFacts } from '../../model/itemWords.js';
 import { gutterWidth } from './columnMetrics.js';
 
 const SHORTEST_WITH_TWO_TRAYS = 700;
+const CHIPS_IN_VIEW = 3;
 
 /** What has no hour: holidays, all-day events, and tasks to drag into a gap. During a plan, its `unplaced` tasks. */
-export function DayTrays({ day, items, unplaced, ...shared }) {
+export function DayTrays({ day, items, unplaced, isArriving, ...shared }) {
   const { t } = useTranslation();
   const { colors, largeText } = useLook();
   const holidaysOn = useHolidays();
@@ -26,7 +27,9 @@ export function DayTrays({ day, items, unplaced, ...shared }) {
   // An event of a day or more has its title far up the column, out of sight.
   const dayLong = items.filter((item) => item.kind === 'event' && (item.allDay || roomFor(item) >= MINUTES_PER_DAY));
 
-  const tasks = (unplaced || untimed).map((task, index) => <TaskChip key={index} task={task} {...shared} />);
+  const tasks = (unplaced || untimed)
+    .slice(0, isArriving ? CHIPS_IN_VIEW : Infinity)
+    .map((task, index) => <TaskChip key={index} task={task} {...shared} />);
   if (unplaced) return <Tray label={t('timeline.plan.unplaced')} chips={tasks} />;
 
   const allDay = [

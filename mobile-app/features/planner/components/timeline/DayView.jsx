@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { useDayDrag } from '../../hooks/useDayDrag.js';
 import { useDayPlan } from '../../hooks/useDayPlan.js';
 import { useItemActions } from '../../hooks/useItemActions.js';
 import { layOutDay, openingMinute } from '../../model/dayLayout.js';
-import { fieldsAfterDrag, momentAt } from '../../model/daySpans.js';
+import { fieldsAfterDrag, momentAt, WHOLE_DAY } from '../../model/daySpans.js';
 import { isTimed } from '../../model/schedule.js';
 import { wakingHoursSetting } from '../../services/settings.js';
 import { DayBar } from './DayBar.jsx';
@@ -36,8 +36,12 @@ export function DayView({ day, items, labels, onChangeDay }) {
     [day, items, plan.proposals, wakingHours],
   );
 
-  const showOpening = useLatest(() => column.show(openingMinute(layout, nowMinute, wakingHours)));
+  const opening = openingMinute(layout, nowMinute, wakingHours);
+  const showOpening = useLatest(() => column.show(opening));
   useLayoutEffect(showOpening, [day, showOpening]);
+
+  // A new day first paints only what is in view. The rest follows at once, out of sight.
+  const isArriving = useDeferredValue(day, null) !== day;
 
   function drop(item, span) {
     if (plan.holds(item)) return plan.place(item, span);
@@ -56,14 +60,19 @@ export function DayView({ day, items, labels, onChangeDay }) {
         <DaySummary {...{ day, items, wakingHours, nowMinute, onChangeDay }} onPlan={plan.propose} />
       )}
       <DayBar blocks={layout.blocks} {...{ wakingHours, nowMinute, labels }} />
-      <DayTrays {...shared} items={items} unplaced={plan.isOpen && plan.unplaced} />
+      <DayTrays {...shared} items={items} isArriving={isArriving} unplaced={plan.isOpen && plan.unplaced} />
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
         <ScrollView
           {...scrollProps}
           onContentSizeChange={showOpening}
           contentContainerStyle={{ paddingBottom: bottomRoom }}
         >
-          <DayColumn {...shared} {...{ layout, wakingHours, nowMinute }} onAdjust={plan.adjust} />
+          <DayColumn
+            {...shared}
+            {...{ layout, wakingHours, nowMinute }}
+            within={isArriving ? column.spanShownFor(opening) : WHOLE_DAY}
+            onAdjust={plan.adjust}
+          />
         </ScrollView>
       </View>
     </PressesHeld>
