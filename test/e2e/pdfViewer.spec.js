@@ -4,7 +4,7 @@ import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 
 import { drawnPage, importPdfs } from '../../dev/browser/pdfSteps.js';
 import { range } from '../../mobile-app/utils/collections.js';
-import { textPdf, turnedPdf } from '../support/pdfFiles.js';
+import { faxPdf, textPdf, turnedPdf } from '../support/pdfFiles.js';
 import {
   button,
   drag,
@@ -83,6 +83,12 @@ test('a pinch zooms about the fingers, and the close-up is sharp in a canvas no 
   const { x, width } = await paper.boundingBox();
   expect([x + width / 2, width]).toEqual(near([195, 370 * 5], -1));
   expect(await closeUp.evaluate((canvas) => [canvas.width, canvas.clientWidth])).toEqual(near([390, 390], -1));
+});
+
+test('a black-and-white scan is drawn, by the decoder that ships with the app', async ({ page }) => {
+  const canvas = (await openPdf(page, faxPdf())).locator('canvas');
+  const pixel = await canvas.evaluate((element) => [...element.getContext('2d').getImageData(50, 50, 1, 1).data]);
+  expect(pixel).toEqual([0, 0, 0, 255]);
 });
 
 test('next and previous step through the matches', async ({ page }) => {

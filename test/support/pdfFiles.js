@@ -60,3 +60,21 @@ export const eagerPdf = (address) =>
     link({ Rect: [0, 250, 400, 500], A: visit });
     link({ Rect: [0, 0, 400, 100], Dest: [third.ref, 'Fit'] });
   });
+
+/** A page that is all black, in the fax encoding of office scanners. */
+export const faxPdf = () =>
+  makePdf((document) => {
+    const { context } = document;
+    const { node } = document.addPage([100, 100]);
+    const picture = context.stream(Uint8Array.of(0x26, 0xa2, 0xff, 0xfe), {
+      Subtype: 'Image',
+      Width: 8,
+      Height: 8,
+      ColorSpace: 'DeviceGray',
+      BitsPerComponent: 1,
+      Filter: 'CCITTFaxDecode',
+      DecodeParms: { K: -1, Columns: 8, Rows: 8 },
+    });
+    node.setXObject(PDFName.of('Fax'), context.register(picture));
+    node.addContentStream(context.register(context.stream('100 0 0 100 0 0 cm /Fax Do')));
+  });

@@ -10,6 +10,10 @@ import { fromBase64 } from '../../../utils/bytes.js';
 // pdf.js shrinks any picture that would need more, before it reaches a canvas.
 const LARGEST_PICTURE_BYTES = 64_000_000;
 
+// pdf.js looks at every page's entry as it opens a file. In a large one they lie far apart, between
+// pictures that need not cross the bridge yet. In a small one, fewer calls are quicker.
+const rangeBytesFor = (size) => (size > 4_000_000 ? 8 : 256) * 1024;
+
 const ERRORS_ONLY = 0;
 const FOLDERS = { cMapUrl: 'cmaps', standardFontDataUrl: 'fonts', wasmUrl: 'wasm' };
 
@@ -54,6 +58,7 @@ export async function openDocument(file, { readRange, readAsset }) {
   const task = getDocument({
     worker,
     range,
+    rangeChunkSize: rangeBytesFor(file.size),
     password: file.password,
     disableAutoFetch: true,
     disableStream: true,

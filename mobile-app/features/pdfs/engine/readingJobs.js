@@ -79,9 +79,16 @@ const JOBS = { measurePages, readLines, readText, drawPage, readContents };
 
 export async function serveReadingJobs(ports) {
   const documents = new LRUCache({ max: OPEN_DOCUMENTS, dispose: ({ close }) => close() });
+  async function open(file) {
+    const opened = await openDocument(file, ports);
+    documents.set(file.id, opened);
+    // A read that outlives its job fails, and the next job must not inherit that.
+    opened.failure.catch(() => documents.peek(file.id) === opened && documents.delete(file.id));
+    return opened;
+  }
+
   await serveJobs(ports, async (name, { file, ...details }) => {
-    if (!documents.has(file.id)) documents.set(file.id, await openDocument(file, ports));
-    const { document, failure } = documents.get(file.id);
+    const { document, failure } = documents.get(file.id) ?? (await open(file));
     try {
       return await Promise.race([JOBS[name](document, details, ports), failure]);
     } catch (error) {

@@ -8,6 +8,8 @@ import { shownSize } from '../model/geometry.js';
 import { textId } from '../model/index.js';
 import { coverSubject, sheetOf } from '../model/pages.js';
 
+import { openForRanges } from './ranges.js';
+
 const COVER_PIXELS = 640;
 const THUMBNAIL_PIXELS = 400;
 
@@ -37,7 +39,7 @@ export const fileOf = ({ fileMediaId, size, password }) => ({ id: fileMediaId, s
 /** Runs one of the workshop's jobs on a stored PDF. */
 export async function runOn({ vault, workshop }, pdf, name, details, options) {
   const file = fileOf(pdf);
-  const source = await vault.media.open(file.id);
+  const source = await openForRanges(vault, file.id);
   // Starts no engine for a file whose end sync has yet to bring.
   await source.read(source.size - 1, 1);
   return workshop.run(name, { file, ...details }, { ...options, sources: { [file.id]: source } });

@@ -9,6 +9,7 @@ import { toBase64 } from '../../../../utils/bytes.js';
 import { sheetsOf } from '../../model/pages.js';
 import { fileOf } from '../../services/documents.js';
 import { loadPageMarks } from '../../services/marks.js';
+import { openForRanges } from '../../services/ranges.js';
 import { loadRecognisedLines } from '../../services/texts.js';
 import { errorFromEngine } from '../../services/workshop.js';
 import { PageScroller, readAsset, WEB_VIEW } from '../lazyParts.js';
@@ -34,7 +35,7 @@ function useMarksRevision() {
 function createRangeReader(vault) {
   let source;
   return async (id, offset, length) => {
-    source ??= await vault.media.open(id);
+    source ??= await openForRanges(vault, id);
     return toBase64(await source.read(offset, length));
   };
 }
@@ -48,7 +49,13 @@ export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, child
   const marksRevision = useMarksRevision();
   const [readRange] = useState(() => createRangeReader(vault));
   const [failure, setFailure] = useState(null);
-  if (failure) return <Trouble error={failure} onRetry={() => setFailure(null)} />;
+  function retry() {
+    // On a phone Expo fills a ref only if it is empty, and never empties it.
+    ref.current = null;
+    setFailure(null);
+  }
+
+  if (failure) return <Trouble error={failure} onRetry={retry} />;
 
   return (
     <View style={styles.stage}>
