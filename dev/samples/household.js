@@ -30,7 +30,7 @@ export const BILLS = [
     amountMinor: 162_000,
     dayOfMonth: 4,
     isIncome: true,
-    rrule: 'FREQ=WEEKLY;INTERVAL=2',
+    rrule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=FR',
   },
 ];
 

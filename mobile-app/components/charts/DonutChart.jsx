@@ -14,7 +14,7 @@ const layOut = pie()
   .padAngle(0.03);
 
 /** A ring of `slices`, each `{ key, label, value, text, color }`, around its `children`. */
-export function DonutChart({ label, slices, size = 200, children }) {
+export function DonutChart({ label, slices, size = 212, children }) {
   const { colors } = useLook();
   const words = useChartWords();
   const radius = size / 2;
