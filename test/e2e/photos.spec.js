@@ -97,7 +97,7 @@ test('photos are swiped, pinched, removed with Undo, reordered and made the cove
   await addPhotos(page, [await photoFile(page, 'a.jpg'), await photoFile(page, 'b.jpg')]);
   await tap(page, 'Photo 1 of 2');
   const picture = page.getByRole('img', { name: 'Photo', exact: true });
-  await drag(page, picture, { x: -180 });
+  await drag(page, picture, { x: -190 });
   await expect(shown(page, '2 of 2')).toBeVisible();
 
   const devTools = await page.context().newCDPSession(page);
@@ -115,7 +115,7 @@ test('photos are swiped, pinched, removed with Undo, reordered and made the cove
   await tap(page, 'Remove photo');
   await tap(page, 'Undo');
   await expect(shown(page, '2 of 2')).toBeVisible();
-  await tap(page, 'Back');
+  await drag(page, picture, { y: 380 });
   await tap(page, 'Arrange photos');
   await expect(button(page, 'Photo 1 of 2, the cover')).toBeVisible();
   await tap(page, 'Photo 2 of 2');

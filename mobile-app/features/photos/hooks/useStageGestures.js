@@ -19,7 +19,7 @@ const GLIDE = { duration: motion.openMs };
 export function useStageGestures({ index, count, aspect, frame, onTurn, onTap, onClose }) {
   const page = useSharedValue(index);
   const view = useSharedValue(AT_REST);
-  const dragKind = useSharedValue('turn');
+  const dragKind = useSharedValue(null);
 
   useEffect(() => {
     page.set(withTiming(index, GLIDE));
@@ -35,11 +35,12 @@ export function useStageGestures({ index, count, aspect, frame, onTurn, onTap, o
 
   const drag = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ velocityX, velocityY, numberOfPointers }) => {
-      if (view.get().scale > 1 || numberOfPointers > 1) dragKind.set('move');
-      else dragKind.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'pull' : 'turn');
-    })
+    .onStart(({ numberOfPointers }) => dragKind.set(view.get().scale > 1 || numberOfPointers > 1 ? 'move' : null))
     .onChange(({ changeX, changeY, translationX, translationY }) => {
+      if (!dragKind.get()) {
+        if (Math.hypot(translationX, translationY) < TAP_SLOP) return;
+        dragKind.set(Math.abs(translationY) > Math.abs(translationX) ? 'pull' : 'turn');
+      }
       const { scale, x, y } = view.get();
       if (dragKind.get() === 'move') view.set(withinBounds({ scale, x: x + changeX, y: y + changeY }, aspect, frame));
       else if (dragKind.get() === 'pull')
