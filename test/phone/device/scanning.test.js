@@ -1,4 +1,5 @@
 import { recognizeText } from 'expo-mlkit-ocr';
+import { Platform } from 'react-native';
 import documentScanner from 'react-native-document-scanner-plugin';
 
 import { excursions } from '../../../mobile-app/services/device/excursions.js';
@@ -27,10 +28,10 @@ it('gives the lines of every block with their words, less those that have no pla
 });
 
 it('scans without bringing up the lock, and gives a file for each page', async () => {
-  documentScanner.scanDocument.mockImplementation(async ({ maxNumDocuments }) => ({
-    status: 'success',
-    scannedImages: excursions.isUnderWay() && maxNumDocuments === 5 ? ['file:///1.jpg', 'file:///2.jpg'] : [],
-  }));
+  documentScanner.scanDocument.mockImplementation(async ({ maxNumDocuments }) => {
+    expect([maxNumDocuments, excursions.isUnderWay()]).toEqual([5, Platform.OS === 'android']);
+    return { status: 'success', scannedImages: ['file:///1.jpg', 'file:///2.jpg'] };
+  });
   expect((await scanner.scan({ maxPages: 5 })).map(({ uri }) => uri)).toEqual(['file:///1.jpg', 'file:///2.jpg']);
 });
 

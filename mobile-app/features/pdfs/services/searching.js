@@ -6,15 +6,17 @@ import { matchesIn, unbroken } from '../model/pageText.js';
 
 /** The pages of these PDFs that hold every word, in reading order. Deleted pages are left out. */
 async function findPages(vault, pdfs, matcher) {
-  const found = new Map(pdfs.map((pdf) => [pdf.id, []]));
+  const idsByPdf = new Map(pdfs.map((pdf) => [pdf.id, new Map()]));
   for (const [bucket, digests] of await vault.digest('pdfText', 'words')) {
-    const pages = found.get(pdfIdOfBucket(bucket));
-    if (!pages) continue;
-    for (const id in digests) if (matcher.matchesWords(digests[id].words)) pages.push({ id, page: digests[id].page });
+    const ids = idsByPdf.get(pdfIdOfBucket(bucket));
+    if (!ids) continue;
+    for (const id in digests) if (matcher.matchesWords(digests[id].words)) ids.set(digests[id].page, id);
   }
   return pdfs.flatMap((pdf) => {
-    const pages = found.get(pdf.id).map((hit) => ({ ...hit, pdf, number: pdf.pageOrder.indexOf(hit.page) + 1 }));
-    return sortBy(pages, ({ number }) => number).filter(({ number }) => number > 0);
+    const ids = idsByPdf.get(pdf.id);
+    return pdf.pageOrder
+      .map((page, index) => ({ id: ids.get(page), pdf, page, number: index + 1 }))
+      .filter(({ id }) => id);
   });
 }
 

@@ -12,7 +12,7 @@ import { paramsOfHit, searchPdfs } from '../../services/searching.js';
 import { Cover } from './Cover.jsx';
 import { ReadingStatus } from './ReadingStatus.jsx';
 
-const HITS_AT_A_TIME = 20;
+const HITS_AT_A_TIME = 12;
 
 /** The titles and pages that match. More arrive by themselves as recognition goes on. */
 export function SearchHits({ query, pdfs }) {
