@@ -95,3 +95,22 @@ test('a web link is checked, set and undone, and Find walks through the matches'
   await tap(page, 'Stop finding');
   await expect(noteText(page).locator('.match')).toHaveCount(0);
 });
+
+test('Contents goes to a heading, and Return takes the first link suggestion', async ({ page }) => {
+  await beginNote(page, 'Moss gardens');
+  await backToList(page);
+  await beginNote(page, 'Guide');
+  await tap(page, 'Link to a note');
+  await page.keyboard.type('moss');
+  await expect(page.getByRole('menuitem', { name: 'Moss gardens' })).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(noteText(page).getByRole('link')).toHaveText('Moss gardens');
+
+  const chapters = ['Spring', 'Summer', 'Autumn'].map((season) => `## ${season}\n\n${'A line.\n\n'.repeat(30)}`);
+  await paste(page, { 'text/plain': chapters.join('') });
+  const summer = noteText(page).getByRole('heading', { name: 'Summer' });
+  await expect(summer).not.toBeInViewport();
+  await fromMenu(page, 'Contents');
+  await tap(page, 'Summer');
+  await expect(summer).toBeInViewport();
+});

@@ -90,8 +90,6 @@ const handleOf = ({ run, focus, flush, getDoc, getStatus }, scrollToLine) => ({
   getDoc,
   isFocused: () => getStatus().isFocused,
   getSelection: () => getStatus().selection,
-  blur: () => run('blur'),
-  undo: () => run('undo').then(getDoc),
   /** Adds a document's blocks after the caret's, and gives the whole. It overwrites nothing. */
   insert: (doc) => run('insertBlocks', doc).then(getDoc),
   /** Puts `next` in place of a text that is still just `expected`. Gives the new document, or null. */
