@@ -1,5 +1,4 @@
 import { createMatcher } from '../../../services/search/index.js';
-import { sortBy } from '../../../utils/collections.js';
 import { pdfIdOfBucket } from '../model/index.js';
 import { SORTS } from '../model/library.js';
 import { matchesIn, unbroken } from '../model/pageText.js';
