@@ -1,3 +1,4 @@
 export * from './days.js';
 export * from './schemas.js';
 export * from './wallClock.js';
+export * from './zonedClock.js';

@@ -53,10 +53,34 @@ test.each([
   ['a link to another entry', '[Tuesday](dayone://view?entryId=AB)', 'Tuesday'],
   ['other line ends', 'One\r\nTwo\u2028Three\u200b', 'One\nTwo\nThree'],
   ['indented prose', 'One\n\n\tTwo\n\n- a\n\t- b', 'One\n\nTwo\n\n- a\n  - b'],
+  ['a line straight after a list', '1. Eggs\n2. Milk\nThen home', '1. Eggs\n2. Milk\n\nThen home'],
+  ['a line straight after a quote', '> Go\n> slowly\nSo I did', '> Go\n> slowly\n\nSo I did'],
   ['code fenced line by line', '```\na\n```\n\n```\n  b\n```', '```\na\n  b\n```'],
 ])('text with %s', (_, text, markdown) => {
   expect(bodyOf({ text })).toEqual(docFromMarkdown(markdown));
 });
+
+test.each(['[Theo]: hello\n[Me]: hi', 'A claim[^1]\n[^1]: unproven'])('no word of %j is lost', (text) => {
+  expect(plainTextOf(bodyOf({ text }))).toBe(text);
+});
+
+test('a recording’s transcription joins the text once', () => {
+  const { writing } = read({
+    text: 'Geese overhead',
+    audios: [{ transcription: 'Geese overhead' }, { transcription: 'Buy seed' }],
+  });
+  expect(bodyOf(writing)).toEqual(docFromMarkdown('Geese overhead\n\n> Buy seed'));
+});
+
+test.each(['0001-01-01T00:00:00Z', '4001-01-01T00:00:00Z', '9999-12-31T23:59:59Z'])(
+  'an entry made in %s goes by its last edit',
+  (creationDate) => {
+    expect(read({ creationDate, timeZone: 'Asia/Tokyo' })).toBeNull();
+    expect(read({ creationDate, timeZone: 'Asia/Tokyo', modifiedDate: '2020-05-01T20:00:00Z' }).fields.day).toBe(
+      '2020-05-02',
+    );
+  },
+);
 
 test('whatever Day One escaped comes back as it was typed', () =>
   fc.assert(
@@ -137,7 +161,8 @@ test.each([
     { temperatureCelsius: '21', conditionsDescription: 'Heiter' },
     { tempC: 21, condition: 'Heiter' },
   ],
-  [{ weatherCode: 'rain' }, null],
+  [{ weatherCode: 'rain' }, { tempC: null, condition: 'rain' }],
+  [{ temperatureCelsius: 999 }, null],
 ])('the weather of %j', (weather, expected) => {
   expect(read({ weather }).fields.weather).toEqual(expected);
 });

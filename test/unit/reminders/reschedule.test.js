@@ -1,11 +1,11 @@
 import { firstOccurrence, scheduleFields } from '../../../mobile-app/features/planner/model/index.js';
 import { createItem, wakingHoursSetting } from '../../../mobile-app/features/planner/services/index.js';
 import { completeTask } from '../../../mobile-app/features/planner/services/itemEdits.js';
-import { reminderTitlesSetting, zonedClock } from '../../../mobile-app/features/reminders/model/index.js';
+import { reminderTitlesSetting } from '../../../mobile-app/features/reminders/model/index.js';
+import { zonedClock, addDays, addMinutes, timeFromMinutes } from '../../../mobile-app/utils/dates/index.js';
 import { itemReminders, reschedule } from '../../../mobile-app/features/reminders/services/index.js';
 import { writeSetting } from '../../../mobile-app/services/settings/index.js';
 import { range } from '../../../mobile-app/utils/collections.js';
-import { addDays, addMinutes, timeFromMinutes } from '../../../mobile-app/utils/dates/index.js';
 import { createClock } from '../../support/nodePlatform.js';
 import { createTestVault } from '../../support/testVault.js';
 import { wording } from '../../support/wording.js';

@@ -50,7 +50,7 @@ function attachmentsOf(entry, zones) {
 export function readDayOneEntry(raw) {
   const { data: entry } = dayOneEntrySchema.safeParse(raw);
   const zones = [entry?.timeZone, entry?.location?.timeZoneName];
-  const when = entry && zonedMoment(entry.creationDate, zones);
+  const when = entry && (zonedMoment(entry.creationDate, zones) ?? zonedMoment(entry.modifiedDate, zones));
   if (!when) return null;
   const { text, richText } = entry;
   const attachments = attachmentsOf(entry, zones);
@@ -61,7 +61,7 @@ export function readDayOneEntry(raw) {
       toBase64(
         sha256(textToBytes(JSON.stringify([when.instant, text ?? richText, attachments.map(({ key }) => key)]))),
       ),
-    writing: { text, richText },
+    writing: { text, richText, transcripts: entry.audios.flatMap(({ transcription }) => transcription ?? []) },
     tagNames: entry.tags,
     place: placeOf(entry.location),
     attachments,

@@ -34,12 +34,14 @@ const attachments = listOf(
     location,
     title: words,
     caption: words,
+    transcription: words,
     duration: number,
   }),
 );
 
 export const dayOneEntrySchema = z.object({
   creationDate: z.string().trim(),
+  modifiedDate: words,
   uuid: words,
   timeZone: words,
   text: words,

@@ -14,12 +14,10 @@ const CONDITIONS = [
 const BEYOND_ANY_WEATHER_C = 100;
 
 export function weatherOf({ temperatureCelsius, weatherCode = '', conditionsDescription = '' } = {}) {
-  if (temperatureCelsius === undefined || Math.abs(temperatureCelsius) > BEYOND_ANY_WEATHER_C) return null;
+  const tempC = Math.abs(temperatureCelsius) <= BEYOND_ANY_WEATHER_C ? Math.round(temperatureCelsius * 10) / 10 : null;
   const conditionIn = (words) => CONDITIONS.find(([, pattern]) => pattern.test(words.toLowerCase()))?.[0];
-  return {
-    tempC: Math.round(temperatureCelsius * 10) / 10,
-    condition: conditionIn(weatherCode) ?? conditionIn(conditionsDescription) ?? conditionsDescription,
-  };
+  const condition = conditionIn(weatherCode) ?? conditionIn(conditionsDescription) ?? conditionsDescription;
+  return tempC !== null || condition ? { tempC, condition } : null;
 }
 
 export function positionOf(location) {

@@ -1,16 +1,9 @@
-import { localWallClock, makeDay, timeFromMinutes, wallClock, wallClockSchema } from '../../../utils/dates/index.js';
+import { localWallClock, wallClock, wallClockSchema, zonedClock } from '../../../utils/dates/index.js';
 
 const MINUTE_MS = 60_000;
-const STAMP = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:\d\d)?(?:[.,]\d+)?\s*(Z|[+-][\d:]+)?)?/;
+// Apple's libraries write "no date" as the year 1, or 4001.
+const STAMP = /^([12]\d{3}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:\d\d)?(?:[.,]\d+)?\s*(Z|[+-][\d:]+)?)?/;
 const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
-const NUMERIC = {
-  year: 'numeric',
-  month: 'numeric',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: 'numeric',
-  hourCycle: 'h23',
-};
 
 function fixedOffsetOf(text) {
   const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(text) ?? [];
@@ -22,15 +15,7 @@ function clockIn(zone) {
   const offset = fixedOffsetOf(zone);
   if (offset !== undefined) return (instant) => new Date(instant + offset * MINUTE_MS).toISOString().slice(0, 16);
   try {
-    // Read from the text, since Hermes cannot give a date's parts or its offset on every phone.
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      ...NUMERIC,
-      timeZone: zone.replace(/\\/g, '').replace(/ /g, '_'),
-    });
-    return (instant) => {
-      const [month, day, year, hour, minute] = formatter.format(instant).match(/\d+/g).map(Number);
-      return wallClock(makeDay(year, month, day), timeFromMinutes((hour % 24) * 60 + minute));
-    };
+    return zonedClock(zone.replace(/\\/g, '').replace(/ /g, '_')).momentAt;
   } catch {
     return null;
   }

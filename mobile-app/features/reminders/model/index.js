@@ -1,3 +1,2 @@
 export { isOnItsWay, MOST_PENDING, planNotifications } from './plan.js';
 export { reminderTitlesSetting } from './settings.js';
-export { zonedClock } from './zonedClock.js';

@@ -1,4 +1,5 @@
-import { makeDay, timeFromMinutes, wallClock } from '../../../utils/dates/index.js';
+import { makeDay } from './days.js';
+import { timeFromMinutes, wallClock } from './wallClock.js';
 
 const DAY_MS = 86_400_000;
 const IN_FIGURES = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' };
