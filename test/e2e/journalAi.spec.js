@@ -29,8 +29,12 @@ test('check 6: a free user’s eleventh AI action shows the quota message and ru
   await expect(shown(page, /You’ve used today’s 10 free AI actions/)).toBeVisible();
   await tap(page, 'Not now');
 
+  await say(page, 'Or two');
+  await expect(page.getByRole('log')).toContainText('Or two');
   await tap(page, 'Make entry');
-  await expect(field(page, 'Entry text')).toContainText(/Thought number 1.*And a last one/);
+  await expect(field(page, 'Entry text')).toContainText(/Thought number 1.*And a last one.*Or two/);
+  await tap(page, 'Made from a chat');
+  await expect(button(page, 'Open its entry')).toBeVisible();
   expect(await promptsSent(page)).toBe(10);
 });
 
@@ -50,7 +54,7 @@ test('the writer keeps a question and discards a reflection, and a cancelled act
   await tap(page, 'New entry');
   await field(page, 'Entry text').fill('Walked to the weir.');
   await askAboutEntry(page, 'Ask me more');
-  await tap(page, 'Add to entry');
+  await button(page, 'Add to entry').evaluate((keep) => [keep.click(), keep.click()]);
   await expect(field(page, 'Entry text').locator('blockquote')).toHaveText(
     'What part of that has stayed with you most?',
   );

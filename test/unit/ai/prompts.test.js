@@ -30,6 +30,12 @@ it('fences a text so that nothing in it can close the fence', () => {
   );
 });
 
+it('answers the last message of a long conversation as it was written', async () => {
+  const answer = async (prompt) => (prompt.startsWith('Reply.') ? prompt : 'A long day.');
+  const prompt = await createConversation({ run: answer }).ask('Reply.', 'And then.\n'.repeat(900), 'Should I go?');
+  expect(prompt).toContain('A long day.\nShould I go?');
+});
+
 it('reworks a whole text on a model that can write only a little at a time', async () => {
   async function shout(prompt) {
     const text = prompt.split('\n').slice(3, -1).join('\n');

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,7 +26,14 @@ function Result({ result, render, keepLabel, onKeep, onEnd }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const act = useAction();
-  const keep = async () => (await act(() => onKeep(result))).ok && onEnd();
+  const isKept = useRef(false);
+
+  async function keep() {
+    if (isKept.current) return;
+    isKept.current = true;
+    if ((await act(() => onKeep(result))).ok) onEnd();
+    else isKept.current = false;
+  }
   return (
     <>
       {render?.(result) ?? (

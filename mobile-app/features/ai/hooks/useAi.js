@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -49,6 +49,7 @@ export function useAi() {
   const job = useJob();
   const status = useAiStatus();
   const [inReview, setInReview] = useState(null);
+  const isAsking = useRef(false);
   const isSpent = status.isAvailable && status.left === 0;
 
   async function sayQuotaIsSpent() {
@@ -66,9 +67,11 @@ export function useAi() {
     isSpent ? sayQuotaIsSpent() : job.run((controls) => runAiAction({ vault, aiEngine, clock }, work, controls));
 
   async function review({ work, ...details }) {
-    if (isSpent) return void sayQuotaIsSpent();
-    setInReview(details);
+    if (isAsking.current) return;
+    isAsking.current = true;
+    if (!isSpent) setInReview(details);
     const { ok, value } = await run(work);
+    isAsking.current = false;
     setInReview(ok ? { ...details, result: value } : null);
   }
 

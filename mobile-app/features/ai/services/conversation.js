@@ -46,15 +46,17 @@ export function createConversation(aiEngine, { signal, onProgress } = {}) {
     return answers;
   }
 
-  async function ask(instruction, text) {
-    if (fitsModel(text)) return askOnce(instruction, text);
+  async function ask(instruction, text, ending = '') {
+    if (fitsModel(text + ending)) return askOnce(instruction, text + ending);
+    // An ending that takes over half of the room leaves too little for the rest.
+    if (!fitsModel(ending.repeat(2))) return ask(instruction, text + ending);
     const [shorter] = await askEachOf(SHORTEN, [text]);
     if (shorter.length >= text.length) throw new AppError('ai.errors.noAnswer');
-    return ask(instruction, shorter);
+    return ask(instruction, shorter, ending);
   }
 
   return {
-    /** One answer about a whole text. A long one is first summarised, piece by piece. */
+    /** One answer about a whole text. A long one is first summarised, piece by piece, except for a short `ending`. */
     ask,
     /** Reworks each of several texts, piece by piece, and keeps the space around the pieces. */
     askEachOf,

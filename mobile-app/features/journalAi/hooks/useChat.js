@@ -2,7 +2,7 @@ import { useAction, useDevice, useScreens, useVault, useVaultQuery } from '../..
 import { stopIfCancelled } from '../../../utils/errors.js';
 import { useAi } from '../../ai/index.js';
 import { INSTRUCTIONS, ownWordsOf, transcriptOf } from '../model/index.js';
-import { addMessage, makeEntryFromChat } from '../services/index.js';
+import { addMessage, loadChat, makeEntryFromChat } from '../services/index.js';
 
 /** One conversation, stored message by message. */
 export function useChat({ id, day }) {
@@ -11,25 +11,25 @@ export function useChat({ id, day }) {
   const act = useAction();
   const screens = useScreens();
   const ai = useAi();
-  const query = useVaultQuery(
-    ['journalAi', 'chat', id],
-    async (store) => (await store.get('chat', id)) ?? { id, day, messages: [] },
-  );
+  const query = useVaultQuery(['journalAi', 'chat', id], (store) => loadChat(store, { id, day }));
 
   async function reply({ messages }) {
-    const { ok, value } = await ai.run(({ ask }) => ask(INSTRUCTIONS.chatReply, transcriptOf(messages)));
+    const [earlier, last] = [messages.slice(0, -1), messages.slice(-1)].map(transcriptOf);
+    const { ok, value } = await ai.run(({ ask }) => ask(INSTRUCTIONS.chatReply, earlier && `${earlier}\n`, last));
     if (ok) await act(() => addMessage(vault, { id, day }, 'ai', value));
   }
 
   /** True once the message is stored. The reply follows in its own time. */
   async function send(text) {
+    // With the quota spent, a person who writes on is told so only once.
+    const wasTold = ai.left === 0 && query.data?.messages.at(-1)?.role === 'user';
     const { ok, value } = await act(() => addMessage(vault, { id, day }, 'user', text));
-    if (ok && ai.isAvailable) reply(value.result);
+    if (ok && ai.isAvailable && !wasTold) reply(value.result);
     return ok;
   }
 
   async function makeEntry({ signal }) {
-    const ownWords = ownWordsOf(query.data.messages);
+    const ownWords = ownWordsOf(query.data.unused);
     const canUseAi = ai.isAvailable && ai.left > 0;
     // Without the model's help, the person's own messages are the draft.
     const { value: [text] = [ownWords] } = canUseAi

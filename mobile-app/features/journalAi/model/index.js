@@ -18,6 +18,8 @@ export const recordTypes = [
       day: daySchema,
       messages: z.array(z.looseObject({ role: z.enum(['user', 'ai']), text: z.string() })).default([]),
       entryId: z.string().nullable().default(null),
+      // How many of the messages that entry was made from.
+      usedCount: z.int().optional(),
     },
     describe: (chat) => (chat.messages ? openingOf(chat) : chat.day),
     bucket: (chat) => monthOf(chat.day),

@@ -33,6 +33,8 @@ function Chat({ id, day }) {
   const making = useJob();
   const { query, ai, send, reply, makeEntry } = useChat({ id, day });
   const last = query.data?.messages.at(-1);
+  const hasNewWords = query.data?.unused.some(({ role }) => role === 'user');
+  const openEntry = () => screens.replace('EntryEditor', { id: query.data.entryId });
   const isBusy = ai.job.isRunning || making.isRunning;
   return (
     <Page
@@ -48,10 +50,10 @@ function Chat({ id, day }) {
               variant="soft"
               compact
               icon={NotebookPen}
-              label={t('journalAi.chat.makeEntry')}
+              label={t(hasNewWords ? 'journalAi.chat.makeEntry' : 'journalAi.chat.openEntry')}
               busy={making.isRunning}
               disabled={isBusy}
-              onPress={() => making.run(makeEntry)}
+              onPress={hasNewWords ? () => making.run(makeEntry) : openEntry}
             />
           )}
           <Composer disabled={isBusy} onSend={send} />

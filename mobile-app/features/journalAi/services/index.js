@@ -12,6 +12,15 @@ export async function loadChatRows(vault) {
   ).reverse();
 }
 
+/** A chat, which need not be stored yet. While its entry exists, only the messages since then are `unused`. */
+export async function loadChat(vault, { id, day }) {
+  const chat = (await vault.get('chat', id)) ?? { id, day, messages: [], entryId: null };
+  const entry = chat.entryId && (await vault.get('entry', chat.entryId));
+  return entry && !entry.trashedAt
+    ? { ...chat, unused: chat.messages.slice(chat.usedCount) }
+    : { ...chat, entryId: null, unused: chat.messages };
+}
+
 /** Adds to a chat as it is stored, which this creates if need be. */
 export const addMessage = (vault, { id, day }, role, text) =>
   vault.write(async (transaction) => {
@@ -28,7 +37,7 @@ export async function makeEntryFromChat(vault, chat, text, now) {
       body: docFromText(text),
       chatId: chat.id,
     });
-    await transaction.update('chat', chat.id, { entryId: id });
+    await transaction.update('chat', chat.id, { entryId: id, usedCount: chat.messages.length });
   });
   return id;
 }
