@@ -36,6 +36,35 @@ test('a cluster zooms in, a pin leads to its entry, and coming back keeps the vi
   expect((await pin.boundingBox()).x).toBeCloseTo(before.x, -1);
 });
 
+test('the map lists what is in view, and follows a search to somewhere else', async ({ page }) => {
+  await openApp(page, { sample: 'week', only: 'journal', now: '2027-03-10T20:00' });
+  await openTab(page, 'Journal');
+  await option(page, 'Map').click();
+  await tap(page, /^2 entries around/);
+  await tap(page, '2 entries here');
+  await expect(button(page, /^Ferns taller than Theo/)).toBeVisible();
+  await tap(page, 'Close');
+  await tap(page, 'Show every pin');
+  await tap(page, /^2 entries around/);
+  await field(page, 'Search your journal').fill('sunrise');
+  await expect(button(page, '1 entry at Forest Park')).toBeVisible();
+});
+
+test('a place that was named on an unmoved world map gets no pin, and its entry is counted', async ({ page }) => {
+  await openApp(page);
+  await setLocationPermission(page, 'denied');
+  await startEntry(page, 'Sunday lunch');
+  await tap(page, 'Add a place');
+  await tap(page, 'Drop a pin');
+  await field(page, 'Place name').fill('Gran’s');
+  await tap(page, 'Save place');
+  await expect(button(page, 'Place: Gran’s')).toBeVisible();
+  await tap(page, 'Back');
+  await option(page, 'Map').click();
+  await tap(page, '1 without a place');
+  await expect(button(page, /^Sunday lunch/)).toBeVisible();
+});
+
 test('with location denied, a dropped pin still gives an entry a named place', async ({ page }) => {
   await openApp(page);
   await setLocationPermission(page, 'denied');

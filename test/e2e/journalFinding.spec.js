@@ -25,6 +25,29 @@ test('search ignores accents and reads Japanese, and filters carry over to the c
   await expect(button(page, /^Monday, March 8, 2027, 2 entries/)).toBeVisible();
 });
 
+test('a year narrows the photos and their viewer, and the calendar leads to it', async ({ page }) => {
+  await option(page, 'Photos').click();
+  await tap(page, 'Filters');
+  await tap(sheet(page), '2026');
+  await tap(page, 'Done');
+  await expect(shown(page, 'March 2027')).toBeHidden();
+  await button(page, /Dec 16, 2026/)
+    .first()
+    .click();
+  await expect(shown(page, /^[12] of 7$/)).toBeVisible();
+  await tap(page, 'Back');
+  await option(page, 'Calendar').click();
+  await tap(page, 'Go to December 2026');
+  await expect(button(page, /^Ferns taller than Theo/)).toBeVisible();
+});
+
+test('an entry that a search found opens at its matches', async ({ page }) => {
+  await field(page, 'Search your journal').fill('theo');
+  await expect(shown(page, '4 entries found')).toBeVisible();
+  await tap(page, /^The tiles came/);
+  await expect(shown(page, '1 of 2')).toBeVisible();
+});
+
 test('the list scrolls back to the first entry, and an entry leads to the next', async ({ page }) => {
   const oldest = button(page, /^My name on a door/);
   await button(page, /^Eight miles/).hover();

@@ -5,12 +5,13 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '../../constants/motion.js';
-import { MAX_ZOOM, MIN_ZOOM, offsetOf, spotAt, zoomedBy } from '../../utils/map/index.js';
+import { MAX_ZOOM, MIN_ZOOM, offsetOf, pannedBy, zoomedBy } from '../../utils/map/index.js';
 import { PressesHeld, Tappable } from '../basics/Tappable.jsx';
 import { Land } from './Land.jsx';
 
 const AT_REST = { x: 0, y: 0, scale: 1 };
 const MARKER_ROOM = 200;
+const DOUBLE_TAP_SLOP = 24;
 
 /**
  * The map that needs no tiles: a `MapSurface` drawn from bundled outlines. Under the fingers the
@@ -24,7 +25,7 @@ export function OutlineMap({ camera, size, markers, still, onCameraChange }) {
   useLayoutEffect(() => moved.set(AT_REST), [camera, moved]);
 
   function settle({ x, y, scale }) {
-    onCameraChange({ ...zoomedBy(camera, Math.log2(scale)), ...spotAt({ x: -x / scale, y: -y / scale }, camera) });
+    onCameraChange(zoomedBy(pannedBy(camera, { x: -x / scale, y: -y / scale }), Math.log2(scale)));
     setTimeout(() => setIsMoving(false), motion.pressMs);
   }
 
@@ -65,6 +66,13 @@ export function OutlineMap({ camera, size, markers, still, onCameraChange }) {
     })
     .onEnd(end);
 
+  const doubleTap = Gesture.Tap()
+    .enabled(!still && camera.zoom < MAX_ZOOM)
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(DOUBLE_TAP_SLOP)
+    .onStart(({ x, y }) => settle({ x: size.width / 2 - x, y: size.height / 2 - y, scale: 2 }));
+
   const following = useAnimatedStyle(() => {
     const { x, y, scale } = moved.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
@@ -73,7 +81,11 @@ export function OutlineMap({ camera, size, markers, still, onCameraChange }) {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
       <View collapsable={false} style={size}>
-        <Animated.View style={[size, following]}>
+        {/* Beneath the pins, so that two quick taps on those are only theirs. */}
+        <GestureDetector gesture={doubleTap}>
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        </GestureDetector>
+        <Animated.View style={[size, styles.drawing, following]}>
           <View style={[styles.land, { left: -size.width / 2, top: -size.height / 2 }]}>
             <Land camera={camera} width={size.width * 2} height={size.height * 2} />
           </View>
@@ -106,6 +118,7 @@ function Marker({ element, label, onPress, camera, size, ...spot }) {
 }
 
 const styles = StyleSheet.create({
+  drawing: { pointerEvents: 'box-none' },
   land: { position: 'absolute', pointerEvents: 'none' },
   marker: {
     position: 'absolute',

@@ -14,6 +14,7 @@ const MapCanvas = lazy(() => import('./MapCanvas.jsx'));
  * @param {(group: { lead: object, count: number }) => string} [props.labelOf] What a pin says aloud.
  * @param {(group) => JSX.Element} [props.renderPin] A `<MapPin>`.
  * @param {(pins: object[]) => void} [props.onPressPins] For pins on one spot. A cluster zooms in.
+ * @param {(groups: object[]) => JSX.Element} [props.renderFoot] Draws over the lower left, knowing what is in view.
  * @param {boolean} [props.still] A picture that cannot be moved.
  * @param {boolean} [props.exact] Draws a cluster where its lead is, not in its middle.
  * @param {boolean} [props.liftsPressed] Moves a pressed pin to the top, clear of a panel below.

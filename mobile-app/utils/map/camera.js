@@ -35,6 +35,8 @@ export function spotAt({ x, y }, camera) {
   return { lat: latitudeAt(southing(camera.lat) + y / width), lng: wrapLongitude(camera.lng + (x / width) * 360) };
 }
 
+export const pannedBy = (camera, offset) => ({ ...camera, ...spotAt(offset, camera) });
+
 export const zoomedBy = (camera, steps) => ({ ...camera, zoom: clamp(camera.zoom + steps, MIN_ZOOM, MAX_ZOOM) });
 
 export const metresPerPoint = ({ lat, zoom }) =>

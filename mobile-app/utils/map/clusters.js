@@ -43,5 +43,8 @@ export function createClusters(pins) {
     };
   }
 
-  return { inView: (camera, size) => index.getClusters(boundsOf(camera, size), Math.floor(camera.zoom)).map(groupOf) };
+  return {
+    spotCount: spots.length,
+    inView: (camera, size) => index.getClusters(boundsOf(camera, size), Math.floor(camera.zoom)).map(groupOf),
+  };
 }

@@ -3,6 +3,7 @@ import {
   loadCalendarMonth,
   loadEntriesBetween,
   loadEntryList,
+  loadFilterChoices,
   loadNeighbours,
   loadOnThisDay,
   searchEntries,
@@ -39,6 +40,7 @@ test.each([
   [{}, ['Evening', 'Morning', 'Market', 'Leap']],
   [{ moods: [2, 5] }, ['Evening', 'Morning', 'Market']],
   [{ starred: true }, ['Evening']],
+  [{ years: ['2024', '2026'] }, ['Market', 'Leap']],
   [{ hasPhoto: true }, ['Market']],
   [{ hasMemo: true }, ['Morning']],
   [{ hasMemo: true, moods: [5] }, []],
@@ -56,6 +58,10 @@ test('a tag filter follows a merge', async () => {
   expect(await listed({ tagIds: [travel] })).toEqual([]);
   await mergeTag(vault, trips, travel);
   expect(await listed({ tagIds: [travel] })).toEqual(['Market']);
+});
+
+test('the filters offer only the years and tags that entries have', async () => {
+  expect(await loadFilterChoices(vault)).toEqual({ years: ['2027', '2026', '2024'], tagIds: [trips] });
 });
 
 test('the first page opens only the months that it shows, and still counts them all', async () => {
@@ -99,7 +105,7 @@ test('the drawer’s search gets a snippet and the way to the entry', async () =
           [5, 9],
         ],
       },
-      open: { screen: 'EntryEditor', params: { id: market.id } },
+      open: { screen: 'EntryEditor', params: { id: market.id, sought: 'With' } },
     },
   ]);
 });

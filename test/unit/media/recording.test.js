@@ -63,6 +63,14 @@ test('memos gather in an entry that was not stored yet, and their takes are dele
   expect(disk.size).toBe(0);
 });
 
+test('a memo whose entry was deleted during the recording does not follow it there', async () => {
+  await recordFor(5);
+  await vault.save('entry', { ...ENTRY, trashedAt: 1 });
+  const entry = await vault.get('entry', await session.finish(vault));
+  expect(entry).toMatchObject({ day: ENTRY.day, trashedAt: null, memos: [{ durationSec: 5 }] });
+  expect(await memos()).toEqual([]);
+});
+
 test('double taps make one recording and one memo', async () => {
   await Promise.all([session.start(vault, ENTRY), session.start(vault, ENTRY)]);
   recorder.reach(2);

@@ -1,4 +1,5 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { useMoveToTrash } from '../../trash/index.js';
 import { previewOf } from '../model/preview.js';
 
 /** Gives `openMenu()`, for the editor's header. */
-export function useEditorMenu({ entry: { id, day }, draft, flush }) {
+export function useEditorMenu({ entry: { id, day }, draft, flush }, onFind) {
   const { t } = useTranslation();
   const { files } = useDevice();
   const formats = useFormats();
@@ -37,6 +38,7 @@ export function useEditorMenu({ entry: { id, day }, draft, flush }) {
     return dialogs.menu({
       title: formats.day(day, 'longWithYear'),
       actions: [
+        { label: t('journal.editor.find'), icon: Search, disabled, onPress: onFind },
         { label: t('templates.saveEntry'), icon: LayoutTemplate, disabled, onPress: keepAsTemplate },
         { label: t('journal.editor.share'), icon: Share, disabled, onPress: share },
         { label: t('journal.delete'), icon: Trash, danger: true, onPress: remove },

@@ -13,14 +13,15 @@ import { createTemplater } from '../services/templater.js';
  * page holds it follows those facts: a new date, or weather that arrives late.
  * @param {ReturnType<import('./useEntryDraft.js').useEntryDraft>} writing
  */
-export function useEntryTemplate({ entry, draft, change }, editor, startingTemplate) {
+export function useEntryTemplate({ entry, draft, change }, editor, { startingTemplate, awaitedSpot }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const weatherText = useWeatherText();
   const vault = useVault();
   const act = useAction();
   const { day, time } = entry;
-  const place = usePlaces().labelOf(entry.placeId);
+  const places = usePlaces();
+  const place = places.labelOf(entry.placeId) ?? (awaitedSpot && places.coordinatesOf(awaitedSpot));
   const weather = entry.weather ? weatherText(entry.weather) : undefined;
   const facts = { day, time, place, weather };
 

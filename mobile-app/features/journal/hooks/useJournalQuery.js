@@ -2,6 +2,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import { useVaultQuery } from '../../../hooks/index.js';
 
+import { findRows } from '../services/index.js';
+
 // Every letter of a search is a query of its own, so old ones are not kept for long.
 const KEPT_MS = 20_000;
 
@@ -13,3 +15,6 @@ export const useJournalQuery = (key, load, options) =>
     gcTime: KEPT_MS,
     ...options,
   });
+
+export const useRowsQuery = (filters, options) =>
+  useJournalQuery(['rows', filters], (vault) => findRows(vault, filters), options);

@@ -68,6 +68,11 @@ export function blankEntry({ id, now, day }) {
   });
 }
 
+/** What an entry begins with when a photo or a memo is the first to store it, perhaps after its editor has closed. */
+export function seedOf({ id, day, time, utcOffsetMin, createdAt, placeId, weather, health }) {
+  return { id, day, time, utcOffsetMin, createdAt, placeId, weather, health };
+}
+
 /** Whether the writer gave an entry something besides text. A place or weather can arrive by itself. */
 export const hasMarks = ({ mood, starred, tagIds, photos, memos }) =>
   mood !== null || starred || [tagIds, photos, memos].some(({ length }) => length > 0);

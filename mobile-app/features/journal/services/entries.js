@@ -1,5 +1,8 @@
+import { groupBy, sortBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
 import { bodyFields, isAnniversary, newestFirst } from '../model/index.js';
+
+const USUAL = { months: 3, places: 4 };
 
 /**
  * Creates an entry, or sets these fields on the one that has `fields.id`.
@@ -28,6 +31,18 @@ export async function loadEntriesBetween(vault, fromDay, toDay) {
 }
 
 export const loadOnThisDay = (vault, today) => loadDays(vault, (day) => isAnniversary(day, today));
+
+/** The places most written at in the journal's latest months. */
+export async function loadUsualPlaceIds(vault) {
+  const months = [...(await vault.summary('entry', 'figures')).values()].slice(-USUAL.months);
+  const visits = groupBy(
+    months.flatMap(({ places }) => places),
+    ({ id }) => id,
+  );
+  return sortBy(visits, ([, counts]) => -sumBy(counts, ({ count }) => count))
+    .slice(0, USUAL.places)
+    .map(([id]) => id);
+}
 
 /** The entries on either side of this one, for leafing through. */
 export async function loadNeighbours(vault, { id, day }) {

@@ -1,6 +1,7 @@
 import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
-import { groupBy, sumBy } from '../../../utils/collections.js';
+import { groupBy, sortBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
+import { plainTextOf } from '../../../utils/richText/index.js';
 import { loadPlaces } from '../../places/services/index.js';
 import { loadTags } from '../../tags/services/index.js';
 import { firstLineOf, isNarrowed, newestFirst, NO_FILTERS, passesFilters, searchableTextOf } from '../model/index.js';
@@ -40,6 +41,15 @@ export async function findRows(vault, filters) {
   const foundIn = ([month, rowsById]) =>
     sortedRows(rowsById).filter((row) => passesFilters(row, filters, tags) && answersQuery(row, month));
   return [...months].reverse().flatMap(foundIn);
+}
+
+/** The years, newest first, and the tags that entries have. The planner and notes have tags of their own. */
+export async function loadFilterChoices(vault) {
+  const [rows, tags] = await Promise.all([findRows(vault, NO_FILTERS), loadTags(vault)]);
+  return {
+    years: [...new Set(rows.map(({ day }) => day.slice(0, 4)))],
+    tagIds: tags.of([...new Set(rows.flatMap(({ tagIds }) => tagIds))]).map(({ id }) => id),
+  };
 }
 
 /** Opens all that a search needs while its first letter is still being typed. */
@@ -91,6 +101,13 @@ export function entrySnippet(entry, matcher) {
   return matcher.snippet(runTogether(rest.trim().split(/\s*\n/)));
 }
 
+/** The longest match in an entry's text as it is written there, for the editor to open at. */
+export function soughtIn({ body }, matcher) {
+  const text = plainTextOf(body);
+  const [longest] = sortBy(matcher.ranges(text), ([start, end]) => start - end);
+  return longest && text.slice(...longest);
+}
+
 /** For the search in the drawer. */
 export async function searchEntries(vault, query, { limit }) {
   const matcher = createMatcher(query);
@@ -101,6 +118,6 @@ export async function searchEntries(vault, query, { limit }) {
     title: firstLineOf(entry),
     snippet: entrySnippet(entry, matcher),
     day: entry.day,
-    open: { screen: 'EntryEditor', params: { id: entry.id } },
+    open: { screen: 'EntryEditor', params: { id: entry.id, sought: soughtIn(entry, matcher) } },
   }));
 }

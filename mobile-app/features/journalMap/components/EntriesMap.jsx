@@ -1,13 +1,16 @@
+import List from 'lucide-react-native/icons/list';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Notice, Row } from '../../../components/index.js';
+import { Chip, ChipRow, Notice } from '../../../components/index.js';
 import { MapPin, PinMap } from '../../../components/map/index.js';
 import { useTabBarMetrics } from '../../../components/navigation/useTabBarMetrics.js';
-import { makeStyles, useFormats } from '../../../hooks/index.js';
+import { makeStyles } from '../../../hooks/index.js';
+import { sumBy } from '../../../utils/collections.js';
 import { Thumbnail } from '../../photos/index.js';
-import { usePlaces } from '../../places/index.js';
+import { isPinned, usePlaces } from '../../places/index.js';
 import { pinsOfEntries, withinYears, yearsOf } from '../model/index.js';
 import { SpotEntries } from './SpotEntries.jsx';
 import { YearRange } from './YearRange.jsx';
@@ -15,26 +18,33 @@ import { YearRange } from './YearRange.jsx';
 /**
  * Where entries were written. It fills the rest of the Journal tab.
  * @param {object} props
- * @param {{ id, day, time, placeId, thumbnailId }[]} props.entries All that pass the list's filters.
+ * @param {{ id, day, placeId, thumbnailId }[]} props.entries All that pass the list's filters, newest first.
  * @param {(entry) => JSX.Element} props.renderEntry
  */
 export function EntriesMap({ entries, renderEntry }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const formats = useFormats();
   const places = usePlaces();
   const { plusBottom } = useTabBarMetrics();
   const [range, setRange] = useState({ from: null, to: null });
-  const [openPlaceIds, setOpenPlaceIds] = useState(new Set());
+  // `{ title, placeIds }`. Without `placeIds` it lists the entries that have no pin.
+  const [listing, setListing] = useState(null);
 
   const years = useMemo(() => yearsOf(entries), [entries]);
   const inRange = useMemo(() => withinYears(entries, range), [entries, range]);
   const pins = useMemo(() => pinsOfEntries(inRange, places.get), [inRange, places]);
-  const opened = useMemo(() => inRange.filter(({ placeId }) => openPlaceIds.has(placeId)), [inRange, openPlaceIds]);
+  const listed = useMemo(
+    () =>
+      listing ? inRange.filter(({ placeId }) => listing.placeIds?.has(placeId) ?? !isPinned(places.get(placeId))) : [],
+    [inRange, listing, places],
+  );
   const unplaced = inRange.length - pins.length;
+
+  const list = (title, chosen) => setListing({ title, placeIds: new Set(chosen.map(({ placeId }) => placeId)) });
 
   const labelOf = ({ lead, count, zoomToSplit }) =>
     t(zoomToSplit === null ? 'journalMap.pin' : 'journalMap.cluster', { count, place: places.labelOf(lead.placeId) });
+
   const renderPin = ({ lead, count, zoomToSplit }) => (
     <MapPin
       caption={zoomToSplit === null && places.get(lead.placeId).name}
@@ -45,33 +55,37 @@ export function EntriesMap({ entries, renderEntry }) {
 
   return (
     <View style={[styles.page, { paddingBottom: plusBottom }]}>
-      <Row spread wrap gap="none">
+      <ChipRow scroll>
         <YearRange years={years} value={range} onChange={setRange} />
         {unplaced > 0 && (
-          <AppText variant="caption" tone="faint" style={styles.unplaced}>
-            {t('journalMap.unplaced', { figure: formats.number(unplaced) })}
-          </AppText>
+          <Chip
+            icon={MapPinOff}
+            label={t('journalMap.unplaced', { count: unplaced })}
+            onPress={() => setListing({ title: t('places.notPinned') })}
+          />
         )}
-      </Row>
+      </ChipRow>
       <PinMap
         liftsPressed
         style={styles.map}
         pins={pins}
         labelOf={labelOf}
         renderPin={renderPin}
-        onPressPins={(pressed) => setOpenPlaceIds(new Set(pressed.map(({ placeId }) => placeId)))}
+        renderFoot={(groups) => listed.length === 0 && groups.length > 0 && <InView groups={groups} onList={list} />}
+        onPressPins={(pressed) => list(places.labelOf(pressed[0].placeId), pressed)}
       >
-        {pins.length === 0 && (
+        {pins.length + listed.length === 0 && (
           <View style={styles.hint}>
-            <Notice message={t('journalMap.empty')} />
+            <Notice message={t(unplaced > 0 ? 'journalMap.empty' : 'journalMap.noMatches')} />
           </View>
         )}
-        {opened.length > 0 && (
+        {listed.length > 0 && (
           <SpotEntries
-            title={places.labelOf(opened[0].placeId)}
-            entries={opened}
+            key={listing.title}
+            title={listing.title}
+            entries={listed}
             renderEntry={renderEntry}
-            onClose={() => setOpenPlaceIds(new Set())}
+            onClose={() => setListing(null)}
           />
         )}
       </PinMap>
@@ -79,10 +93,30 @@ export function EntriesMap({ entries, renderEntry }) {
   );
 }
 
+/** Lists a whole trip or town at once, however many pins it has. */
+function InView({ groups, onList }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.inView}>
+      <Chip
+        icon={List}
+        label={t('journalMap.inView', { count: sumBy(groups, ({ count }) => count) })}
+        onPress={() =>
+          onList(
+            t('journalMap.area'),
+            groups.flatMap((group) => group.pins()),
+          )
+        }
+      />
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
   page: { flex: 1, paddingHorizontal: space.md },
-  unplaced: { padding: space.xs },
   map: { flex: 1, borderWidth: 1, borderColor: colors.border },
+  inView: { alignSelf: 'flex-start', maxWidth: '100%' },
   hint: {
     margin: space.md,
     marginTop: 'auto',

@@ -1,26 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { AppText, Column, IconButton, Row } from '../../../components/index.js';
-import { makeStyles, useBackButton, useFormats, useIsOnScreen } from '../../../hooks/index.js';
-import { sortBy } from '../../../utils/collections.js';
+import { makeStyles, useBackButton, useIsOnScreen } from '../../../hooks/index.js';
 
-/** The entries of one spot, newest first, over the foot of the map. */
+/** The entries of a spot or an area, over the foot of the map. */
 export function SpotEntries({ title, entries, renderEntry, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const formats = useFormats();
-  const newestFirst = useMemo(
-    () =>
-      sortBy(
-        entries,
-        ({ day }) => day,
-        ({ time }) => time,
-      ).reverse(),
-    [entries],
-  );
   useBackButton(useIsOnScreen(), onClose);
   return (
     <View style={styles.panel}>
@@ -30,13 +18,13 @@ export function SpotEntries({ title, entries, renderEntry, onClose }) {
             {title}
           </AppText>
           <AppText variant="caption" tone="faint">
-            {t('journalMap.entries', { count: entries.length, figure: formats.number(entries.length) })}
+            {t('journal.count', { count: entries.length })}
           </AppText>
         </Column>
         <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
       </Row>
       <FlatList
-        data={newestFirst}
+        data={entries}
         renderItem={({ item }) => renderEntry(item)}
         initialNumToRender={4}
         windowSize={5}

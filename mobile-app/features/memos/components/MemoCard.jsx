@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Chip, IconButton, Panel, Row, Tappable } from '../../../components/index.js';
-import { makeStyles, useAction, useFormats, useVault } from '../../../hooks/index.js';
+import { makeStyles, useAction, useDevice, useFormats, useVault } from '../../../hooks/index.js';
 import { timeOf } from '../../../utils/dates/index.js';
 import { usePlayback, useRecordingSession, useWatched } from '../hooks/useAudio.js';
 import { useMemoActions } from '../hooks/useMemoActions.js';
@@ -23,6 +23,7 @@ export function MemoCard({ entryId, memo, title }) {
   const formats = useFormats();
   const act = useAction();
   const playback = usePlayback();
+  const { wakeLock } = useDevice();
   const { rename, openMenu } = useMemoActions(entryId, memo, title);
   const { mediaId } = memo;
   const isOpen = useWatched(playback, ({ openId }) => openId === mediaId);
@@ -33,6 +34,8 @@ export function MemoCard({ entryId, memo, title }) {
   const seekTo = (seconds) => act(() => playback.seekTo(memo, seconds));
 
   useEffect(() => () => void playback.close(mediaId), [playback, mediaId]);
+  // A screen that dimmed and locked would stop the memo part way.
+  useEffect(() => (isPlaying ? wakeLock.hold() : undefined), [isPlaying, wakeLock]);
   useLearnedLength(entryId, memo);
 
   return (

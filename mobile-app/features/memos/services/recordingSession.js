@@ -10,7 +10,7 @@ const LEVELS_PER_SECOND = 10;
 const RECENT_LEVELS = 80;
 const NOTE_EVERY_SECONDS = 3;
 const UNHEARD_LEVEL = 0.3;
-const IDLE = { phase: 'idle', entryId: null, seconds: 0, recentLevels: [], survivesLock: true, isTuckedAway: false };
+const IDLE = { phase: 'idle', seconds: 0, recentLevels: [], survivesLock: true, isTuckedAway: false };
 
 /**
  * The one recording that can be under way. Its `phase` is "idle", "starting", "saving", "unsaved"
@@ -65,11 +65,12 @@ function createRecordingSession({ recorder, clock }) {
     subscribe,
     current,
 
-    async start(vault, { id, day, time, createdAt, utcOffsetMin }) {
+    /** `entry` holds its `id`, and the fields that it begins with if it is not stored yet. */
+    async start(vault, entry) {
       if (current().phase !== 'idle') return change({ isTuckedAway: false });
-      change({ phase: 'starting', entryId: id });
+      change({ phase: 'starting' });
       return inTurn(async () => {
-        const note = { entry: { id, day, time, createdAt, utcOffsetMin }, recordedAt: localWallClock(clock.now()) };
+        const note = { entry, recordedAt: localWallClock(clock.now()) };
         const levels = [];
         try {
           live = { note, levels, recording: await recorder.start((status) => hear(vault, levels, status)) };

@@ -2,6 +2,7 @@
 // finishing a recording and recovering one after a crash are the same step.
 import { addAttachment } from '../../../services/attachments/index.js';
 import { dayOf, localWallClock, timeOf } from '../../../utils/dates/index.js';
+import { derivedId } from '../../../utils/ids.js';
 import { memosOf } from './editMemos.js';
 
 const NOTES = 'memoTakes';
@@ -17,13 +18,17 @@ function noteForNewEntry({ vault, clock }) {
   return { entry: { id: vault.newId(), day: dayOf(now), time: timeOf(now) } };
 }
 
+/** If its entry was deleted during the recording, the memo begins one of its own. */
 async function attach(vault, sound, takeId, { entry, ...details }) {
   const stored = await vault.get('entry', entry.id);
-  if (stored?.memos.some((memo) => memo.takeId === takeId)) return;
+  if (stored?.memos.some((memo) => memo.takeId === takeId)) return entry.id;
+  if (stored?.trashedAt)
+    return attach(vault, sound, takeId, { ...details, entry: { ...entry, id: derivedId(entry.id, takeId) } });
 
   const media = await vault.media.store(sound, { kind: 'audio', mimeType: sound.mimeType });
   const item = { ...details, mediaId: media.id, durationSec: sound.durationSec, takeId };
   await addAttachment(vault, memosOf(entry.id), { item, media: [media], seed: entry });
+  return entry.id;
 }
 
 export async function dropTake(vault, take) {
@@ -35,7 +40,7 @@ export async function dropTake(vault, take) {
 export async function keepTake({ vault, clock }, take, knownNote) {
   const note = knownNote ?? (await readNotes(vault))[take.id] ?? noteForNewEntry({ vault, clock });
   const sound = await take.open();
-  if (sound) await attach(vault, sound, take.id, note);
+  const entryId = sound && (await attach(vault, sound, take.id, note));
   await dropTake(vault, take);
-  return sound && note.entry.id;
+  return entryId;
 }

@@ -17,10 +17,10 @@ const COLUMNS = 3;
 const renderRow = ({ item }) =>
   item.month ? <MonthHeading month={item.month} count={item.count} /> : <GridRow photos={item.photos} />;
 
-/** Every photo in the journal, by month. `header` scrolls away above them. */
-export function PhotoGrid({ header }) {
+/** Every photo in the journal, or in some `entryIds`, by month. `header` scrolls away above them. */
+export function PhotoGrid({ header, entryIds, blank }) {
   const { t } = useTranslation();
-  const query = usePhotos();
+  const query = usePhotos({ entryIds });
   const rows = useMemo(() => gridRowsOf(query.data ?? [], COLUMNS), [query.data]);
   return (
     <PageList
@@ -31,7 +31,9 @@ export function PhotoGrid({ header }) {
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Loaded query={query} ghost={<Ghosts count={4} cardHeight={110} />}>
-          {() => <BlankSlate icon={Images} title={t('photos.empty.title')} message={t('photos.empty.message')} />}
+          {() =>
+            blank ?? <BlankSlate icon={Images} title={t('photos.empty.title')} message={t('photos.empty.message')} />
+          }
         </Loaded>
       }
     />

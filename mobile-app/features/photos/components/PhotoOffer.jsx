@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/index.js';
 import { useAction, useFormats, useVault } from '../../../hooks/index.js';
 import { dayOf, minutesBetween, timeOf, wallClock } from '../../../utils/dates/index.js';
-import { ensurePlace } from '../../places/services/index.js';
+import { savePlace } from '../../places/services/index.js';
 
 const SAME_MOMENT_MINUTES = 30;
 
@@ -24,7 +24,7 @@ export function PhotoOffer({ photo: { takenAt, position }, entry, onUseMoment, o
   if (!moment && !hasPlace) return null;
 
   async function takePlace() {
-    onUsePlace(await ensurePlace(vault, position));
+    onUsePlace((await savePlace(vault, position)).result);
     setIsPlaceUsed(true);
   }
 

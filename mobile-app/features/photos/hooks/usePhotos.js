@@ -1,13 +1,21 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useVaultQuery } from '../../../hooks/index.js';
 import { loadAllPhotos, loadEntryPhotos } from '../services/index.js';
 
-/** A query of one entry's photos, or without an id, of all. */
-export const usePhotos = (entryId) =>
-  useVaultQuery(['photos', entryId ?? 'all'], (vault) =>
-    entryId ? loadEntryPhotos(vault, entryId) : loadAllPhotos(vault),
+/** A query of the photos of one `entryId`, of many `entryIds`, or with neither, of all. */
+export function usePhotos({ entryId, entryIds }) {
+  const select = useCallback(
+    (photos) => {
+      const wanted = new Set(entryIds);
+      return entryIds ? photos.filter((photo) => wanted.has(photo.entryId)) : photos;
+    },
+    [entryIds],
   );
+  const load = (vault) => (entryId ? loadEntryPhotos(vault, entryId) : loadAllPhotos(vault));
+  return useVaultQuery(['photos', entryId ?? 'all'], load, { select });
+}
 
 /** What a screen reader calls a photo: where it comes in its entry, and its caption. */
 export function usePhotoLabel() {

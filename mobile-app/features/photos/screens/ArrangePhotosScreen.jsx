@@ -21,7 +21,7 @@ export function ArrangePhotosScreen({ route: { params } }) {
   const { t } = useTranslation();
   return (
     <Page title={t('photos.arrange.title')}>
-      <Loaded query={usePhotos(params.entryId)}>
+      <Loaded query={usePhotos(params)}>
         {(photos) =>
           photos.length > 0 ? (
             <Board entryId={params.entryId} photos={photos} />

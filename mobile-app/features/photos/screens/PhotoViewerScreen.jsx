@@ -16,11 +16,11 @@ import { StageButton } from '../components/StageButton.jsx';
 import { usePhotoActions } from '../hooks/usePhotoActions.js';
 import { usePhotos } from '../hooks/usePhotos.js';
 
-/** Params: the `mediaId` to start on, and an `entryId` to stay within one entry. */
+/** Params: the `mediaId` to start on, and any `entryId` or `entryIds` to stay within. */
 export function PhotoViewerScreen({ route: { params } }) {
   const styles = useStyles();
   const { close } = useScreens();
-  const query = usePhotos(params.entryId);
+  const query = usePhotos(params);
   const isEmpty = query.data?.length === 0 && !query.isFetching;
   const dark = <View style={styles.dark} />;
 

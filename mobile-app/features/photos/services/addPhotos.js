@@ -3,10 +3,10 @@ import { factsOfExif } from '../model/index.js';
 import { photosOf } from './editPhotos.js';
 import { storePhoto } from './storePhoto.js';
 
-async function addPhoto(tools, { id, day, time, createdAt, utcOffsetMin }, file) {
+async function addPhoto(tools, entry, file) {
   const { photo, media } = await storePhoto(tools, file);
   const item = { ...photo, ...factsOfExif(file.exif) };
-  await addAttachment(tools.vault, photosOf(id), { item, media, seed: { day, time, createdAt, utcOffsetMin } });
+  await addAttachment(tools.vault, photosOf(entry.id), { item, media, seed: entry });
   return item;
 }
 

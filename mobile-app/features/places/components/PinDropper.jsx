@@ -6,13 +6,15 @@ import { View } from 'react-native';
 import { ActionButton, AppText, IconButton, PermissionPrompt, TextField } from '../../../components/index.js';
 import { PinMap } from '../../../components/map/index.js';
 import { makeStyles, useAction, useVault } from '../../../hooks/index.js';
-import { STREET_ZOOM, WORLD_CAMERA } from '../../../utils/map/index.js';
+import { metresBetween, STREET_ZOOM, WORLD_CAMERA } from '../../../utils/map/index.js';
 import { useLocate } from '../hooks/useLocate.js';
 import { usePlaces } from '../hooks/usePlaces.js';
 import { isPinned, mostCentral } from '../model/index.js';
 import { savePlace } from '../services/index.js';
 
 const DISTRICT_ZOOM = 11;
+// About one point of the whole world's map.
+const UNMOVED_M = 80_000;
 
 const cameraOn = ({ lat, lng }, zoom = STREET_ZOOM) => ({ lat, lng, zoom });
 
@@ -36,22 +38,28 @@ export function PinDropper({ place, needsName, onSaved }) {
   const [camera, setCamera] = useState(() => firstCamera(place, landmarks));
   const [name, setName] = useState(place.name ?? '');
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const lacksName = needsName && !name.trim();
+  // A map that opened on the whole world points at the Sahara until it is moved.
+  const spot =
+    metresBetween(camera, WORLD_CAMERA) > UNMOVED_M || camera.zoom >= DISTRICT_ZOOM
+      ? { lat: camera.lat, lng: camera.lng }
+      : null;
+  const lacksName = (needsName || !spot) && !name.trim();
   const [hasAskedWhere, setHasAskedWhere] = useState(false);
 
   async function centreOnPhone() {
     setHasAskedWhere(true);
-    const spot = await locate();
-    if (spot) setCamera(cameraOn(spot));
+    const here = await locate();
+    if (here) setCamera(cameraOn(here));
   }
 
   async function save() {
     setHasTriedToSave(true);
     if (lacksName) return;
-    const { ok, value: id } = await act(() =>
-      savePlace(vault, { id: place.id, name, lat: camera.lat, lng: camera.lng }),
+    const { ok, value } = await act(
+      () => savePlace(vault, { id: place.id, name, ...spot }),
+      place.id && t('places.changed'),
     );
-    if (ok) onSaved(id);
+    if (ok) onSaved(value.result);
   }
 
   return (
@@ -75,7 +83,7 @@ export function PinDropper({ place, needsName, onSaved }) {
             <View style={styles.needle} />
           </View>
           <AppText variant="caption" tone="secondary" tabular centered style={styles.readout}>
-            {places.coordinatesOf(camera, 4)}
+            {spot ? places.coordinatesOf(spot, 4) : t('places.notPinned')}
           </AppText>
         </View>
       </PinMap>

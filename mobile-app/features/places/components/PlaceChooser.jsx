@@ -1,9 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -14,10 +16,10 @@ import { foldText } from '../../../utils/foldText.js';
 import { useLocate } from '../hooks/useLocate.js';
 import { usePlaces } from '../hooks/usePlaces.js';
 import { isPinned } from '../model/index.js';
-import { ensurePlace } from '../services/index.js';
+import { savePlace } from '../services/index.js';
 
 /** The ways to a place: where the phone is, a dropped pin, or one that is saved. */
-export function PlaceChooser({ value, onChange, onClose, onDropPin }) {
+export function PlaceChooser({ value, usualIds, onPick, onLocating, onLocated, onDropPin }) {
   const { t } = useTranslation();
   const { colors } = useLook();
   const vault = useVault();
@@ -28,15 +30,18 @@ export function PlaceChooser({ value, onChange, onClose, onDropPin }) {
   const chosen = places.get(value);
   const wanted = foldText(query.trim());
 
-  function pick(id) {
-    onChange(id);
-    onClose();
-  }
+  const usual = usualIds.map(places.get).filter((place) => place?.name);
+  const saved = wanted
+    ? places.named().filter(({ name }) => foldText(name).includes(wanted))
+    : [...usual, ...places.named().filter(({ id }) => !usualIds.includes(id))];
+  const isNewName = wanted !== '' && !saved.some(({ name }) => foldText(name) === wanted);
+
+  const pickName = () => act(async () => onPick((await savePlace(vault, { name: query })).result));
 
   // The sheet closes at once and the place follows, so that a slow fix never holds up writing.
   async function pickCurrent() {
-    const spot = await locate(onClose);
-    if (spot) act(async () => onChange(await ensurePlace(vault, spot)));
+    const spot = await locate(onLocating);
+    if (spot) act(async () => onLocated((await savePlace(vault, spot)).result));
   }
 
   const action = (icon, title, onPress, detail) => (
@@ -45,7 +50,7 @@ export function PlaceChooser({ value, onChange, onClose, onDropPin }) {
 
   return (
     <FlatList
-      data={wanted ? places.named().filter(({ name }) => foldText(name).includes(wanted)) : places.named()}
+      data={saved}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View>
@@ -59,19 +64,22 @@ export function PlaceChooser({ value, onChange, onClose, onDropPin }) {
               () => onDropPin(chosen),
               places.labelOf(value),
             )}
-          {chosen && action(MapPinOff, t('places.remove'), () => pick(null))}
+          {chosen && action(MapPinOff, t('places.remove'), () => onPick(null))}
           {places.named().length > 0 && (
             <SearchField label={t('places.search')} value={query} onChange={setQuery} style={styles.search} />
           )}
         </View>
       }
+      ListFooterComponent={
+        isNewName ? action(Plus, t('places.useName', { name: query.trim() }), pickName, t('places.pinLater')) : null
+      }
       renderItem={({ item: place }) => (
         <ListRow
-          icon={MapPin}
+          icon={usualIds.includes(place.id) ? Clock : MapPin}
           color={colors.secondary}
           title={place.name}
           trailing={place.id === value ? <Glyph icon={Check} tone="accent" /> : null}
-          onPress={() => pick(place.id)}
+          onPress={() => onPick(place.id)}
           style={styles.row}
         />
       )}

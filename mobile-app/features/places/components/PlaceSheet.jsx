@@ -6,22 +6,29 @@ import { useLatest } from '../../../hooks/index.js';
 import { PinDropper } from './PinDropper.jsx';
 import { PlaceChooser } from './PlaceChooser.jsx';
 
-/** Picks, pins, names or removes a place. `value` is its id, or null. */
-export function PlaceSheet({ open, onClose, value, onChange }) {
+/** Picks, pins, names or removes a place. `value` is its id, or null. Any `usualIds` lead the saved ones. */
+export function PlaceSheet({ open, onClose, value, usualIds = [], onChange }) {
   const { t } = useTranslation();
   const [pinning, setPinning] = useState(null);
-  // The current location can arrive long after the sheet has closed.
-  const change = useLatest(onChange);
+  // The current location can arrive long after the sheet has closed, and after another choice.
+  const replace = useLatest((expected, id) => value === expected && onChange(id));
 
   function finish(id) {
-    change(id);
+    onChange(id);
     onClose();
   }
 
   return (
     <>
       <Sheet full open={open} title={t('places.place')} onClose={onClose}>
-        <PlaceChooser value={value} onChange={change} onClose={onClose} onDropPin={setPinning} />
+        <PlaceChooser
+          value={value}
+          usualIds={usualIds}
+          onPick={finish}
+          onLocating={onClose}
+          onLocated={(id) => replace(value, id)}
+          onDropPin={setPinning}
+        />
       </Sheet>
       <PinSheet place={pinning} onClose={() => setPinning(null)} onSaved={finish} />
     </>

@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -20,6 +21,7 @@ import { useAction, useDialogs, useVault } from '../../../hooks/index.js';
 import { PinSheet } from '../components/PlaceSheet.jsx';
 import { usePlaces, usePlacesQuery } from '../hooks/usePlaces.js';
 import { isPinned } from '../model/index.js';
+import { savePlace } from '../services/index.js';
 
 export function PlacesScreen() {
   const { t } = useTranslation();
@@ -31,11 +33,20 @@ export function PlacesScreen() {
   const [pinning, setPinning] = useState(null);
   const add = () => setPinning({});
 
+  const rename = ({ id, name: value }) =>
+    dialogs.askText({
+      title: t('common.rename'),
+      label: t('places.name'),
+      value,
+      submit: (name) => savePlace(vault, { id, name }),
+    });
+
   const openMenu = (place) =>
     dialogs.menu({
       title: place.name,
       actions: [
         { label: t(isPinned(place) ? 'places.edit' : 'places.pin'), icon: MapPinPen, onPress: () => setPinning(place) },
+        !isPinned(place) && { label: t('common.rename'), icon: Pencil, onPress: () => rename(place) },
         {
           label: t('common.delete'),
           icon: Trash,

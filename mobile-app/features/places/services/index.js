@@ -30,9 +30,10 @@ export async function ensurePlace(store, { name, lat = null, lng = null }) {
   return same.id;
 }
 
-/** Renames or moves the place with `id`, or finds or makes one. It gives the id. */
-export async function savePlace(vault, { id, name, ...spot }) {
-  return id
-    ? (await vault.save('place', { id, name: tidyName(name), ...spot })).id
-    : ensurePlace(vault, { name, ...spot });
-}
+/** Renames or moves the place with `id`, or finds or makes one. The `result` is its id. */
+export const savePlace = (vault, { id, name, ...spot }) =>
+  vault.write(async (transaction) =>
+    id
+      ? (await transaction.save('place', { id, name: tidyName(name), ...spot })).id
+      : ensurePlace(transaction, { name, ...spot }),
+  );

@@ -47,7 +47,7 @@ function useHere(isWanted) {
 
 /**
  * Fills a new entry's place, weather and health in the background. Place and weather are those of
- * here and now, so an entry that is backdated loses them.
+ * here and now, so an entry that is backdated loses them. `awaitedSpot` is a place that it will get once it is stored.
  */
 export function useSurroundings(entry, onChange, { isNew, isStored }) {
   const { health, weather } = useDevice();
@@ -76,4 +76,6 @@ export function useSurroundings(entry, onChange, { isNew, isStored }) {
     source: isNew && isHealthOn && entry.day,
     find: async () => joinHealth(null, await health.read(entry.day)),
   });
+
+  return { awaitedSpot: here && !here.isSaved && !entry.placeId && !isStored ? here : undefined };
 }

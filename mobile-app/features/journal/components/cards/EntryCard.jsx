@@ -12,7 +12,7 @@ import { coverOf } from '../../../photos/model/index.js';
 import { usePlaces } from '../../../places/index.js';
 
 import { firstLineOf } from '../../model/index.js';
-import { entrySnippet } from '../../services/index.js';
+import { entrySnippet, soughtIn } from '../../services/index.js';
 import { MoodFace } from '../MoodFace.jsx';
 import { EntryFacts } from './EntryFacts.jsx';
 
@@ -27,7 +27,7 @@ export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear, on
   return (
     <Panel
       label={useSpokenEntry(entry, place)}
-      onPress={() => screens.open('EntryEditor', { id: entry.id })}
+      onPress={() => screens.open('EntryEditor', { id: entry.id, sought: matcher && soughtIn(entry, matcher) })}
       onLongPress={onMenu && (() => onMenu(entry))}
       style={styles.card}
     >

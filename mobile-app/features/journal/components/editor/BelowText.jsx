@@ -21,7 +21,7 @@ export function BelowText({ entry, memoRecorder, onChange, children }) {
           <Chip
             icon={MessageCircle}
             label={t('journal.editor.fromChat')}
-            onPress={() => screens.open('DailyChat', { id: entry.chatId })}
+            onPress={() => screens.replace('DailyChat', { id: entry.chatId })}
           />
         )}
       </ChipRow>

@@ -15,23 +15,24 @@ import { useSurroundings } from '../../../surroundings/index.js';
 import { TemplateSheet } from '../../../templates/index.js';
 import { useEntryDraft } from '../../hooks/useEntryDraft.js';
 import { useEntryTemplate } from '../../hooks/useEntryTemplate.js';
+import { seedOf } from '../../model/index.js';
 import { AboveText } from './AboveText.jsx';
 import { BelowText } from './BelowText.jsx';
 import { EntryPage } from './EntryPage.jsx';
 import { PageTurner } from './PageTurner.jsx';
 
 /** Edits what `openEntry` gave. */
-export function EntryEditor({ opened }) {
+export function EntryEditor({ opened, sought }) {
   const { t } = useTranslation();
   const editor = useRef(null);
   const writing = useEntryDraft(opened, editor);
   const { entry, change, isStored } = writing;
-  const template = useEntryTemplate(writing, editor, opened.template);
-  const photoAdder = usePhotoAdder(entry);
-  const memoRecorder = useMemoRecorder(entry);
+  const { awaitedSpot } = useSurroundings(entry, change, { isNew: opened.isNew, isStored });
+  const template = useEntryTemplate(writing, editor, { startingTemplate: opened.template, awaitedSpot });
+  const photoAdder = usePhotoAdder(seedOf(entry));
+  const memoRecorder = useMemoRecorder(seedOf(entry));
   const companion = useEntryAi(editor);
   const [isPicking, setIsPicking] = useState(false);
-  useSurroundings(entry, change, { isNew: opened.isNew, isStored });
 
   const tools = [
     { key: 'photos', icon: ImagePlus, label: t('journal.editor.addPhotos'), onPress: photoAdder.add },
@@ -46,11 +47,12 @@ export function EntryEditor({ opened }) {
   ];
 
   return (
-    <EntryPage writing={writing}>
+    <EntryPage writing={writing} onFind={() => editor.current.find()}>
       <RichTextEditor
         ref={editor}
         initialDoc={opened.entry.body}
         autoFocus={opened.isNew}
+        sought={sought}
         label={t('journal.editor.text')}
         placeholder={t(`journal.questions.${weekdayOf(opened.entry.day)}`)}
         onChange={writing.changeBody}

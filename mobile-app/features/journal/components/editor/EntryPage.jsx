@@ -8,12 +8,12 @@ import { daysBetween, weekdayOf } from '../../../../utils/dates/index.js';
 import { useEditorMenu } from '../../hooks/useEditorMenu.js';
 
 /** The editor's frame: the day, whether all is saved, the star and the menu. */
-export function EntryPage({ writing, children }) {
+export function EntryPage({ writing, onFind, children }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { largeText } = useLook();
   const today = useToday();
-  const openMenu = useEditorMenu(writing);
+  const openMenu = useEditorMenu(writing, onFind);
   const { entry, change, hasFailed, isStored, wordCount } = writing;
   const { day, starred } = entry;
 

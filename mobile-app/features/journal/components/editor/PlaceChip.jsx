@@ -3,11 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../../components/index.js';
+import { useVaultSnapshot } from '../../../../hooks/index.js';
 import { PlaceSheet, usePlaces } from '../../../places/index.js';
+import { loadUsualPlaceIds } from '../../services/index.js';
 
 export function PlaceChip({ value, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const { data: usualIds } = useVaultSnapshot(loadUsualPlaceIds);
   const name = usePlaces().labelOf(value);
   const label = t('journal.editor.place');
   return (
@@ -18,7 +21,13 @@ export function PlaceChip({ value, onChange }) {
         spokenLabel={name ? t('common.labelledValue', { label, value: name }) : t('journal.editor.addPlace')}
         onPress={() => setIsOpen(true)}
       />
-      <PlaceSheet open={isOpen} onClose={() => setIsOpen(false)} value={value} onChange={onChange} />
+      <PlaceSheet
+        open={isOpen}
+        onClose={() => setIsOpen(false)}
+        value={value}
+        usualIds={usualIds}
+        onChange={onChange}
+      />
     </>
   );
 }

@@ -18,14 +18,14 @@ import { filterCount, NO_FILTERS } from '../../model/index.js';
 import { warmFinding } from '../../services/index.js';
 import { useFilterChips } from './useFilterChips.jsx';
 
-/** The search and filters that the list, the calendar and the map share. `onChange` is a state's setter. */
+/** The search and filters that all four views share. `onChange` is a state's setter. */
 export function FilterBar({ filters, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { largeText } = useLook();
   const vault = useVault();
   const [isOpen, setIsOpen] = useState(false);
-  const groups = useFilterChips(filters, onChange);
+  const groups = useFilterChips(filters, onChange, isOpen);
   const chosen = Object.values(groups).flatMap((chips) => chips.filter(({ selected }) => selected));
   const clear = () => onChange(({ query }) => ({ ...NO_FILTERS, query }));
   return (

@@ -6,14 +6,19 @@ import { useTranslation } from 'react-i18next';
 
 import { toggled } from '../../../../utils/collections.js';
 import { useTags } from '../../../tags/index.js';
+import { useJournalQuery } from '../../hooks/useJournalQuery.js';
 import { MOODS } from '../../model/index.js';
+import { loadFilterChoices } from '../../services/index.js';
 import { MoodFace } from '../MoodFace.jsx';
 
 const SWITCH_ICONS = { starred: Star, hasPhoto: Image, hasMemo: Mic };
 
-/** Every filter on offer, in groups, each as `{ id, toggle }` and a Chip's props. */
-export function useFilterChips(filters, onChange) {
+/** Every filter on offer, in groups, each as `{ id, toggle }` and a Chip's props. Years and tags load once `isChoosing`. */
+export function useFilterChips(filters, onChange, isChoosing) {
   const { t } = useTranslation();
+  const { data: inUse } = useJournalQuery(['filterChoices'], loadFilterChoices, { enabled: isChoosing });
+  const offered = (name) => new Set([...(inUse?.[name] ?? []), ...filters[name]]);
+  const tagIds = offered('tagIds');
   const oneOf = (name, id) => ({
     id,
     selected: filters[name].includes(id),
@@ -32,6 +37,9 @@ export function useFilterChips(filters, onChange) {
       label: t(`journal.moods.${mood}`),
       leading: <MoodFace mood={mood} size={20} />,
     })),
-    tags: useTags().all.map(({ id, name }) => ({ ...oneOf('tagIds', id), label: name, icon: Hash })),
+    years: [...offered('years')].map((year) => ({ ...oneOf('years', year), label: year })),
+    tags: useTags()
+      .all.filter(({ id }) => tagIds.has(id))
+      .map(({ id, name }) => ({ ...oneOf('tagIds', id), label: name, icon: Hash })),
   };
 }

@@ -7,6 +7,7 @@ import {
   Loaded,
   MonthGrid,
   MonthPager,
+  Notice,
   PageScroll,
   Panel,
   SectionTitle,
@@ -16,8 +17,8 @@ import { groupBy } from '../../../../utils/collections.js';
 import { firstDayOf, monthOf } from '../../../../utils/dates/index.js';
 import { coverOf } from '../../../photos/model/index.js';
 import { useEntryMenu } from '../../hooks/useEntryMenu.js';
-import { useJournalQuery } from '../../hooks/useJournalQuery.js';
-import { overallMood } from '../../model/index.js';
+import { useJournalQuery, useRowsQuery } from '../../hooks/useJournalQuery.js';
+import { isNarrowed, overallMood } from '../../model/index.js';
 import { loadCalendarMonth } from '../../services/index.js';
 import { EntryCard } from '../cards/EntryCard.jsx';
 import { JournalDay } from './JournalDay.jsx';
@@ -46,6 +47,7 @@ export function EntryCalendar({ filters, filterBar, focus, onFocus }) {
   return (
     <PageScroll>
       {filterBar}
+      {isNarrowed(filters) && <NearestMatch filters={filters} month={month} onFocus={onFocus} />}
       <Panel style={styles.calendar}>
         <MonthPager month={month} onChange={(chosen) => onFocus({ month: chosen })}>
           <MonthGrid
@@ -62,6 +64,22 @@ export function EntryCalendar({ filters, filterBar, focus, onFocus }) {
         {() => <DayEntries day={day} entries={byDay.get(day) ?? []} canWrite={day <= today} />}
       </Loaded>
     </PageScroll>
+  );
+}
+
+/** When nothing in the month on show passes the filters, this leads to the last one before it that has a match. */
+function NearestMatch({ filters, month, onFocus }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { data: rows = [] } = useRowsQuery(filters);
+  const day = (rows.find((row) => monthOf(row.day) <= month) ?? rows.at(-1))?.day;
+  if (!day || monthOf(day) === month) return null;
+  const label = t('journal.calendar.goTo', { month: formats.month(monthOf(day)) });
+  return (
+    <Notice
+      message={t('journal.calendar.noMatches')}
+      actions={[{ label, onPress: () => onFocus({ month: monthOf(day), day }) }]}
+    />
   );
 }
 

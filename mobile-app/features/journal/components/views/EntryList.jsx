@@ -1,9 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, BlankSlate, Column, Ghosts, Loaded } from '../../../../components/index.js';
+import { AppText, Column, Ghosts, Loaded } from '../../../../components/index.js';
 import { space } from '../../../../constants/theme.js';
 import { useFormats } from '../../../../hooks/index.js';
 import { createMatcher } from '../../../../services/search/index.js';
@@ -13,6 +12,7 @@ import { useJournalQuery } from '../../hooks/useJournalQuery.js';
 import { isNarrowed } from '../../model/index.js';
 import { loadEntryList } from '../../services/index.js';
 import { EntryFeed } from '../cards/EntryFeed.jsx';
+import { NoMatches } from '../filters/NoMatches.jsx';
 
 const FIRST_PAGE = 12;
 
@@ -53,14 +53,7 @@ export function EntryList({ filters, filterBar, welcome, onClearFilters }) {
               {isNarrowed(answered) ? <FoundCount count={total} /> : welcome}
             </Column>
           }
-          ListEmptyComponent={
-            <BlankSlate
-              icon={SearchX}
-              title={t('journal.noMatches.title')}
-              message={t('journal.noMatches.message')}
-              action={{ variant: 'soft', label: t('journal.noMatches.action'), onPress: onClearFilters }}
-            />
-          }
+          ListEmptyComponent={<NoMatches kind="entries" onClear={onClearFilters} />}
           ListFooterComponent={total > 0 && entries.length === total ? <AdSpot list="journal" /> : null}
         />
       )}

@@ -5,14 +5,14 @@ import { space } from '../../../../constants/theme.js';
 import { useVaultQuery } from '../../../../hooks/index.js';
 import { monthOf } from '../../../../utils/dates/index.js';
 import { EntriesMap } from '../../../journalMap/index.js';
-import { useJournalQuery } from '../../hooks/useJournalQuery.js';
-import { findRows, loadMonth } from '../../services/index.js';
+import { useRowsQuery } from '../../hooks/useJournalQuery.js';
+import { loadMonth } from '../../services/index.js';
 import { EntryCard } from '../cards/EntryCard.jsx';
 
 const renderEntry = (row) => <CardOfRow row={row} />;
 
 export function FilteredMap({ filters, filterBar }) {
-  const query = useJournalQuery(['rows', filters], (vault) => findRows(vault, filters));
+  const query = useRowsQuery(filters);
   return (
     <>
       <View style={styles.filters}>{filterBar}</View>

@@ -6,13 +6,13 @@ import { Segments } from '../../../../components/index.js';
 import { space } from '../../../../constants/theme.js';
 import { useLatest } from '../../../../hooks/index.js';
 import { monthOf } from '../../../../utils/dates/index.js';
-import { PhotoGrid } from '../../../photos/index.js';
 import { NO_FILTERS } from '../../model/index.js';
 import { FilterBar } from '../filters/FilterBar.jsx';
 import { Welcome } from '../home/Welcome.jsx';
 import { EntryCalendar } from './EntryCalendar.jsx';
 import { EntryList } from './EntryList.jsx';
 import { FilteredMap } from './FilteredMap.jsx';
+import { FilteredPhotos } from './FilteredPhotos.jsx';
 
 const VIEWS = ['list', 'calendar', 'photos', 'map'];
 
@@ -24,6 +24,7 @@ export function JournalViews({ writtenDays }) {
   const [calendarFocus, setCalendarFocus] = useState(null);
   const filtering = { filters, filterBar: <FilterBar filters={filters} onChange={setFilters} /> };
 
+  const clearFilters = () => setFilters(NO_FILTERS);
   const showDay = useLatest((day) => {
     setCalendarFocus({ month: monthOf(day), day });
     setView('calendar');
@@ -39,9 +40,9 @@ export function JournalViews({ writtenDays }) {
         onChange={setView}
         style={styles.views}
       />
-      {view === 'list' && <EntryList {...filtering} welcome={welcome} onClearFilters={() => setFilters(NO_FILTERS)} />}
+      {view === 'list' && <EntryList {...filtering} welcome={welcome} onClearFilters={clearFilters} />}
       {view === 'calendar' && <EntryCalendar {...filtering} focus={calendarFocus} onFocus={setCalendarFocus} />}
-      {view === 'photos' && <PhotoGrid />}
+      {view === 'photos' && <FilteredPhotos {...filtering} onClearFilters={clearFilters} />}
       {view === 'map' && <FilteredMap {...filtering} />}
     </>
   );
