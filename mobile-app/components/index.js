@@ -29,6 +29,7 @@ export { BareInput } from './forms/BareInput.jsx';
 export { CheckCircle } from './forms/CheckCircle.jsx';
 export { ChoiceGrid } from './forms/ChoiceGrid.jsx';
 export { Field } from './forms/Field.jsx';
+export { GrowingField } from './forms/GrowingField.jsx';
 export { HueField } from './forms/HueField.jsx';
 export { Labelled, useInputStyles } from './forms/Labelled.jsx';
 export { PickerField } from './forms/PickerField.jsx';

@@ -128,6 +128,38 @@ test('nothing typed is lost to a missing title, a failed save or a slip of the f
   await expect(checkbox(page, 'post the parcel')).toBeVisible();
 });
 
+test('a reminder and a project are chosen by tapping, and a reminder that cannot come says so', async ({ page }) => {
+  await openApp(page, { now, sample: 'week', only: 'planner' });
+  await write(page, 'Remind me to order grout today');
+  await expect(sheet(page)).toContainText('This reminder won’t come');
+  await page.keyboard.type(' at 4');
+  await tap(page, 'Reminder: At the time');
+  await option(page, '15 min before').click();
+  await tap(sheet(page), 'Project');
+  await option(page, 'Hendersons').click();
+  await tap(page, 'Project: Hendersons');
+  await option(page, 'Kitchen').click();
+  await tap(page, 'Edit details');
+
+  await expect(field(page, 'Title')).toHaveValue('order grout');
+  await expect(button(page, 'Reminder: 15 min before')).toBeVisible();
+  await tap(page, 'Save');
+  await tap(page, 'Keep them private');
+  await expect(button(page, /^order grout, 4:00.*Kitchen/)).toBeVisible();
+});
+
+test.describe('in the room that a keyboard leaves', () => {
+  test.use({ viewport: { width: 390, height: 500 } });
+
+  test('the sentence and Save stay in view, however many chips there are', async ({ page }) => {
+    await openApp(page, { now });
+    await tap(page, 'Quick Add');
+    await sentence(page).fill('Planting committee every other Tuesday 6:30-8pm until June 30 at Leach Garden #work !1');
+    await expect(button(page, 'Priority: High')).toBeAttached();
+    for (const part of [sentence(page), button(page, 'Save')]) await expect(part).toBeInViewport({ ratio: 0.99 });
+  });
+});
+
 test.describe('on a British phone', () => {
   test.use({ locale: 'en-GB' });
 

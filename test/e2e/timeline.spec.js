@@ -47,11 +47,16 @@ test('the day opens at the now-line, which moves, and a night shows on both of i
   await expect(sectionTitles(page)).toHaveText('15 h free');
 });
 
-test('tapping a free gap adds something at that time', async ({ page }) => {
+test('tapping a free gap adds something at that time, and the “+” adds to the day in view', async ({ page }) => {
   await openTimeline(page, 'Standup today 9am-10:15am', 'Review today 11am-12pm');
   await tap(page, /^45 min free/);
   await saveSentence(page, 'Walk Juniper');
   await expect(button(page, /^Walk Juniper, 10:15/)).toBeVisible();
+
+  await drag(page, button(page, /^Friday, March 12/), { x: -150 });
+  await expect(button(page, /^Wednesday, March 17/)).toHaveAttribute('aria-pressed', 'true');
+  await addItems(page, 'Brunch 9-10am');
+  await expect(button(page, /^Brunch, 9:00/)).toBeVisible();
 });
 
 test('dragging moves an event, resizes it, and gives an untimed task a time', async ({ page }) => {

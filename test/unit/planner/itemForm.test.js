@@ -38,6 +38,11 @@ test('switching kind or all-day and back loses nothing', () => {
   expect(savedAfter(MEETING, { allDay: true }, { allDay: false })).toMatchObject(MEETING);
 });
 
+test('a run of days that is given hours keeps its last day', () => {
+  const trip = at('2027-03-12', 3 * 1440, 'event');
+  expect(savedAfter(trip, { allDay: false })).toMatchObject({ start: '2027-03-12T10:00', end: '2027-03-14T11:00' });
+});
+
 test('a task with no date becomes an event at the next hour', () => {
   expect(savedAfter({}, { kind: 'event' })).toMatchObject(at('2027-03-10T10:00', 60, 'event'));
 });

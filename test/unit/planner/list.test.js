@@ -99,6 +99,15 @@ describe('history', () => {
     expect(opened).not.toContain('2026-12');
   });
 
+  test('holds a repeating event that is over, at its last date', async () => {
+    const mondays = at('2027-02-01T18:00', 60, 'event');
+    await planner.add('Pottery class', { ...mondays, rrule: 'FREQ=WEEKLY;COUNT=3' });
+    await planner.add('Spanish class', { ...mondays, rrule: 'FREQ=WEEKLY' });
+    await planner.add('Buy clay', doneOn('2027-02-10'));
+    expect(titles((await load(vault, {})).items)).toEqual(['Pottery class', 'Buy clay']);
+    expect((await load(vault, { text: 'class' })).items).toMatchObject([{ start: '2027-02-15T18:00' }]);
+  });
+
   test('a filter opens only the months that can match', async () => {
     const [tagId] = await ensureTags(vault, ['home']);
     await planner.add('Paint', { ...doneOn('2026-06-01'), tagIds: [tagId] });

@@ -7,6 +7,7 @@ import {
   duplicateItem,
   editItem,
   moveOverdueToToday,
+  rescheduleAll,
 } from '../../../mobile-app/features/planner/services/itemEdits.js';
 import { fieldsOf } from '../../../mobile-app/services/vault/recordTypes.js';
 import { openVault } from '../../../mobile-app/services/vault/index.js';
@@ -25,6 +26,12 @@ beforeEach(async () => {
 
 const march = () => planner.agenda('2027-03-01', '2027-03-31');
 const dueOf = async ({ id }) => (await vault.get('item', id))?.due;
+
+test('planning a repeat that was missed for weeks leaves none of it overdue', async () => {
+  const task = await planner.add('Bins', { ...at('2027-02-22'), rrule: 'FREQ=WEEKLY' });
+  await rescheduleAll(vault, [{ item: await planner.open(task), fields: at('2027-03-10T10:00', 30) }], NOW);
+  expect(await planner.agenda('2027-02-01', '2027-03-15')).toEqual(['03-10T10:00 Bins', '03-15T23:59 Bins']);
+});
 
 describe('completing a repeating task', () => {
   test('moves it on and logs the one that was done, and Undo moves it back', async () => {

@@ -115,6 +115,14 @@ describe('Plan my day', () => {
     ]);
   });
 
+  test('leaves a missed repeat alone if today’s is still to come', () => {
+    const [missed, tonight] = ['2027-03-09', DAY].map((day) =>
+      item('Pill', { ...at(`${day}T20:00`), rrule: 'FREQ=DAILY' }),
+    );
+    expect(tasksToPlan([tonight], [missed], `${DAY}T09:00`)).toEqual([]);
+    expect(tasksToPlan([tonight], [missed], `${DAY}T21:00`)).toEqual([tonight]);
+  });
+
   test('never overlaps anything, leaves waking hours or starts in the past', () => {
     const anyTasks = fc.array(
       fc.tuple(

@@ -53,10 +53,24 @@ it.each([
   ['Call Friday 2-3pm #work', 'time', '16:00', 'Call #work'],
   ['Call Friday 2-3pm', 'durationMin', 30, 'Call'],
   ['!1 Call Friday', 'priority', 0, 'Call Friday'],
+  ['Call in 40 min', 'date', '2027-03-20', 'Call'],
+  ['Offsite Friday all day', 'date', '2027-03-20', 'Offsite'],
+  ['Birthday every June 9', 'rrule', 'FREQ=YEARLY;COUNT=3', 'Birthday'],
+  ['Remind me to call Friday at 3pm', 'reminderMin', 15, 'call Friday at 3pm'],
+  ['Remind me to call tonight', 'reminderMin', 15, 'call'],
 ])('in “%s”, picking the %s changes nothing else', (text, field, value, left) => {
   const draft = withPicked(typed(text), read, field, value);
   expect(draft.text).toBe(left);
   expect(read(draft)).toEqual({ ...read(typed(text)), [field]: value, spans: expect.any(Array) });
+});
+
+it.each([
+  ['Kyoto June 5-12', 'date', '2027-07-01', { date: '2027-07-01', lastDate: '2027-07-08', kind: 'event' }],
+  ['Fair June 5-7', 'time', '09:00', { date: '2027-06-05', rrule: 'FREQ=DAILY;UNTIL=20270607' }],
+  ['Yoga every Friday', 'date', '2027-03-16', { date: '2027-03-16', rrule: 'FREQ=WEEKLY;BYDAY=TU' }],
+  ['Yoga', 'rrule', 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO', { date: '2027-03-22' }],
+])('in “%s”, picking the %s takes along what depends on it', (text, field, value, fields) => {
+  expect(read(withPicked(typed(text), read, field, value))).toMatchObject(fields);
 });
 
 it('keeps the start of a range whose duration is dismissed', () => {

@@ -33,7 +33,15 @@ it.each([
   ['Dentist\u00a0Friday\u00a0３：３０\u202fPM', { title: 'Dentist', time: '15:30' }],
   ['Friday is bin day', { title: 'bin day', date: '2027-03-12' }],
   ['Work every weekday except Wednesday', { date: '2027-03-11', rrule: 'FREQ=WEEKLY;BYDAY=MO,TU,TH,FR' }],
-  ['Remind me tomorrow at 9 to call Sam', { title: 'call Sam', time: '09:00', remind: true }],
+  ['Remind me tomorrow at 9 to call Sam', { title: 'call Sam', time: '09:00', reminderMin: 0 }],
+  ['Remind me to call Mum tonight', { title: 'call Mum', time: '20:00', reminderMin: 0 }],
+  ['Dentist Friday at 3pm, remind me 30 min before', { title: 'Dentist', durationMin: null, reminderMin: 30 }],
+  ['Anniversary May 5 with a reminder the day before', { title: 'Anniversary', reminderMin: 1440 }],
+  ['Conference Monday for 3 days', { kind: 'event', title: 'Conference', lastDate: '2027-03-17' }],
+  ['Cabin June 5 for two nights', { date: '2027-06-05', lastDate: '2027-06-07' }],
+  ['Book a hotel tomorrow for 3 nights', { kind: 'task', title: 'Book a hotel for 3 nights' }],
+  ['Dinner at 7 for 10', { title: 'Dinner for 10', durationMin: null }],
+  ['Dentist 09-10', { time: '09:00', durationMin: 60 }],
   ['See “Friday at 3pm #1 !2” tomorrow', { title: 'See “Friday at 3pm #1 !2”', date: '2027-03-11', priority: 0 }],
   ['"Any Given Sunday" tomorrow', { title: 'Any Given Sunday', date: '2027-03-11' }],
 ])('reads %s', (text, fields) => {
@@ -47,6 +55,9 @@ it.each([
   'Move dentist to Friday at 3pm',
   'Take pills twice daily',
   'Remind me to buy milk',
+  'Call Sam, remind me 10 min before',
+  'Cut the cake in 10',
+  'See a doctor after 3 days of fever',
 ])('leaves “%s” whole rather than read half of it', (text) => {
   expect(read(text)).toMatchObject({ title: text, spans: [] });
 });

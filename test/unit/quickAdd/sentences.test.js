@@ -16,14 +16,9 @@ const casesIn = (name) =>
 const KNOWN_MISSES = {
   start: [],
   round1: [],
-  round2: [
-    'Wash every day dishes',
-    'Throw ball at Rex',
-    'Plan for next week on Friday',
-    'Ping Mo in 3d',
-    'Haircut tomorrow at 4 for 30',
-  ],
+  round2: ['Wash every day dishes', 'Throw ball at Rex', 'Plan for next week on Friday', 'Ping Mo in 3d'],
   round3: ['Watch Any Given Sunday', 'Read Tomorrow, and Tomorrow, and Tomorrow', 'Add @media queries'],
+  unseen: [],
 };
 
 const parse = ({ text, now, locale }) => parseQuickAdd(text, { now: new Date(now), locale });

@@ -42,7 +42,10 @@ export function useDayPlan({ day, items, wakingHours, onProposed }) {
   async function accept() {
     const moves = proposals.map(({ item, span }) => ({ item, fields: fieldsAt(item, day, span) }));
     drop();
-    const { ok } = await act(() => rescheduleAll(vault, moves), t('timeline.plan.accepted', { count: moves.length }));
+    const { ok } = await act(
+      () => rescheduleAll(vault, moves, now),
+      t('timeline.plan.accepted', { count: moves.length }),
+    );
     if (!ok) setDraft(draft);
   }
 

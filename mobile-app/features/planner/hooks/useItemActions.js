@@ -1,5 +1,8 @@
+import CalendarOne from 'lucide-react-native/icons/calendar-1';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import Copy from 'lucide-react-native/icons/copy';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
@@ -28,6 +31,8 @@ const MOVES = [
   { days: 7, labelKey: 'planner.moveTo.nextWeek', icon: CalendarArrowUp },
 ];
 
+const SCOPE_ICONS = { this: CalendarOne, following: ChevronsRight, all: Repeat };
+
 /** What a person can do to an occurrence, wherever it is shown. The object keeps its identity. */
 export function useItemActions() {
   const { t } = useTranslation();
@@ -49,7 +54,11 @@ function createActions({ t, vault, act, dialogs, screens, formats, now }) {
   async function askScope(item, title, scopes = SCOPES) {
     if (!item.occurrence) return 'this';
     if (scopes.length === 1) return scopes[0];
-    const options = scopes.map((scope) => ({ value: scope, label: t(`planner.scopes.${scope}`) }));
+    const options = scopes.map((scope) => ({
+      value: scope,
+      icon: SCOPE_ICONS[scope],
+      label: t(`planner.scopes.${scope}`),
+    }));
     const scope = await dialogs.choose({ title, options });
     if (!scope) throw new Cancelled();
     return scope;

@@ -6,7 +6,8 @@ import { isOverdue, isTimed } from './schedule.js';
 
 /** Overdue tasks and today's untimed ones, most pressing first. A repeat comes once, as today's if it can. */
 export function tasksToPlan(todaysItems, openItems, now) {
-  const overdue = [...openItems, ...todaysItems].filter((item) => isOverdue(item, now));
+  const comesLater = ({ id }) => todaysItems.some((item) => item.id === id && !isOverdue(item, now));
+  const overdue = [...openItems, ...todaysItems].filter((item) => isOverdue(item, now) && !comesLater(item));
   const untimed = todaysItems.filter((item) => item.kind === 'task' && !item.done && !isTimed(item));
   return sortBy(
     new Map([...overdue, ...untimed].map((task) => [task.id, task])).values(),

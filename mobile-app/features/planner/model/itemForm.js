@@ -79,7 +79,12 @@ function asTimedEvent(values, now) {
 }
 
 function changedEvent(before, values, now) {
-  if (before.kind === 'task' || (!values.allDay && !values.time)) return asTimedEvent(values, now);
+  if (before.kind === 'task') return asTimedEvent(values, now);
+  if (!values.allDay && !values.time) {
+    const timed = asTimedEvent(values, now);
+    // A run of days that is given hours still ends on its last day.
+    return values.endDay > timed.endDay ? { ...timed, endDay: values.endDay } : timed;
+  }
   const startMoved = values.day !== before.day || values.time !== before.time;
   return startMoved && eventMinutes(before) > 0 ? lasting(values, eventMinutes(before)) : values;
 }

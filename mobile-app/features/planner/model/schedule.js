@@ -77,6 +77,10 @@ export function scheduleOf(item) {
   return { kind: item.kind, day: dayOfItem(item), time, durationMin };
 }
 
+/** What has no time counts back from the start of waking hours. */
+export const reminderMoment = ({ day, time, reminderMin }, wakingHours) =>
+  addMinutes(wallClock(day, time ?? wakingHours.start), -reminderMin);
+
 /** The same times on another day. */
 export function timesOn(item, day) {
   const distance = daysBetween(dayOfItem(item), day);

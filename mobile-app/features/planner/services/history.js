@@ -5,7 +5,7 @@ import { createItemFilter, NO_FILTER } from '../model/filters.js';
 import { historyMomentOf } from '../model/itemTypes.js';
 import { dayOfItem } from '../model/schedule.js';
 import { firstOccurrence } from '../model/series.js';
-import { isOpen, monthsWhere } from './itemReads.js';
+import { isOpen, loadEndedRepeats, monthsWhere } from './itemReads.js';
 
 const OPENED_AT_ONCE = 100;
 
@@ -33,8 +33,9 @@ async function findItems(vault, filter, limit, isWanted = () => true) {
 export async function loadHistory(vault, { today, filter, limit }) {
   const itemFilter = createItemFilter(filter, await loadTags(vault));
   const found = await findItems(vault, itemFilter, limit, (item) => !isOpen(item, today));
-  const newestFirst = sortBy(found, historyMomentOf, ({ updatedAt }) => updatedAt).reverse();
-  return { items: newestFirst.slice(0, limit).map(firstOccurrence), hasMore: found.length > limit };
+  const past = [...found.map(firstOccurrence), ...(await loadEndedRepeats(vault, today)).filter(itemFilter.passes)];
+  const newestFirst = sortBy(past, historyMomentOf, ({ updatedAt }) => updatedAt).reverse();
+  return { items: newestFirst.slice(0, limit), hasMore: past.length > limit };
 }
 
 /** For the search in the drawer. */

@@ -145,8 +145,14 @@ export const moveOverdueToToday = (vault, tasks, now) =>
     }
   });
 
-/** @param {{ item: object, fields: object }[]} moves */
-export const rescheduleAll = (vault, moves) =>
+/**
+ * Here too, a repeat that was missed several times comes once.
+ * @param {{ item: object, fields: object }[]} moves
+ */
+export const rescheduleAll = (vault, moves, now) =>
   vault.write(async (transaction) => {
-    for (const { item, fields } of moves) await changeOne(transaction, item, fields);
+    for (const { item, fields } of moves) {
+      await changeOne(transaction, item, fields);
+      await skipMissed(transaction, item.id, now);
+    }
   });

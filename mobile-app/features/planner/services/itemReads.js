@@ -50,6 +50,12 @@ export async function loadListed(vault, today) {
   return inDayOrder((await loadOpenItems(vault, today)).flatMap((item) => listedOnce(item, today)));
 }
 
+/** The last occurrence of each repeating event that is over. */
+export async function loadEndedRepeats(vault, today) {
+  const ended = (await vault.list('item')).filter((item) => item.rrule && listedOnce(item, today).length === 0);
+  return ended.flatMap((item) => expandedOnce(item, dayOfItem(item), today).slice(-1));
+}
+
 /** @returns {Promise<import('../model/series.js').Occurrence[]>} What touches these days, in order. */
 export async function loadOccurrences(vault, from, to, { withDone = false } = {}) {
   const isInRange = (month) => month >= monthOf(from) && month <= monthOf(to);

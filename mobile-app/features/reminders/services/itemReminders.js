@@ -1,20 +1,21 @@
 import { readSetting } from '../../../services/settings/index.js';
 import { flatMapGently } from '../../../services/upkeep.js';
 import { addDays, addMinutes, dayOf, timeOf, wallClock } from '../../../utils/dates/index.js';
-import { firstOccurrence, isTimed, momentOf, occurrencesOf } from '../../planner/model/index.js';
+import {
+  firstOccurrence,
+  isTimed,
+  momentOf,
+  occurrencesOf,
+  reminderMoment,
+  scheduleOf,
+} from '../../planner/model/index.js';
 import { loadOpenItems, wakingHoursSetting } from '../../planner/services/index.js';
 import { MOST_PENDING } from '../model/index.js';
 
 // Repeats are followed only as far as it takes to fill the system's list.
 const DAYS_AHEAD = [1, 7, 70, 800];
 
-/** What has no time counts back from the start of waking hours. */
-function remindsAt(occurrence, wakingStart) {
-  const moment = momentOf(occurrence);
-  return addMinutes(isTimed(occurrence) ? moment : wallClock(dayOf(moment), wakingStart), -occurrence.reminderMin);
-}
-
-async function soonestOccurrences(items, now, wakingStart) {
+async function soonestOccurrences(items, now, wakingHours) {
   let found;
   for (const days of DAYS_AHEAD) {
     const horizon = wallClock(addDays(dayOf(now), days), timeOf(now));
@@ -23,7 +24,10 @@ async function soonestOccurrences(items, now, wakingStart) {
       return item.rrule ? occurrencesOf(item, from, to) : [firstOccurrence(item)];
     });
     found = occurrences
-      .map((occurrence) => ({ occurrence, at: remindsAt(occurrence, wakingStart) }))
+      .map((occurrence) => ({
+        occurrence,
+        at: reminderMoment({ ...occurrence, ...scheduleOf(occurrence) }, wakingHours),
+      }))
       .filter(({ at }) => at > now);
     if (found.filter(({ at }) => at <= horizon).length > MOST_PENDING) break;
   }
@@ -32,10 +36,10 @@ async function soonestOccurrences(items, now, wakingStart) {
 
 /** The planner's reminders, for the scheduler. */
 export async function itemReminders({ vault, now, t, formats, showTitles }) {
-  const { start: wakingStart } = await readSetting(vault, wakingHoursSetting);
+  const wakingHours = await readSetting(vault, wakingHoursSetting);
   const items = (await loadOpenItems(vault, dayOf(now))).filter((item) => item.reminderMin !== null && momentOf(item));
 
-  return (await soonestOccurrences(items, now, wakingStart)).map(({ occurrence, at }) => {
+  return (await soonestOccurrences(items, now, wakingHours)).map(({ occurrence, at }) => {
     const moment = momentOf(occurrence);
     const when = isTimed(occurrence)
       ? formats.relativeMoment(moment, dayOf(at))

@@ -9,7 +9,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Field, FormPage, Segments } from '../../../../components/index.js';
+import { Field, FormPage, GrowingField, Segments } from '../../../../components/index.js';
 import { RepeatField } from '../../../../components/repeats/index.js';
 import { useCheckedForm, useNow, useVault } from '../../../../hooks/index.js';
 import { PlaceField } from '../../../places/index.js';
@@ -19,7 +19,6 @@ import { formValuesOf, itemFieldsOf, itemFormSchema, withScheduleChange } from '
 import { SCOPES } from '../../model/seriesEdits.js';
 import { createItem } from '../../services/itemEdits.js';
 import { ProjectField } from '../projects/ProjectField.jsx';
-import { GrowingField } from './GrowingField.jsx';
 import { PriorityField } from './PriorityField.jsx';
 import { ReminderField } from './ReminderField.jsx';
 import { EventTimes, TaskTimes } from './TimeFields.jsx';
@@ -99,11 +98,7 @@ export function ItemForm({ item }) {
             error={errorOf('rrule')}
             onChange={changeRule}
           />
-          <ReminderField
-            value={values.reminderMin}
-            isTimed={Boolean(values.time) && !(values.kind === 'event' && values.allDay)}
-            onChange={(reminderMin) => changeSchedule({ reminderMin })}
-          />
+          <ReminderField values={values} onChange={changeSchedule} />
         </>
       )}
       <Field form={form} name="priority" as={PriorityField} />

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../../../components/index.js';
-import { useLook } from '../../../../hooks/index.js';
-import { useProjects } from '../../hooks/usePlannerData.js';
+import { useProjectOptions } from '../../hooks/useProjectOptions.js';
 import { ProjectSheet } from './ProjectSheet.jsx';
 
 const NEW = 'new';
@@ -13,11 +12,8 @@ const NEW = 'new';
 /** Picks a project, or makes one. `value` is its id. */
 export function ProjectField({ value, onChange }) {
   const { t } = useTranslation();
-  const { colors } = useLook();
   const [isMaking, setIsMaking] = useState(false);
-  const options = useProjects()
-    .filter(({ id, archived }) => !archived || id === value)
-    .map(({ id, name, color }) => ({ value: id, label: name, icon: Folder, color: colors.hues[color] }));
+  const options = useProjectOptions(value);
   return (
     <>
       <SelectField

@@ -1,8 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ActionButton, Column, Row } from '../../../../components/index.js';
+import { ActionButton, Column } from '../../../../components/index.js';
 import { useScreens } from '../../../../hooks/index.js';
 import { withDismissed, withMark, withPicked, withText } from '../../model/quickAdd/draft/draft.js';
 import { itemDraftOf } from '../../model/quickAdd/draft/itemDraftOf.js';
@@ -13,24 +12,26 @@ import { FieldSheet } from './FieldSheet.jsx';
 import { SentenceField } from './SentenceField.jsx';
 import { Shortcuts, Suggestions } from './Shortcuts.jsx';
 import { useDraft } from './useDraft.js';
+import { useFieldChoices } from './useFieldChoices.js';
 import { useFieldEditor } from './useFieldEditor.js';
 import { useSaveDraft } from './useSaveDraft.js';
 
 const MARKS = { tags: '#', place: '@' };
 
-/** The content of the Quick Add sheet. Its ref tells whether it `hasText`. */
+/** The content of the Quick Add sheet. Its ref tells whether it `hasText`, and can `save`. */
 export function Composer({ ref, preset, onDone }) {
   const { t } = useTranslation();
   const screens = useScreens();
   const { draft, understood, suggestions, edit, setDraft } = useDraft(preset);
   const saveDraft = useSaveDraft(onDone);
   const input = useRef(null);
-  const { editField, sheetProps } = useFieldEditor(understood, edit);
+  const choices = useFieldChoices(understood);
+  const { editField, sheetProps } = useFieldEditor(understood, choices, edit);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const hasText = draft.text.trim() !== '';
-  useImperativeHandle(ref, () => ({ hasText }), [hasText]);
+  useImperativeHandle(ref, () => ({ hasText, save }));
 
-  const item = () => ({ ...itemDraftOf(understood), projectId: draft.assumed.projectId ?? null });
+  const item = () => ({ ...itemDraftOf(understood), projectId: understood.projectId });
 
   function keepTyping(next) {
     setDraft(next);
@@ -66,12 +67,13 @@ export function Composer({ ref, preset, onDone }) {
           onAccept={(suggestion) => keepTyping(withSuggestion(draft, suggestion))}
         />
       ) : (
-        <Shortcuts understood={understood} onAdd={addField} />
+        <Shortcuts understood={understood} choices={choices} onAdd={addField} />
       )}
       {hasText || Object.values(draft.assumed).some(Boolean) ? (
         <DraftPreview
           understood={understood}
           assumed={draft.assumed}
+          choices={choices}
           onEdit={editField}
           onDismiss={(chip) => edit(withDismissed, chip)}
           onSwitch={(kind) => edit(withPicked, 'kind', kind)}
@@ -79,17 +81,8 @@ export function Composer({ ref, preset, onDone }) {
       ) : (
         <Examples onTry={(text) => keepTyping(withText(draft, text))} />
       )}
-      <Row wrap style={styles.buttons}>
-        <ActionButton variant="soft" label={t('quickAdd.editDetails')} onPress={editDetails} style={styles.second} />
-        <ActionButton label={t('common.save')} onPress={save} style={styles.main} />
-      </Row>
+      <ActionButton variant="soft" label={t('quickAdd.editDetails')} onPress={editDetails} />
       <FieldSheet understood={understood} {...sheetProps} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { marginTop: 8 },
-  second: { flexGrow: 1 },
-  main: { flexGrow: 5 },
-});

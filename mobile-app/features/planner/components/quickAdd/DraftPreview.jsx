@@ -10,19 +10,18 @@ import { FIELD_LOOKS } from './fieldLooks.js';
 import { PreviewWell } from './PreviewWell.jsx';
 import { useDraftChips } from './useDraftChips.js';
 
-const WITHOUT_PICKER = ['remind', 'projectId'];
-
 /** The item as it would be saved. A day that only follows from the time or the repeat has nothing to dismiss. */
-export function DraftPreview({ understood, assumed, onEdit, onDismiss, onSwitch }) {
+export function DraftPreview({ understood, assumed, choices, onEdit, onDismiss, onSwitch }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useLook();
-  const chips = useDraftChips(understood, assumed.projectId);
+  const chips = useDraftChips(understood, choices);
+  const hint = chips.length === 0 ? t('quickAdd.nudge') : choices.reminderMin.hint;
   const { title, kind } = understood;
   const shownTitle = title || t('quickAdd.noTitle');
   const spoken = (field, value) => t('common.labelledValue', { label: t(`quickAdd.fields.${field}`), value });
   const canDismiss = (chip) =>
-    chip.field === 'durationMin' || Boolean(assumed[chip.field]) || spansOf(understood, chip).length > 0;
+    chip.field === 'durationMin' || assumed[chip.field] != null || spansOf(understood, chip).length > 0;
 
   return (
     <PreviewWell label={t('quickAdd.preview')}>
@@ -53,16 +52,16 @@ export function DraftPreview({ understood, assumed, onEdit, onDismiss, onSwitch 
               icon={FIELD_LOOKS[chip.field].icon}
               color={chip.color ?? colors.hues[FIELD_LOOKS[chip.field].hue]}
               label={chip.label}
-              spokenLabel={chip.field === 'remind' ? chip.label : spoken(chip.field, chip.label)}
-              onPress={WITHOUT_PICKER.includes(chip.field) ? undefined : () => onEdit(chip)}
+              spokenLabel={spoken(chip.field, chip.label)}
+              onPress={() => onEdit(chip)}
               onRemove={canDismiss(chip) ? () => onDismiss(chip) : undefined}
             />
           </Rise>
         ))}
       </ChipRow>
-      {chips.length === 0 && (
-        <AppText variant="small" tone="secondary" style={styles.nudge}>
-          {t('quickAdd.nudge')}
+      {hint && (
+        <AppText variant="small" tone="secondary" style={styles.hint}>
+          {hint}
         </AppText>
       )}
     </PreviewWell>
@@ -81,5 +80,5 @@ const useStyles = makeStyles(({ sizes, space, textScale }) => ({
     paddingHorizontal: space.sm,
   },
   chip: { maxWidth: '100%' },
-  nudge: { padding: space.sm },
+  hint: { padding: space.sm },
 }));

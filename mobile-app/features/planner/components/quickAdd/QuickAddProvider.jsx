@@ -1,9 +1,9 @@
-import { createContext, useCallback, useContext, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Sheet } from '../../../../components/index.js';
-import { useDiscardQuestion } from '../../../../hooks/index.js';
+import { ActionButton, Sheet } from '../../../../components/index.js';
+import { useDiscardQuestion, useIsOnScreen } from '../../../../hooks/index.js';
 import { Composer } from './Composer.jsx';
 
 const QuickAdd = createContext(null);
@@ -13,8 +13,17 @@ export function QuickAddProvider({ children }) {
   const askToDiscard = useDiscardQuestion();
   const [visit, setVisit] = useState({ isOpen: false });
   const composer = useRef(null);
+  const suggested = useRef({});
 
-  const open = useCallback((preset = {}) => setVisit((last) => (last.isOpen ? last : { isOpen: true, preset })), []);
+  const controls = useMemo(
+    () => ({
+      open: (preset = suggested.current) => setVisit((last) => (last.isOpen ? last : { isOpen: true, preset })),
+      suggest(preset) {
+        suggested.current = preset;
+      },
+    }),
+    [],
+  );
 
   function close() {
     Keyboard.dismiss();
@@ -26,9 +35,14 @@ export function QuickAddProvider({ children }) {
   }
 
   return (
-    <QuickAdd value={open}>
+    <QuickAdd value={controls}>
       {children}
-      <Sheet open={visit.isOpen} title={t('common.quickAdd')} onClose={leave}>
+      <Sheet
+        open={visit.isOpen}
+        title={t('common.quickAdd')}
+        actions={<ActionButton compact label={t('common.save')} onPress={() => composer.current.save()} />}
+        onClose={leave}
+      >
         <Composer ref={composer} preset={visit.preset} onDone={close} />
       </Sheet>
     </QuickAdd>
@@ -36,4 +50,15 @@ export function QuickAddProvider({ children }) {
 }
 
 /** Gives `open({ day?, time?, durationMin?, projectId? })`. What the person types wins over those. */
-export const useQuickAdd = () => useContext(QuickAdd);
+export const useQuickAdd = () => useContext(QuickAdd).open;
+
+/** While the caller shows, the "+" adds to its day or its project, so that the new item is in view. */
+export function useQuickAddTarget({ day, projectId }) {
+  const { suggest } = useContext(QuickAdd);
+  const isOnScreen = useIsOnScreen();
+  useEffect(() => {
+    if (!isOnScreen) return undefined;
+    suggest({ day, projectId });
+    return () => suggest({});
+  }, [suggest, isOnScreen, day, projectId]);
+}

@@ -4,14 +4,20 @@ import { Chip, ChipRow } from '../../../../components/index.js';
 import { useLook } from '../../../../hooks/index.js';
 import { FIELD_LOOKS } from './fieldLooks.js';
 
-const ADDABLE = ['date', 'time', 'priority', 'tags', 'place', 'rrule', 'durationMin'];
+const ADDABLE = ['date', 'time', 'reminderMin', 'priority', 'projectId', 'tags', 'place', 'rrule', 'durationMin'];
+
+function canAdd(field, understood, choices) {
+  if (field === 'tags') return true;
+  if (field === 'reminderMin') return Boolean(understood.date) && understood.reminderMin === null;
+  return !understood[field] && choices[field]?.options.length !== 0;
+}
 
 /** What the sentence has not said yet, for those who would rather tap. */
-export function Shortcuts({ understood, onAdd }) {
+export function Shortcuts({ understood, choices, onAdd }) {
   const { t } = useTranslation();
   return (
     <ChipRow scroll inSheet>
-      {ADDABLE.filter((field) => field === 'tags' || !understood[field]).map((field) => (
+      {ADDABLE.filter((field) => canAdd(field, understood, choices)).map((field) => (
         <Chip
           key={field}
           icon={FIELD_LOOKS[field].icon}

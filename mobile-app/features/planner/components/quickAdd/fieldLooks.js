@@ -17,6 +17,6 @@ export const FIELD_LOOKS = {
   place: { icon: MapPin, hue: 'orange' },
   tags: { icon: Hash, hue: 'rose' },
   priority: { icon: Flag, hue: 'amber' },
-  remind: { icon: Bell, hue: 'slate' },
+  reminderMin: { icon: Bell, hue: 'slate' },
   projectId: { icon: Folder, hue: 'slate' },
 };

@@ -24,7 +24,7 @@ export function useDraft({ day, ...preset }) {
 
   return {
     draft,
-    understood: read(draft),
+    understood: { ...read(draft), projectId: draft.assumed.projectId ?? null },
     suggestions: suggestionsFor(draft, known),
     edit: (change, ...details) => setDraft((last) => change(last, read, ...details)),
     setDraft,

@@ -2,17 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useDialogs, useLook } from '../../../../hooks/index.js';
+import { useDialogs } from '../../../../hooks/index.js';
 import { tagName } from '../../../tags/model/index.js';
-import { PRIORITIES } from '../../model/itemTypes.js';
 import { withPicked, withTagRenamed, withTitle } from '../../model/quickAdd/draft/draft.js';
-import { PRIORITY_TONES } from '../PriorityMark.jsx';
-import { FIELD_LOOKS } from './fieldLooks.js';
 
 /** `editField(chip)` asks for a field's new value: in a dialog, or in the FieldSheet that gets `sheetProps`. */
-export function useFieldEditor(understood, edit) {
+export function useFieldEditor(understood, choices, edit) {
   const { t } = useTranslation();
-  const { colors } = useLook();
   const { askText, choose } = useDialogs();
   const [picking, setPicking] = useState(null);
 
@@ -22,15 +18,10 @@ export function useFieldEditor(understood, edit) {
     if (answer) apply(answer);
   }
 
-  async function askPriority() {
-    const options = [...PRIORITIES, 0].map((value) => ({
-      value,
-      label: t(`planner.priorities.${value}`),
-      icon: FIELD_LOOKS.priority.icon,
-      color: colors[PRIORITY_TONES[value] ?? 'faint'],
-    }));
-    const answer = await choose({ title: t('quickAdd.fields.priority'), options, value: understood.priority });
-    if (answer !== undefined) edit(withPicked, 'priority', answer);
+  async function askChoice(field) {
+    const { options } = choices[field];
+    const answer = await choose({ title: t(`quickAdd.fields.${field}`), options, value: understood[field] });
+    if (answer !== undefined) edit(withPicked, field, answer);
   }
 
   function editField({ field, name }) {
@@ -38,7 +29,7 @@ export function useFieldEditor(understood, edit) {
     if (field === 'place') return askWords(field, understood.place, (place) => edit(withPicked, field, place));
     if (field === 'tags') return askWords(field, name, (text) => edit(withTagRenamed, name, tagName(text) || name));
     Keyboard.dismiss();
-    return field === 'priority' ? askPriority() : setPicking(field);
+    return choices[field] ? askChoice(field) : setPicking(field);
   }
 
   const sheetProps = {

@@ -32,7 +32,7 @@ export function useSaveDraft(onSaved) {
     if (!ok) return;
     haptics.success();
     onSaved();
-    if (understood.remind && !(await askForReminders())) {
+    if (item.reminderMin !== null && !(await askForReminders())) {
       show({ message: t('common.permissionOff.notifications'), isError: true });
     }
   };

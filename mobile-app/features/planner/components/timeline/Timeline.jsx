@@ -1,16 +1,19 @@
 import { useMemo } from 'react';
 
 import { Ghosts, Loaded } from '../../../../components/index.js';
-import { useDevice, useVaultQuery } from '../../../../hooks/index.js';
+import { useDevice, useToday, useVaultQuery } from '../../../../hooks/index.js';
 import { addDays, eachDay, startOfWeek } from '../../../../utils/dates/index.js';
 import { OCCURRENCE_QUERY, useItemLabels } from '../../hooks/usePlannerData.js';
 import { loadDays } from '../../services/itemReads.js';
+import { useQuickAddTarget } from '../quickAdd/QuickAddProvider.jsx';
 import { DayView } from './DayView.jsx';
 import { WeekStrip } from './WeekStrip.jsx';
 
 export function Timeline({ day, onChangeDay }) {
   const { firstWeekday } = useDevice().locale;
   const labels = useItemLabels();
+  // From today, a time that has passed still means tomorrow.
+  useQuickAddTarget({ day: day > useToday() ? day : null });
   const first = startOfWeek(day, firstWeekday);
   const week = useMemo(() => eachDay(first, addDays(first, 6)), [first]);
   const query = useVaultQuery(['planner', 'week', first], (vault) => loadDays(vault, week), OCCURRENCE_QUERY);

@@ -1,10 +1,10 @@
-import { localDay } from '../../../../utils/dates/index.js';
+import { addDays, localDay } from '../../../../utils/dates/index.js';
 import { ALL_DAY_RULES, DAY_PART_RULES } from './rules/dayParts.js';
 import { DAY_RULES } from './rules/days.js';
-import { DURATION_RULES } from './rules/durations.js';
+import { DURATION_RULES, STAY_RULES } from './rules/durations.js';
 import { takePriority, takeTags } from './rules/marks.js';
 import { takeKnownPlace, takeNamedPlace } from './rules/places.js';
-import { takeReminder } from './rules/reminders.js';
+import { asksForReminder, takeNotice, takeRequest } from './rules/reminders.js';
 import { REPEAT_END_RULES, REPEAT_START_RULES } from './rules/repeatBounds.js';
 import { takeCycle } from './rules/repeats.js';
 import { TIME_RULES } from './rules/times.js';
@@ -15,12 +15,18 @@ import { titleWithout } from './sentence/title.js';
 // Where 3/4 is in March. Languages that write the year first also put the month before the day.
 const MONTH_FIRST = /^(?:en|fil|(?:ja|ko|zh|hu|lt|mn)\b.*|en-(?:US|CA|PH|PR|GU|VI|AS|MP|ZA)\b.*|fil-PH)$/i;
 
+function takeDays(sentence) {
+  const day = sentence.take('date', DAY_RULES);
+  const count = day && !day.lastDate && sentence.take('date', STAY_RULES);
+  return count ? { ...day, lastDate: addDays(day.date, count - 1) } : day;
+}
+
 /** The order matters: "every Friday" goes before "Friday", and "May 5" before "5-7pm". */
 function takeWhen(sentence) {
   const cycle = takeCycle(sentence);
   const firstDay = cycle && sentence.take('date', REPEAT_START_RULES);
   const ending = cycle && sentence.take('rrule', REPEAT_END_RULES);
-  const day = firstDay ?? sentence.take('date', DAY_RULES);
+  const day = firstDay ?? takeDays(sentence);
   const part = sentence.take('time', DAY_PART_RULES);
   const time = sentence.take('time', TIME_RULES);
   const length = time?.end ? undefined : sentence.take('durationMin', DURATION_RULES);
@@ -40,7 +46,7 @@ function takeWhen(sentence) {
  * @property {string | null} place
  * @property {string[]} tags
  * @property {number} priority 1 is the highest, and 0 none.
- * @property {boolean} remind
+ * @property {number | null} reminderMin How long before it to remind.
  * @property {{ field: string, start: number, end: number, name?: string }[]} spans The words that were read.
  */
 
@@ -61,18 +67,22 @@ export function parseQuickAdd(text, { now, locale = 'en-US', dismissed = [], kno
   const knownPlace = takeKnownPlace(sentence, knownPlaces);
   const tags = takeTags(sentence, knownTags);
   const priority = takePriority(sentence);
+  const notice = takeNotice(sentence);
   const when = takeWhen(sentence);
   const place = knownPlace ?? takeNamedPlace(sentence, knownPlaces);
-  const schedule = settleSchedule({ ...when, title: sentence.copy }, { now, assumed });
-  const remind = Boolean(schedule.date && (takeReminder(sentence) || assumed.remind));
-  const spans = sentence.spans.sort((first, second) => first.start - second.start);
+  const needsHour = asksForReminder(sentence);
+  const schedule = settleSchedule({ ...when, title: sentence.copy, needsHour }, { now, assumed });
+  const request = schedule.date ? takeRequest(sentence) : undefined;
+  // With no day to remind of, a reminder's words are title.
+  const understood = sentence.spans.filter(({ field }) => schedule.date || field !== 'reminderMin');
+  const spans = understood.sort((first, second) => first.start - second.start);
   return {
     title: titleWithout(text, spans),
     ...schedule,
     place: place ?? assumed.place ?? null,
     tags,
     priority: priority ?? assumed.priority ?? 0,
-    remind,
+    reminderMin: schedule.date && (notice ?? assumed.reminderMin ?? request ?? null),
     spans,
   };
 }

@@ -1,3 +1,6 @@
+import { addDays, daysBetween } from '../../../../../utils/dates/index.js';
+import { ruleMovedTo } from '../../../../../utils/repeats/index.js';
+
 /**
  * All that a person has done in the sheet so far.
  * @typedef {object} Draft
@@ -56,24 +59,40 @@ function withoutWords(draft, { start, end }) {
   return withReplaced(draft, range, '');
 }
 
+/** What goes with an item to another day: a run of days keeps its length, and "every Friday" its new weekday. */
+function movedWith({ kind, date, lastDate, time, rrule }, day) {
+  const movedRule = rrule && ruleMovedTo(rrule, date, day);
+  return {
+    ...(kind === 'event' && !time && { kind, lastDate: lastDate && addDays(lastDate, daysBetween(date, day)) }),
+    ...(movedRule !== rrule && { rrule: movedRule }),
+  };
+}
+
 /** Sets a field from a picker. Its words leave the text, which would otherwise contradict it. */
 export function withPicked(draft, read, field, value) {
-  const wanted = { ...read(draft), [field]: value };
+  const before = read(draft);
+  const changes = { [field]: value, ...(field === 'date' && movedWith(before, value)) };
+  const wanted = { ...before, ...changes };
   const settle = (fields) => ({
     ...wanted.spans.filter((span) => fields.includes(span.field)).reduceRight(withoutWords, draft),
     assumed: { ...draft.assumed, ...Object.fromEntries(fields.map((each) => [each, wanted[each]])) },
   });
-  const alone = settle([field]);
-  const { time, durationMin } = read(alone);
-  return time === wanted.time && durationMin === wanted.durationMin ? alone : settle([field, ...ENTANGLED]);
+  const alone = settle(Object.keys(changes));
+  const after = read(alone);
+  // A time with no day of its own goes to the next day that has it.
+  const holds = (each) => after[each] === wanted[each] || (each === 'date' && field === 'time');
+  return ENTANGLED.every(holds) ? alone : settle([...Object.keys(changes), ...ENTANGLED]);
 }
 
 /** Puts a new title, which is never read for dates, before the understood phrases. */
 export function withTitle(draft, read, title) {
-  const { spans, remind } = read(draft);
-  const phrases = spans.filter(({ field }) => field !== 'remind').map(({ start, end }) => draft.text.slice(start, end));
+  const { spans, time, reminderMin } = read(draft);
+  const phrases = spans
+    .filter(({ field }) => field !== 'reminderMin')
+    .map(({ start, end }) => draft.text.slice(start, end));
   const text = [title, ...phrases].join(' ');
-  return { text, caret: 0, dismissed: [{ start: 0, end: title.length }], assumed: { ...draft.assumed, remind } };
+  const assumed = { ...draft.assumed, ...(reminderMin !== null && { reminderMin, time }) };
+  return { text, caret: 0, dismissed: [{ start: 0, end: title.length }], assumed };
 }
 
 export function withTagRenamed(draft, read, name, newName) {

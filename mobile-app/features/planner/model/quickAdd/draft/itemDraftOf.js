@@ -2,14 +2,15 @@ import { daysBetween, MINUTES_PER_DAY } from '../../../../../utils/dates/index.j
 import { scheduleFields } from '../../schedule.js';
 
 /** An Understanding as an item's fields, with its tags and place still by name. */
-export function itemDraftOf({ title, kind, date, lastDate, time, durationMin, rrule, place, tags, priority, remind }) {
+export function itemDraftOf(understood) {
+  const { title, kind, date, lastDate, time, durationMin, rrule, place, tags, priority, reminderMin } = understood;
   const daysMin = lastDate && (daysBetween(date, lastDate) + 1) * MINUTES_PER_DAY;
   return {
     title,
     ...scheduleFields({ kind, day: date, time, durationMin: daysMin ?? durationMin }),
     rrule,
     priority,
-    reminderMin: remind ? 0 : null,
+    reminderMin,
     tagNames: tags,
     placeName: place,
   };

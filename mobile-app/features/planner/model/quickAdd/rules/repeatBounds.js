@@ -1,6 +1,6 @@
-import { firstDayOf, lastDayOf, monthOf } from '../../../../../utils/dates/index.js';
+import { firstDayOf, lastDayOf, monthOf, twoDigits } from '../../../../../utils/dates/index.js';
 import { TAKEN } from '../sentence/workingCopy.js';
-import { MONTH } from '../terms/calendar.js';
+import { MONTH, YEAR } from '../terms/calendar.js';
 import { ANY_DAY, seenLater } from '../terms/dates.js';
 import { laterOf, nextMonthNumbered, weekdayInWeekOf } from '../terms/dayMath.js';
 import { NUMBER } from '../terms/numbers.js';
@@ -13,7 +13,9 @@ const UNTIL = "(?:until|till|'?til|through|thru|ending|ends)(?: on)?";
 const REST_OF = '(?:for )?(?:the rest of (?:the|this)|this)';
 const SUNDAY = 0;
 
-const COMING_MONTH = phrase`(?:in )?${MONTH}`.means((number, { today }) => nextMonthNumbered(number, today));
+const COMING_MONTH = phrase`(?:in )?${MONTH}(?: ${YEAR})?`.means((number, year, { today }) =>
+  year ? `${year}-${twoDigits(number)}` : nextMonthNumbered(number, today),
+);
 
 /** Each means `{ date }`, the day from which a repeat runs. */
 export const REPEAT_START_RULES = [
@@ -29,15 +31,17 @@ export const REPEAT_START_RULES = [
 /** A last day is counted from today, unless that would put it before the first. */
 const lastDay = (dayFrom, { today }) => ({ until: (first) => dayFrom(dayFrom(today) < first ? first : today) });
 
+/** "Daily until June" stops as June begins, and "monthly until June" includes it. */
+const lastMonth = (month) => ({ until: (_, { unit }) => (unit === 'month' ? lastDayOf(month) : firstDayOf(month)) });
 const counted = (count) => ({ count });
 
-/** Each means `{ until(firstDay) }`, `{ stretch }` or `{ count }`. */
+/** Each means `{ until(firstDay, rule) }`, `{ stretch }` or `{ count }`. */
 export const REPEAT_END_RULES = [
   {
     term: oneOf(
       phrase`(?:${UNTIL}|to) ${seenLater(ANY_DAY)}`.means(lastDay),
       phrase`(?:through|thru) ${COMING_MONTH}`.means((month) => ({ until: () => lastDayOf(month) })),
-      phrase`${UNTIL} ${COMING_MONTH}`.means((month) => ({ until: () => firstDayOf(month) })),
+      phrase`${UNTIL} ${COMING_MONTH}`.means(lastMonth),
       phrase`${REST_OF} week`.means(({ today }) => ({ until: () => weekdayInWeekOf(today, SUNDAY) })),
       phrase`${REST_OF} month`.means(({ today }) => ({ until: () => lastDayOf(monthOf(today)) })),
       phrase`for (?:the next )?${STRETCH}`.means((stretch) => ({ stretch })),

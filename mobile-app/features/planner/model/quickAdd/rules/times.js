@@ -1,7 +1,7 @@
 import { DETERMINERS, wordSet } from '../sentence/vocabulary.js';
 import { THROUGH } from '../terms/calendar.js';
 import { BARE_CLOCK, CLEAR_CLOCK, CLOCK } from '../terms/clock.js';
-import { LENGTH } from '../terms/lengths.js';
+import { LENGTH, ROUND_MINUTES } from '../terms/lengths.js';
 import { oneOf, phrase, words } from '../terms/phrases.js';
 import {
   describesNoun,
@@ -27,6 +27,8 @@ const MEALS = wordSet('breakfast brunch lunch dinner supper drinks');
 const OCCASIONS = wordSet('meeting call standup class lecture practice shift work workshop gym pilates hours');
 const SETS_A_FIGURE =
   /\b(?:look +$|(?:increase|reduce|raise|lower|multiply|divide|keep|cap|price[ds]?|valued?|sell|rated?) )/;
+
+const DIVIDES = /\b(?:cut|split|divide|fold|order|buy) |(?:\d|\bone) +$/;
 
 const saysAmOrPm = (around) => /[ap]\.? ?m\b/.test(around.words);
 
@@ -54,7 +56,7 @@ const AS_A_CLEAR_TIME = [
   (around) => /^\d+:\d\d$/.test(around.words) && /\b(?:read|memori[sz]e) +(?:\d +)?\w+ +$/.test(around.before),
 ];
 
-const isUsualHour = (around) => /^(?:\d\d?(?:\.\d\d)?|[01]\d{3})$|ish$/.test(around.words);
+const isUsualHour = (around) => /^(?:\d\d?(?:\.\d\d)?|[01]\d{3}|(?:1[3-9]|2[0-3])h)$|ish$/.test(around.words);
 
 const AS_A_BARE_NUMBER = [
   isMeasure,
@@ -91,9 +93,10 @@ const AS_A_RANGE = [
   // "8-10 people".
   (around, range) =>
     isPlainNumbers(range) && (isMeasure(around) || !(around.closes || (around.opens && around.follows))),
-  // "Won 3-1", "count from 1 to 10".
+  // "Won 3-1", "count from 1 to 10", but not "dentist 09-10".
   (around, range) =>
     isPlainNumbers(range) &&
+    !around.words.startsWith('0') &&
     !isBesideWhen(around) &&
     (!isIntroduced(around) || /\b(?:count|rate|number|scale|rank)/.test(around.before)),
 ];
@@ -120,9 +123,15 @@ export const TIME_RULES = [
   {
     term: oneOf(
       phrase`(?:in )?${LENGTH} from now`.means((wait) => ({ wait })),
-      phrase`(?:due )?(?:in|within) (?:about )?${LENGTH}(?:'?s? time)?`.means((wait) => ({ wait })),
+      phrase`(?:due )?(?:in|within|after) (?:about )?${LENGTH}(?:'?s? time)?`.means((wait) => ({ wait })),
     ),
     // "Run 5k in 25 min tomorrow".
     unless: [describesNoun, isBesideWhen],
+  },
+  {
+    term: phrase`in ${ROUND_MINUTES}`.means((wait) => ({ wait })),
+    // "Leave in 10", but not "cut the cake in 10".
+    unless: [isBesideWhen, ({ next, before }) => next !== '' || DIVIDES.test(before)],
+    isWeak: true,
   },
 ];

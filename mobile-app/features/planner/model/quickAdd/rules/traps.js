@@ -29,8 +29,9 @@ export const stealsParticle = ({ previous }, { lead }) => lead === 'by' && TAKES
 
 /** "Watch Wednesday", "read Midnight Sun": the verb's object, with a capital that a date would not have. */
 export function isWorkTitle({ before, previous, typed }) {
-  if (!TAKES_A_TITLE.has(previous) || !/^[A-Z\d]/.test(typed)) return false;
-  return /^ *(?:re)?watch +$/.test(before) || /[A-Z][a-z]/.test(typed.replace(DAY_OR_MONTH, ''));
+  if (!/^[A-Z\d]/.test(typed)) return false;
+  if (/^ *(?:(?:re)?watch|listen +to) +$/.test(before)) return true;
+  return TAKES_A_TITLE.has(previous) && /[A-Z][a-z]/.test(typed.replace(DAY_OR_MONTH, ''));
 }
 
 /** "Tomorrow Never Dies", "24 Hour Fitness". */

@@ -42,6 +42,6 @@ function timesIn(stretch, { unit, interval, positions, weekdays, monthDays }) {
 export function endedBy(rule, { count, stretch, until }, firstDay) {
   const total = count ?? (stretch && timesIn(stretch, rule));
   if (total) return { ...rule, count: total };
-  const lastDay = until ? until(firstDay) : addDays(addPeriod(firstDay, stretch), -1);
+  const lastDay = until ? until(firstDay, rule) : addDays(addPeriod(firstDay, stretch), -1);
   return { ...rule, until: laterOf(firstDay, lastDay) };
 }

@@ -29,28 +29,30 @@ function withWaitSpelledOut(found, now) {
 }
 
 /** A run of days with hours, as in "June 5-7 9am-5pm", happens on each of them. */
-function withRunAsRepeat(found) {
-  const { day, time, cycle } = found;
-  if (!day?.lastDate || !(time || cycle)) return found;
+function withRunAsRepeat(found, assumed) {
+  const { time, cycle } = found;
+  const day = found.day ?? (assumed.date && assumed.lastDate ? assumed : undefined);
+  if (!day?.lastDate || !(time || assumed.time || cycle)) return { ...found, day };
   return { ...found, day: { date: day.date }, cycle: cycle ?? period('day'), ending: { until: () => day.lastDate } };
 }
 
 /** Minutes from the start of the item's day, or undefined if it has no time. */
-function minutesIntoDay({ time, part, day, cycle, title }, { namedDay, rule, moment, assumed }) {
+function minutesIntoDay({ time, part, day, cycle, title, needsHour }, { namedDay, rule, moment, assumed }) {
   const isToday = !rule && (namedDay ?? dayOf(moment)) === dayOf(moment);
   const nowMinutes = isToday ? minutesOf(timeOf(moment)) : null;
   const namedPart = part ?? day?.part ?? cycle?.part;
   if (time) return startMinutes(time, { part: namedPart, title, nowMinutes });
   if (assumed.time) return minutesOf(assumed.time);
+  const usual = USUAL_MINUTES[needsHour && namedPart === 'tonight' ? 'night' : namedPart];
   // "This morning", typed at ten, is not overdue at once.
-  return namedDay && USUAL_MINUTES[namedPart] < nowMinutes ? undefined : USUAL_MINUTES[namedPart];
+  return namedDay && usual < nowMinutes ? undefined : usual;
 }
 
-/** The first two days from `day` on which the item could fall. A repeat's interval counts from its first. */
+/** The first two days from `day` on which the item could fall. */
 function possibleDays(day, rule) {
   const picksDays = rule?.weekdays.length > 0 || rule?.monthDays.length > 0;
   if (!picksDays) return [day, addDays(day, 1)];
-  return nextOccurrences(writeRule({ ...rule, interval: 1, count: null, until: null }), day, 2);
+  return nextOccurrences(writeRule({ ...rule, count: null, until: null }), day, 2);
 }
 
 function settleTimes(found, moment, assumed) {
@@ -65,7 +67,9 @@ function settleTimes(found, moment, assumed) {
 
   const earliest = namedDay ?? dayOf(moment);
   const suits = (each) => namedDay || !hasTime || momentAt(each, minutes) >= moment;
-  const start = momentAt(possibleDays(earliest, rule).find(suits) ?? earliest, minutes ?? 0);
+  // "Every other Friday" starts on the next one. A rule from the builder keeps the dates that it showed.
+  const pattern = cycle ? { ...rule, interval: 1 } : rule;
+  const start = momentAt(possibleDays(earliest, pattern).find(suits) ?? earliest, minutes ?? 0);
   return {
     date: dayOf(start),
     time: hasTime ? timeOf(start) : null,
@@ -79,7 +83,7 @@ function settleTimes(found, moment, assumed) {
  * `assumed` has values for the fields that the sentence leaves open.
  */
 export function settleSchedule(phrases, { now, assumed }) {
-  const found = withRunAsRepeat(withWaitSpelledOut(phrases, now));
+  const found = withRunAsRepeat(withWaitSpelledOut(phrases, now), assumed);
   const times = settleTimes(found, localWallClock(now), assumed);
   const lastDate = (!times.time && found.day?.lastDate) || null;
   const kind = assumed.kind ?? ((times.time && times.durationMin) || lastDate || found.allDay ? 'event' : 'task');

@@ -14,6 +14,7 @@ const SPELLINGS = [
   [/[A-Z]+/g, (capitals) => capitals.toLowerCase()],
   [/[\s\u200b\u200e\u200f\u2060]/g, ' '],
   [/[\u2010-\u2013\u2212]/g, '-'],
+  [/\u301c/g, '~'],
   [/[‘’ʼ]/g, "'"],
   [/[“”„«»]/g, '"'],
   [/[\u00c0-\u00d6\u00d8-\u024f\u0300-\u036f]/g, OPAQUE],

@@ -68,4 +68,4 @@ export const DAY_PART = words({
 });
 
 /** What joins the two ends of a range. */
-export const THROUGH = " ?[-—] ?| (?:to|till|'?til|until|through|thru) ";
+export const THROUGH = " ?[-—] ?|~| (?:to|till|'?til|until|through|thru) ";

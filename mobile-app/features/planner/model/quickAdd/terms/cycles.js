@@ -50,6 +50,7 @@ const STEP = oneOf(words({ 'other|alternate': 2, single: 1, 'couple of|couple': 
 export const EVERY_PERIOD = oneOf(
   phrase`(?:once )?${EVERY} (?:${STEP} ?)?${PERIOD}`.means((step = 1, each) => times(step, each)),
   phrase`once (?:a|per) ${PERIOD}`.means(itself),
+  phrase`(?:on )?alternat(?:e|ing) ${PERIOD}`.means((each) => times(2, each)),
   phrase`${EVERY} (?:${STEP} )?${DAY_PART}`.means((step, part) => ({ ...period('day', step), part })),
 );
 

@@ -12,7 +12,7 @@ export const WRITTEN_DATE = oneOf(
     (month, dayOfMonth, year, { today }) => calendarDay({ year, month, dayOfMonth }, today),
   ),
   // In "room 12 May 5", the month belongs with the number after it.
-  phrase`${ITS_WEEKDAY}(?:the )?${DAY_OF_MONTH}(?: of |-| ?)${MONTH}(?:(?:[.,]? |-)${YEAR}|(?!\.? ${DAY_OF_MONTH.source}\b))`.means(
+  phrase`${ITS_WEEKDAY}(?:the )?${DAY_OF_MONTH}(?: of |-|\.? ?)${MONTH}(?:(?:[.,]? |-)${YEAR}|(?!\.? ${DAY_OF_MONTH.source}\b))`.means(
     (dayOfMonth, month, year, { today }) => calendarDay({ year, month, dayOfMonth }, today),
   ),
 );

@@ -9,6 +9,9 @@ const FRACTION = words({ 'a half|1/2|½': 0.5, 'a quarter|1/4|¼': 0.25, 'three 
 // A figure may touch its unit, as in "2h". A word may not, or "ah" would be an hour.
 const GAP = String.raw`(?<![a-z])|-| `;
 
+/** The numbers that people say without "minutes". */
+export const ROUND_MINUTES = figures('5|10|15|20|25|30|40|45|60|90');
+
 /** Means a number of minutes. */
 export const LENGTH = oneOf(
   words({ 'half an hour|half hour|a half hour|half-hour|a half-hour': 30 }),

@@ -27,6 +27,10 @@ export const NEAR_DAY = phrase`${DAYS_AHEAD}`.means((count, { today }) => addDay
 const WEEKS_AHEAD = words({ 'this week': 0, 'next week': 1, 'after next|week after next|the week after next': 2 });
 const inWeek = (weeks, weekday, today) => laterOf(today, weekdayInWeekOf(addDays(today, weeks * 7), weekday));
 
+// In "plumber coming Monday" and "the sofa is coming Monday", the word is the title's verb.
+const AFTER_A_SUBJECT = String.raw`(?:^\S+|^\S+ \S+|\bis|\bare) coming`;
+const COMING = `(?:this|the) (?:up)?coming|upcoming|coming(?<!${AFTER_A_SUBJECT})`;
+
 export const NAMED_WEEKDAY = oneOf(
   phrase`(?:the )?${WEEKDAY},? (?:of )?${WEEKS_AHEAD}`.means((weekday, weeks, { today }) =>
     inWeek(weeks, weekday, today),
@@ -34,9 +38,7 @@ export const NAMED_WEEKDAY = oneOf(
   phrase`${WEEKS_AHEAD},? (?:on )?${WEEKDAY}`.means((weeks, weekday, { today }) => inWeek(weeks, weekday, today)),
   phrase`(?:next|nxt) ${WEEKDAY}`.means((weekday, { today }) => inWeek(1, weekday, today)),
   phrase`this ${WEEKDAY}`.means((weekday, { today }) => weekdayFrom(today, weekday)),
-  phrase`(?:(?:this |the )?(?:up)?coming )?${WEEKDAY}`.means((weekday, { today }) =>
-    weekdayFrom(addDays(today, 1), weekday),
-  ),
+  phrase`(?:${COMING} )?${WEEKDAY}`.means((weekday, { today }) => weekdayFrom(addDays(today, 1), weekday)),
 );
 
 export const STRETCH = phrase`${COUNT}(?: |(?<=\d))${PERIOD}`.means(times);
@@ -53,7 +55,7 @@ export const DAY_AFTER_A_WAIT = oneOf(
   phrase`a week (?:on )?${STARTING_DAY}`.means((day) => addDays(day, 7)),
   phrase`${WEEKDAY} in ${COUNT} weeks?`.means((weekday, weeks, { today }) => inWeek(weeks, weekday, today)),
   phrase`in ${COUNT} weeks? on ${WEEKDAY}`.means((weeks, weekday, { today }) => inWeek(weeks, weekday, today)),
-  phrase`(?:in|within) (?:about |exactly )?${STRETCH}(?: (?:and )?${STRETCH})?(?:'?s? time)?`.means(
+  phrase`(?:in|within|after) (?:about |exactly )?${STRETCH}(?: (?:and )?${STRETCH})?(?:'?s? time)?`.means(
     (stretch, more, { today }) => [stretch, more].filter(Boolean).reduce(addPeriod, today),
   ),
 );

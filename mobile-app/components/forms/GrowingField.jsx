@@ -1,20 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, BareInput, Labelled, useInputStyles } from '../../../../components/index.js';
+import { AppText } from '../basics/AppText.jsx';
+import { BareInput } from './BareInput.jsx';
+import { Labelled, useInputStyles } from './Labelled.jsx';
 
 /** A text field that is as tall as its text, so that a long title or note can be read whole. */
-export function GrowingField({ label, value, error, variant, onBlur, ...props }) {
+export function GrowingField({ label, hideLabel, value, error, variant, onBlur, style, ...props }) {
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
 
   function leave() {
     setIsFocused(false);
-    onBlur();
+    onBlur?.();
   }
 
   return (
-    <Labelled label={label} error={error}>
+    <Labelled label={!hideLabel && label} error={error} style={style}>
       <View style={[inputStyles.box, error && inputStyles.invalid, isFocused && inputStyles.focused]}>
         <View style={styles.frame}>
           {/* An unseen copy of the text gives the input its height. */}

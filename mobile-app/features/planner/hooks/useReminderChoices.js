@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormats, useNow, useSetting } from '../../../hooks/index.js';
+import { sortBy } from '../../../utils/collections.js';
+import { MINUTES_PER_DAY } from '../../../utils/dates/index.js';
+import { reminderMoment } from '../model/schedule.js';
+import { wakingHoursSetting } from '../services/settings.js';
+
+const DAYS_BEFORE = [0, 1, 2, 7].map((days) => days * MINUTES_PER_DAY);
+const MINUTES_BEFORE = [5, 10, 15, 30, 60, 120];
+
+/** The reminders that suit an item, as `options`, and a `hint` where the chosen one could surprise. */
+export function useReminderChoices({ day, time, rrule, reminderMin }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const now = useNow();
+  const [wakingHours] = useSetting(wakingHoursSetting);
+  const leads = sortBy(new Set([...DAYS_BEFORE, ...(time ? MINUTES_BEFORE : []), reminderMin ?? 0]), Number);
+
+  function labelOf(minutes) {
+    if (minutes === 0) return t(time ? 'planner.reminder.atTime' : 'planner.reminder.onDay');
+    if (minutes % MINUTES_PER_DAY === 0) return t('planner.reminder.daysBefore', { count: minutes / MINUTES_PER_DAY });
+    return t('planner.reminder.before', { duration: formats.duration(minutes) });
+  }
+
+  function hint() {
+    if (reminderMin === null || !day) return null;
+    const hasPassed = !rrule && reminderMoment({ day, time, reminderMin }, wakingHours) <= now;
+    if (hasPassed) return t(time ? 'planner.reminder.passed' : 'planner.reminder.needsTime');
+    return time ? null : t('planner.reminder.atWaking', { time: formats.time(wakingHours.start) });
+  }
+
+  return { options: leads.map((value) => ({ value, label: labelOf(value) })), hint: hint() };
+}
