@@ -8,6 +8,9 @@ export default async function tour(page, scene) {
   await scene('map');
   await tap(page, /^2 entries around/);
   await scene('map-close');
+  await tap(page, '2 entries here');
+  await scene('map-area');
+  await tap(page, 'Close');
   await tap(page, /^1 entry at Alfama/);
   await scene('map-spot');
 

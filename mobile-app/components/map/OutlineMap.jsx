@@ -81,11 +81,11 @@ export function OutlineMap({ camera, size, markers, still, onCameraChange }) {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
       <View collapsable={false} style={size}>
-        {/* Beneath the pins, so that two quick taps on those are only theirs. */}
-        <GestureDetector gesture={doubleTap}>
-          <View collapsable={false} style={StyleSheet.absoluteFill} />
-        </GestureDetector>
-        <Animated.View style={[size, styles.drawing, following]}>
+        <Animated.View style={[size, following]}>
+          {/* Beneath the pins, so that two quick taps on those are only theirs. */}
+          <GestureDetector gesture={doubleTap}>
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          </GestureDetector>
           <View style={[styles.land, { left: -size.width / 2, top: -size.height / 2 }]}>
             <Land camera={camera} width={size.width * 2} height={size.height * 2} />
           </View>
@@ -118,7 +118,6 @@ function Marker({ element, label, onPress, camera, size, ...spot }) {
 }
 
 const styles = StyleSheet.create({
-  drawing: { pointerEvents: 'box-none' },
   land: { position: 'absolute', pointerEvents: 'none' },
   marker: {
     position: 'absolute',

@@ -1,8 +1,8 @@
 // One search for everything. A record type declares `digests: { words: (record) => searchWords(...) }`,
 // and a query scans those digests in memory: there is no second index to build or to keep in step.
 import { hitsInText, rangesOf, snippetOf } from './snippets.js';
-import { termsOf } from './terms.js';
-import { searchWords } from './words.js';
+import { phrasesOf, termsOf } from './terms.js';
+import { foldedLineOf, searchWords } from './words.js';
 
 export { searchWords };
 
@@ -20,6 +20,7 @@ const SNIPPET_LENGTH = 110;
  */
 export function createMatcher(query) {
   const terms = termsOf(query);
+  const phrases = phrasesOf(query);
   const isEmpty = terms.length === 0;
   const matchesAcross = (parts) =>
     !isEmpty && terms.every(({ needles }) => parts.some((words) => needles.some((needle) => words.includes(needle))));
@@ -31,6 +32,9 @@ export function createMatcher(query) {
     matchesAcross,
     /** Tests a few short texts that have no digest, such as a title. */
     matchesText: (...texts) => matchesAcross([searchWords(...texts)]),
+    /** Digests hold no word order, so quoted phrases need `matchesPhrases` on the whole text as well. */
+    hasPhrases: phrases.length > 0,
+    matchesPhrases: (text) => phrases.every((phrase) => foldedLineOf(text).includes(phrase)),
     /** Every match in a text, as `[start, end]`. */
     ranges: (text) => rangesOf(hitsInText(terms, text)),
     /** @returns {Snippet} The best stretch of a text, or its start if nothing in it matches. */

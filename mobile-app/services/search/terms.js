@@ -1,7 +1,8 @@
 import { foldText } from '../../utils/foldText.js';
-import { foldedWordsOf, isUnspaced } from './words.js';
+import { foldedLineOf, foldedWordsOf, isUnspaced } from './words.js';
 
 const CLITICS = /(\p{L})['’](?:s|t|d|m|ll|re|ve)(?!\p{L})/giu;
+const QUOTED = /["“”„«»][^"“”„«»]+["“”«»]/g;
 const CHARACTERS = /\P{M}[\p{M}\uff9e\uff9f]*/gu;
 const OTHER_NUMBER = [
   [/^(.{2,}[^s])s$/, '$1'],
@@ -21,6 +22,10 @@ function termOf(text) {
 }
 
 export const termsOf = (query) => foldedWordsOf(query.replace(CLITICS, '$1')).map(termOf);
+
+/** The runs of several words that a query has in quotation marks. */
+export const phrasesOf = (query) =>
+  (query.match(QUOTED) ?? []).map(foldedLineOf).filter((phrase) => phrase.includes(' '));
 
 function foldedRanges({ text, anywhere, forms }, folded) {
   if (forms.includes(folded)) return [[0, folded.length]];

@@ -18,6 +18,9 @@ export const isUnspaced = (word) => STARTS_UNSPACED.test(word);
 
 export const foldedWordsOf = (text) => [...new Set(foldText(text).match(WORDS))];
 
+/** Every word in its order, for finding a phrase. */
+export const foldedLineOf = (text) => (foldText(text).match(WORDS) ?? []).join(' ');
+
 /** Each word as it was written, as a regular expression's match with its `index`. */
 export const writtenWordsOf = (text) => text.matchAll(WORDS);
 

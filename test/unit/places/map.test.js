@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { pinsOfEntries } from '../../../mobile-app/features/journalMap/model/index.js';
 import { range, sumBy } from '../../../mobile-app/utils/collections.js';
 import { createClusters } from '../../../mobile-app/utils/map/clusters.js';
 import { cameraAround, metresBetween, offsetOf, spotAt } from '../../../mobile-app/utils/map/index.js';
@@ -16,6 +17,15 @@ it('fits two islands across the date line without showing the whole world', () =
   expect(camera.zoom).toBeGreaterThan(4);
   expect([offsetOf(SUVA, camera).x < 0, offsetOf(APIA, camera).x > 0]).toEqual([true, true]);
   expect(createClusters([SUVA, APIA]).inView(camera, SIZE)).toHaveLength(2);
+});
+
+it('names a spot after its busiest place, where years of addresses lie metres apart', () => {
+  const places = { nextDoor: SUVA, home: { ...SUVA, lat: SUVA.lat + 0.0001 } };
+  const entries = ['nextDoor', 'home', 'home', 'deleted', null].map((placeId) => ({ placeId }));
+  const pins = pinsOfEntries(entries, (id) => places[id]);
+  expect(createClusters(pins).inView(cameraAround(pins, SIZE), SIZE)).toMatchObject([
+    { count: 3, zoomToSplit: null, lead: { placeId: 'home' } },
+  ]);
 });
 
 it('counts every pin exactly once in the first view', () => {

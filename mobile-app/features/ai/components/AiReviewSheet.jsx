@@ -22,7 +22,7 @@ function Thinking({ job }) {
   return <JobProgress job={job} label={t('ai.thinking')} />;
 }
 
-function Result({ result, render, keepLabel, onKeep, onEnd }) {
+function Result({ result, render, keepLabel, canKeep = () => true, onKeep, onEnd }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const act = useAction();
@@ -42,10 +42,14 @@ function Result({ result, render, keepLabel, onKeep, onEnd }) {
         </View>
       )}
       <AiAllowance />
-      <SideBySide>
-        <ActionButton variant="outline" label={t('ai.discard')} onPress={onEnd} />
-        <ActionButton label={keepLabel ?? t('ai.keep')} onPress={keep} />
-      </SideBySide>
+      {canKeep(result) ? (
+        <SideBySide>
+          <ActionButton variant="outline" label={t('ai.discard')} onPress={onEnd} />
+          <ActionButton label={keepLabel ?? t('ai.keep')} onPress={keep} />
+        </SideBySide>
+      ) : (
+        <ActionButton label={t('common.done')} onPress={onEnd} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAutosave, useLatest, useVault } from '../../../hooks/index.js';
 import { createDraft, loadAttachments } from '../services/index.js';
@@ -26,6 +26,8 @@ export function useEntryDraft(opened, editor) {
     collect: () => editor.current?.flush(),
     onLeave: draft.close,
   });
+  // The lock takes the screen down without its being left. Autosave reports any failure to store.
+  useEffect(() => () => void draft.close().catch(() => {}), [draft]);
 
   const change = useLatest((changed) => {
     draft.setFields(changed);

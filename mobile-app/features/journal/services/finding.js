@@ -1,5 +1,5 @@
 import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
-import { groupBy, sortBy, sumBy } from '../../../utils/collections.js';
+import { groupBy, inBatches, sortBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
 import { plainTextOf } from '../../../utils/richText/index.js';
 import { loadPlaces } from '../../places/services/index.js';
@@ -7,6 +7,8 @@ import { loadTags } from '../../tags/services/index.js';
 import { firstLineOf, isNarrowed, newestFirst, NO_FILTERS, passesFilters, searchableTextOf } from '../model/index.js';
 import { runTogether } from '../model/preview.js';
 import { loadMonth } from './entries.js';
+
+const OPENED_AT_ONCE = 200;
 
 const sortedMonths = new WeakMap();
 
@@ -31,6 +33,20 @@ async function loadQueryTest(vault, query, tags) {
     matcher.matchesAcross([words.get(month)?.[id] ?? '', nameWords(placeId), ...tagIds.map(nameWords)]);
 }
 
+/** Only the entries that have all of a query's words are opened, to look for its phrases. */
+async function withPhrases(vault, rows, matcher) {
+  if (!matcher.hasPhrases) return rows;
+  const found = new Set();
+  for (const ids of inBatches(
+    rows.map(({ id }) => id),
+    OPENED_AT_ONCE,
+  )) {
+    for (const entry of await vault.getMany('entry', ids))
+      if (matcher.matchesPhrases(searchableTextOf(entry))) found.add(entry.id);
+  }
+  return rows.filter(({ id }) => found.has(id));
+}
+
 /** @returns {Promise<import('../model/summaries.js').EntryRow[]>} All that pass the filters, newest first. */
 export async function findRows(vault, filters) {
   const tags = await loadTags(vault);
@@ -40,7 +56,7 @@ export async function findRows(vault, filters) {
   ]);
   const foundIn = ([month, rowsById]) =>
     sortedRows(rowsById).filter((row) => passesFilters(row, filters, tags) && answersQuery(row, month));
-  return [...months].reverse().flatMap(foundIn);
+  return withPhrases(vault, [...months].reverse().flatMap(foundIn), createMatcher(filters.query));
 }
 
 /** The years, newest first, and the tags that entries have. The planner and notes have tags of their own. */

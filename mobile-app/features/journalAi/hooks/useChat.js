@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useAction, useDevice, useScreens, useVault, useVaultQuery } from '../../../hooks/index.js';
 import { stopIfCancelled } from '../../../utils/errors.js';
 import { useAi } from '../../ai/index.js';
@@ -11,6 +13,7 @@ export function useChat({ id, day }) {
   const act = useAction();
   const screens = useScreens();
   const ai = useAi();
+  const knowsQuotaIsSpent = useRef(false);
   const query = useVaultQuery(['journalAi', 'chat', id], (store) => loadChat(store, { id, day }));
 
   async function reply({ messages }) {
@@ -22,21 +25,23 @@ export function useChat({ id, day }) {
   /** True once the message is stored. The reply follows in its own time. */
   async function send(text) {
     // With the quota spent, a person who writes on is told so only once.
-    const wasTold = ai.left === 0 && query.data?.messages.at(-1)?.role === 'user';
+    const wasTold = ai.left === 0 && knowsQuotaIsSpent.current;
+    knowsQuotaIsSpent.current = ai.left === 0;
     const { ok, value } = await act(() => addMessage(vault, { id, day }, 'user', text));
     if (ok && ai.isAvailable && !wasTold) reply(value.result);
     return ok;
   }
 
   async function makeEntry({ signal }) {
-    const ownWords = ownWordsOf(query.data.unused);
+    const chat = await loadChat(vault, { id, day });
+    const ownWords = ownWordsOf(chat.unused);
     const canUseAi = ai.isAvailable && ai.left > 0;
     // Without the model's help, the person's own messages are the draft.
     const { value: [text] = [ownWords] } = canUseAi
       ? await ai.run(({ askEachOf }) => askEachOf(INSTRUCTIONS.chatEntry, [ownWords]))
       : {};
     stopIfCancelled(signal);
-    const { ok, value: entryId } = await act(() => makeEntryFromChat(vault, query.data, text, clock.now()));
+    const { ok, value: entryId } = await act(() => makeEntryFromChat(vault, chat, text, clock.now()));
     if (ok) screens.replace('EntryEditor', { id: entryId });
   }
 

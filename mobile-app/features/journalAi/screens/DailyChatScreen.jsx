@@ -30,6 +30,7 @@ function Chat({ id, day }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const screens = useScreens();
+  const today = useToday();
   const making = useJob();
   const { query, ai, send, reply, makeEntry } = useChat({ id, day });
   const last = query.data?.messages.at(-1);
@@ -39,7 +40,7 @@ function Chat({ id, day }) {
   return (
     <Page
       title={t('journalAi.chat.title')}
-      subtitle={formats.day(day, 'long')}
+      subtitle={formats.relativeDay(day, today)}
       actions={
         <IconButton icon={MessagesSquare} label={t('journalAi.chat.all')} onPress={() => screens.replace('Chats')} />
       }

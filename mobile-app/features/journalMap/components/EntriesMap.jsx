@@ -1,5 +1,4 @@
 import List from 'lucide-react-native/icons/list';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -59,7 +58,6 @@ export function EntriesMap({ entries, renderEntry }) {
         <YearRange years={years} value={range} onChange={setRange} />
         {unplaced > 0 && (
           <Chip
-            icon={MapPinOff}
             label={t('journalMap.unplaced', { count: unplaced })}
             onPress={() => setListing({ title: t('places.notPinned') })}
           />

@@ -1,4 +1,4 @@
-// Exports differ by platform and age. Only the date is required, and an odd value counts as absent.
+// Exports differ by platform and age. Any field can be missing, and an odd value counts as absent.
 import { z } from 'zod';
 
 const maybe = (schema) => schema.optional().catch(undefined);
@@ -40,7 +40,7 @@ const attachments = listOf(
 );
 
 export const dayOneEntrySchema = z.object({
-  creationDate: z.string().trim(),
+  creationDate: words,
   modifiedDate: words,
   uuid: words,
   timeZone: words,

@@ -17,7 +17,7 @@ export function EntryMemos({ recorder, entry }) {
       {entry.memos.length > 0 && (
         <Column gap="sm">
           {entry.memos.map((memo, index) => (
-            <MemoCard key={memo.mediaId} entryId={entry.id} memo={memo} title={memo.title || untitled(index)} />
+            <MemoCard key={memo.mediaId} entry={entry} memo={memo} title={memo.title || untitled(index)} />
           ))}
         </Column>
       )}

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { AppText, Chip, IconButton, Panel, Row, Tappable } from '../../../components/index.js';
 import { makeStyles, useAction, useDevice, useFormats, useVault } from '../../../hooks/index.js';
-import { timeOf } from '../../../utils/dates/index.js';
+import { dayOf, timeOf } from '../../../utils/dates/index.js';
 import { usePlayback, useRecordingSession, useWatched } from '../hooks/useAudio.js';
 import { useMemoActions } from '../hooks/useMemoActions.js';
 import { updateMemo } from '../services/index.js';
@@ -17,7 +17,7 @@ import { Scrubber } from './Scrubber.jsx';
 
 const SKIP_SECONDS = 15;
 
-export function MemoCard({ entryId, memo, title }) {
+export function MemoCard({ entry: { id: entryId, day }, memo, title }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
@@ -47,7 +47,9 @@ export function MemoCard({ entryId, memo, title }) {
           </AppText>
           {memo.recordedAt && (
             <AppText variant="caption" tone="secondary">
-              {formats.time(timeOf(memo.recordedAt))}
+              {dayOf(memo.recordedAt) === day
+                ? formats.time(timeOf(memo.recordedAt))
+                : formats.day(dayOf(memo.recordedAt), 'shortWithYear')}
             </AppText>
           )}
         </Tappable>

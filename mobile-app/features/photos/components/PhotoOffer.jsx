@@ -3,16 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/index.js';
-import { useAction, useFormats, useVault } from '../../../hooks/index.js';
+import { useAction, useVault } from '../../../hooks/index.js';
 import { dayOf, minutesBetween, timeOf, wallClock } from '../../../utils/dates/index.js';
 import { savePlace } from '../../places/services/index.js';
+import { usePhotoActions } from '../hooks/usePhotoActions.js';
 
 const SAME_MOMENT_MINUTES = 30;
 
 /** Offers a new photo's date and place for its entry. Nothing changes until one is chosen. */
 export function PhotoOffer({ photo: { takenAt, position }, entry, onUseMoment, onUsePlace, onDismiss }) {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const { takenText } = usePhotoActions();
   const vault = useVault();
   const act = useAction();
   const [isPlaceUsed, setIsPlaceUsed] = useState(false);
@@ -31,14 +32,7 @@ export function PhotoOffer({ photo: { takenAt, position }, entry, onUseMoment, o
   return (
     <Notice
       icon={CalendarClock}
-      message={
-        moment
-          ? t('photos.offer.takenOn', {
-              day: formats.day(moment.day, 'mediumWithYear'),
-              time: formats.time(moment.time),
-            })
-          : t('photos.offer.hasPlace')
-      }
+      message={moment ? takenText(takenAt) : t('photos.offer.hasPlace')}
       actions={[
         moment && { label: t('photos.offer.useDate'), onPress: () => onUseMoment(moment) },
         hasPlace && { label: t('photos.offer.usePlace'), onPress: () => act(takePlace) },

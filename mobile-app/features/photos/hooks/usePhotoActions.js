@@ -4,7 +4,8 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { useAction, useDevice, useDialogs, useVault } from '../../../hooks/index.js';
+import { useAction, useDevice, useDialogs, useFormats, useVault } from '../../../hooks/index.js';
+import { dayOf, timeOf } from '../../../utils/dates/index.js';
 import { captionPhoto, chooseCover, removePhoto, sharePicture } from '../services/index.js';
 
 const LONGEST_CAPTION = 500;
@@ -14,6 +15,7 @@ export function usePhotoActions() {
   const vault = useVault();
   const device = useDevice();
   const dialogs = useDialogs();
+  const formats = useFormats();
   const act = useAction();
 
   const share = ({ mediaId }) => act(() => sharePicture({ ...device, vault }, mediaId));
@@ -28,9 +30,16 @@ export function usePhotoActions() {
       submit: (text) => captionPhoto(vault, photo, text),
     });
 
+  const takenText = (moment) =>
+    t('photos.offer.takenOn', {
+      day: formats.day(dayOf(moment), 'mediumWithYear'),
+      time: formats.time(timeOf(moment)),
+    });
+
   const openMenu = (photo, moreActions = []) =>
     dialogs.menu({
       title: photo.caption || t('photos.photo'),
+      message: photo.takenAt && takenText(photo.takenAt),
       actions: [
         {
           label: t(photo.caption ? 'photos.caption.edit' : 'photos.caption.add'),
@@ -53,5 +62,5 @@ export function usePhotoActions() {
       ],
     });
 
-  return { share, caption, openMenu };
+  return { share, caption, takenText, openMenu };
 }

@@ -16,7 +16,7 @@ import { foldText } from '../../../utils/foldText.js';
 import { useLocate } from '../hooks/useLocate.js';
 import { usePlaces } from '../hooks/usePlaces.js';
 import { isPinned } from '../model/index.js';
-import { savePlace } from '../services/index.js';
+import { savePlace, searchPlaces } from '../services/index.js';
 
 /** The ways to a place: where the phone is, a dropped pin, or one that is saved. */
 export function PlaceChooser({ value, usualIds, onPick, onLocating, onLocated, onDropPin }) {
@@ -32,7 +32,7 @@ export function PlaceChooser({ value, usualIds, onPick, onLocating, onLocated, o
 
   const usual = usualIds.map(places.get).filter((place) => place?.name);
   const saved = wanted
-    ? places.named().filter(({ name }) => foldText(name).includes(wanted))
+    ? searchPlaces(places, query)
     : [...usual, ...places.named().filter(({ id }) => !usualIds.includes(id))];
   const isNewName = wanted !== '' && !saved.some(({ name }) => foldText(name) === wanted);
 

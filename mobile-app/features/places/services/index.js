@@ -1,4 +1,5 @@
 import { sortByName } from '../../../utils/collections.js';
+import { foldText } from '../../../utils/foldText.js';
 import { tidyName } from '../../../utils/names.js';
 import { findSamePlace, isPinned } from '../model/index.js';
 
@@ -16,6 +17,11 @@ export async function loadPlaces(vault) {
           .filter(({ name }) => name),
       )),
   };
+}
+
+export function searchPlaces(places, query) {
+  const wanted = foldText(query.trim());
+  return wanted ? places.named().filter(({ name }) => foldText(name).includes(wanted)) : places.named();
 }
 
 /**

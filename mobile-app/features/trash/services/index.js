@@ -8,7 +8,7 @@ import { daysLeft, TRASH } from '../model/index.js';
  * @property {string} labelKey Names the kind in the plural, such as "Entries".
  * @property {(record, { t, formats }) => string} [titleOf] By default, the type's `describe`.
  * @property {(record) => string} [excerptOf] A few lines, shown before it is restored or erased.
- * @property {(transaction, record) => Promise} [onRestore] Runs after it is back, to settle a clash.
+ * @property {(vault, record) => Promise<object>} [restoredFields] What must change as it comes back, to settle a clash.
  * @property {(transaction, record) => Promise} [onErase] Removes the records that belong to it.
  */
 
@@ -24,11 +24,10 @@ export async function loadTrash(vault, kinds) {
   return sortBy(lists.flat(), ({ record }) => -record.trashedAt);
 }
 
-export const restoreFromTrash = (vault, { kind, record }) =>
-  vault.write(async (transaction) => {
-    const restored = await transaction.update(kind.type, record.id, { trashedAt: null });
-    if (restored) await kind.onRestore?.(transaction, restored);
-  });
+export async function restoreFromTrash(vault, { kind, record }) {
+  const fields = await kind.restoredFields?.(vault, record);
+  return vault.write((transaction) => transaction.update(kind.type, record.id, { ...fields, trashedAt: null }));
+}
 
 /** Deletes for good, with no Undo. Whatever another phone has restored meanwhile is spared. */
 export async function eraseFromTrash(vault, items) {

@@ -19,6 +19,9 @@ const squareAt = (index) => `M${(index % 7) * CELL + 3.5} ${Math.floor(index / 7
 export function YearOfDays({ review }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { colors } = useLook();
+  // Grey sets a day apart from those with a mood. A year with none, such as an imported one, need not be drab.
+  const plainInk = review.hasMoods ? colors.faint : colors.brand;
   const byMonth = groupBy(review.days, ({ day }) => monthOf(day));
   return (
     <Column gap="sm">
@@ -26,23 +29,31 @@ export function YearOfDays({ review }) {
       <Panel style={styles.panel}>
         <Row wrap gap="none">
           {review.moods.map(({ month }) => (
-            <SmallMonth key={month} month={month} written={byMonth.get(month) ?? []} />
+            <SmallMonth key={month} month={month} written={byMonth.get(month) ?? []} plainInk={plainInk} />
           ))}
         </Row>
-        <Row wrap aria-hidden style={styles.legend}>
-          {MOODS.map((mood) => (
-            <Key key={mood} label={t(`journal.moods.${mood}`)}>
-              <MoodFace mood={mood} size={16} />
-            </Key>
-          ))}
-          {review.days.some(({ mood }) => !mood) && (
-            <Key label={t('yearReview.noMood')}>
-              <View style={styles.unrated} />
-            </Key>
-          )}
-        </Row>
+        {review.hasMoods && <Legend days={review.days} />}
       </Panel>
     </Column>
+  );
+}
+
+function Legend({ days }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Row wrap aria-hidden style={styles.legend}>
+      {MOODS.map((mood) => (
+        <Key key={mood} label={t(`journal.moods.${mood}`)}>
+          <MoodFace mood={mood} size={16} />
+        </Key>
+      ))}
+      {days.some(({ mood }) => !mood) && (
+        <Key label={t('yearReview.noMood')}>
+          <View style={styles.unrated} />
+        </Key>
+      )}
+    </Row>
   );
 }
 
@@ -57,14 +68,14 @@ function Key({ label, children }) {
   );
 }
 
-function SmallMonth({ month, written }) {
+function SmallMonth({ month, written, plainInk }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
   const { colors } = useLook();
   const screens = useScreens();
   const corner = startOfWeek(firstDayOf(month), useDevice().locale.firstWeekday);
-  const inks = new Map(written.map(({ day, mood }) => [day, mood ? colors.moods[mood - 1] : colors.faint]));
+  const inks = new Map(written.map(({ day, mood }) => [day, mood ? colors.moods[mood - 1] : plainInk]));
   // One path for each colour: a view for each of 365 days would slow the screen's opening.
   const daysByInk = groupBy(eachDay(firstDayOf(month), lastDayOf(month)), (day) => inks.get(day) ?? colors.border);
   return (
