@@ -1,5 +1,5 @@
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 
 import { buildTheme } from '../constants/theme.js';
 import { useDevice } from './DeviceProvider.jsx';
@@ -16,6 +16,8 @@ export function LookProvider({ children }) {
   const [choice] = useSchemeChoice();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;
+  // So that the keyboard, pickers and share sheet follow. A browser has no such call.
+  useEffect(() => Appearance.setColorScheme?.(choice === 'system' ? 'unspecified' : choice), [choice]);
   const theme = useMemo(() => buildTheme(scheme, scale), [scheme, scale]);
   return <Look value={theme}>{children}</Look>;
 }

@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useEffect, useState } from 'rea
 import { AccessibilityInfo } from 'react-native';
 
 const PLAIN_MS = 3500;
-const LINGERING_MS = 7000;
+const LINGERING_MS = 10_000;
 
 const Current = createContext(null);
 const Show = createContext(null);

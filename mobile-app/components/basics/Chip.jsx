@@ -29,7 +29,6 @@ export function Chip({ label, spokenLabel, icon, color, leading, selected, onPre
         <Tappable
           label={spokenLabel ?? label}
           aria-pressed={selected}
-          accessibilityState={{ selected }}
           onPress={onPress}
           style={contentStyle}
           {...props}

@@ -23,6 +23,8 @@ export function Tappable({ role = 'button', label, disabled, wide, style, onPres
     <ScalingPressable
       role={role}
       aria-label={label}
+      // Phones know no aria-pressed.
+      accessibilityState={{ selected: props['aria-pressed'] }}
       disabled={disabled}
       onPress={() => !isHeld && onPress?.()}
       onPressIn={() => scaleTo(wide ? WIDE_SCALE : motion.pressedScale)}

@@ -64,7 +64,6 @@ export function DayCell({ day, mark, selected, children, ...props }) {
     <Tappable
       label={[formats.day(day, 'longWithYear'), mark?.label].filter(Boolean).join(', ')}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
       style={styles.cell}
       {...props}
     >

@@ -16,6 +16,7 @@ export function Labelled({ label, hint, error, style, children }) {
       {Boolean(error || hint) && (
         <AppText
           role={error ? 'alert' : undefined}
+          aria-live="polite"
           variant={error ? 'small' : 'caption'}
           tone={error ? 'danger' : 'faint'}
         >

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../basics/AppText.jsx';
 import { Glyph } from '../basics/Glyph.jsx';
@@ -16,15 +16,15 @@ export function PickerField({ label, hint, error, icon, color, text, placeholder
   const shown = text || (placeholder ?? t('common.none'));
   const canClear = Boolean(text && onClear);
 
-  function open() {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <Labelled label={label} hint={hint} error={error} style={style}>
       <View style={[inputStyles.box, canClear && inputStyles.beforeButton, error && inputStyles.invalid, styles.box]}>
-        <Tappable wide label={t('common.labelledValue', { label, value: shown })} onPress={open} style={styles.opener}>
+        <Tappable
+          wide
+          label={t('common.labelledValue', { label, value: shown })}
+          onPress={onPress}
+          style={styles.opener}
+        >
           {icon && <Glyph icon={icon} size={18} tone={text ? 'accent' : 'faint'} color={color} />}
           <AppText tone={text ? 'text' : 'faint'} style={styles.text}>
             {shown}

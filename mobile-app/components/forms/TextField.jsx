@@ -3,10 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '../basics/Glyph.jsx';
 import { BareInput } from './BareInput.jsx';
+import { GrowingInput } from './GrowingInput.jsx';
 import { Labelled, useInputStyles } from './Labelled.jsx';
 
-/** Text under a label. `button` is an IconButton at its end; other props go to the TextInput. */
-export function TextField({ label, hideLabel, hint, error, icon, leading, button, onBlur, onFocus, style, ...props }) {
+/** Text under a label, which grows if `multiline`. `button` is an IconButton at its end; the rest goes to the input. */
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  icon,
+  leading,
+  button,
+  onBlur,
+  onFocus,
+  multiline,
+  style,
+  ...props
+}) {
+  const Input = multiline ? GrowingInput : BareInput;
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   const noteFocus = (focused, listener) => () => {
@@ -24,12 +39,13 @@ export function TextField({ label, hideLabel, hint, error, icon, leading, button
         ]}
       >
         {leading ?? (icon && <Glyph icon={icon} size={18} tone="faint" />)}
-        <BareInput
+        <Input
+          accessibilityHint={error || hint}
           label={label}
           aria-invalid={Boolean(error)}
           onFocus={noteFocus(true, onFocus)}
           onBlur={noteFocus(false, onBlur)}
-          style={[styles.input, props.multiline && styles.multiline]}
+          style={multiline ? styles.growing : styles.input}
           {...props}
         />
         {button}
@@ -40,5 +56,5 @@ export function TextField({ label, hideLabel, hint, error, icon, leading, button
 
 const styles = StyleSheet.create({
   input: { flex: 1, paddingVertical: 4 },
-  multiline: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
+  growing: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { DialogsProvider } from '../../context/DialogsProvider.jsx';
 import { SheetStackProvider, useIsAnySheetOpen } from '../../context/SheetStackProvider.jsx';
@@ -16,7 +17,12 @@ export function Overlays({ children }) {
           <PortalProvider shouldAddRootHost={false}>
             <UnderSheets>{children}</UnderSheets>
             <DialogHost />
-            <PortalHost name="root" />
+            {/* Sheets end at the keyboard. This stays mounted, since one that mounts later misses a keyboard that is up. */}
+            <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.room]}>
+              <View style={styles.room}>
+                <PortalHost name="root" />
+              </View>
+            </KeyboardAvoidingView>
             <SnackbarHost />
           </PortalProvider>
         </SheetStackProvider>
@@ -28,3 +34,5 @@ export function Overlays({ children }) {
 function UnderSheets({ children }) {
   return <Dormant asleep={useIsAnySheetOpen()}>{children}</Dormant>;
 }
+
+const styles = StyleSheet.create({ room: { flex: 1, pointerEvents: 'box-none' } });

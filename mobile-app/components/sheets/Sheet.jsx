@@ -6,7 +6,7 @@ import { SheetFrame } from './SheetFrame.jsx';
 
 /**
  * A sheet over the app, as tall as its content, which scrolls. With `full` it is nearly as tall as
- * the screen and its content fills it, for a map or a long list.
+ * the screen and its content fills it, for a map or a long list. A `footer` stays in view at its foot.
  *
  * `onClose` is a request: the sheet stays until `open` is false, and without it cannot be dismissed.
  * Its content mounts afresh on each opening, above the navigators. Keep what is typed in the state

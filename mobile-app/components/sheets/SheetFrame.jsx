@@ -1,8 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,10 +9,8 @@ import { space } from '../../constants/theme.js';
 import { makeStyles } from '../../context/LookProvider.jsx';
 import { useIsSheetCovered } from '../../context/SheetStackProvider.jsx';
 import { useBackButton } from '../../hooks/useBackButton.js';
-import { AppText } from '../basics/AppText.jsx';
 import { Dormant } from '../basics/Dormant.jsx';
-import { IconButton } from '../basics/IconButton.jsx';
-import { Row } from '../basics/Stack.jsx';
+import { SheetBody } from './SheetBody.jsx';
 
 const OPENING = { duration: motion.openMs };
 const CLOSING = { duration: motion.closeMs };
@@ -30,6 +26,8 @@ export function SheetFrame({ open, onClose, full, ...content }) {
   const snapPoints = useMemo(() => (full ? [room || '100%'] : undefined), [full, room]);
   const isCovered = useIsSheetCovered(open);
   useBackButton(open, () => onClose?.());
+  // Otherwise typing would go on into the field under the scrim.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   // Also brings it back after a drag down that the owner turned into a question.
   useEffect(() => {
@@ -43,15 +41,13 @@ export function SheetFrame({ open, onClose, full, ...content }) {
   }
 
   const fading = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
-  const body = <SheetBody open={open} onClose={onClose} full={full} {...content} />;
 
   return (
     <Dormant asleep={isCovered || !open} style={styles.layer}>
       <Animated.View style={[styles.layer, styles.scrim, fading]}>
         <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={() => onClose?.()} />
       </Animated.View>
-      {/* The sheet's room ends at the keyboard, so any field inside it stays in view. */}
-      <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: insets.top + space.xl }]}>
+      <View style={[styles.room, { paddingTop: insets.top + space.xl }]}>
         <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
           <BottomSheet
             ref={sheet}
@@ -71,49 +67,13 @@ export function SheetFrame({ open, onClose, full, ...content }) {
             handleComponent={SheetHandle}
             onClose={handleShut}
           >
-            {full ? body : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{body}</BottomSheetScrollView>}
+            <SheetBody open={open} onClose={onClose} full={full} {...content} />
           </BottomSheet>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Dormant>
   );
 }
-
-// It stops rendering once closed, so it slides away with its last content, not with none.
-const SheetBody = memo(
-  function SheetBody({ title, actions, onClose, full, children }) {
-    const styles = useStyles();
-    const { t } = useTranslation();
-    const { bottom } = useSafeAreaInsets();
-    return (
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[styles.body, full && styles.fill, { paddingBottom: Math.max(bottom, space.lg) }]}
-      >
-        <Row style={styles.heading}>
-          <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3} style={styles.fill}>
-            {title}
-          </AppText>
-          {actions}
-          {onClose && (
-            <IconButton
-              variant="plain"
-              icon={X}
-              label={t('common.close')}
-              onPress={() => onClose()}
-              style={styles.close}
-            />
-          )}
-        </Row>
-        {children}
-      </View>
-    );
-  },
-  (_, next) => !next.open,
-);
 
 function SheetSurface({ style }) {
   return <View style={[style, useStyles().surface]} />;
@@ -128,7 +88,7 @@ function SheetHandle() {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, sizes }) => ({
+const useStyles = makeStyles(({ colors, radius }) => ({
   layer: { position: 'absolute', inset: 0 },
   scrim: { backgroundColor: colors.scrim },
   fill: { flex: 1 },
@@ -141,7 +101,4 @@ const useStyles = makeStyles(({ colors, radius, sizes }) => ({
   },
   handleArea: { alignItems: 'center', paddingTop: 12, paddingBottom: space.sm },
   handle: { width: 40, height: 4, borderRadius: radius.full, backgroundColor: colors.outline },
-  body: { gap: space.md, paddingHorizontal: space.lg },
-  heading: { minHeight: sizes.touch, marginBottom: -space.sm },
-  close: { marginRight: -12 },
 }));

@@ -6,16 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BlankSlate,
-  Glyph,
-  GroupedRow,
-  IconButton,
-  ListRow,
-  Loaded,
-  Page,
-  PageList,
-} from '../../../components/index.js';
+import { BlankSlate, Glyph, IconButton, ListRow, Loaded, Page, RowList } from '../../../components/index.js';
 import { useAction, useDialogs, useVault } from '../../../hooks/index.js';
 import { useTagsQuery } from '../hooks/useTags.js';
 import { tagName } from '../model/index.js';
@@ -26,10 +17,8 @@ export function TagsScreen() {
   const query = useTagsQuery();
   const { create, openMenu } = useTagActions(query.data);
 
-  const renderTag = ({ item: tag, index }) => (
-    <GroupedRow first={index === 0} last={index === query.data.all.length - 1}>
-      <ListRow icon={Hash} title={tag.name} trailing={<Glyph icon={Ellipsis} />} onPress={() => openMenu(tag)} />
-    </GroupedRow>
+  const renderTag = (tag) => (
+    <ListRow icon={Hash} title={tag.name} trailing={<Glyph icon={Ellipsis} />} onPress={() => openMenu(tag)} />
   );
   const blank = (
     <BlankSlate
@@ -42,11 +31,7 @@ export function TagsScreen() {
 
   return (
     <Page title={t('tags.title')} actions={<IconButton icon={Plus} label={t('tags.new')} onPress={create} />}>
-      <Loaded query={query}>
-        {({ all }) => (
-          <PageList data={all} keyExtractor={({ id }) => id} renderItem={renderTag} ListEmptyComponent={blank} />
-        )}
-      </Loaded>
+      <Loaded query={query}>{({ all }) => <RowList rows={all} renderRow={renderTag} blank={blank} />}</Loaded>
     </Page>
   );
 }
