@@ -29,6 +29,17 @@ test('a repeat’s reminders are private until titles are turned on, follow a co
   await expect(field(page, 'Title')).toHaveValue('take penicillin');
 });
 
+test('reminders that reach a phone which was never asked bring up the question', async ({ page }) => {
+  await openApp(page, { now, sample: 'week', only: 'planner' });
+  await pending(page).not.toEqual([]);
+  await page.evaluate(() => {
+    window.standIns.notifications.pending.set([]);
+    window.standIns.permissions.knobs.notifications.set('undetermined');
+    window.standIns.appState.set('active');
+  });
+  await pending(page).not.toEqual([]);
+});
+
 test('a refused permission shows in the editor, and reminders start once it is given', async ({ page }) => {
   await openApp(page, { now });
   await page.evaluate(() => window.standIns.permissions.knobs.notifications.set('denied'));

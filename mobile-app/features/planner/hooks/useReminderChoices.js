@@ -26,8 +26,9 @@ export function useReminderChoices({ day, time, rrule, reminderMin }) {
   function hint() {
     if (reminderMin === null || !day) return null;
     const hasPassed = !rrule && reminderMoment({ day, time, reminderMin }, wakingHours) <= now;
-    if (hasPassed) return t(time ? 'planner.reminder.passed' : 'planner.reminder.needsTime');
-    return time ? null : t('planner.reminder.atWaking', { time: formats.time(wakingHours.start) });
+    const waking = { time: formats.time(wakingHours.start) };
+    if (!hasPassed) return time ? null : t('planner.reminder.atWaking', waking);
+    return time || reminderMin > 0 ? t('planner.reminder.passed') : t('planner.reminder.needsTime', waking);
   }
 
   return { options: leads.map((value) => ({ value, label: labelOf(value) })), hint: hint() };

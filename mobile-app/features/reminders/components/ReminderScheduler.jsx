@@ -5,6 +5,7 @@ import {
   useContributions,
   useDevice,
   useFormats,
+  useIsOnScreen,
   useNow,
   usePermission,
   useScreens,
@@ -20,11 +21,17 @@ export function ReminderScheduler() {
   const screens = useScreens();
   const sources = useContributions('reminders');
   const tabs = useContributions('tab');
-  const { isGranted } = usePermission('notifications');
+  const isUnlocked = useIsOnScreen();
+  const { ensure, isGranted, isDenied } = usePermission('notifications');
   // While the app stays open, those that have fired make room for more.
   const [hour] = useNow().split(':');
 
-  useUpkeep([isGranted, hour], (vault, signal) => reschedule({ vault, device, sources, t, formats }, signal));
+  useUpkeep([isGranted, isUnlocked, hour], async (vault, signal) => {
+    const { needsPermission } = await reschedule({ vault, device, sources, t, formats }, signal);
+    // A backup or a sync can bring reminders to a phone that was never asked.
+    const canAsk = !isDenied && isUnlocked && device.appState.current() === 'active';
+    if (needsPermission && canAsk) await ensure();
+  });
 
   useEffect(
     () =>

@@ -23,12 +23,14 @@ async function wantedNotifications({ vault, device, sources, t, formats }, nowMs
  * Makes the system's pending notifications match what the data asks for now. It remembers nothing
  * of its own, so it is right after any edit, restore, sync or flight.
  * @param {Function[]} context.sources The `reminders` of every feature.
+ * @returns {Promise<{ needsPermission: boolean }>} Whether reminders wait for a question that is still to be asked.
  */
 export async function reschedule(context, signal) {
   const { notifications, permissions, clock } = context.device;
   const nowMs = clock.now().getTime();
-  const isAllowed = (await permissions.status('notifications')) === 'granted';
-  const { wanted, failure } = isAllowed ? await wantedNotifications(context, nowMs) : { wanted: [] };
+  const permission = await permissions.status('notifications');
+  const { wanted, failure } = permission === 'denied' ? { wanted: [] } : await wantedNotifications(context, nowMs);
+  if (permission === 'undetermined' && wanted.length > 0) return { needsPermission: true };
 
   const pendingIds = await notifications.pendingIds();
   const isWanted = (id) => wanted.some((notification) => notification.id === id) || isOnItsWay(id, nowMs);
@@ -41,4 +43,5 @@ export async function reschedule(context, signal) {
     await notifications.schedule(notification);
   }
   if (failure) throw failure.reason;
+  return { needsPermission: false };
 }

@@ -13,6 +13,7 @@ import { Field, FormPage, GrowingField, Segments } from '../../../../components/
 import { RepeatField } from '../../../../components/repeats/index.js';
 import { useCheckedForm, useNow, useVault } from '../../../../hooks/index.js';
 import { PlaceField } from '../../../places/index.js';
+import { useReminderConsent } from '../../../reminders/index.js';
 import { TagField } from '../../../tags/index.js';
 import { useItemActions } from '../../hooks/useItemActions.js';
 import { formValuesOf, itemFieldsOf, itemFormSchema, withScheduleChange } from '../../model/itemForm.js';
@@ -31,6 +32,7 @@ export function ItemForm({ item }) {
   const vault = useVault();
   const now = useNow();
   const actions = useItemActions();
+  const askForReminders = useReminderConsent();
   const form = useCheckedForm(itemFormSchema, formValuesOf(item));
   const values = useWatch({ control: form.control });
   const { errors, isDirty } = form.formState;
@@ -51,9 +53,16 @@ export function ItemForm({ item }) {
     changeSchedule({ rrule });
   }
 
+  async function create(fields) {
+    const written = await vault.write((transaction) => createItem(transaction, fields));
+    // A reminder that came with the draft was not chosen in its field, which would have asked.
+    if (item.reminderMin !== null && fields.reminderMin !== null) askForReminders();
+    return written;
+  }
+
   function save(checked) {
     const fields = itemFieldsOf(checked);
-    if (isNew) return vault.write((transaction) => createItem(transaction, fields));
+    if (isNew) return create(fields);
     // One occurrence has no rule of its own to change.
     const scopes = SCOPES.filter((scope) => scope !== 'this' || !hasNewRule);
     return isDirty && actions.edit(item, fields, scopes);

@@ -1,3 +1,4 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -81,7 +82,13 @@ export function Composer({ ref, preset, onDone }) {
       ) : (
         <Examples onTry={(text) => keepTyping(withText(draft, text))} />
       )}
-      <ActionButton variant="soft" label={t('quickAdd.editDetails')} onPress={editDetails} />
+      <ActionButton
+        variant="plain"
+        compact
+        icon={SlidersHorizontal}
+        label={t('quickAdd.editDetails')}
+        onPress={editDetails}
+      />
       <FieldSheet understood={understood} {...sheetProps} />
     </Column>
   );

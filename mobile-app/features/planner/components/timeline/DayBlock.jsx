@@ -41,14 +41,14 @@ export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, l
   const hours = isProposed ? labels.span(span) : labels.hours(item);
   const where = labels.placeOf(item);
   const countdown = look === 'solid' && t('timeline.left', { duration: formats.duration(minutesLeft) });
-  const hasCheckbox = item.kind === 'task' && !isProposed && isRoomy && block.width >= NARROWEST_WITH_CHECKBOX;
+  const hasCheckbox = item.kind === 'task' && !isProposed && block.width >= NARROWEST_WITH_CHECKBOX;
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[place, styles.block, isLifted && styles.left]}>
         <BlockFace look={look} color={color} hasHandle={isRoomy && endsHere && !isDone} />
         {hasCheckbox && (
-          <View style={styles.checkbox}>
+          <View style={isRoomy ? styles.checkbox : styles.smallCheckbox}>
             <CheckCircle label={item.title} value={isDone} color={color} onChange={toggle} />
           </View>
         )}
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   block: { flexDirection: 'row' },
   left: { opacity: 0.35 },
   checkbox: { paddingLeft: 4, paddingTop: 2 },
+  smallCheckbox: { alignSelf: 'center', marginHorizontal: -6, transform: [{ scale: 0.64 }] },
   body: { flex: 1 },
   afterCheckbox: { paddingLeft: 0 },
 });
