@@ -5,6 +5,7 @@ import { withContent } from './documents.js';
 
 const SMALLEST_HEADING = 3;
 const MARKS = { strong: 'bold', em: 'italic', del: 'strike', highlight: 'highlight' };
+const LINK_DEFINITION = /^ {0,3}(\[[^\]\n]+\]): *<?(?:https?|mailto|tel):/;
 const ENTITIES = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'", nbsp: '\u00a0' };
 
 const inlineSyntax = (name, opening, pattern) => ({
@@ -26,6 +27,17 @@ const SYNTAX = {
   ],
 };
 
+/** A line such as "[Theo]: hello" stays text, unless it is the address of a `[link][Theo]`. */
+const usedDefinitionsIn = (markdown) => ({
+  tokenizer: {
+    def(source) {
+      const [, label] = LINK_DEFINITION.exec(source) ?? [];
+      // False hands the line to Marked's own reader.
+      return label && markdown.includes(`]${label}`) ? false : undefined;
+    },
+  },
+});
+
 const decoded = (text) => text.replace(/&(amp|lt|gt|quot|#39|nbsp);/g, (_, name) => ENTITIES[name]);
 const textNodes = (text, marks) => (text ? [{ type: 'text', ...(marks.length > 0 && { marks }), text }] : []);
 const withMark = (marks, mark) => [...marks.filter(({ type }) => type !== mark.type), mark];
@@ -37,7 +49,9 @@ function inlineNodes(token, marks, options) {
     case 'link':
     case 'image': {
       const href = /^[a-z]+:/i.test(token.href) && safeAddress(token.href);
-      return inner(href ? withMark(marks, { type: 'link', attrs: { href } }) : marks);
+      if (!href) return inner(marks);
+      const linked = withMark(marks, { type: 'link', attrs: { href } });
+      return token.text ? inner(linked) : textNodes(href, linked);
     }
     case 'wikilink': {
       const title = token.text.trim();
@@ -141,5 +155,5 @@ function blocksOf(tokens, options) {
  */
 export const docFromMarkdown = (markdown, options = {}) => ({
   type: 'doc',
-  content: blocksOf(new Marked(SYNTAX).lexer(markdown), options),
+  content: blocksOf(new Marked(SYNTAX, usedDefinitionsIn(markdown)).lexer(markdown), options),
 });

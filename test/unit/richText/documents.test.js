@@ -77,6 +77,16 @@ describe('Markdown', () => {
     expect(markdownOf(doc)).toBe('[fern](https://example.com/f.png) run');
   });
 
+  test('a picture with no description keeps its address', () => {
+    expect(plainTextOf(docFromMarkdown('![](https://example.com/f.png)'))).toBe('https://example.com/f.png');
+  });
+
+  test('lines that look like link definitions stay, unless a link uses them', () => {
+    const chat = '[Theo]: hello\n\n[Theo]: https://example.com\n\n[^1]: footnote';
+    expect(plainTextOf(docFromMarkdown(chat))).toBe(chat.replaceAll('\n\n', '\n'));
+    expect(markdownOf(docFromMarkdown('[site][1]\n\n[1]: https://example.com'))).toBe('[site](https://example.com)');
+  });
+
   test('double brackets and braces are text unless they are asked for', () => {
     expect(docFromMarkdown('[[Kyoto]] {{date}}')).toEqual(docFromText('[[Kyoto]] {{date}}'));
   });
