@@ -41,6 +41,19 @@ test('a checklist nests and reorders by touch, and its progress shows on the car
   await expect(button(page, 'Packing')).toContainText('1 of 3');
 });
 
+test('a checklist puts its ticked items last, and is unticked for next time in one undo step', async ({ page }) => {
+  const ticked = page.getByRole('checkbox', { checked: true });
+  await beginNote(page, 'Shop', '[x] Milk\nFigs');
+  await tap(page, 'Ticked last');
+  await page.keyboard.type(', ripe');
+  await expect(noteText(page).locator('li')).toHaveText(['Figs, ripe', 'Milk']);
+  await page.getByRole('checkbox', { name: 'Figs' }).check();
+  await tap(page, 'Untick all');
+  await expect(ticked).toHaveCount(0);
+  await tap(page, 'Undo edit');
+  await expect(ticked).toHaveCount(2);
+});
+
 test('pasted Markdown keeps its shape, and pasted HTML is reduced and loads nothing', async ({ page }) => {
   const requests = [];
   await page.route('**/pasted/**', (route) => requests.push(route.request().url()) && route.abort());

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { useLatest } from '../../hooks/useLatest.js';
+import { clamp } from '../../utils/collections.js';
 import { eraseAlong, strokeOf } from '../../utils/ink/index.js';
 import { Strokes } from './Strokes.jsx';
 
@@ -16,7 +17,7 @@ export function InkCanvas({ label, strokes, pen, colors, width, height, scale, o
   const [shown, setShown] = useState(null);
 
   const move = useLatest(({ x, y }) => {
-    const point = [x / scale, y / scale];
+    const point = [clamp(x / scale, 0, width), clamp(y / scale, 0, height)];
     const { points, kept } = touch.current ?? { points: [], kept: strokes };
     const last = points.length > 0 ? points.slice(-2) : point;
     touch.current = {

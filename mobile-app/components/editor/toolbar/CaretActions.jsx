@@ -1,5 +1,6 @@
 import { openURL } from 'expo-linking';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Braces from 'lucide-react-native/icons/braces';
@@ -7,6 +8,7 @@ import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Outdent from 'lucide-react-native/icons/list-indent-decrease';
 import Indent from 'lucide-react-native/icons/list-indent-increase';
+import ListRestart from 'lucide-react-native/icons/list-restart';
 import Minus from 'lucide-react-native/icons/minus';
 import PanelTop from 'lucide-react-native/icons/panel-top';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -22,6 +24,13 @@ import { Chip, ChipRow } from '../../basics/Chip.jsx';
 import { languageLabel } from '../codeLanguages.js';
 import { useEditorQuestions } from './useEditorQuestions.js';
 
+const LIST_STEPS = [
+  ['indent', Indent],
+  ['outdent', Outdent],
+  ['moveUp', ArrowUp, 'editor.up'],
+  ['moveDown', ArrowDown, 'editor.down'],
+];
+
 // For each place, its steps: the command, its icon, and a shorter label where the icon says the rest.
 const STEPS = {
   link: [['unlink', Unlink]],
@@ -29,12 +38,8 @@ const STEPS = {
     ['indentCode', Indent],
     ['leaveCode', CornerDownLeft],
   ],
-  list: [
-    ['indent', Indent],
-    ['outdent', Outdent],
-    ['moveUp', ArrowUp, 'editor.up'],
-    ['moveDown', ArrowDown, 'editor.down'],
-  ],
+  list: LIST_STEPS,
+  checklist: [...LIST_STEPS, ['tickedLast', ArrowDownToLine], ['untickAll', ListRestart]],
   table: [
     ['addRow', Plus, 'editor.row'],
     ['addColumn', Plus, 'editor.column'],
@@ -91,7 +96,7 @@ export function CaretActions({ bridge, status: { place, possible, href, language
           icon={icon}
           label={t(shortKey ?? `editor.steps.${step}`)}
           spokenLabel={t(`editor.steps.${step}`)}
-          disabled={place === 'list' && !possible.includes(step)}
+          disabled={['list', 'checklist'].includes(place) && !possible.includes(step)}
           onPress={() => take(step)}
         />
       ))}

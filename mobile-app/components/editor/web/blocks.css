@@ -26,7 +26,7 @@
 
 .rich-text li[data-checked] > div > p {
   margin: 0;
-  padding: 5px 0;
+  padding: 9px 0;
 }
 
 .rich-text li[data-checked='true'] > div > p {
@@ -36,7 +36,7 @@
 
 .rich-text li[data-checked] > label {
   position: absolute;
-  top: calc(0.8em - 17px);
+  top: calc(0.8em - 13px);
   left: -10px;
   display: grid;
   place-items: center;

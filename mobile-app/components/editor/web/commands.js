@@ -103,7 +103,7 @@ export const COMMANDS = {
   redo: ({ commands }) => commands.redo(),
 
   format: (editor, name) => FORMATS[name](editor.chain()).run(),
-  step: asOneStep((editor, name) => STEPS[name](editor.chain(), editor.can()).scrollIntoView().run()),
+  step: asOneStep((editor, name) => STEPS[name](editor.chain(), editor).scrollIntoView().run()),
   setLink: asOneStep(setLink),
   setLanguage: ({ commands }, language) => commands.updateAttributes('codeBlock', { language: language || null }),
 

@@ -39,6 +39,11 @@ body {
   margin: 0 0 0.55em;
 }
 
+/* A line of Arabic or Hebrew runs from the right. */
+.rich-text :is(p, h1, h2, h3) {
+  unicode-bidi: plaintext;
+}
+
 .rich-text :is(h1, h2, h3) {
   margin: 1.1em 0 0.35em;
   line-height: 1.3;

@@ -29,7 +29,8 @@ function matchesIn(doc, query) {
   if (matcher.isEmpty) return matches;
   doc.descendants((node, position) => {
     if (!node.isInline) return matches.length < MOST_MATCHES;
-    const ranges = matcher.ranges(node.text ?? node.attrs.title ?? '');
+    // A link's own text has the title that it shows now.
+    const ranges = matcher.ranges(node.text ?? node.type.spec.toText?.({ node }) ?? '');
     if (node.isText) matches.push(...ranges.map((range) => range.map((offset) => position + offset)));
     else if (ranges.length > 0) matches.push([position, position + 1]);
     return false;

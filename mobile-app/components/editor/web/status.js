@@ -3,7 +3,7 @@ import { redoDepth, undoDepth } from '@tiptap/pm/history';
 import { listStepsAt } from './listSteps.js';
 import { openWikilinkAt } from './nodes/wikilink.js';
 
-const PLACES = { codeBlock: 'code', listItem: 'list', taskItem: 'list', table: 'table' };
+const PLACES = { codeBlock: 'code', listItem: 'list', taskItem: 'checklist', table: 'table' };
 
 const ancestorsOf = ($position) =>
   Array.from({ length: $position.depth }, (_, index) => $position.node($position.depth - index));

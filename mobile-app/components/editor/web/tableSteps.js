@@ -1,25 +1,32 @@
-import { findParentNodeClosestToPos } from '@tiptap/core';
 import { Selection } from '@tiptap/pm/state';
+import { selectedRect, TableMap } from '@tiptap/pm/tables';
 
-/** Moves the caret to the start of the row that lies `rows` below its own. */
-const goToRow =
-  (rows) =>
+/** Puts the caret in a cell of the table that starts here, or in the nearest one that is left. */
+const goToCell =
+  (tableStart, row, column) =>
   ({ tr }) => {
-    const { $from } = tr.selection;
-    const { depth } = findParentNodeClosestToPos($from, ({ type }) => type.name === 'table');
-    tr.setSelection(Selection.near(tr.doc.resolve($from.posAtIndex($from.index(depth) + rows, depth))));
+    const { map, width, height } = TableMap.get(tr.doc.nodeAt(tableStart - 1));
+    const cell = map[Math.min(row, height - 1) * width + Math.min(column, width - 1)];
+    tr.setSelection(Selection.near(tr.doc.resolve(tableStart + cell + 1)));
     return true;
   };
 
-/** The caret moves into whatever is added. */
+/** Gives a step the table's `map`, and the `top`, `bottom`, `left` and `right` of its selected cells. */
+const atCells = (step) => (chain, editor) => step(chain, selectedRect(editor.state));
+
+/** The caret moves into whatever is added, and stays in the table. A table goes with its last row or column. */
 export const TABLE_STEPS = {
-  addRow: (chain) => chain.addRowAfter().command(goToRow(1)),
-  addRowAbove: (chain) => chain.addRowBefore().command(goToRow(-1)),
+  addRow: atCells((chain, { tableStart, bottom }) => chain.addRowAfter().command(goToCell(tableStart, bottom, 0))),
+  addRowAbove: atCells((chain, { tableStart, top }) => chain.addRowBefore().command(goToCell(tableStart, top, 0))),
   addColumn: (chain) => chain.addColumnAfter().goToNextCell(),
   addColumnBefore: (chain) => chain.addColumnBefore().goToPreviousCell(),
-  removeRow: (chain) => chain.deleteRow(),
-  removeColumn: (chain) => chain.deleteColumn(),
-  nextCell: (chain, can) => (can.goToNextCell() ? chain : chain.addRowAfter()).goToNextCell(),
+  removeRow: atCells((chain, { tableStart, map, top, bottom, left }) =>
+    bottom - top === map.height ? chain.deleteTable() : chain.deleteRow().command(goToCell(tableStart, top, left)),
+  ),
+  removeColumn: atCells((chain, { tableStart, map, top, left, right }) =>
+    right - left === map.width ? chain.deleteTable() : chain.deleteColumn().command(goToCell(tableStart, top, left)),
+  ),
+  nextCell: (chain, editor) => (editor.can().goToNextCell() ? chain : chain.addRowAfter()).goToNextCell(),
   headerRow: (chain) => chain.toggleHeaderRow(),
   removeTable: (chain) => chain.deleteTable(),
 };
