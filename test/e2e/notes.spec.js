@@ -60,6 +60,9 @@ test('a wikilink creates a note, and every link follows its renaming and its del
   await reopenAfterReload(page, 'Itinerary zq1');
   await expect(links(page)).toHaveText(['Nara park zq3', 'Nara park zq3']);
   await expectNothingInTheClear(page, ['Itinerary zq1', 'Marker zq2', 'Nara park zq3', 'itinerary']);
+  await fromMenu(page, 'Find in note');
+  await field(page, 'Find').fill('park');
+  await expect(shown(page, '1 of 2')).toBeVisible();
 
   await links(page).last().click();
   await expect(field(page, 'Title')).toHaveValue('Nara park zq3');
@@ -98,6 +101,18 @@ test('a table gains and loses rows and columns by touch, and scrolls sideways', 
     await noteText(page).locator('.tableWrapper').evaluate(overflows),
     await noteText(page).evaluate(overflows),
   ]).toEqual([true, false]);
+});
+
+test('the caret stays in a table as it shrinks, and the table goes with its last row', async ({ page }) => {
+  await openNotes(page);
+  await beginNote(page, 'Quotes', 'Above');
+  await tap(page, 'Table');
+  await noteText(page).locator('td').last().click();
+  for (const step of ['Remove row', 'Remove row', 'Remove column']) await tap(page, step);
+  await page.keyboard.type('Only');
+  await expect(noteText(page).locator('th, td')).toHaveText(['Only']);
+  await tap(page, 'Remove row');
+  await expect(noteText(page)).toHaveText('Above');
 });
 
 test('a drawing is made, erased, undone and edited again', async ({ page }) => {
@@ -155,7 +170,7 @@ test('folders are made, moved and renamed, and deleting one says what it holds a
   await tap(page, 'Save');
 
   await choose('Work', 'Move');
-  await expect(page.getByRole('radio')).toHaveText(['Top level', 'Home', 'Recipes', 'Studio', 'Travel']);
+  await expect(page.getByRole('radio')).toHaveText(['Top level', 'Home', 'Recipes', 'Studio', 'Travel', 'New folder']);
   await option(page, 'Studio').click();
   await expect(button(page, /^Studio/)).toContainText('3 notes');
   await choose('Studio', 'Rename');
@@ -171,6 +186,33 @@ test('folders are made, moved and renamed, and deleting one says what it holds a
   await tap(page, /^Clients/);
   await expect(button(page, 'Alder Street garden')).toBeVisible();
   await expectNothingInTheClear(page, ['Practice zq4']);
+});
+
+test('selected notes move together into a new folder, and are deleted together', async ({ page }) => {
+  async function selectBoth() {
+    await button(page, 'Groceries').hover();
+    await page.mouse.down();
+    await expect(sheet(page)).toBeVisible();
+    await page.mouse.up();
+    await tap(page, 'Select');
+    await page.getByRole('checkbox', { name: 'Kyoto in spring' }).click();
+    await expect(shown(page, '2 selected')).toBeVisible();
+  }
+  await openNotes(page, { sample: 'week' });
+  await selectBoth();
+  await tap(page, 'Move to folder');
+  await tap(page, 'New folder');
+  await field(page, 'Name').fill('Lists');
+  await tap(page, 'Save');
+  await tap(page, 'Lists: 2 notes');
+
+  await expect(button(page, 'More for Lists')).toBeVisible();
+  await selectBoth();
+  await tap(page, 'Delete');
+  await expect(shown(page, 'No notes here yet')).toBeVisible();
+  await expect(shown(page, 'Moved to Recently deleted')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(button(page, 'Groceries')).toBeVisible();
 });
 
 test('the list filters by tag, pins by a swipe, and opens a search result at its match', async ({ page }) => {

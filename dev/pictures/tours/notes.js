@@ -6,6 +6,17 @@ const LONG_TITLE = 'Everything to ask the nursery about bare-root fruit trees be
 async function library(page, scene) {
   await button(page, 'Groceries').waitFor();
   await scene('list');
+  await button(page, 'Kitchen renovation').hover();
+  await page.mouse.down();
+  await sheet(page).waitFor();
+  await page.mouse.up();
+  await tap(page, 'Select');
+  await scene('selecting');
+  await tap(page, 'Move to folder');
+  await button(page, 'New folder').waitFor();
+  await scene('move');
+  await tap(page, 'Close');
+  await tap(page, 'Stop selecting');
   await field(page, 'Search notes').fill('garden');
   await shown(page, '2 notes found').waitFor();
   await scene('search');

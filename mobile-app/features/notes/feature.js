@@ -8,7 +8,7 @@ import { HistoryScreen } from './screens/HistoryScreen.jsx';
 import { NoteScreen } from './screens/NoteScreen.jsx';
 import { NotesScreen } from './screens/NotesScreen.jsx';
 import { VersionScreen } from './screens/VersionScreen.jsx';
-import { eraseVersions, findNotes, settleRestored } from './services/index.js';
+import { eraseVersions, findNotes, restoredFields } from './services/index.js';
 
 const labelled = { icon: NoteIcon, labelKey: 'common.tabs.notes' };
 
@@ -39,7 +39,7 @@ export default {
       type: 'note',
       titleOf: (note, { t }) => note.title || excerptOf(note.preview) || t('notes.untitled'),
       excerptOf: (note) => excerptOf(note.preview),
-      onRestore: (transaction, note) => settleRestored(transaction, note),
+      restoredFields: (vault, note) => restoredFields(vault, note),
       onErase: (transaction, note) => eraseVersions(transaction, note),
     },
   ],

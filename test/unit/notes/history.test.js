@@ -3,12 +3,13 @@ import {
   eraseVersions,
   keepAsNewNote,
   loadConflicts,
+  loadVersion,
   loadVersions,
   restoreVersion,
 } from '../../../mobile-app/features/notes/services/index.js';
 import { eraseFromTrash, moveToTrash } from '../../../mobile-app/features/trash/services/index.js';
 import { range } from '../../../mobile-app/utils/collections.js';
-import { docFromMarkdown, EMPTY_DOC } from '../../../mobile-app/utils/richText/index.js';
+import { docFromMarkdown, EMPTY_DOC, markdownOf } from '../../../mobile-app/utils/richText/index.js';
 import { createNotebook } from './support.js';
 
 let book;
@@ -60,6 +61,26 @@ describe('versions', () => {
     book.wait(30);
     await book.write(killed.id, 'oops');
     expect(await historyOf(killed.id)).toEqual(['oops', 'an hour of work']);
+  });
+
+  test('a session that closed too soon for a snapshot gets one before a later overwrite', async () => {
+    const id = await book.write(null, 'a start');
+    book.wait(2);
+    await book.write(id, 'the whole recipe');
+    book.wait(1440);
+    await book.write(id, 'oops');
+    expect(await historyOf(id)).toEqual(['oops', 'the whole recipe', 'a start']);
+    const [, second, first] = await loadVersions(book.vault, id);
+    expect(second.savedAt - first.savedAt).toBe(5 * 60_000);
+  });
+
+  test('show links under the titles that their notes have now', async () => {
+    const target = await book.add('Kyoto');
+    const id = await book.write(null, 'see [[Kyoto]]');
+    await book.vault.update('note', target, { title: 'Japan' });
+    const [{ id: versionId }] = await loadVersions(book.vault, id);
+    const { version, note } = await loadVersion(book.vault, versionId);
+    expect([version, note].map(({ body }) => markdownOf(body))).toEqual(['see [[Japan]]', 'see [[Japan]]']);
   });
 
   test('the latest 50 are kept, and they go when the note is erased', async () => {

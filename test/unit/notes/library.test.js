@@ -9,9 +9,11 @@ import {
   loadLibrary,
   markdownOfNote,
   moveFolder,
-  moveNote,
+  moveNotes,
   pinNote,
+  restoredFields,
   saveFolder,
+  trashNotes,
 } from '../../../mobile-app/features/notes/services/index.js';
 import { ensureTags } from '../../../mobile-app/features/tags/services/index.js';
 import { range } from '../../../mobile-app/utils/collections.js';
@@ -87,7 +89,19 @@ describe('titles', () => {
     await book.add('Ideas', '', { folderId: work });
     const loose = await book.add('Ideas');
     expect(titlesOf(await list())).toEqual(['Ideas', 'Ideas']);
-    expect((await moveNote(vault, loose, work)).result.title).toBe('Ideas (2)');
+    expect((await moveNotes(vault, [loose], work)).result).toEqual(['Ideas (2)']);
+  });
+
+  test('stay unique among notes that move together', async () => {
+    const ids = [await book.add('Ideas'), await book.add('Ideas', '', { folderId: await addFolder('Work') })];
+    expect((await moveNotes(vault, ids, await addFolder('Archive'))).result).toEqual(['Ideas (2)']);
+  });
+
+  test('that were taken while a note was deleted stay with the note that took them', async () => {
+    const id = await book.add('Ideas');
+    await trashNotes(vault, [id], book.clock.now());
+    await book.add('Ideas');
+    expect(await restoredFields(vault, await vault.get('note', id))).toEqual({ folderId: null, title: 'Ideas (2)' });
   });
 
   test('that two phones both used show with a suffix on the later note', async () => {
@@ -116,6 +130,24 @@ describe('links', () => {
     );
     for (const order of ['edited', 'title'])
       expect((await list({ order })).find(({ id }) => id === source).excerpt).toBe('see Japan');
+  });
+
+  test('are found by the title that they show', async () => {
+    const target = await book.add('Kyoto');
+    await book.add('Trips', 'fly to [[Kyoto]] and [[Nara]]');
+    await vault.update('note', target, { title: 'Japan' });
+    const found = async (query) => titlesOf((await findNotes(vault, query, { limit: 9 })).notes);
+    expect(await found('japan')).toEqual(['Japan', 'Trips']);
+    expect(await found('fly japan nara')).toEqual(['Trips']);
+    expect(await found('kyoto')).toEqual([]);
+  });
+
+  test('on a card follow a rename from months ago', async () => {
+    const target = await book.add('Kyoto');
+    await vault.update('note', target, { title: 'Japan' });
+    book.wait(90 * 1440);
+    await book.add('Trips', 'see [[Kyoto]]');
+    expect(await list({ limit: 1 })).toMatchObject([{ excerpt: 'see Japan' }]);
   });
 
   test('are suggested closest first, marking titles that repeat', async () => {

@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HUES } from '../../../constants/theme.js';
 import { useAction, useDevice, useDialogs, useVault } from '../../../hooks/index.js';
 import { FolderSheet } from '../components/folders/FolderSheet.jsx';
 import { deleteFolder, moveFolder } from '../services/index.js';
@@ -21,10 +20,7 @@ export function useFolderActions(folders, { onDeleted } = {}) {
   const askForFolder = useFolderQuestion();
   const [edited, setEdited] = useState(null);
 
-  function create(parentId) {
-    const color = folders.get(parentId)?.color ?? HUES[folders.childrenOf(null).length % HUES.length];
-    setEdited({ name: '', parentId, color });
-  }
+  const create = (parentId) => setEdited({ name: '', parentId, color: folders.colorInside(parentId) });
 
   async function move({ id, name, parentId }) {
     const title = t('notes.moveNamed', { name });

@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useDevice, useScreens, useVault } from '../../../hooks/index.js';
 import { shareText } from '../../../services/shareText.js';
 import { useMoveToTrash } from '../../trash/index.js';
-import { duplicateNote, loadNote, markdownOfNote, moveNote, pinNote } from '../services/index.js';
-import { useFolderQuestion } from './useFolderQuestion.js';
+import { duplicateNote, loadNote, markdownOfNote, pinNote } from '../services/index.js';
+import { useMoveNotes } from './useMoveNotes.js';
 
 /** `actionsFor(note)` gives what can be done to a stored note, each as a menu's `{ label, icon, onPress }`. */
 export function useNoteActions() {
@@ -19,17 +19,8 @@ export function useNoteActions() {
   const act = useAction();
   const screens = useScreens();
   const trash = useMoveToTrash();
-  const askForFolder = useFolderQuestion();
+  const move = useMoveNotes();
   const { clock, files } = useDevice();
-
-  async function move({ id, title, folderId }) {
-    const answer = await askForFolder({ title: t('notes.moveToFolder'), topLabel: t('notes.noFolder'), folderId });
-    if (answer === undefined) return;
-    await act(
-      () => moveNote(vault, id, answer),
-      ({ result }) => (result.title === title ? t('notes.moved') : t('notes.movedAs', { title: result.title })),
-    );
-  }
 
   async function duplicate(id) {
     const { ok, value } = await act(() => duplicateNote(vault, id, clock.now()));
@@ -48,7 +39,7 @@ export function useNoteActions() {
       icon: note.pinned ? PinOff : Pin,
       onPress: () => act(() => pinNote(vault, note.id, !note.pinned)),
     },
-    move: { label: t('notes.moveToFolder'), icon: FolderInput, onPress: () => move(note) },
+    move: { label: t('notes.moveToFolder'), icon: FolderInput, onPress: () => move([note.id], note.folderId) },
     duplicate: { label: t('common.duplicate'), icon: Copy, onPress: () => duplicate(note.id) },
     share: { label: t('notes.share'), icon: Share, onPress: () => act(() => share(note.id)) },
     remove: { label: t('common.delete'), icon: Trash, danger: true, onPress: () => trash('note', note.id) },

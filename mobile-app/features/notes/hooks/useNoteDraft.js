@@ -39,7 +39,9 @@ export function useNoteDraft(opened, editor) {
   // A sync or an Undo shows at once to someone who is reading. Text never moves under someone who is writing.
   const hearWrite = useLatest(({ types }) => {
     const isReading = navigation.isFocused() && !isUnderSheet && editor.current?.isFocused() === false;
-    if (types.has('note') && isReading) catchUp();
+    if (!types.has('note')) return;
+    if (shown.isDeleted) comeBack();
+    else if (isReading) catchUp();
   });
 
   useEffect(() => vault.subscribe(hearWrite), [vault, hearWrite]);

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs, useFormats, useScreens } from '../../../hooks/index.js';
 import { findNodes, plainTextOf, wordCount } from '../../../utils/richText/index.js';
+import { withCurrentTitles } from '../model/index.js';
 import { useNoteActions } from './useNoteActions.js';
 
 const HEADINGS_FOR_CONTENTS = 3;
 
 /** Gives the function that shows the open note's menu. */
-export function useNoteMenu({ editor, draft, help }) {
+export function useNoteMenu({ editor, draft, help, titleOf }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const screens = useScreens();
@@ -35,7 +36,7 @@ export function useNoteMenu({ editor, draft, help }) {
   return async () => {
     const selection = editor.current.getSelection();
     await draft.flush();
-    const doc = editor.current.getDoc();
+    const doc = withCurrentTitles(editor.current.getDoc(), titleOf);
     const count = wordCount(doc);
     const headings = findNodes(doc, 'heading');
     const { share, duplicate, remove } = actionsFor(draft);

@@ -38,14 +38,14 @@ export function useWikilinks({ editor, draft, directory }) {
   }
 
   async function sayDeleted(id, title) {
-    const isInTrash = Boolean(await vault.get('note', id));
+    const trashed = await vault.get('note', id);
     const wantsToLook = await confirm({
-      title: t('notes.links.deletedTitle', { title }),
-      message: t(isInTrash ? 'notes.links.inTrash' : 'notes.links.goneForGood'),
-      confirmLabel: t(isInTrash ? 'notes.gone.openTrash' : 'notes.links.makeAgain'),
+      title: t('notes.links.deletedTitle', { title: trashed?.title || title }),
+      message: t(trashed ? 'notes.links.inTrash' : 'notes.links.goneForGood'),
+      confirmLabel: t(trashed ? 'notes.gone.openTrash' : 'notes.links.makeAgain'),
     });
     if (!wantsToLook) return;
-    if (isInTrash) return screens.open('Trash', { type: 'note' });
+    if (trashed) return screens.open('Trash', { type: 'note' });
     // Under its old id, so that every other link to it comes back too.
     const { ok } = await act(() => createNote(vault, { title, folderId: draft.folderId }, clock.now(), id));
     if (ok) screens.open('NoteEditor', { id });

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import Languages from 'lucide-react-native/icons/languages';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -12,7 +13,7 @@ import { LANGUAGES, prepareWritingHelp, TONES } from '../services/index.js';
 const ICONS = { proofread: SpellCheck, rewrite: WandSparkles, translate: Languages };
 
 /** `actionsFor(selection)` gives the menu's Proofread, Rewrite and Translate. Their results show in `sheet`. */
-export function useWritingHelp(editor) {
+export function useWritingHelp(editor, titleOf) {
   const { t } = useTranslation();
   const ai = useAi();
   const act = useAction();
@@ -42,7 +43,8 @@ export function useWritingHelp(editor) {
       title,
       work,
       keepLabel: t('notes.help.accept'),
-      render: (result) => <Suggestion original={original} {...result} />,
+      render: (result) => <Suggestion original={original} titleOf={titleOf} {...result} />,
+      canKeep: ({ doc }) => !isEqual(doc, original),
       onKeep: ({ doc }) => editor.current.run('replaceAll', doc),
     });
   }

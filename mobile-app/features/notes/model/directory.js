@@ -1,3 +1,4 @@
+import { searchWords } from '../../../services/search/index.js';
 import { LIVE } from '../../../services/vault/index.js';
 import { sortBy } from '../../../utils/collections.js';
 import { foldText } from '../../../utils/foldText.js';
@@ -13,9 +14,16 @@ function notesIn(bucket, listings) {
       const names = { title, key: nameKey(title), folded: foldText(title) };
       return { id, bucket, pinned: bucket === LIVE, folderId, tagIds, links, createdAt, editedAt, ...names };
     });
-    readBuckets.set(listings, { notes, byId: new Map(notes.map((note) => [note.id, note])) });
+    readBuckets.set(listings, notes);
   }
   return readBuckets.get(listings);
+}
+
+const titleWords = new WeakMap();
+
+function titleWordsOf(note) {
+  if (!titleWords.has(note)) titleWords.set(note, searchWords(note.title));
+  return titleWords.get(note);
 }
 
 function closeness(title, query) {
@@ -31,9 +39,9 @@ const newestFirst = ({ editedAt }) => -editedAt;
  * @param {Map<string, object>} listings The `listing` digest.
  */
 export function createNoteDirectory(listings, tree) {
-  const buckets = [...listings].map((entry) => notesIn(...entry));
-  const all = [].concat(...buckets.map(({ notes }) => notes));
-  const get = (id) => buckets.find(({ byId }) => byId.has(id))?.byId.get(id);
+  const all = [].concat(...[...listings].map((entry) => notesIn(...entry)));
+  const byId = new Map(all.map((note) => [note.id, note]));
+  const get = (id) => byId.get(id);
   const withKey = (key) => all.filter((note) => note.key === key);
   const isIn = (note, folderId) => tree.resolve(note.folderId) === tree.resolve(folderId);
 
@@ -43,10 +51,16 @@ export function createNoteDirectory(listings, tree) {
     get,
     titleOf: (id) => get(id)?.title,
 
-    /** What a note may be called in a folder: the title, with a suffix if another note there has it. */
-    freeTitle({ id, title, folderId }) {
-      const inFolder = (key) => withKey(key).filter((note) => isIn(note, folderId));
-      return freeName(title, (key) => ![undefined, id].includes(oldestFirst(inFolder(key))[0]?.id));
+    /** The `searchWords` of each title that a note links to. */
+    linkedWordsOf: ({ links }) => links.map(get).filter(Boolean).map(titleWordsOf),
+
+    /**
+     * What a note may be called in a folder: the title, with a suffix if another note there has it.
+     * @param {Set<string>} [claimedKeys] The `nameKey`s of titles that are on their way there.
+     */
+    freeTitle({ id, title, folderId }, claimedKeys) {
+      const holderOf = (key) => oldestFirst(withKey(key).filter((note) => isIn(note, folderId)))[0];
+      return freeName(title, (key) => claimedKeys?.has(key) || ![undefined, id].includes(holderOf(key)?.id));
     },
 
     /** The note that `[[title]]` means: the one in this folder, or else the latest. */

@@ -10,6 +10,6 @@ export { bodyFields, isBlankNote, LONGEST_TITLE, withCurrentTitles } from './not
 export { passagesOf } from './passages.js';
 export { excerptOf } from './preview.js';
 export { freeName, withDistinctTitles } from './titles.js';
-export { isSnapshotDue, VERSIONS_KEPT } from './version.js';
+export { isSnapshotDue, missedSnapshotAt, VERSIONS_KEPT } from './version.js';
 
 export const recordTypes = [noteType, versionType, folderType];

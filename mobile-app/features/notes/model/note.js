@@ -21,6 +21,11 @@ const shelvesOf = (notes) =>
     tagIds: [...new Set(held.flatMap(({ tagIds }) => tagIds))],
   }));
 
+const spaceForLink = (node) => (node.type === 'wikilink' && node.attrs.id ? { type: 'text', text: ' ' } : node);
+
+/** Without its links: their titles can change, so a search reads those from the directory. */
+const ownTextOf = ({ body, links }) => plainTextOf(links.length > 0 ? mapNodes(body, spaceForLink) : body);
+
 function keepLoser({ id, title, body, updatedAt }) {
   const fields = { noteId: id, reason: 'conflict', title, body, savedAt: updatedAt, words: wordCount(body) };
   return { type: 'noteVersion', fields };
@@ -49,7 +54,7 @@ export const noteType = defineRecordType(
     digests: {
       listing: listingOf,
       preview: (note) => note.preview,
-      words: (note) => searchWords(note.title, plainTextOf(note.body)),
+      words: (note) => searchWords(note.title, ownTextOf(note)),
     },
     incidentalFields: ['folderId', 'tagIds', 'pinned', 'editedAt', 'trashedAt'],
     keepLoser,
@@ -65,7 +70,7 @@ export const bodyFields = (body) => ({
 
 export const isBlankNote = ({ title, body }) => title.trim() === '' && isBlankDoc(body);
 
-/** A link's own title is only what its note was called when the text was last stored. */
+/** A link's own title is only what its note was called when the link was made. */
 export const withCurrentTitles = (body, titleOf) =>
   mapNodes(body, (node) =>
     node.type === 'wikilink'

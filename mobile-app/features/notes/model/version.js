@@ -29,3 +29,12 @@ export const versionType = defineRecordType({
 /** At most one in five minutes. A version dated far ahead, by a phone with a wrong clock, holds none up. */
 export const isSnapshotDue = (versions, at) =>
   versions.every(({ savedAt }) => Math.abs(at - savedAt) >= SNAPSHOT_GAP_MS);
+
+/**
+ * The date for the snapshot that a text missed when it was `editedAt`. If that was too soon after
+ * the `latest` version it takes the next free turn, unless the session that begins `now` needs that.
+ */
+export function missedSnapshotAt(latest, editedAt, now) {
+  const nextTurn = (latest?.savedAt ?? 0) + SNAPSHOT_GAP_MS;
+  return nextTurn + SNAPSHOT_GAP_MS <= now ? Math.max(editedAt, nextTurn) : editedAt;
+}

@@ -2,7 +2,7 @@ import { HUES } from '../../../constants/theme.js';
 import { groupBy, sumBy } from '../../../utils/collections.js';
 import { AppError } from '../../../utils/errors.js';
 import { freeName } from '../model/index.js';
-import { loadDirectory, loadTree } from './notes.js';
+import { loadDirectory, loadTree, trashEach } from './notes.js';
 
 /** The folder tree, with how many notes and which tags each folder holds, those beneath it included. */
 export async function loadFolders(vault) {
@@ -12,6 +12,8 @@ export async function loadFolders(vault) {
     [id, ...tree.within(id).map((folder) => folder.id)].flatMap((each) => shelves.get(each) ?? []);
   return {
     ...tree,
+    /** A new folder takes its parent's colour, or at the top, the next in turn. */
+    colorInside: (id) => tree.get(id)?.color ?? HUES[tree.childrenOf(null).length % HUES.length],
     countIn: (id) => sumBy(shelvesIn(id), ({ count }) => count),
     tagIdsIn: (id) => [...new Set(shelvesIn(id).flatMap(({ tagIds }) => tagIds))],
   };
@@ -47,9 +49,7 @@ export async function deleteFolder(vault, id, now) {
   const isInside = tree.reachOf(id);
   const noteIds = all.filter(({ folderId }) => isInside(folderId)).map((note) => note.id);
   return vault.write(async (transaction) => {
-    for (const note of await transaction.getMany('note', noteIds)) {
-      await transaction.update('note', note.id, { trashedAt: now.getTime() });
-    }
+    await trashEach(transaction, noteIds, now);
     for (const folder of [{ id }, ...tree.within(id)]) await transaction.remove('folder', folder.id);
   });
 }

@@ -1,7 +1,16 @@
 export { deleteFolder, loadFolders, moveFolder, saveFolder } from './folders.js';
 export { findNotes, loadLibrary, sortOrderSetting, warmNoteSearch } from './library.js';
 export { markdownOfNote } from './markdown.js';
-export { createNote, duplicateNote, loadDirectory, loadNote, moveNote, pinNote, settleRestored } from './notes.js';
+export {
+  createNote,
+  duplicateNote,
+  loadDirectory,
+  loadNote,
+  moveNotes,
+  pinNote,
+  restoredFields,
+  trashNotes,
+} from './notes.js';
 export { createNoteSession } from './session.js';
 export {
   discardVersion,

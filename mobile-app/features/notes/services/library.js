@@ -1,4 +1,4 @@
-import { createMatcher, findIds, warmSearch } from '../../../services/search/index.js';
+import { createMatcher, warmSearch } from '../../../services/search/index.js';
 import { defineSetting } from '../../../services/settings/index.js';
 import { sortBy, sumBy } from '../../../utils/collections.js';
 import { foldText } from '../../../utils/foldText.js';
@@ -16,6 +16,15 @@ export const sortOrderSetting = defineSetting('noteOrder', 'edited');
  * @typedef {{ notes: object[], total: number }} NotePage
  */
 
+/** The titles, by id, of the notes that these excerpts link to. Most are among those `opened` already. */
+async function linkedTitles(vault, notes, opened) {
+  const titlesOf = (records) => new Map(records.map(({ id, title }) => [id, title]));
+  const known = titlesOf(opened);
+  const linkedIds = new Set(notes.flatMap(({ preview }) => preview.excerpt.map(({ id }) => id)));
+  const otherIds = [...linkedIds].filter((id) => id && !known.has(id));
+  return otherIds.length > 0 ? titlesOf([...opened, ...(await vault.getMany('note', otherIds))]) : known;
+}
+
 /** Opens only as many buckets as the page needs: the pinned notes, then the months backwards. */
 async function latestNotes(vault, limit) {
   const [tree, summary] = await Promise.all([loadTree(vault), vault.summary('note', 'shelves')]);
@@ -26,9 +35,8 @@ async function latestNotes(vault, limit) {
     total += sumBy(shelves, ({ count }) => count);
   }
   const opened = (await Promise.all(buckets.map((bucket) => vault.list('note', bucket)))).flat();
-  // A note that was renamed after a link to it was stored is the later of the two, so it is among these.
-  const titles = new Map(opened.map(({ id, title }) => [id, title]));
   const notes = arrange(withDistinctTitles(opened, tree), 'edited').slice(0, limit);
+  const titles = await linkedTitles(vault, notes, opened);
   return { total, notes: notes.map((note) => ({ ...note, excerpt: excerptOf(note.preview, (id) => titles.get(id)) })) };
 }
 
@@ -74,11 +82,15 @@ export function warmNoteSearch(vault) {
  */
 export async function findNotes(vault, query, { limit, ...scope }) {
   const matcher = createMatcher(query);
-  const [ids, { directory, isWanted }] = await Promise.all([findIds(vault, 'note', matcher), loadScope(vault, scope)]);
-  const found = new Set(ids);
+  const [digests, { directory, isWanted }] = await Promise.all([
+    vault.digest('note', 'words'),
+    loadScope(vault, scope),
+  ]);
+  const isFound = (note) =>
+    matcher.matchesAcross([digests.get(note.bucket)?.[note.id] ?? '', ...directory.linkedWordsOf(note)]);
   const words = foldText(query).split(/\s+/).filter(Boolean);
   const matches = directory.all
-    .filter((note) => found.has(note.id) && isWanted(note))
+    .filter((note) => isWanted(note) && isFound(note))
     .map(({ id, folded, editedAt }) => ({
       id,
       editedAt,

@@ -1,5 +1,6 @@
 import { LIVE } from '../../../services/vault/index.js';
 import { AppError } from '../../../utils/errors.js';
+import { nameKey } from '../../../utils/names.js';
 import { EMPTY_DOC } from '../../../utils/richText/index.js';
 import { bodyFields, createFolderTree, createNoteDirectory } from '../model/index.js';
 
@@ -11,7 +12,7 @@ export async function loadDirectory(vault) {
   return createNoteDirectory(listings, tree);
 }
 
-/** @param store The vault, or a transaction. */
+/** Throws for a deleted note. @param store The vault, or a transaction. */
 export async function loadNote(store, id) {
   const note = await store.get('note', id);
   if (!note || note.trashedAt) throw new AppError('notes.gone.title');
@@ -32,16 +33,32 @@ export const duplicateNote = async (vault, id, now) => createNote(vault, await l
 
 export const pinNote = (vault, id, pinned) => vault.write((transaction) => transaction.update('note', id, { pinned }));
 
-/** Its `result` is the note, whose title has gained a suffix if the folder already had it. */
-export async function moveNote(vault, id, folderId) {
+/** A title that the folder already has gains a suffix. The `result` lists those new titles. */
+export async function moveNotes(vault, ids, folderId) {
   const directory = await loadDirectory(vault);
   return vault.write(async (transaction) => {
-    const { title } = await loadNote(transaction, id);
-    return transaction.update('note', id, { folderId, title: directory.freeTitle({ id, title, folderId }) });
+    const claimedKeys = new Set();
+    const newTitles = [];
+    for (const note of await transaction.getMany('note', ids)) {
+      const title = directory.freeTitle({ ...note, folderId }, claimedKeys);
+      claimedKeys.add(nameKey(title));
+      if (title !== note.title) newTitles.push(title);
+      await transaction.update('note', note.id, { folderId, title });
+    }
+    return newTitles;
   });
 }
 
-/** A note whose folder was deleted comes back to the top. */
-export async function settleRestored(transaction, { id, folderId }) {
-  await transaction.update('note', id, { folderId: (await loadTree(transaction)).resolve(folderId) });
+export async function trashEach(transaction, ids, now) {
+  for (const { id } of await transaction.getMany('note', ids)) {
+    await transaction.update('note', id, { trashedAt: now.getTime() });
+  }
+}
+
+export const trashNotes = (vault, ids, now) => vault.write((transaction) => trashEach(transaction, ids, now));
+
+/** A deleted note comes back under a free title, and to the top if its folder has gone. */
+export async function restoredFields(vault, note) {
+  const { tree, freeTitle } = await loadDirectory(vault);
+  return { folderId: tree.resolve(note.folderId), title: freeTitle(note) };
 }

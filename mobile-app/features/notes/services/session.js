@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { EMPTY_DOC } from '../../../utils/richText/index.js';
 import { bodyFields, isBlankNote } from '../model/index.js';
 import { loadDirectory } from './notes.js';
-import { snapshot } from './versions.js';
+import { snapshot, snapshotIfMissed } from './versions.js';
 
 const editableOf = ({ title = '', body = EMPTY_DOC, folderId = null, tagIds = [], pinned = false }) => ({
   title,
@@ -48,8 +48,7 @@ export function createNoteSession({ vault, clock }, opened) {
         editedAt: now,
       });
     }
-    // A session that the system killed was never closed. Its snapshot is taken now, before the text changes.
-    if (changes.body && !isWriting) await snapshot(transaction, stored, stored.editedAt);
+    if (changes.body && !isWriting) await snapshotIfMissed(transaction, stored, now);
     const editedAt = changes.body || (changes.title ?? base.title) !== base.title ? now : stored.editedAt;
     const fields = { ...changes, ...(changes.body && bodyFields(changes.body)), editedAt, trashedAt: null };
     return transaction.update('note', id, fields, { base: { ...stored, ...base } });

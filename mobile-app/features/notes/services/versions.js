@@ -4,7 +4,15 @@ import { LIVE } from '../../../services/vault/index.js';
 import { sortBy } from '../../../utils/collections.js';
 import { AppError } from '../../../utils/errors.js';
 import { EMPTY_DOC, isBlankDoc, wordCount } from '../../../utils/richText/index.js';
-import { bodyFields, isSnapshotDue, VERSIONS_KEPT, wordChanges } from '../model/index.js';
+import { TRASH } from '../../trash/model/index.js';
+import {
+  bodyFields,
+  isSnapshotDue,
+  missedSnapshotAt,
+  VERSIONS_KEPT,
+  withCurrentTitles,
+  wordChanges,
+} from '../model/index.js';
 import { loadDirectory, loadNote, newNoteFields } from './notes.js';
 
 const newestFirst = (versions) => sortBy(versions, ({ savedAt }) => -savedAt);
@@ -16,15 +24,7 @@ export const loadVersions = async (store, noteId) => newestFirst(await store.lis
 export async function loadConflicts(vault) {
   const conflicts = await vault.list('noteVersion', LIVE);
   if (conflicts.length === 0) return conflicts;
-  const directory = await loadDirectory(vault);
-  const trashed = new Set(
-    (
-      await vault.getMany(
-        'note',
-        conflicts.map(({ noteId }) => noteId).filter((id) => !directory.get(id)),
-      )
-    ).map(({ id }) => id),
-  );
+  const trashed = new Set((await vault.list('note', TRASH)).map(({ id }) => id));
   return newestFirst(conflicts.filter(({ noteId }) => !trashed.has(noteId)));
 }
 
@@ -34,15 +34,17 @@ async function wholeVersion(store, id) {
   return version;
 }
 
-/** A version, the one `before` it if there is one, and its `note` unless that is deleted. */
+/** A version, the one `before` it if there is one, and its `note` unless that is deleted. Their links read as they do now. */
 export async function loadVersion(vault, id) {
   const version = await wholeVersion(vault, id);
   const earlier = (await loadVersions(vault, version.noteId)).find(({ savedAt }) => savedAt < version.savedAt);
-  const [note, before] = await Promise.all([
+  const [{ titleOf }, note, before] = await Promise.all([
+    loadDirectory(vault),
     vault.get('note', version.noteId),
     earlier && vault.get('noteVersion', earlier.id),
   ]);
-  return { version, before, note: note?.trashedAt ? null : note };
+  const shown = (record) => record && { ...record, body: withCurrentTitles(record.body, titleOf) };
+  return { version: shown(version), before: shown(before), note: note?.trashedAt ? null : shown(note) };
 }
 
 async function addVersion(transaction, { id: noteId, title, body }, reason, savedAt) {
@@ -70,6 +72,12 @@ export async function snapshot(transaction, note, at) {
   if (isSnapshotDue(versions, at) && (await isUnkept(transaction, note.body, versions.slice(0, 1)))) {
     await addVersion(transaction, note, 'edit', at);
   }
+}
+
+/** Before a text changes: its last session may have been killed, or have closed too soon for a snapshot. */
+export async function snapshotIfMissed(transaction, note, now) {
+  const [latest] = await loadVersions(transaction, note.id);
+  await snapshot(transaction, note, missedSnapshotAt(latest, note.editedAt, now));
 }
 
 /** Adds a version, after one for the text that it replaces if none holds that. A losing edit brings its title too. */

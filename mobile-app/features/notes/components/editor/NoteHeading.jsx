@@ -24,11 +24,7 @@ export function NoteHeading({ draft, directory, isNew, onNext }) {
   const freeTitle = directory?.freeTitle(draft);
 
   async function move() {
-    const folderId = await askForFolder({
-      title: t('notes.moveToFolder'),
-      topLabel: t('notes.noFolder'),
-      folderId: draft.folderId,
-    });
+    const folderId = await askForFolder({ folderId: draft.folderId });
     if (folderId !== undefined) draft.set({ folderId });
   }
 

@@ -24,8 +24,9 @@ export function NotePage({ editor, draft, isNew, sought }) {
   const directory = useDirectory();
   const { wikilinks, handlers } = useWikilinks({ editor, draft, directory });
   const drawing = useDrawing(editor);
-  const help = useWritingHelp(editor);
-  const showMenu = useNoteMenu({ editor, draft, help });
+  const titleOf = (id) => directory?.titleOf(id);
+  const help = useWritingHelp(editor, titleOf);
+  const showMenu = useNoteMenu({ editor, draft, help, titleOf });
 
   function insert(command) {
     editor.current.run(command);

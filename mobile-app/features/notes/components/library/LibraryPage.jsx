@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Column, Ghosts, IconButton, Loaded, Page, Row, SearchField } from '../../../../components/index.js';
 import { makeStyles, useDialogs, useLatest, useScreens, useSetting, useVault } from '../../../../hooks/index.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
+import { useSelection } from '../../hooks/useSelection.js';
 import { SORT_ORDERS } from '../../model/index.js';
 import { sortOrderSetting, warmNoteSearch } from '../../services/index.js';
 import { NoteList } from './NoteList.jsx';
+import { SelectionActions } from './SelectionActions.jsx';
 
 /** The notes in a folder, or all of them when `folderId` is null. `action` goes beside "New note". */
 export function LibraryPage({ folderId, title, action }) {
@@ -16,21 +18,27 @@ export function LibraryPage({ folderId, title, action }) {
   const vault = useVault();
   const screens = useScreens();
   const library = useLibrary(folderId);
+  const selection = useSelection();
   const { text, setText, listProps } = library;
   const { folders } = listProps;
   const count = folders?.countIn(folderId);
   const place = folders?.labelOf(folders.get(folderId)?.parentId);
+  const summary = [place, count > 0 && t('notes.count', { count })].filter(Boolean).join(' · ');
   const newNote = useLatest(() => screens.open('NoteEditor', library.newNote));
 
   return (
     <Page
       title={title}
-      subtitle={[place, count > 0 && t('notes.count', { count })].filter(Boolean).join(' · ')}
+      subtitle={selection.ids ? t('notes.selection.count', { count: selection.ids.length }) : summary}
       actions={
-        <>
-          {action}
-          <IconButton icon={SquarePen} label={t('notes.new')} onPress={newNote} />
-        </>
+        selection.ids ? (
+          <SelectionActions ids={selection.ids} onDone={selection.end} />
+        ) : (
+          <>
+            {action}
+            <IconButton icon={SquarePen} label={t('notes.new')} onPress={newNote} />
+          </>
+        )
       }
     >
       {(count > 0 || text !== '') && (
@@ -47,7 +55,19 @@ export function LibraryPage({ folderId, title, action }) {
         </Row>
       )}
       <Loaded query={library.query}>
-        {(page) => (folders ? <NoteList page={page} {...listProps} onNewNote={newNote} /> : <Ghosts />)}
+        {(page) =>
+          folders ? (
+            <NoteList
+              page={page}
+              {...listProps}
+              selectedIds={selection.ids}
+              onSelect={selection.toggle}
+              onNewNote={newNote}
+            />
+          ) : (
+            <Ghosts />
+          )
+        }
       </Loaded>
     </Page>
   );

@@ -1,3 +1,5 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Folder from 'lucide-react-native/icons/folder';
 import Signature from 'lucide-react-native/icons/signature';
 import SquareCode from 'lucide-react-native/icons/square-code';
@@ -12,13 +14,15 @@ import { useMomentWords } from '../../hooks/useMomentWords.js';
 
 const CONTENT_ICONS = { ink: Signature, table: Table, codeBlock: SquareCode };
 
-/** A note in a list. A swipe pins or deletes it, and a long press shows all that its own screen can do to it. */
-export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames, actionsFor }) {
+/**
+ * A note in a list. A swipe pins or deletes it, and a long press shows all that its own screen can do to it.
+ * While notes are being selected it is a checkbox, and at other times `isSelected` is undefined.
+ */
+export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames, actionsFor, isSelected, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const screens = useScreens();
   const { menu } = useDialogs();
-  const { colors } = useLook();
   const when = useMomentWords().brief(shownAt);
   const actions = actionsFor(note);
   const { tasks, ticked, holds } = note.preview;
@@ -26,20 +30,29 @@ export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames
   const snippet = note.snippet ?? { text: note.excerpt, ranges: [] };
   const progress = tasks > 0 && t('notes.progress', { ticked, tasks });
 
+  const isSelecting = isSelected !== undefined;
+  const select = { label: t('notes.selection.begin'), icon: CircleCheck, onPress: () => onSelect(note.id) };
+  const presses = isSelecting
+    ? { role: 'checkbox', 'aria-checked': isSelected, onPress: select.onPress }
+    : {
+        onPress: () => screens.open('NoteEditor', { id: note.id, sought: note.sought }),
+        onLongPress: () => menu({ title, actions: [select, ...Object.values(actions)] }),
+      };
+
   return (
     <SwipeRow
-      leading={{ ...actions.pin, tone: 'brand', onSwipe: actions.pin.onPress }}
-      trailing={{ ...actions.remove, tone: 'danger', onSwipe: actions.remove.onPress }}
+      leading={!isSelecting && { ...actions.pin, tone: 'brand', onSwipe: actions.pin.onPress }}
+      trailing={!isSelecting && { ...actions.remove, tone: 'danger', onSwipe: actions.remove.onPress }}
     >
       <Tappable
         wide
         label={title}
         accessibilityHint={[snippet.text, progress, when, folder?.name].filter(Boolean).join('. ')}
-        onPress={() => screens.open('NoteEditor', { id: note.id, sought: note.sought })}
-        onLongPress={() => menu({ title, actions: Object.values(actions) })}
-        style={styles.card}
+        style={[styles.card, isSelected && styles.selected]}
+        {...presses}
       >
         <Row>
+          {isSelecting && <Glyph icon={isSelected ? CircleCheck : Circle} tone={isSelected ? 'accent' : 'faint'} />}
           <MatchedText
             variant="strong"
             tone={note.title ? 'text' : 'secondary'}
@@ -63,31 +76,40 @@ export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames
             </AppText>
           </Row>
         )}
-        <Row wrap gap="none" style={styles.facts}>
-          <AppText variant="caption" tone="faint" tabular>
-            {when}
-          </AppText>
-          {folder && (
-            <Row gap="xs" style={styles.fact}>
-              <Glyph icon={Folder} size={12} color={colors.hues[folder.color]} filled />
-              <AppText variant="caption" tone="faint" numberOfLines={1}>
-                {folder.name}
-              </AppText>
-            </Row>
-          )}
-          {tagNames !== '' && (
-            <AppText variant="caption" tone="accent" numberOfLines={1}>
-              {tagNames}
-            </AppText>
-          )}
-        </Row>
+        <Facts when={when} folder={folder} tagNames={tagNames} tone={isSelected ? 'secondary' : 'faint'} />
       </Tappable>
     </SwipeRow>
   );
 });
 
-const useStyles = makeStyles(({ space }) => ({
+function Facts({ when, folder, tagNames, tone }) {
+  const styles = useStyles();
+  const { colors } = useLook();
+  return (
+    <Row wrap gap="none" style={styles.facts}>
+      <AppText variant="caption" tone={tone} tabular>
+        {when}
+      </AppText>
+      {folder && (
+        <Row gap="xs" style={styles.fact}>
+          <Glyph icon={Folder} size={12} color={colors.hues[folder.color]} filled />
+          <AppText variant="caption" tone={tone} numberOfLines={1}>
+            {folder.name}
+          </AppText>
+        </Row>
+      )}
+      {tagNames !== '' && (
+        <AppText variant="caption" tone="accent" numberOfLines={1}>
+          {tagNames}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
   card: { gap: 2, paddingHorizontal: space.md, paddingVertical: 12 },
+  selected: { backgroundColor: colors.tint },
   title: { flex: 1 },
   progress: { marginTop: space.xs },
   facts: { columnGap: 12, marginTop: space.xs },

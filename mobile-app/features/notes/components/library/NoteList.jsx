@@ -36,6 +36,8 @@ export const NoteList = memo(function NoteList({
   folderId,
   tagDirectory,
   showMore,
+  selectedIds,
+  onSelect,
   onNewNote,
   ...tagFilter
 }) {
@@ -57,6 +59,8 @@ export const NoteList = memo(function NoteList({
             .map(({ name }) => `#${name}`)
             .join('  ')}
           actionsFor={actionsFor}
+          isSelected={selectedIds?.includes(note.id)}
+          onSelect={onSelect}
         />
       </GroupedRow>
     ) : (
