@@ -89,6 +89,16 @@ test('with location denied, a dropped pin still gives an entry a named place', a
   await expectNothingInTheClear(page, ['The night camp']);
 });
 
+test('a template takes the place and weather of a spot never visited', async ({ page }) => {
+  await openApp(page);
+  await setLocationPermission(page, 'granted');
+  await openTab(page, 'Journal');
+  await tap(page, 'Template');
+  await option(page, 'Travel day').click();
+  await tap(page, 'Use this template');
+  await expect(field(page, 'Entry text')).toContainText('45.52°N 122.68°W · Partly cloudy');
+});
+
 test('a new entry gets the place and weather of here and now, and loses them when backdated', async ({ page }) => {
   await openApp(page, { now: '2027-03-10T20:00' });
   await setLocationPermission(page, 'granted');

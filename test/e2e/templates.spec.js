@@ -33,6 +33,20 @@ test('templates are added to what is written, and each is undone in one step', a
   await expect(entryText(page)).toHaveText('Already here');
 });
 
+test('with no cursor in an entry, a template and an AI question go at its end', async ({ page }) => {
+  await startEntry(page, 'Low tide\nWe walked out to the rock.');
+  await tap(page, 'Back');
+  await tap(page, /^Low tide/);
+  await useTemplate(page, 'Dream');
+  await expect(entryText(page)).toHaveText(/^Low tideWe walked out to the rock.A dream/);
+  await tap(page, 'Back');
+  await tap(page, /^Low tide/);
+  await tap(page, 'Writing companion');
+  await tap(page, 'Ask me more');
+  await tap(page, 'Add to entry');
+  await expect(entryText(page)).toHaveText(/stayed with you most\?$/);
+});
+
 test('a weekday’s default follows the entry’s date, and makes no entry until it is answered', async ({ page }) => {
   await openFromDrawer(page, 'Templates');
   await tap(page, /^Wednesday/);

@@ -25,6 +25,7 @@ export function createMatcher(query) {
   const matchesAcross = (parts) =>
     !isEmpty && terms.every(({ needles }) => parts.some((words) => needles.some((needle) => words.includes(needle))));
   return {
+    query,
     isEmpty,
     /** Tests what `searchWords` gave. */
     matchesWords: (words) => matchesAcross([words]),

@@ -108,7 +108,7 @@ test('the drawer’s search gets a snippet and the way to the entry', async () =
           [5, 9],
         ],
       },
-      open: { screen: 'EntryEditor', params: { id: market.id, sought: 'With' } },
+      open: { screen: 'EntryEditor', params: { id: market.id, sought: 'with theo' } },
     },
   ]);
 });

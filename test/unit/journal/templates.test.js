@@ -10,6 +10,7 @@ import {
   orderTemplates,
   restoreBuiltIns,
   saveTemplate,
+  startEveryDayWith,
   weekdayTemplatesSetting,
 } from '../../../mobile-app/features/templates/services/index.js';
 import { writeSetting } from '../../../mobile-app/services/settings/index.js';
@@ -104,6 +105,8 @@ test('a weekday’s default opens the first entry of that day, until the templat
   expect([await startOf(), await startOf('2027-03-09')]).toEqual(['Gratitude', undefined]);
   await write(vault);
   expect([await startOf(), await startOf('2027-03-03')]).toEqual([undefined, 'Gratitude']);
+  await startEveryDayWith(vault, builtIns[0].id);
+  expect(await startOf('2027-03-09')).toBe('Gratitude');
   await deleteTemplate(vault, t, builtIns[0]);
   expect(await startOf('2027-03-03')).toBeUndefined();
 });

@@ -31,10 +31,10 @@ export function useEntryTemplate({ entry, draft, change }, editor, { startingTem
   );
   const [templater] = useState(() => createTemplater({ draft, getEditor, fill }));
 
-  const apply = useLatest((template) => {
+  const apply = useLatest((template, { hasCursor } = {}) => {
     change({ templateId: template.id });
     // The cursor of a page that has a template is among its questions, which a second must not split.
-    return act(() => templater.insert(template, { atEnd: entry.templateId !== null }));
+    return act(() => templater.insert(template, { atEnd: !hasCursor || entry.templateId !== null }));
   });
   useEffect(() => void act(templater.refill), [act, templater, day, time, place, weather]);
   useEffect(() => void (startingTemplate && apply(startingTemplate)), [apply, startingTemplate]);

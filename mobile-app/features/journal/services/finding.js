@@ -1,5 +1,5 @@
 import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
-import { groupBy, inBatches, sortBy, sumBy } from '../../../utils/collections.js';
+import { groupBy, inBatches, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
 import { plainTextOf } from '../../../utils/richText/index.js';
 import { loadPlaces } from '../../places/services/index.js';
@@ -117,12 +117,9 @@ export function entrySnippet(entry, matcher) {
   return matcher.snippet(runTogether(rest.trim().split(/\s*\n/)));
 }
 
-/** The longest match in an entry's text as it is written there, for the editor to open at. */
-export function soughtIn({ body }, matcher) {
-  const text = plainTextOf(body);
-  const [longest] = sortBy(matcher.ranges(text), ([start, end]) => start - end);
-  return longest && text.slice(...longest);
-}
+/** The search for the editor to open at, unless the entry was found by something other than its text. */
+export const soughtIn = ({ body }, matcher) =>
+  matcher.ranges(plainTextOf(body)).length > 0 ? matcher.query : undefined;
 
 /** For the search in the drawer. */
 export async function searchEntries(vault, query, { limit }) {

@@ -29,7 +29,10 @@ export function useEntryAi(editor) {
       title: t(`journalAi.actions.${kind}`),
       keepLabel: t('journalAi.addToEntry'),
       work: ({ ask }) => ask(INSTRUCTIONS[kind], text),
-      onKeep: (answer) => editor.current.insert(quoted(answer)),
+      onKeep(answer) {
+        editor.current.run('focus', 'end');
+        return editor.current.insert(quoted(answer));
+      },
     });
   }
 

@@ -14,14 +14,19 @@ import { Thumbnail } from './Thumbnail.jsx';
 
 const COLUMNS = 3;
 
-const renderRow = ({ item }) =>
-  item.month ? <MonthHeading month={item.month} count={item.count} /> : <GridRow photos={item.photos} />;
-
 /** Every photo in the journal, or in some `entryIds`, by month. `header` scrolls away above them. */
 export function PhotoGrid({ header, entryIds, blank }) {
   const { t } = useTranslation();
+  const screens = useScreens();
   const query = usePhotos({ entryIds });
   const rows = useMemo(() => gridRowsOf(query.data ?? [], COLUMNS), [query.data]);
+  const open = (mediaId) => screens.open('PhotoViewer', { mediaId, entryIds });
+  const renderRow = ({ item }) =>
+    item.month ? (
+      <MonthHeading month={item.month} count={item.count} />
+    ) : (
+      <GridRow photos={item.photos} onOpen={open} />
+    );
   return (
     <PageList
       data={rows}
@@ -49,28 +54,27 @@ function MonthHeading({ month, count }) {
   );
 }
 
-function GridRow({ photos }) {
+function GridRow({ photos, onOpen }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       {range(COLUMNS).map((column) => (
         <View key={column} style={styles.cell}>
-          {photos[column] && <GridTile photo={photos[column]} />}
+          {photos[column] && <GridTile photo={photos[column]} onOpen={onOpen} />}
         </View>
       ))}
     </View>
   );
 }
 
-function GridTile({ photo: { mediaId, thumbnailId, caption, day, startsDay } }) {
+function GridTile({ photo: { mediaId, thumbnailId, caption, day, startsDay }, onOpen }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const screens = useScreens();
   const label = t('photos.fromDay', { day: useFormats().day(day, 'shortWithYear') });
   return (
     <Tappable
       label={caption ? t('common.labelledValue', { label, value: caption }) : label}
-      onPress={() => screens.open('PhotoViewer', { mediaId })}
+      onPress={() => onOpen(mediaId)}
     >
       <Thumbnail mediaId={thumbnailId} style={styles.tile} />
       {startsDay && (

@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -7,7 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, useDialogs, useScreens, useVault } from '../../../hooks/index.js';
-import { deleteTemplate, duplicateTemplate, orderTemplates } from '../services/index.js';
+import { deleteTemplate, duplicateTemplate, orderTemplates, startEveryDayWith } from '../services/index.js';
 
 /** Gives `openMenu(template)`, for one of `templates`. */
 export function useTemplateMenu(templates) {
@@ -38,6 +39,11 @@ export function useTemplateMenu(templates) {
         },
         { label: t('common.edit'), icon: Pencil, onPress: () => screens.open('TemplateEditor', { id }) },
         { label: t('common.duplicate'), icon: Copy, onPress: duplicate },
+        {
+          label: t('templates.weekdays.every'),
+          icon: CalendarCheck,
+          onPress: () => act(() => startEveryDayWith(vault, id), t('templates.weekdays.everySet', { name })),
+        },
         index > 0 && { label: t('templates.moveUp'), icon: ArrowUp, onPress: () => moveTo(index - 1) },
         index < others.length && { label: t('templates.moveDown'), icon: ArrowDown, onPress: () => moveTo(index + 1) },
         { label: t('common.delete'), icon: Trash, danger: true, onPress: remove },

@@ -6,6 +6,7 @@ export {
   orderTemplates,
   restoreBuiltIns,
   saveTemplate,
+  startEveryDayWith,
   weekdayTemplatesSetting,
 } from './library.js';
 export { loadPlaceholderValues } from './values.js';

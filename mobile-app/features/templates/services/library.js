@@ -1,5 +1,5 @@
 import { defineSetting, readSetting, writeSetting } from '../../../services/settings/index.js';
-import { sortBy, sortByName } from '../../../utils/collections.js';
+import { range, sortBy, sortByName } from '../../../utils/collections.js';
 import { weekdayOf } from '../../../utils/dates/index.js';
 import { builtInTemplates } from '../model/index.js';
 
@@ -21,6 +21,11 @@ export async function loadDefaultTemplate(vault, t, day) {
   const id = (await readSetting(vault, weekdayTemplatesSetting))[weekdayOf(day)];
   return (id && (await loadTemplates(vault, t)).find((template) => template.id === id)) ?? null;
 }
+
+export const startEveryDayWith = (vault, id) =>
+  vault.write((transaction) =>
+    writeSetting(transaction, weekdayTemplatesSetting, Object.fromEntries(range(7).map((weekday) => [weekday, id]))),
+  );
 
 export const saveTemplate = (vault, { id, name, icon, body }) =>
   vault.write((transaction) => transaction.save('template', { id, name, icon, body, hidden: false }));

@@ -32,7 +32,7 @@ export function EntryEditor({ opened, sought }) {
   const photoAdder = usePhotoAdder(seedOf(entry));
   const memoRecorder = useMemoRecorder(seedOf(entry));
   const companion = useEntryAi(editor);
-  const [isPicking, setIsPicking] = useState(false);
+  const [picking, setPicking] = useState(null);
 
   const tools = [
     { key: 'photos', icon: ImagePlus, label: t('journal.editor.addPhotos'), onPress: photoAdder.add },
@@ -41,7 +41,7 @@ export function EntryEditor({ opened, sought }) {
       key: 'template',
       icon: LayoutTemplate,
       label: t('journal.editor.useTemplate'),
-      onPress: () => setIsPicking(true),
+      onPress: () => setPicking({ hasCursor: editor.current.isFocused() }),
     },
     { key: 'companion', icon: Sparkles, label: t('journalAi.title'), onPress: companion.openMenu },
   ];
@@ -65,10 +65,10 @@ export function EntryEditor({ opened, sought }) {
         }
       />
       <TemplateSheet
-        open={isPicking}
-        onClose={() => setIsPicking(false)}
+        open={picking !== null}
+        onClose={() => setPicking(null)}
         facts={template.facts}
-        onPick={template.apply}
+        onPick={(chosen) => template.apply(chosen, picking)}
       />
       <AiReviewSheet ai={companion.ai} />
     </EntryPage>
