@@ -9,7 +9,13 @@ import {
   tap,
   test,
 } from './support/index.js';
-import { expectSafeToSpend, expectScreen, goBackTo, startWithAnAccount } from './support/spending.js';
+import {
+  expectSafeToSpend,
+  expectScreen,
+  goBackTo,
+  startWithAnAccount,
+  startWithTheSample,
+} from './support/spending.js';
 
 const COFFEE = 'You spent $4.75 at FERNWOOD ROASTERY.';
 
@@ -66,6 +72,13 @@ test('payments from the chosen apps wait in Review, and count once accepted', as
   await tap(page, 'Done');
   await expectSafeToSpend(page, '$97.50');
   await expectNothingInTheClear(page, ['Fernwood Roastery', 'FERNWOOD ROASTERY', 'Holloway Appliance']);
+});
+
+test('editing a detected payment keeps the category that Review suggested', async ({ page }) => {
+  await startWithTheSample(page);
+  await tap(page, /payments to review/);
+  await tap(page.getByRole('group', { name: 'Fernwood Coffee' }), 'Edit');
+  await expect(button(page, /^Category.*Coffee/)).toBeVisible();
 });
 
 test('detection stays off when access is refused, and an iPhone says that it has none', async ({ page }) => {

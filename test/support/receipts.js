@@ -19,9 +19,8 @@ export const sampleReceipts = readFileSync(new URL('../fixtures/spending/receipt
   .slice(1)
   .map((block) => {
     const [heading, ...rows] = block.trim().split('\n');
-    const [shows, locale, total, date, merchant] = heading.split(' / ');
+    const [locale, total, date, merchant] = heading.split(' / ');
     return {
-      shows,
       locale,
       text: rows.join('\n'),
       expected: { totalMinor: Number(total.replace('.', '')), date, merchant },

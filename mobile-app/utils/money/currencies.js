@@ -54,8 +54,11 @@ export function currenciesSigned(sign) {
 /** The "AU" of "en-AU". */
 export const regionOf = (localeTag) => /[-_]([A-Z]{2})\b/.exec(localeTag)?.[1] ?? null;
 
-/** What a sign means to someone in that locale: "$" is AUD in Australia. A code starts with its country's. */
-export function currencyForSign(sign, localeTag) {
+/** A country's own currency, whose code starts with the country's. One that shares a currency has none. */
+export const nationalCurrency = (localeTag) => CURRENCIES.find((code) => code.startsWith(regionOf(localeTag)));
+
+/** What a sign means to someone with that home `currency`, or else in that `locale`: "$" is AUD in Australia. */
+export function currencyForSign(sign, { currency, locale }) {
   const candidates = currenciesSigned(sign);
-  return candidates.find((code) => code.startsWith(regionOf(localeTag))) ?? candidates[0] ?? null;
+  return [currency, nationalCurrency(locale)].find((code) => candidates.includes(code)) ?? candidates[0] ?? null;
 }

@@ -1,4 +1,4 @@
-import { detectionSetting } from '../../../mobile-app/features/spending/model/index.js';
+import { detectionSetting, homeCurrencySetting } from '../../../mobile-app/features/spending/model/index.js';
 import {
   acceptDetected,
   chooseSourceApp,
@@ -52,6 +52,13 @@ describe('with detection on', () => {
       await deliver({ appId: 'example.chat' }, { text: 'Enter 604118 to confirm your $249.00 purchase.' }),
     ).toEqual([0, 1]);
     expect((await books.vault.buckets('transaction')).size).toBe(0);
+  });
+
+  it('reads "$" as the home dollar on a phone that is set to American English', async () => {
+    const chequing = await books.open({ name: 'Chequing', currency: 'CAD' });
+    await writeSetting(books.vault, homeCurrencySetting, 'CAD');
+    await deliver({});
+    expect(await waiting()).toMatchObject([{ detected: { currency: 'CAD' }, suggestion: { accountId: chequing.id } }]);
   });
 
   it('keeps a payment without its text, and counts it only once it is accepted', async () => {

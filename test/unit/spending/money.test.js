@@ -114,8 +114,9 @@ it('writes each currency with its own decimals', () => {
   expect(CURRENCIES.filter((currency) => !createMoneyFormats({ currency, locale: 'en' }).symbol())).toEqual([]);
 });
 
-it('takes a shared sign for the local currency', () => {
-  expect(['en-AU', 'es-MX', 'en-GB', 'en'].map((locale) => currencyForSign('$', locale))).toEqual([
+it('takes a shared sign for the home currency, or else the local one', () => {
+  expect(['$', '£'].map((sign) => currencyForSign(sign, { currency: 'CAD', locale: 'en-US' }))).toEqual(['CAD', 'GBP']);
+  expect(['en-AU', 'es-MX', 'en-GB', 'en'].map((locale) => currencyForSign('$', { locale }))).toEqual([
     'AUD',
     'MXN',
     'USD',

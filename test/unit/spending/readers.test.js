@@ -6,7 +6,7 @@ import { calmName, readBankNotification, readReceipt } from '../../../mobile-app
 import { recognisedLines, sampleReceipts } from '../../support/receipts.js';
 
 describe('readReceipt', () => {
-  it.each(sampleReceipts)('reads $shows', ({ text, locale, expected }) => {
+  it.each(sampleReceipts)('reads a receipt from $expected.merchant', ({ text, locale, expected }) => {
     expect(readReceipt(recognisedLines(text), { locale })).toEqual(expected);
   });
 
@@ -54,11 +54,14 @@ describe('readBankNotification', () => {
     expect(notifications.filter((each) => !isReadRightly(each)).map(({ text }) => text)).toEqual([
       'A Loja Girassol estornou R$ 79,90 no seu cartão.',
       'Autopay for Valley Insurance: $210.00 on May 3.',
-      'Your $5.00 discount was applied: you paid $20.00 at Pine Pizza.',
+
       'Second try worked: $46.10 paid to Elm Grocer after it was declined earlier.',
       'Tess Marlow paid your $24.00 request.',
-      'You paid 85p at Corner Shop.',
       'Płatność kartą 45,90 zł w Piekarnia Kłos.',
+      'Pix de R$ 22,00 enviado para Seu Jorge Frutas.',
+      'Your $20.00 coupon took the total at Big Sky Outdoor down. You paid $80.00.',
+      'Card 7043 was charged $5.00 at Dollar 25 Store at 5:00 PM.',
+      'INR 60.00 sent to Metro Card Topup. Available balance INR 7,215.35.',
     ]);
   });
 

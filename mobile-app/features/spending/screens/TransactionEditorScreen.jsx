@@ -25,10 +25,10 @@ async function loadStart(vault, { id, draft = {} }) {
   const stored = id && (await vault.get('transaction', id));
   if (id && !stored) throw new AppError('spending.editor.gone');
   const bill = stored?.billId ? await vault.get('bill', stored.billId) : null;
-  return { start: stored || draft, bill };
+  return { start: stored || draft, draft, bill };
 }
 
-/** Params: the `id` of a transaction, or a `draft` of some fields for a new one. */
+/** Params: the `id` of a stored transaction, if any, and a `draft` of fields to fill in. */
 export function TransactionEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
 
@@ -43,14 +43,14 @@ export function TransactionEditorScreen({ route: { params = {} } }) {
   );
 }
 
-function TransactionEditor({ start, bill, catalogue }) {
+function TransactionEditor({ start, draft, bill, catalogue }) {
   const { t } = useTranslation();
   const vault = useVault();
   const today = useToday();
   const { clock, locale } = useDevice();
   const form = useCheckedForm(
     transactionForm(locale.tag, catalogue),
-    transactionValues(start, { catalogue, locale: locale.tag, today }),
+    transactionValues({ ...start, ...draft }, { catalogue, locale: locale.tag, today }),
   );
   const values = useWatch({ control: form.control });
   const { currency } = catalogue.account(values.accountId);

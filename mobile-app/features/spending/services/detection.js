@@ -40,9 +40,10 @@ export async function collectNotifications(vault, { bankNotifications, locale })
   if (waiting.length === 0) return;
   await vault.write(async (write) => {
     const apps = (await readSetting(write, detectionSetting)) ? await readSetting(write, sourceAppsSetting) : [];
+    const { currency } = await loadCatalogue(write);
     for (const notification of waiting) {
       const app = apps.find(({ id }) => id === notification.appId);
-      const payment = app && readBankNotification(notification, { locale: locale.tag });
+      const payment = app && readBankNotification(notification, { locale: locale.tag, currency });
       if (payment) await fileForReview(write, payment, deliveryOf(notification, app));
     }
   });

@@ -25,7 +25,7 @@ export function ReviewCard({ item, catalogue }) {
   const [settles, setSettles] = useState(true);
   const nameOf = ({ merchant, kind }) => merchant || t(`spending.kinds.${kind}`);
 
-  const edit = () => screens.open('TransactionEditor', { id: detected.id });
+  const edit = () => screens.open('TransactionEditor', { id: detected.id, draft: suggestion });
   // With no account in its currency, only the person knows what it came to.
   const accept = suggestion.accountId
     ? () => act(() => acceptDetected(vault, { ...item, due: settles && due }), t('spending.editor.saved'))

@@ -1,8 +1,8 @@
 import { sortBy } from '../../../../utils/collections.js';
 import { CURRENCIES, CURRENCY_SIGNS, currencyForSign, exponentOf, parseAmount } from '../../../../utils/money/index.js';
-import { lazyPattern, wordsFor } from './vocabulary.js';
+import { lazyPattern, says, startsWithWord, wordsFor } from './vocabulary.js';
 
-const FIGURE = /\d{1,3}(?: \d{3})+(?:[.,]\d{1,3})?(?!\d)|\d(?:[\d.,']*\d)?/g;
+const FIGURE = /\d{1,3}(?: \d{3})+(?:[.,]\d{1,3})?(?!\d)|\d(?:[\d.,']*\d)?(?:[.,]-+(?!\d))?/g;
 
 // Codes count only in capitals, or "all", "try" and "top" would be money.
 function anySign() {
@@ -13,31 +13,39 @@ function anySign() {
 }
 
 const signBefore = lazyPattern(() => `([+-]?)(?<![A-Za-zà-ÿ])(${anySign()})\\.? ?([+-]?)$`, '');
-const signAfter = lazyPattern(() => `^(?:[.,]-)? ?(${anySign()})(?![A-Za-zà-ÿ])`, '');
+const signAfter = lazyPattern(() => `^ ?(${anySign()})(?![A-Za-zà-ÿ])`, '');
 const asideBefore = lazyPattern(() => `${wordsFor('asideBefore')}(?:[ :.=-]|${wordsFor('filler')}|[x*]*\\d{4})*$`);
+const atBefore = lazyPattern(() => `^ (?:${wordsFor('spent', 'paying')} )?${wordsFor('at')} `);
 const asideAfter = lazyPattern(() => `^(?: |${wordsFor('filler')})*${wordsFor('asideAfter')}(?!:)`);
 
 /**
  * Every sum of money in a sentence. `isAside` marks a balance, a limit or a reward.
  * @returns {{ minor: number, currency: string, sign: string, start: number, end: number, isAside: boolean }[]}
  */
-export function findAmounts(sentence, locale) {
+export function findAmounts(sentence, home) {
   const amounts = [];
   for (const { 0: figure, index } of sentence.matchAll(FIGURE)) {
     const from = amounts.at(-1)?.end ?? 0;
     const marked = markedAround(sentence.slice(from, index), figure, sentence.slice(index + figure.length));
-    const currency = marked && currencyForSign(marked.symbol, locale);
-    const minor = currency && readFigure(figure, { currency, locale });
+    const currency = marked && currencyForSign(marked.symbol, home);
+    const minor = currency && readFigure(figure, { ...home, currency });
     if (!minor) continue;
 
     const [start, end] = [index - marked.before, index + figure.length + marked.after];
     const after = asideAfter().exec(sentence.slice(end))?.[0];
     // In "$9 at Balance Yoga" the capital shows that it is a name.
+    const label = after && after === after.toLowerCase() ? after : '';
     const isAside =
-      asideBefore().test(sentence.slice(from, start)) || (Boolean(after) && after === after.toLowerCase());
+      Boolean(label) || (asideBefore().test(sentence.slice(from, start)) && !isPaidAt(sentence.slice(end)));
     amounts.push({ minor, currency, sign: marked.sign, start, end, isAside });
   }
   return amounts;
+}
+
+/** "Over your limit: $318 at Timberline" is a payment, whatever comes before it. */
+function isPaidAt(rest) {
+  const name = rest.replace(atBefore(), '').split(' ', 2).join(' ');
+  return /^\p{Lu}/u.test(name) && !startsWithWord('own', name) && !says('bank', name);
 }
 
 /** The currency symbol and the plus or minus beside a figure, with the room that they take. */

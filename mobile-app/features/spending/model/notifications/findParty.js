@@ -1,22 +1,24 @@
+import { AMOUNT_MARK } from './sentences.js';
 import { findWords, isWord, says, startsWithWord } from './vocabulary.js';
-
-/** Stands in a sentence where an amount was, so that no name runs into one. */
-export const AMOUNT_MARK = '¤';
 
 // Punctuation, an amount or an emoji.
 const NAME_BREAK = /[,;:?()|•·¤、。【】]|\s-\s|[\u2190-\u2bff\ud83c-\ud83e]/;
-const TIME_DATE_OR_CARD = /^(\d+ ?([ap]m|h\d*|uhr)\b|\d+-?[a-z]{3}-?\d|[x*]+\d|[\d./-]{4})/i;
+const TIME_DATE_OR_CARD = /^(\d+ ?([ap]m|h\d*|uhr|x)\b|\d+-?[a-z]{3}-?\d|[x*]+\d|[\d./-]{4})/i;
 
-const JAPANESE_CLAUSE_END = /[、()「【】|]|として|¤[をがの]?|(?<=カード|デビット|ペイ|残高|決済)で|(?<=口座)から/;
+// Banks write "Co., Ltd." as "カ)".
+const JAPANESE_CLAUSE_END =
+  /[、(「【】|]|(?<!カ)\)|として|¤[をがの]?|(?<=カード|デビット|ペイ|残高|決済)で|(?<=口座)から/;
 const JAPANESE_NAME =
-  /^[\sに]*(.+?)」?(?:さん|様)?(?:にて|から|より|で|に|へ)(?:の|お?支払|ご?利用|送|返金|入金|振|受け|決済|\s*$)/;
+  /^[\sに]*(.+?)」?(?:さん|様)?(?:(?:にて|から|より|で|に|へ)(?:の|お?支払|ご?利用|送|返金|入金|振|受け|決済|カード|\s*$)|のご?(?:利用)?[料代]金)/;
 // The same particles follow a card, an account or a time.
 const JAPANESE_MEANS =
-  /^(.*(カード|デビット|口座|残高|振替|決済|払い|ペイ|Pay|預金|アプリ)|iD|QUICPay|[\d\s/:年月日時分]*)$/;
+  /^(.*(カード|デビット|口座|残高|振替|決済|払い|ペイ|Pay|預金|アプリ)|iD|QUICPay|海外|国内|ネット|オンライン|[\d\s/:年月日時分]*)$/;
 const JAPANESE_GRAMMAR = /^[をがのでに分]|[はがをのにで]$|です|ま[すし]/;
 
 const looksProper = (word) => /^[\p{Lu}\p{Lo}\d&*#+]|\p{Ll}['.@]?\p{Lu}|\w[.@]\w/u.test(word);
 const withoutFullStop = (name) => name.trim().replace(/[.!\s]+$/, '');
+
+const withoutEnding = (name) => name.replace(/ (\S+)$/, (end, word) => (isWord('ending', word) ? '' : end));
 
 /** The name at the start of some text: its capitalised words, and the small ones between them. */
 function leadingName(text) {
@@ -76,10 +78,16 @@ const namesBesideAmount = ([sentence]) =>
     // A sentence's first word has a capital whatever it is.
     .replace(/^[\p{Lu}][\p{Ll}']* (?=¤)/u, '')
     .split(NAME_BREAK)
-    .map(withoutFullStop)
+    .map((part) => withoutEnding(withoutFullStop(part)))
     .filter(
       (part) => part.length > 2 && part === leadingName(part) && !JAPANESE_GRAMMAR.test(part) && isPlainName(part),
     );
+
+/** Card terminals give their names in capitals, which is enough where no preposition leads to one. */
+const isTerminalName = (text) =>
+  /^\p{Lu}[\p{Lu} &'*.-]{4,}$/u.test(text) &&
+  isPlainName(text) &&
+  !['bank', 'failed', 'done'].some((kind) => says(kind, text));
 
 /** Whether some words could be a name alone, with nothing of a bank's wording in them. */
 export const isPlainName = (text) =>
@@ -90,15 +98,20 @@ export const isPlainName = (text) =>
 /** Who was paid, or who paid, or null. The surest wording is tried first. */
 export function findParty(sentences, isIncoming) {
   const prepositions = isIncoming ? ['from', 'at', 'by'] : ['at', 'to', 'by', 'from'];
+  const actors = subjects(sentences);
   const names = [
     ...labelledNames(sentences),
-    ...namesAfter(prepositions[0], sentences),
-    ...(isIncoming ? subjects(sentences) : []),
+    // The "de" of "Sanne de Wit" is no preposition.
+    ...namesAfter(prepositions[0], sentences).map(
+      (name) => actors.find((actor) => name && actor.endsWith(name)) ?? name,
+    ),
+    ...(isIncoming ? actors : []),
     ...namesAfter(prepositions[1], sentences),
-    ...subjects(sentences),
+    ...actors,
     ...prepositions.slice(2).flatMap((kind) => namesAfter(kind, sentences)),
     ...namesBeforeParticles(sentences),
     ...namesBesideAmount(sentences),
+    ...[...sentences, ...namesAfter('paying', sentences.slice(0, 1))].filter(isTerminalName),
   ];
   return names.find(isOtherParty) ?? null;
 }

@@ -1,12 +1,21 @@
+import { AMOUNT_MARK, clausesOf, NAME_MARK } from './sentences.js';
 import { lazyPattern, says, wordsFor } from './vocabulary.js';
 
 const CODE_FIGURE = /(?<![\w*•.,/#-])(\d{4,8}|\d{3}[ -]\d{3})(?![.,/-]?\d)/;
-const SIX_DIGITS = /(?<![\w*•.,/#-])\d{6}(?![.,/-]?\d)/;
-const TALK = ['negation', 'ahead', 'asking', 'recap', 'offer'];
-// As in "£3.20 with Visa ending 1234".
-const WORDS_IN_A_TERSE_NOTE = 6;
+const SIX_DIGITS = /(?<![\w*•.,/#-])\d{3} ?\d{3}(?![.,/-]?\d)/;
+
+const AFTERTHOUGHT = /(¤.*….*?), .*/;
+
+const PAST = ['spent', 'received', 'refunded', 'done'];
+const TALK = ['negation', 'ahead', 'arranged', 'asking', 'recap', 'offer'];
+const ROUTINE = [
+  ...PAST,
+  ...['paying', 'wages', 'asideBefore', 'asideAfter', 'numbered', 'label', 'own', 'bank'],
+  ...['plain', 'filler', 'at', 'to', 'from', 'by', 'did', 'joiner', 'article', 'ending'],
+];
 
 const namedNumber = lazyPattern(() => `${wordsFor('numbered')}[ .:#]*\\d+`, 'gi');
+const routineWords = lazyPattern(() => wordsFor(...ROUTINE), 'gi');
 
 const saysAny = (kinds, text) => kinds.some((kind) => says(kind, text));
 
@@ -18,16 +27,36 @@ const saysAny = (kinds, text) => kinds.some((kind) => says(kind, text));
 export function movesNoMoney({ sentences, heading, isNamed }) {
   const [main] = sentences;
   const whole = sentences.join('\n');
-  const isPast = saysAny(['spent', 'received', 'refunded', 'done'], main);
-  if (says('failed', whole) || saysAny(TALK, main) || holdsCode(sentences, isPast)) return true;
+  const isPast = saysAny(PAST, main);
+  if (says('failed', whole) || says('recap', heading) || holdsCode(sentences, isPast)) return true;
+  if (reportsPayment(main)) return false;
+  if (saysAny(TALK, main)) return true;
+  if (isPast && isNamed) return false;
 
-  // With nothing in the past tense, the rest of it has a say too.
-  if (!isPast && (saysAny(TALK, heading) || says('asking', whole))) return true;
+  // With nothing in the past tense, or no one named, the rest of it has a say too.
+  if (!isPast && (saysAny(TALK, isNamed ? heading : whole) || says('asking', whole))) return true;
+  const strange = strangeWords(main.replace(AFTERTHOUGHT, '$1'));
+  if (isNamed) return strange.length > 1;
 
-  // Advertisements and notices name no one, and they exclaim or go on at length.
-  const isWordy = !isPast && main.split(' ').length > WORDS_IN_A_TERSE_NOTE;
-  return !isNamed && (isWordy || main.includes('!') || says('offer', whole));
+  // A wallet's title is the shop, and a word with a capital may be a name that was not found.
+  const isAdvert = main.includes('!') || sentences.some((each) => each !== heading && says('offer', each));
+  const doubts = isPast ? strange.filter((word) => word === word.toLowerCase()) : strange;
+  return isAdvert || doubts.length > (says('spent', main) ? 1 : 0);
 }
+
+/** Whether one clause says that an amount was paid and to whom, which makes the others chatter. */
+function reportsPayment(sentence) {
+  const clauses = clausesOf(sentence);
+  const index = clauses.findIndex((each) => each.includes(AMOUNT_MARK) && each.includes(NAME_MARK));
+  const isOtherTime = saysAny(['ahead', 'recap'], clauses.slice(0, index).join());
+  return index >= 0 && saysAny(PAST, clauses[index]) && !saysAny(TALK, clauses[index]) && !isOtherTime;
+}
+
+/**
+ * Payments are reported in a few stock words, while offers and notices can say anything. So words
+ * that no table knows count against a sentence.
+ */
+const strangeWords = (sentence) => sentence.replace(routineWords(), ' ').match(/\p{L}\p{Ll}{2,}/gu) ?? [];
 
 function holdsCode(sentences, isPast) {
   const bare = sentences.map((sentence) => sentence.replace(namedNumber(), ''));

@@ -1,60 +1,37 @@
-import { plainFigures } from '../../../../utils/money/index.js';
-import { findAmounts } from './findAmounts.js';
-import { AMOUNT_MARK, findParty, isPlainName } from './findParty.js';
+import { findParty, isPlainName } from './findParty.js';
 import { movesNoMoney } from './movesNoMoney.js';
-import { findWords, isWord, says } from './vocabulary.js';
-
-const LONGEST_TEXT = 1000;
-// A full stop ends no sentence after an initial, an abbreviation or a German date ("am 04.03.").
-const SENTENCE_END =
-  /\n|。|(?<=[.!?])(?<!\b(?:[A-Z]|R[sS]|Fr|St|Mr?s?|Dr|Sra?|[Nn]o|Avl|[Bb]al|[av]o?m [\d.]+)\.) (?![a-z]+ )/;
-const MOMENT = /\d\d?:\d\d(:\d\d)?( ?[ap]m\b)?|(\d+年)?\d+月\d+日/gi;
+import { AMOUNT_MARK, NAME_MARK, readSentences, readTitle } from './sentences.js';
+import { findWords, isWord, says, startsWithWord } from './vocabulary.js';
 
 /**
  * Reads a payment from a bank's notification. Codes, declines, offers, reminders, requests and
  * bare balances give null.
- * @param {{ locale: string }} context Settles which dollar "$" is.
+ * @param {{ locale: string, currency?: string }} home Settles which dollar "$" is.
  * @returns {{ kind: 'spend' | 'income' | 'refund', amountMinor: number, currency: string, merchant: string | null } | null}
  */
-export function readBankNotification({ title, text }, { locale }) {
-  const heading = readSentence(plainText(title).replace(/\s+/g, ' '), locale);
-  const all = [
-    ...plainText(text)
-      .split(SENTENCE_END)
-      .map((sentence) => readSentence(sentence, locale)),
-    heading,
-  ];
+export function readBankNotification({ title, text }, home) {
+  const heading = readTitle(title, home);
+  const all = [...readSentences(text, home), heading];
   const priced = all.filter(({ amount }) => amount);
-  const main = priced.find(({ words }) => kindOf(words) || says('at', words)) ?? priced[0];
+  const main = priced.find(({ words }) => kindOf(words) || says('at', words) || says('to', words)) ?? priced[0];
   if (!main) return null;
 
   const { minor, currency, sign } = main.amount;
-  const sentences = [main, ...all.filter((other) => other !== main && !says('advice', other.words))].map(
-    ({ words }) => words,
+  const others = all.filter((other) => other !== main && !says('advice', other.words));
+  const sentences = [main, ...others].map(({ words }) => words);
+  // Wallets put the shop's name in the title, where "de" or "at" leads to no other name.
+  const shop = isPlainName(heading.words) && !says('bank', heading.words) ? heading.words : null;
+  const party = findParty(
+    sentences.filter((words) => words !== shop),
+    (kindIn(sentences, sign) ?? 'spend') !== 'spend',
   );
-  const party = findParty(sentences, (kindIn(sentences, sign) ?? 'spend') !== 'spend');
-  // A shop may well be called Zip Code Pizza or Due South.
-  const unnamed = (words) => (party ? words.replaceAll(party, '…') : words);
-  if (movesNoMoney({ sentences: sentences.map(unnamed), heading: unnamed(heading.words), isNamed: Boolean(party) }))
-    return null;
+  const unnamed = (words) => (party ? words.replaceAll(party, NAME_MARK) : words);
+  const wording = sentences.map(unnamed);
+  if (movesNoMoney({ sentences: wording, heading: unnamed(heading.words), isNamed: Boolean(party) })) return null;
 
-  const kind = kindIn(sentences.map(unnamed), sign) ?? kindWithoutVerb(main.words, party);
+  const kind = kindIn(wording, sign) ?? kindWithoutVerb(wording);
   if (!kind) return null;
-  // Wallets put the shop's name in the title.
-  const merchant = party ?? (isPlainName(heading.words) && !says('bank', heading.words) ? heading.words : null);
-  return { kind, amountMinor: kind === 'spend' ? -minor : minor, currency, merchant };
-}
-
-const plainText = (text) => plainFigures((text ?? '').slice(0, LONGEST_TEXT)).replace(/[^\S\n]+/g, ' ');
-
-/** A sentence's words, with a mark in place of each amount, and its first amount that could be a payment. */
-function readSentence(sentence, locale) {
-  const amounts = findAmounts(sentence, locale);
-  const marked = amounts.reduceRight(
-    (rest, { start, end }) => rest.slice(0, start) + AMOUNT_MARK + rest.slice(end),
-    sentence,
-  );
-  return { words: marked.replace(MOMENT, '|').trim(), amount: amounts.find(({ isAside }) => !isAside) };
+  return { kind, amountMinor: kind === 'spend' ? -minor : minor, currency, merchant: party ?? shop };
 }
 
 function kindOf(words) {
@@ -66,16 +43,21 @@ function kindOf(words) {
 }
 
 function kindIn(sentences, sign) {
-  const worded = kindOf(sentences.join('\n'));
+  // After "You spent…" only the title, which comes last, can turn it round: not a word on refunds or payday.
+  const heard = says('spent', sentences[0]) ? [sentences[0], sentences.at(-1)] : sentences;
+  const worded = kindOf(heard.join('\n'));
   if (!sign || worded === 'refund') return worded;
   return sign === '+' ? 'income' : 'spend';
 }
 
-/** "£7 to Corner Larder" and "Corner Larder: £7" were paid, and "£7 from Sam" was received. */
-function kindWithoutVerb(words, party) {
-  const [amountAt, partyAt] = [words.indexOf(AMOUNT_MARK), words.indexOf(party)];
-  if (!party || partyAt < 0) return null;
-  const between = partyAt > amountAt ? words.slice(amountAt, partyAt) : words.slice(partyAt + party.length, amountAt);
+/** "£7 to Corner Larder" and "Merchant: Corner Larder" were paid, and "£7 from Sam" was received. */
+function kindWithoutVerb([main, ...others]) {
+  const [amountAt, partyAt] = [main.indexOf(AMOUNT_MARK), main.indexOf(NAME_MARK)];
+  if (partyAt < 0) {
+    const naming = others.find((words) => words.includes(NAME_MARK)) ?? '';
+    return ['label', 'at', 'to'].some((kind) => startsWithWord(kind, naming)) ? 'spend' : null;
+  }
+  const between = main.slice(Math.min(amountAt, partyAt), Math.max(amountAt, partyAt));
   const link = between.match(/[\p{L}@]+/gu)?.at(-1);
   if (!link || isWord('at', link) || isWord('to', link)) return 'spend';
   return isWord('from', link) ? 'income' : null;

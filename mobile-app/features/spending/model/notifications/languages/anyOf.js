@@ -1,2 +1,2 @@
-/** Turns a list of patterns, set apart by commas, into the source of one that matches any of them. */
-export const anyOf = ({ raw: [list] }) => list.split(/,\s+/).join('|');
+/** Turns a list of patterns, set apart by commas, into its alternatives. */
+export const anyOf = ({ raw: [list] }) => list.split(/,\s+/);
