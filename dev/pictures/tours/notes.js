@@ -13,7 +13,7 @@ async function library(page, scene) {
   await tap(page, 'Select');
   await scene('selecting');
   await tap(page, 'Move to folder');
-  await button(page, 'New folder').waitFor();
+  await button(sheet(page), 'New folder').waitFor();
   await scene('move');
   await tap(page, 'Close');
   await tap(page, 'Stop selecting');
@@ -88,6 +88,7 @@ async function blocks(page, scene) {
 
 async function conflict(page, scene) {
   await editInTwoPlaces(page);
+  await button(page, 'Review').scrollIntoViewIfNeeded();
   await scene('conflict-notice');
   await tap(page, 'Review');
   await button(page, 'Discard').waitFor();

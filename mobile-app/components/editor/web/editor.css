@@ -106,6 +106,7 @@ body {
 }
 
 .rich-text .wikilink {
+  padding-inline: 0.18em;
   cursor: pointer;
 }
 

@@ -16,7 +16,11 @@ export function useNoteDraft(opened, editor) {
   const isUnderSheet = useIsAnySheetOpen();
   const { clock } = useDevice();
   const [session] = useState(() => createNoteSession({ vault, clock }, opened));
-  const [shown, setShown] = useState(() => ({ ...session.draft(), generation: 0, isDeleted: false }));
+  const [shown, setShown] = useState(() => ({
+    ...session.draft(),
+    generation: 0,
+    isDeleted: Boolean(opened.trashedAt),
+  }));
 
   const { touch, flush, status } = useAutosave(session.save, {
     collect: () => editor.current?.flush(),

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, useDevice, useDialogs, useScreens, useVault } from '../../../hooks/index.js';
-import { LinkSuggestions, SUGGESTIONS } from '../components/editor/LinkSuggestions.jsx';
+import { LinkSuggestions } from '../components/editor/LinkSuggestions.jsx';
 import { createNote, loadDirectory } from '../services/index.js';
 
 /** The editor's `wikilinks` prop, and the `handlers` of its events about them. */
@@ -54,7 +54,7 @@ export function useWikilinks({ editor, draft, directory }) {
   const handlers = {
     wikilinkTyped: ({ title }) => bind(title),
     wikilinkEntered: ({ query }) =>
-      choose(directory?.suggest(query, { exceptId: draft.id, limit: SUGGESTIONS })[0] ?? { title: query }),
+      choose(directory?.suggest(query, { exceptId: draft.id, limit: 1 })[0] ?? { title: query }),
 
     async wikilinksPasted({ titles }) {
       const { titled } = await loadDirectory(vault);

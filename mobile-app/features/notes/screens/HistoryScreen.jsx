@@ -12,11 +12,8 @@ import { loadVersions } from '../services/index.js';
 
 const ROWS_IN_PREVIEW = 4;
 
-export function HistoryScreen({
-  route: {
-    params: { id },
-  },
-}) {
+export function HistoryScreen({ route }) {
+  const { id } = route.params;
   const { t } = useTranslation();
   const screens = useScreens();
   const directory = useDirectory();

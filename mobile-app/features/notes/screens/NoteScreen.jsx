@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BlankSlate, Loaded, Page } from '../../../components/index.js';
+import { BlankSlate, LoadedPage, Page } from '../../../components/index.js';
 import { useScreens, useVaultSnapshot } from '../../../hooks/index.js';
 import { NotePage } from '../components/editor/NotePage.jsx';
 import { useNoteDraft } from '../hooks/useNoteDraft.js';
@@ -11,12 +11,11 @@ import { useNoteDraft } from '../hooks/useNoteDraft.js';
 export function NoteScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const query = useVaultSnapshot((vault) => (params.id ? vault.get('note', params.id) : null));
-  const opened = params.id ? query.data : params;
-  if (opened && !opened.trashedAt) return <OpenNote opened={opened} sought={params.sought} />;
+  if (!params.id) return <OpenNote opened={params} />;
   return (
-    <Page title={t('notes.note')}>
-      <Loaded query={query}>{() => <DeletedNote />}</Loaded>
-    </Page>
+    <LoadedPage title={t('notes.note')} query={query} missing={<DeletedNote />}>
+      {(note) => <OpenNote opened={note} sought={params.sought} />}
+    </LoadedPage>
   );
 }
 

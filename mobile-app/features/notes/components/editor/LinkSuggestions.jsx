@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { AppText, Column, Glyph, Panel, Tappable } from '../../../../components/index.js';
-import { makeStyles } from '../../../../hooks/index.js';
+import { sizes } from '../../../../constants/theme.js';
+import { makeStyles, useFrame } from '../../../../hooks/index.js';
 import { tidyName } from '../../../../utils/names.js';
 
-export const SUGGESTIONS = 6;
+const SUGGESTIONS = 6;
+const SHORT_PHONE = 700;
 
 /** The notes that `[[query` could mean. `onChoose` gets one, or only a `title` for a note to make. */
 export function LinkSuggestions({ query, directory, noteId, onChoose }) {
@@ -16,10 +18,12 @@ export function LinkSuggestions({ query, directory, noteId, onChoose }) {
   const title = tidyName(query);
   const notes = directory.suggest(query, { exceptId: noteId, limit: SUGGESTIONS });
   const isNew = title !== '' && !directory.titled(title);
+  // The line being typed needs room above a keyboard too, and half a row shows that the list scrolls.
+  const maxHeight = sizes.touch * (useFrame().height < SHORT_PHONE ? 1.5 : 3.5);
 
   return (
     <Panel flush role="menu" aria-label={t('notes.links.add')} style={styles.panel}>
-      <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
+      <ScrollView keyboardShouldPersistTaps="always" style={{ maxHeight }}>
         {notes.map((note) => (
           <Choice
             key={note.id}
@@ -62,10 +66,9 @@ function Choice({ icon, label, detail, tone, ...props }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, sizes, space }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   panel: { marginHorizontal: -space.sm, marginBottom: space.xs, borderRadius: radius.md + space.xs, ...shadow.lg },
-  // Above a keyboard there is room for little, and half a row shows that the list scrolls.
-  list: { maxHeight: sizes.touch * 3.5 },
+
   stressed: { backgroundColor: colors.tint },
   choice: {
     minHeight: sizes.touch,

@@ -3,14 +3,16 @@ import Hash from 'lucide-react-native/icons/hash';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, Column, Notice } from '../../../../components/index.js';
+import { Chip, ChipRow, Column, GrowingInput, Notice } from '../../../../components/index.js';
+import { space } from '../../../../constants/theme.js';
 import { useLook } from '../../../../hooks/index.js';
 import { tidyName } from '../../../../utils/names.js';
 import { TagSheet, useTags } from '../../../tags/index.js';
 import { useFolderQuestion } from '../../hooks/useFolderQuestion.js';
+import { LONGEST_TITLE } from '../../model/index.js';
 import { ConflictNotice } from '../history/ConflictNotice.jsx';
-import { TitleInput } from './TitleInput.jsx';
 
 /** What stands above a note's text: its title, folder and tags, and anything that needs saying. */
 export function NoteHeading({ draft, directory, isNew, onNext }) {
@@ -30,7 +32,20 @@ export function NoteHeading({ draft, directory, isNew, onNext }) {
 
   return (
     <Column gap="xs">
-      <TitleInput value={draft.title} autoFocus={isNew} onChange={(title) => draft.set({ title })} onNext={onNext} />
+      <GrowingInput
+        variant="display"
+        label={t('notes.title')}
+        placeholder={t('notes.title')}
+        value={draft.title}
+        onChange={(text) => draft.set({ title: text.replace(/\n/g, ' ') })}
+        maxLength={LONGEST_TITLE}
+        autoFocus={isNew}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={onNext}
+        paddingVertical={5}
+        style={styles.title}
+      />
       {directory && freeTitle !== tidyName(draft.title) && (
         <Notice
           tone="warning"
@@ -60,3 +75,5 @@ export function NoteHeading({ draft, directory, isNew, onNext }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ title: { marginHorizontal: space.xs, marginTop: space.xs } });
