@@ -21,6 +21,24 @@ describe('a page’s own text', () => {
     expect(textOf(embeddedLines([...letters].reverse()))).toBe('שלום עולם');
   });
 
+  it('reads Arabic whose runs hold the end of one word and the start of the next, as a browser prints it', () => {
+    const runs = [run('لأول', 0, 0, 'rtl'), run('ر ا', 20, 0, 'rtl'), run('الإيجا', 35, 0, 'rtl')];
+    expect(textOf(embeddedLines(runs))).toBe('الإيجار الأول');
+  });
+
+  it('keeps a word whole round a vowel mark, and the space that pdf.js sees after one', () => {
+    const widthless = (str) => ({ ...run(str, 10, -2), width: 0 });
+    const runs = [run('كم', 0, 0, 'rtl'), widthless('\u0650'), widthless(' '), run('ب', 10, 0, 'rtl')];
+    expect(textOf(embeddedLines(runs))).toBe('بكم');
+  });
+
+  it('reads a line of both directions', () => {
+    const hebrew = [run('Rose City', 0, 0), run('הגינה של מאיה ליד', 50, 0, 'rtl')];
+    const english = [run('she said', 0, 0), run('שלום עולם', 45, 0, 'rtl'), run('twice', 95, 0)];
+    expect(textOf(embeddedLines(hebrew))).toBe('הגינה של מאיה ליד Rose City');
+    expect(textOf(embeddedLines(english))).toBe('she said שלום עולם twice');
+  });
+
   it('places words by their letters’ true widths', () => {
     const [line] = embeddedLines([run('ii mm', 0, 0)], (_, letter) => ({ i: 0.2, m: 0.9 })[letter]);
     expect(line.map(({ box }) => spanOf(box))).toEqual([

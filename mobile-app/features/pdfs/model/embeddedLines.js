@@ -1,5 +1,5 @@
 // Turns the runs of text that pdf.js finds into lines and words. A run can be a line or one letter.
-import { sumBy } from '../../../utils/collections.js';
+import { sortBy, sumBy } from '../../../utils/collections.js';
 import { joinBoxes, placeIn, pointOf, sliceBox } from './geometry.js';
 import { isRightToLeft } from './pageText.js';
 
@@ -11,8 +11,14 @@ const LEAST_SPACE = 0.15;
 
 // In line heights.
 const WORD_GAP = 0.15;
+const RIGHT_TO_LEFT_WORD_GAP = 0.08;
 const COLUMN_GAP = 3;
 const LINE_SHIFT = 0.5;
+
+const isBlank = (text) => text.trim() === '';
+
+// Painted apart from their letters, they would split a word. Search does without them.
+const isVowelMarks = (text) => isRightToLeft(text) && /^[\p{M}\s]+$/u.test(text);
 
 function boxOfRun({ transform: [a, b, c, d, x, y], width, height, dir }) {
   const size = Math.hypot(c, d);
@@ -32,35 +38,80 @@ function edgesOf({ str, width, transform: [a, b], fontName }, widthOf) {
   return edges.map((edge) => edge / edges.at(-1) || 0);
 }
 
+/** A run's words and the spaces between them, from the left. */
 function piecesOf(run, widthOf) {
-  const [box, edges] = [boxOfRun(run), edgesOf(run, widthOf)];
-  return [...run.str.matchAll(/\S+/g)].map(({ 0: text, index }) => {
+  const edges = edgesOf(run, widthOf);
+  const isReversed = run.dir === 'rtl';
+  const pieces = [...run.str.matchAll(/\S+|\s+/g)].map(({ 0: text, index }) => {
     const [from, to] = [edges[index], edges[index + text.length]];
-    return { text, box: run.dir === 'rtl' ? sliceBox(box, 1 - to, 1 - from) : sliceBox(box, from, to) };
+    return { text, box: isReversed ? sliceBox(run.box, 1 - to, 1 - from) : sliceBox(run.box, from, to) };
   });
+  return isReversed ? pieces.reverse() : pieces;
 }
 
-/** Whether a piece goes on with the last word, follows it, or starts a line. */
-function relationOf(last, { box }) {
-  if (!last || Math.abs(box[4] - last.box[4]) > 1) return 'newLine';
-  const [along, up] = placeIn(last.box, box);
-  const height = Math.max(last.box[3], box[3]);
-  const gap = Math.max(along - last.box[2], -along - box[2]);
-  if (Math.abs(up) > height * LINE_SHIFT || gap > height * COLUMN_GAP) return 'newLine';
-  return gap > height * WORD_GAP ? 'newWord' : 'sameWord';
+/** The `gap` between two boxes and the `shift` of one above the other, in line heights. */
+function spacingOf(first, second) {
+  const [along, up] = placeIn(first, second);
+  const height = Math.max(first[3], second[3]);
+  return { gap: Math.max(along - first[2], -along - second[2]) / height, shift: Math.abs(up) / height };
 }
 
-const liesRightOf = (word, other) => placeIn(other.box, word.box)[0] > 0;
+function startsLine(box, last) {
+  if (!last || Math.abs(box[4] - last[4]) > 1) return true;
+  const { gap, shift } = spacingOf(last, box);
+  return shift > LINE_SHIFT || gap > COLUMN_GAP;
+}
 
-// Right-to-left text is often painted from the left, which is backwards.
-const joinPieces = (first, second) => ({
-  text: isRightToLeft(second.text) && liesRightOf(second, first) ? second.text + first.text : first.text + second.text,
-  box: joinBoxes([first.box, second.box]),
+function runsByLine(runs) {
+  const lines = [];
+  let last;
+  for (const run of runs) {
+    const box = boxOfRun(run);
+    if (!isBlank(run.str)) {
+      if (startsLine(box, last)) lines.push([]);
+      last = box;
+    }
+    lines.at(-1)?.push({ ...run, box });
+  }
+  return lines;
+}
+
+const joinPieces = (left, right) => ({
+  text: isRightToLeft(left.text + right.text) ? right.text + left.text : left.text + right.text,
+  box: joinBoxes([left.box, right.box]),
 });
 
-function inReadingOrder(line) {
-  const isMostlyRightToLeft = line.filter(({ text }) => isRightToLeft(text)).length > line.length / 2;
-  return isMostlyRightToLeft && liesRightOf(line.at(-1), line[0]) ? [...line].reverse() : line;
+/** Pieces that have neither a space nor a gap between them are one word. */
+function wordsOf(pieces, wordGap) {
+  const words = [];
+  for (const piece of pieces) {
+    const last = words.at(-1);
+    const isApart = !last || isBlank(last.text) || isBlank(piece.text) || spacingOf(last.box, piece.box).gap > wordGap;
+    words.push(isApart ? piece : joinPieces(words.pop(), piece));
+  }
+  return words.filter(({ text }) => !isBlank(text));
+}
+
+/** Takes words from the left. A stretch of Latin in a Hebrew line keeps its own direction, and the other way about. */
+function inReadingOrder(words) {
+  const runsLeftwards = ({ text }) => isRightToLeft(text);
+  const stretches = [];
+  for (const word of words) {
+    const stretch = stretches.at(-1);
+    if (!stretch || runsLeftwards(stretch[0]) !== runsLeftwards(word)) stretches.push([word]);
+    else if (runsLeftwards(word)) stretch.unshift(word);
+    else stretch.push(word);
+  }
+  return (words.filter(runsLeftwards).length > words.length / 2 ? stretches.reverse() : stretches).flat();
+}
+
+function lineOf(runs, widthOf) {
+  const piecesIn = (some) => some.flatMap((run) => piecesOf(run, widthOf));
+  if (!runs.some(({ str }) => isRightToLeft(str))) return wordsOf(piecesIn(runs), WORD_GAP);
+  // Such text is painted in any order, and pdf.js takes its jumps for spaces. Only its places can be trusted.
+  const written = runs.filter(({ str }) => !isBlank(str));
+  const fromLeft = sortBy(written, ({ box }) => placeIn(runs[0].box, box)[0]);
+  return inReadingOrder(wordsOf(piecesIn(fromLeft), RIGHT_TO_LEFT_WORD_GAP));
 }
 
 /**
@@ -70,18 +121,5 @@ function inReadingOrder(line) {
  * @returns {import('./pageText.js').Line[]}
  */
 export function embeddedLines(runs, widthOf = () => undefined) {
-  const lines = [];
-  let isAfterSpace = false;
-  for (const run of runs.filter(({ str }) => str)) {
-    isAfterSpace ||= /^\s/.test(run.str);
-    for (const piece of piecesOf(run, widthOf)) {
-      const line = lines.at(-1);
-      const relation = relationOf(line?.at(-1), piece);
-      if (relation === 'newLine') lines.push([piece]);
-      else line.push(relation === 'sameWord' && !isAfterSpace ? joinPieces(line.pop(), piece) : piece);
-      isAfterSpace = true;
-    }
-    isAfterSpace = /\s$/.test(run.str);
-  }
-  return lines.map(inReadingOrder);
+  return runsByLine(runs.filter(({ str }) => str && !isVowelMarks(str))).map((line) => lineOf(line, widthOf));
 }
