@@ -6,13 +6,14 @@ import { makeStyles } from '../../../hooks/index.js';
 import { Bitmap } from '../../photos/index.js';
 import { Paper } from './Paper.jsx';
 
-/** A page's picture over its number, and any `badge` icon. */
-export function PageTile({ uri, size, number, badge, isSelected, ...props }) {
+/** A page's picture, with any `children` laid over it, above its number and any `badge` icon. */
+export function PageTile({ uri, size, number, badge, isSelected, children, ...props }) {
   const styles = useStyles();
   return (
     <Tappable wide style={[styles.tile, isSelected && styles.selected]} {...props}>
       <Paper size={size} wellRatio={0.78}>
         <Bitmap uri={uri} />
+        {children}
       </Paper>
       <Row gap="xs" style={styles.caption}>
         <AppText variant="badge" tone={isSelected ? 'accent' : 'secondary'} tabular>

@@ -31,6 +31,9 @@ export const shownMatrix = ({ view: [left, bottom, right, top], rotation }) =>
     270: [0, -1, -1, 0, top, right],
   })[rotation];
 
+/** The SVG transform for text that starts at a point. The page's y runs upwards, and text's runs down. */
+export const textTransform = (point, angle) => `translate(${point}) rotate(${angle}) scale(1 -1)`;
+
 export function toShown(sheet, [x, y]) {
   const [a, b, c, d, e, f] = shownMatrix(sheet);
   return [a * x + c * y + e, b * x + d * y + f];

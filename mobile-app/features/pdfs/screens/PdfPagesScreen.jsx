@@ -12,8 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { DragGrid } from '../../../components/dragGrid/index.js';
 import { AppText, Chip, ChipRow, IconButton, Notice, Page } from '../../../components/index.js';
 import { useAction, useVault } from '../../../hooks/index.js';
-import { inBatches, toggled } from '../../../utils/collections.js';
+import { groupBy, inBatches, toggled } from '../../../utils/collections.js';
 import { ActionBar } from '../components/ActionBar.jsx';
+import { MarksPreview } from '../components/MarksPreview.jsx';
 import { PageTile } from '../components/PageTile.jsx';
 import { WithPdf } from '../components/WithPdf.jsx';
 import { usePageQuestion } from '../hooks/usePageQuestion.js';
@@ -38,7 +39,7 @@ function Organiser({ pdf, onRead }) {
   const vault = useVault();
   const act = useAction();
   const askPage = usePageQuestion();
-  const marked = new Set(useMarks(pdf.id).map(({ page }) => page));
+  const marksByPage = groupBy(useMarks(pdf.id), ({ page }) => page);
   const [picked, setPicked] = useState([]);
   const [wantedStretch, setStretch] = useState(0);
 
@@ -74,7 +75,7 @@ function Organiser({ pdf, onRead }) {
       pdf={pdf}
       page={page}
       number={start + index + 1}
-      badge={marked.has(page) && PenLine}
+      marks={marksByPage.get(page)}
       isSelected={picked.includes(page)}
       onPress={() => setPicked((pages) => toggled(pages, page))}
     />
@@ -136,7 +137,7 @@ function Stretches({ stretches, current, onChoose }) {
   );
 }
 
-function PageChoice({ pdf, page, ...tile }) {
+function PageChoice({ pdf, page, marks, ...tile }) {
   const { t } = useTranslation();
   const tools = usePdfTools();
   const sheet = sheetOf(pdf, page);
@@ -151,7 +152,10 @@ function PageChoice({ pdf, page, ...tile }) {
       label={t('pdfs.page', { number: tile.number })}
       uri={uri}
       size={shownSize(sheet)}
+      badge={marks && PenLine}
       {...tile}
-    />
+    >
+      {marks && <MarksPreview marks={marks} sheet={sheet} />}
+    </PageTile>
   );
 }

@@ -1,7 +1,15 @@
 // What lies over a page's picture. All of it is drawn in the page's own coordinates.
 import { memo } from 'react';
 
-import { cornersOf, joinBoxes, pointOf, shownBoundsOf, shownMatrix, shownSize } from '../model/geometry.js';
+import {
+  cornersOf,
+  joinBoxes,
+  pointOf,
+  shownBoundsOf,
+  shownMatrix,
+  shownSize,
+  textTransform,
+} from '../model/geometry.js';
 import { isMovable, isTranslucent, layOutText, outlineOf, paintOfShape, pointsAround } from '../model/marks.js';
 import { textOfLine } from '../model/pageText.js';
 import { TEXT_FONT } from './textFont.js';
@@ -19,9 +27,6 @@ function Layer({ sheet, className = '', children }) {
   );
 }
 
-// The page's y runs upwards, and text's runs down.
-const textAt = (point, angle) => `translate(${point}) rotate(${angle}) scale(1 -1)`;
-
 function styleAround(sheet, points) {
   const { width, height } = shownSize(sheet);
   const [left, top, right, bottom] = shownBoundsOf(sheet, points);
@@ -35,7 +40,7 @@ function Shape({ shape, setting }) {
   return (
     <g fontFamily={TEXT_FONT} fontSize={shape.size} {...paint}>
       {layOutText(shape, setting).lines.map(({ text, start }, index) => (
-        <text key={index} transform={textAt(start, shape.angle)}>
+        <text key={index} transform={textTransform(start, shape.angle)}>
           {text}
         </text>
       ))}
@@ -78,7 +83,7 @@ export const Words = memo(function Words({ lines, sheet }) {
         return (
           <text
             key={index}
-            transform={textAt(pointOf(box, [0, height * WORD_BASELINE]), angle)}
+            transform={textTransform(pointOf(box, [0, height * WORD_BASELINE]), angle)}
             fontSize={height * WORD_SIZE}
             textLength={width}
             lengthAdjust="spacingAndGlyphs"
