@@ -4,7 +4,7 @@ import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 
 import { drawnPage, importPdfs } from '../../dev/browser/pdfSteps.js';
 import { range } from '../../mobile-app/utils/collections.js';
-import { faxPdf, textPdf, turnedPdf } from '../support/pdfFiles.js';
+import { faxPdf, fontlessPdf, textPdf, turnedPdf } from '../support/pdfFiles.js';
 import {
   button,
   drag,
@@ -89,6 +89,35 @@ test('a black-and-white scan is drawn, by the decoder that ships with the app', 
   const canvas = (await openPdf(page, faxPdf())).locator('canvas');
   const pixel = await canvas.evaluate((element) => [...element.getContext('2d').getImageData(50, 50, 1, 1).data]);
   expect(pixel).toEqual([0, 0, 0, 255]);
+});
+
+test('text in fonts that the file does not hold is drawn, and found where it is drawn', async ({ page }) => {
+  const paper = await openPdf(page, fontlessPdf('        Willow', ['Helvetica', 'Helvetica-Bold', 'Times-Roman']));
+  await tap(page, 'Find');
+  await field(page, 'Find in PDF').fill('willow');
+  await expect(paper.getByRole('mark')).toHaveCount(3);
+
+  const inkUnderMarks = await paper.evaluate((element) => {
+    const context = element.querySelector('canvas').getContext('2d');
+    return [...element.querySelectorAll('mark')].map(({ offsetLeft, offsetTop, offsetWidth, offsetHeight }) => {
+      const { data } = context.getImageData(offsetLeft, offsetTop, offsetWidth, offsetHeight);
+      return data.filter((value) => value < 128).length / data.length;
+    });
+  });
+  expect(Math.min(...inkUnderMarks)).toBeGreaterThan(0.05);
+});
+
+test('a double tap zooms in, and another zooms out', async ({ page }) => {
+  const paper = await openPdf(page, chapters(1));
+  const doubleTap = () =>
+    paper.evaluate((element) => {
+      element.click();
+      element.click();
+    });
+  await doubleTap();
+  await expect(paper).toHaveCSS('width', '925px');
+  await doubleTap();
+  await expect(paper).toHaveCSS('width', '370px');
 });
 
 test('next and previous step through the matches', async ({ page }) => {

@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { openDocument } from '../../mobile-app/features/pdfs/engine/openDocument.js';
+import { startParser } from '../../mobile-app/features/pdfs/engine/parser.js';
 import { serveReadingJobs } from '../../mobile-app/features/pdfs/engine/readingJobs.js';
 import { serveWritingJobs } from '../../mobile-app/features/pdfs/engine/writing/writingJobs.js';
 import { importFiles } from '../../mobile-app/features/pdfs/services/importing.js';
@@ -57,5 +58,5 @@ export async function createPdfTools(overrides) {
 /** Bytes as a pdf.js document. */
 export async function openBytes(bytes) {
   const readRange = async (_, offset, length) => toBase64(bytes.subarray(offset, offset + length));
-  return (await openDocument({ id: 'file', size: bytes.length }, { readRange, readAsset })).document;
+  return (await openDocument({ id: 'file', size: bytes.length }, { readRange, readAsset }, startParser())).document;
 }

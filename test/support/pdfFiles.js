@@ -24,6 +24,15 @@ export const textPdf = (texts, finish) =>
     await finish?.(document);
   });
 
+/** One page with the text in each of these standard fonts, 100 points apart. It names them and embeds none. */
+export const fontlessPdf = (text, fontNames) =>
+  makePdf((document) => {
+    const page = document.addPage([400, 100 * fontNames.length]);
+    fontNames.forEach((name, row) => {
+      page.drawText(text, { font: document.embedStandardFont(name), x: 20, y: 40 + 100 * row, size: 30 });
+    });
+  });
+
 export const protectedPdf = (texts, userPassword) =>
   textPdf(texts, (document) => document.encrypt({ userPassword, ownerPassword: 'owner', algorithm: 'AES-128' }));
 

@@ -11,8 +11,8 @@ import { readPendingPages } from '../../../mobile-app/features/pdfs/services/rea
 import { findForDrawer, findMatches, searchPdfs } from '../../../mobile-app/features/pdfs/services/searching.js';
 import { eraseFromTrash, moveToTrash } from '../../../mobile-app/features/trash/services/index.js';
 import { textToBytes } from '../../../mobile-app/utils/bytes.js';
-import { range } from '../../../mobile-app/utils/collections.js';
-import { Cancelled } from '../../../mobile-app/utils/errors.js';
+import { range, sumBy } from '../../../mobile-app/utils/collections.js';
+import { AppError, Cancelled } from '../../../mobile-app/utils/errors.js';
 import { createPdfTools } from '../../support/pdfEngine.js';
 import { makePdf, protectedPdf, textPdf } from '../../support/pdfFiles.js';
 
@@ -60,6 +60,36 @@ describe('importing', () => {
     await readPendingPages(tools);
     expect(asked).toEqual([false, true]);
     expect(await numbersOf('salary')).toEqual([1]);
+  });
+});
+
+describe('a file too large to cross the bridge whole', () => {
+  const largePdf = () =>
+    textPdf(['Fern', 'Moss'], (document) => {
+      const { context } = document;
+      document.getPage(0).node.addContentStream(context.register(context.stream(new Uint8Array(4_100_000))));
+    });
+
+  it('is read only where it is needed', async () => {
+    const file = tools.plainFile('Atlas.pdf', await largePdf());
+    const { read } = file;
+    const lengths = [];
+    file.read = (offset, length) => lengths.push(length) && read(offset, length);
+    const details = { file: { id: 'atlas', size: file.size }, pages: [1] };
+    expect(await tools.workshop.run('readText', details, { sources: { atlas: file } })).toMatchObject([
+      { text: 'Moss' },
+    ]);
+    expect(sumBy(lengths, Number)).toBeLessThan(100_000);
+  });
+
+  it('fails a job whose range cannot be read, and opens the file afresh for the next', async () => {
+    const file = tools.plainFile('Atlas.pdf', await largePdf());
+    const lost = { read: () => Promise.reject(new AppError('common.errors.fileMissing')) };
+    const readFrom = (atlas, page) =>
+      tools.workshop.run('readText', { file: { id: 'atlas', size: file.size }, pages: [page] }, { sources: { atlas } });
+    await readFrom(file, 1);
+    await expect(readFrom(lost, 0)).rejects.toThrow('common.errors.fileMissing');
+    expect(await readFrom(file, 1)).toMatchObject([{ text: 'Moss' }]);
   });
 });
 

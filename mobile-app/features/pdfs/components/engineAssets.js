@@ -14,7 +14,8 @@ const ASSETS = {
   'wasm/jbig2.wasm': jbig2,
   'wasm/openjpeg.wasm': openJpeg,
   ...folder('cmaps', require.context('../../../../node_modules/pdfjs-dist/cmaps', false, /\.bcmap$/)),
-  ...folder('fonts', require.context('../../../../node_modules/pdfjs-dist/standard_fonts', false, /\.(pfb|ttf)$/)),
+  // Only Foxit's. The TrueType fonts beside them are under the GPL.
+  ...folder('fonts', require.context('../../../../node_modules/pdfjs-dist/standard_fonts', false, /\.pfb$/)),
 };
 
 /** One of the files that ship with the app, as base64 for a WebView, which cannot open them itself. */

@@ -1,10 +1,17 @@
 // The only way in to pdf.js and pdf-lib, so that neither is loaded at launch.
+import { useQuery } from '@tanstack/react-query';
 import { lazy } from 'react';
 
-const fromPdfJs = (name) => lazy(async () => ({ default: (await import('./pdfJsParts.js'))[name] }));
+const loadPdfJs = () => import('./pdfJsParts.js');
 
-export const PageScroller = fromPdfJs('PageScroller');
-export const ReadingEngine = fromPdfJs('ReadingEngine');
+/**
+ * A query for the viewer's component, which the library asks for ahead of the first tap.
+ * It is not `lazy`, since React holds back whatever has suspended for 300 ms.
+ */
+export const usePageScroller = () =>
+  useQuery({ queryKey: ['pdfs', 'scroller'], queryFn: async () => (await loadPdfJs()).PageScroller });
+
+export const ReadingEngine = lazy(async () => ({ default: (await loadPdfJs()).ReadingEngine }));
 export const WritingEngine = lazy(() => import('../engine/writing/WritingEngine.jsx'));
 
 export const readAsset = async (name) => (await import('./engineAssets.js')).readAsset(name);

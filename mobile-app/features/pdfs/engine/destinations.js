@@ -21,8 +21,9 @@ const flatten = (headings, depth) =>
 export const readContents = async (document) => withPages(document, flatten((await document.getOutline()) ?? [], 0));
 
 /** Only the links within the file. Those that lead out of it, and every other action, stay inert. */
-export async function readLinks(document, page) {
-  const links = (await page.getAnnotations().catch(() => [])).filter(({ dest }) => dest);
+export async function readLinks(document, index) {
+  const page = await document.getPage(index + 1);
+  const links = (await page.getAnnotations()).filter(({ dest }) => dest);
   return withPages(
     document,
     links.map(({ dest, rect }) => ({ dest, corners: [rect.slice(0, 2), rect.slice(2)] })),

@@ -9,6 +9,7 @@ import { textOf } from '../model/pageText.js';
 import { hasLittleText } from '../model/recognisedLines.js';
 import { readContents } from './destinations.js';
 import { openDocument } from './openDocument.js';
+import { startParser } from './parser.js';
 import { serveJobs } from './serveJobs.js';
 
 // One whose text is being read, and one whose pages are on screen.
@@ -78,23 +79,32 @@ async function drawPage(document, { sheet, longestSide }) {
 const JOBS = { measurePages, readLines, readText, drawPage, readContents };
 
 export async function serveReadingJobs(ports) {
+  const parser = startParser();
   const documents = new LRUCache({ max: OPEN_DOCUMENTS, dispose: ({ close }) => close() });
   async function open(file) {
-    const opened = await openDocument(file, ports);
+    const opened = await openDocument(file, ports, parser);
     documents.set(file.id, opened);
-    // A read that outlives its job fails, and the next job must not inherit that.
-    opened.failure.catch(() => documents.peek(file.id) === opened && documents.delete(file.id));
+    opened.failure.catch((error) => {
+      opened.failJob?.(error);
+      // A read that outlives its job fails, and the next job must not inherit that.
+      if (documents.peek(file.id) === opened) documents.delete(file.id);
+    });
     return opened;
   }
 
   await serveJobs(ports, async (name, { file, ...details }) => {
-    const { document, failure } = documents.get(file.id) ?? (await open(file));
+    const opened = documents.get(file.id) ?? (await open(file));
     try {
-      return await Promise.race([JOBS[name](document, details, ports), failure]);
+      // Racing each job against `failure` would keep every page's picture for as long as the file is open.
+      return await new Promise((resolve, reject) => {
+        opened.failJob = reject;
+        JOBS[name](opened.document, details, ports).then(resolve, reject);
+      });
     } catch (error) {
       documents.delete(file.id);
       throw error;
     }
   });
-  documents.clear();
+  await Promise.all([...documents.values()].map(({ close }) => close()));
+  await parser.stop();
 }

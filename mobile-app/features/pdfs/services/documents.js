@@ -7,7 +7,6 @@ import { tidyName } from '../../../utils/names.js';
 import { shownSize } from '../model/geometry.js';
 import { textId } from '../model/index.js';
 import { coverSubject, sheetOf } from '../model/pages.js';
-
 import { openForRanges } from './ranges.js';
 
 const COVER_PIXELS = 640;

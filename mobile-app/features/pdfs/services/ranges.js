@@ -1,5 +1,4 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-
 import pLimit from 'p-limit';
 
 import { CHUNK_BYTES, chunkCountOf } from '../../../services/vault/mediaStore.js';

@@ -65,6 +65,7 @@ export async function findForDrawer(vault, query, options) {
     id: hit.id,
     title: hit.pdf.title,
     snippet: hit.snippet,
+    caption: hit.snippet && { key: 'pdfs.page', values: { number: hit.number } },
     open: { screen: 'PdfViewer', params: paramsOfHit(hit, query) },
   }));
 }

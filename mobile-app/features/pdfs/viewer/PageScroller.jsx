@@ -83,7 +83,6 @@ export default function PageScroller({ ref, ...props }) {
             key={`${slot.sheet.page}/${slot.sheet.rotation}`}
             {...shared}
             slot={slot}
-
             currentMatch={slot.sheet.page === matchPage ? ordinal : null}
           />
         ))}

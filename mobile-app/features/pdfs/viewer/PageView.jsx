@@ -1,7 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { readLinks } from '../engine/destinations.js';
-
 import { partInView } from '../model/layout.js';
 import { boxesOfMatches } from '../model/pageText.js';
 import { Links, Marks, Matches, SelectionFrame, Words } from './overlays.jsx';
@@ -15,7 +13,7 @@ const zoomed = (pixels) => `calc(var(--zoom) * ${pixels}px)`;
 /** One page near the screen. All that it holds is let go when it moves away. */
 export function PageView({ source, ports, revisions, slot, view, labelOf, onFollow, matcher, currentMatch, ...hand }) {
   const { sheet, width, height } = slot;
-  const page = usePdfPage(source, sheet.page);
+  useEffect(() => () => source?.release(sheet.page), [source, sheet.page]);
   const [isDrawn, setIsDrawn] = useState(false);
   const noteDrawn = useCallback(() => setIsDrawn(true), []);
 
@@ -23,7 +21,7 @@ export function PageView({ source, ports, revisions, slot, view, labelOf, onFoll
   const lines = useAnswer(isDrawn ? readLines : null, revisions.text);
   const matches = useMemo(() => boxesOfMatches(matcher, lines ?? []), [matcher, lines]);
 
-  const findLinks = useCallback(() => readLinks(source.document, page), [source, page]);
+  const findLinks = useCallback(() => source.readLinks(sheet.page), [source, sheet.page]);
   const links = useAnswer(isDrawn ? findLinks : null);
 
   const readMarks = useCallback(() => ports.readMarks(sheet.page), [ports, sheet.page]);
@@ -36,7 +34,7 @@ export function PageView({ source, ports, revisions, slot, view, labelOf, onFoll
   const { marks, selected, handlers } = useMarking({ saved, lines, setting, ports, ...hand });
 
   const closeUp = view.zoom > 1 && partInView(slot, view);
-  const bitmap = { page, rotation: sheet.rotation, pageWidth: width, pageHeight: height };
+  const bitmap = { source, page: sheet.page, rotation: sheet.rotation, pageWidth: width, pageHeight: height };
   return (
     <div
       className="pdf-page"
@@ -46,7 +44,7 @@ export function PageView({ source, ports, revisions, slot, view, labelOf, onFoll
       style={{ left: zoomed(slot.left), top: zoomed(slot.top), width: zoomed(width), height: zoomed(height) }}
       {...handlers}
     >
-      {page && <PageBitmap {...bitmap} left={0} top={0} width={width} height={height} zoom={1} onDone={noteDrawn} />}
+      {source && <PageBitmap {...bitmap} left={0} top={0} width={width} height={height} zoom={1} onDone={noteDrawn} />}
       {isDrawn && closeUp && <PageBitmap {...bitmap} {...closeUp} zoom={view.zoom} />}
       {isDrawn && <Marks marks={marks} setting={setting} />}
       <Matches matches={matches} current={currentMatch} sheet={sheet} />
@@ -55,12 +53,4 @@ export function PageView({ source, ports, revisions, slot, view, labelOf, onFoll
       {selected && <SelectionFrame shape={selected.shape} setting={setting} />}
     </div>
   );
-}
-
-function usePdfPage(source, index) {
-  const getPage = useCallback(() => source.document.getPage(index + 1).catch(() => null), [source, index]);
-  const page = useAnswer(source && getPage);
-  // A moment later, since pdf.js keeps a page's pictures for as long as a render of it is open.
-  useEffect(() => () => void setTimeout(() => page?.cleanup()), [page]);
-  return page;
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, BlankSlate, Column, GroupedRow, Loaded, PageList, Tappable } from '../../../../components/index.js';
+import { AppText, BlankSlate, Column, Loaded, RowList, Tappable } from '../../../../components/index.js';
 import { MatchedText } from '../../../../components/search/index.js';
 import { space } from '../../../../constants/theme.js';
 import { useLook, useScreens, useVaultQuery } from '../../../../hooks/index.js';
@@ -28,19 +28,16 @@ export function SearchHits({ query, pdfs }) {
   return (
     <Loaded query={search}>
       {({ hits, total }) => (
-        <PageList
-          data={hits}
-          keyExtractor={({ id }) => id}
+        <RowList
+          rows={hits}
           keyboardDismissMode="on-drag"
           onEndReached={() => hits.length < total && setMore({ query, limit: hits.length + HITS_AT_A_TIME })}
-          renderItem={({ item: hit, index }) => (
-            <GroupedRow first={index === 0} last={index === hits.length - 1}>
-              <HitRow
-                {...hit}
-                pdf={pdfs.find(({ id }) => id === hit.pdf.id) ?? hit.pdf}
-                onPress={() => screens.open('PdfViewer', paramsOfHit(hit, query))}
-              />
-            </GroupedRow>
+          renderRow={(hit) => (
+            <HitRow
+              {...hit}
+              pdf={pdfs.find(({ id }) => id === hit.pdf.id) ?? hit.pdf}
+              onPress={() => screens.open('PdfViewer', paramsOfHit(hit, query))}
+            />
           )}
           ListHeaderComponent={
             <Column style={styles.header}>
@@ -52,9 +49,7 @@ export function SearchHits({ query, pdfs }) {
               )}
             </Column>
           }
-          ListEmptyComponent={
-            <BlankSlate icon={SearchX} title={t('common.noMatches')} message={t('pdfs.search.nothing')} />
-          }
+          blank={<BlankSlate icon={SearchX} title={t('common.noMatches')} message={t('pdfs.search.nothing')} />}
         />
       )}
     </Loaded>

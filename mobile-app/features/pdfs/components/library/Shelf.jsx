@@ -10,6 +10,7 @@ import { AdSpot } from '../../../premium/index.js';
 import { usePdfActions } from '../../hooks/usePdfActions.js';
 import { SORTS, unfinishedOf } from '../../model/library.js';
 import { sortSetting } from '../../services/documents.js';
+import { usePageScroller } from '../lazyParts.js';
 import { ContinueCard } from './ContinueCard.jsx';
 import { CARD_GAP, PdfCard } from './PdfCard.jsx';
 import { ReadingStatus } from './ReadingStatus.jsx';
@@ -17,7 +18,6 @@ import { ReadingStatus } from './ReadingStatus.jsx';
 /** Every PDF, under any `notices`. */
 export function Shelf({ pdfs, notices }) {
   const { t } = useTranslation();
-
   const screens = useScreens();
   const dialogs = useDialogs();
   const { actionsFor, job } = usePdfActions();
@@ -25,6 +25,8 @@ export function Shelf({ pdfs, notices }) {
   const columns = useLook().largeText ? 1 : 2;
   const unfinished = unfinishedOf(pdfs);
   const open = ({ id }) => screens.open('PdfViewer', { id });
+  // So that it is there by the time a PDF is tapped.
+  usePageScroller();
 
   const list = useRef(null);
   const hasNotices = notices.length > 0;

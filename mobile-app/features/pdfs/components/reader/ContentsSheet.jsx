@@ -60,7 +60,6 @@ function Contents({ pdf, marks, onChoose }) {
     <>
       <Segments
         label={t('pdfs.contents.title')}
-
         value={list}
         onChange={setList}
         options={['chapters', 'marks'].map((value) => ({ value, label: t(`pdfs.contents.lists.${value}.name`) }))}

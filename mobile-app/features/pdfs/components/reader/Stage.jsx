@@ -1,4 +1,4 @@
-import { Suspense, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { loadPageMarks } from '../../services/marks.js';
 import { openForRanges } from '../../services/ranges.js';
 import { loadRecognisedLines } from '../../services/texts.js';
 import { errorFromEngine } from '../../services/workshop.js';
-import { PageScroller, readAsset, WEB_VIEW } from '../lazyParts.js';
+import { readAsset, usePageScroller, WEB_VIEW } from '../lazyParts.js';
 
 // The page scrolls and zooms itself.
 const STILL_WEB_VIEW = {
@@ -46,6 +46,7 @@ export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, child
   const { t } = useTranslation();
   const { colors, scheme } = useLook();
   const vault = useVault();
+  const { data: PageScroller, error: loadFailure, refetch } = usePageScroller();
   const marksRevision = useMarksRevision();
   const [readRange] = useState(() => createRangeReader(vault));
   const [failure, setFailure] = useState(null);
@@ -55,12 +56,13 @@ export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, child
     setFailure(null);
   }
 
+  if (loadFailure) return <Trouble error={loadFailure} onRetry={() => refetch()} />;
   if (failure) return <Trouble error={failure} onRetry={retry} />;
 
   return (
     <View style={styles.stage}>
       <View style={styles.behind}>{reading.page === null && <Ghosts count={1} cardHeight={480} />}</View>
-      <Suspense>
+      {PageScroller && (
         <PageScroller
           ref={ref}
           dom={STILL_WEB_VIEW}
@@ -92,7 +94,7 @@ export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, child
           onWrite={annotating.addText}
           onFail={(error) => setFailure(errorFromEngine(error))}
         />
-      </Suspense>
+      )}
       <View style={styles.floating}>{children}</View>
     </View>
   );

@@ -3,28 +3,16 @@ import * as fontkit from '@cantoo/fontkit';
 import { degrees, ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 
 import { fromBase64, toBase64 } from '../../../../utils/bytes.js';
-import { range } from '../../../../utils/collections.js';
+import { offsetsIn, PIECE_BYTES, readWhole } from '../pieces.js';
 import { serveJobs } from '../serveJobs.js';
 import { addAnnotation } from './annotations.js';
 import { arrangePages } from './arrangePages.js';
 import { addTextLayer } from './textLayer.js';
 
-const PIECE_BYTES = 768 * 1024;
 const SCAN_WIDTH_POINTS = 595;
 
 // Without alternates and ligatures, each glyph stands for one character when text is copied.
 const FONT_OPTIONS = { subset: true, features: { calt: false, liga: false } };
-
-const offsetsIn = (size) => range(Math.ceil(size / PIECE_BYTES)).map((index) => index * PIECE_BYTES);
-
-async function readWhole({ id, size }, { readRange }, onProgress) {
-  const bytes = new Uint8Array(size);
-  for (const offset of offsetsIn(size)) {
-    bytes.set(fromBase64(await readRange(id, offset, PIECE_BYTES)), offset);
-    await onProgress?.(offset / size);
-  }
-  return bytes;
-}
 
 /** Reports each of a job's three steps (reading, arranging, writing) as a third of its progress. */
 const step = (ports, index) => (fraction) => ports.reportProgress((index + fraction) / 3);
