@@ -53,6 +53,7 @@ it.each([
   ['Call Friday 2-3pm #work', 'time', '16:00', 'Call #work'],
   ['Call Friday 2-3pm', 'durationMin', 30, 'Call'],
   ['!1 Call Friday', 'priority', 0, 'Call Friday'],
+  ['Fair June 5-7 9am-5pm', 'rrule', 'FREQ=YEARLY', 'Fair June 5-7 9am-5pm'],
   ['Call in 40 min', 'date', '2027-03-20', 'Call'],
   ['Offsite Friday all day', 'date', '2027-03-20', 'Offsite'],
   ['Birthday every June 9', 'rrule', 'FREQ=YEARLY;COUNT=3', 'Birthday'],

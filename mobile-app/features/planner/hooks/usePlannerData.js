@@ -22,7 +22,7 @@ export function useListedQuery() {
 
 export const useProjects = () => useVaultQuery(['planner', 'projects'], loadProjects).data ?? NO_PROJECTS;
 
-export const useProgressQuery = () => useVaultQuery(['planner', 'progress'], loadProgress);
+export const useProgressQuery = (options) => useVaultQuery(['planner', 'progress'], loadProgress, options);
 
 /** How items are worded and coloured. Get it once for a list, and pass it to the rows. */
 export function useItemLabels() {

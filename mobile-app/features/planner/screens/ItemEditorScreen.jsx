@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 
-import { BlankSlate, Loaded, Page } from '../../../components/index.js';
+import { BlankSlate, LoadedPage } from '../../../components/index.js';
 import { useScreens, useToday, useVaultSnapshot } from '../../../hooks/index.js';
 import { ItemForm } from '../components/editor/ItemForm.jsx';
 import { loadForEditing, prepareDraft } from '../services/itemDrafts.js';
@@ -15,19 +15,17 @@ export function ItemEditorScreen({ route }) {
   const query = useVaultSnapshot((vault) =>
     id ? loadForEditing(vault, { id, occurrence, today }) : prepareDraft(vault, draft),
   );
-  if (query.data) return <ItemForm item={query.data} />;
+  const gone = (
+    <BlankSlate
+      icon={CalendarX}
+      title={t('planner.gone.title')}
+      message={t('planner.gone.message')}
+      action={{ label: t('planner.gone.action'), onPress: () => screens.showTab('Planner') }}
+    />
+  );
   return (
-    <Page title={t('common.tabs.planner')}>
-      <Loaded query={query}>
-        {() => (
-          <BlankSlate
-            icon={CalendarX}
-            title={t('planner.gone.title')}
-            message={t('planner.gone.message')}
-            action={{ label: t('planner.gone.action'), onPress: () => screens.showTab('Planner') }}
-          />
-        )}
-      </Loaded>
-    </Page>
+    <LoadedPage title={t('common.tabs.planner')} query={query} missing={gone}>
+      {(item) => <ItemForm item={item} />}
+    </LoadedPage>
   );
 }

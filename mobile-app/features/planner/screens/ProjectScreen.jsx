@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, BlankSlate, Column, IconButton, Loaded, Notice, Page } from '../../../components/index.js';
+import { ActionButton, BlankSlate, Column, IconButton, LoadedPage, Notice, Page } from '../../../components/index.js';
 import { makeStyles } from '../../../hooks/index.js';
 import { ItemList } from '../components/list/ItemList.jsx';
 import { ProjectProgress } from '../components/projects/ProjectProgress.jsx';
@@ -16,15 +16,12 @@ import { NO_FILTER } from '../model/filters.js';
 
 export function ProjectScreen({ route }) {
   const { t } = useTranslation();
-  const query = useProgressQuery();
-  const project = query.data?.find(({ id }) => id === route.params.id);
-  if (project) return <Project project={project} />;
+  const query = useProgressQuery({ select: (all) => all.find(({ id }) => id === route.params.id) ?? null });
+  const gone = <BlankSlate icon={FolderOpen} title={t('projects.deleted')} message={t('projects.gone')} />;
   return (
-    <Page title={t('projects.project')}>
-      <Loaded query={query}>
-        {() => <BlankSlate icon={FolderOpen} title={t('projects.deleted')} message={t('projects.gone')} />}
-      </Loaded>
-    </Page>
+    <LoadedPage title={t('projects.project')} query={query} missing={gone}>
+      {(project) => <Project project={project} />}
+    </LoadedPage>
   );
 }
 

@@ -9,7 +9,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Field, FormPage, GrowingField, Segments } from '../../../../components/index.js';
+import { Field, FormPage, Segments, TextField } from '../../../../components/index.js';
 import { RepeatField } from '../../../../components/repeats/index.js';
 import { useCheckedForm, useNow, useVault } from '../../../../hooks/index.js';
 import { PlaceField } from '../../../places/index.js';
@@ -80,7 +80,8 @@ export function ItemForm({ item }) {
       <Field
         form={form}
         name="title"
-        as={GrowingField}
+        as={TextField}
+        multiline
         variant="strong"
         label={t('planner.editor.title')}
         autoFocus={!item.title}
@@ -88,7 +89,7 @@ export function ItemForm({ item }) {
         blurOnSubmit
         onSubmitEditing={Keyboard.dismiss}
       />
-      <Field form={form} name="notes" as={GrowingField} label={t('planner.editor.notes')} />
+      <Field form={form} name="notes" as={TextField} multiline label={t('planner.editor.notes')} />
       {!item.done && (
         <Segments
           label={t('planner.editor.kind')}

@@ -1,8 +1,7 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Column } from '../../../../components/index.js';
+import { Column } from '../../../../components/index.js';
 import { useScreens } from '../../../../hooks/index.js';
 import { withDismissed, withMark, withPicked, withText } from '../../model/quickAdd/draft/draft.js';
 import { itemDraftOf } from '../../model/quickAdd/draft/itemDraftOf.js';
@@ -19,7 +18,7 @@ import { useSaveDraft } from './useSaveDraft.js';
 
 const MARKS = { tags: '#', place: '@' };
 
-/** The content of the Quick Add sheet. Its ref tells whether it `hasText`, and can `save`. */
+/** The content of the Quick Add sheet. Its ref tells whether it `hasText`, and can `save` and `editDetails`. */
 export function Composer({ ref, preset, onDone }) {
   const { t } = useTranslation();
   const screens = useScreens();
@@ -30,7 +29,7 @@ export function Composer({ ref, preset, onDone }) {
   const { editField, sheetProps } = useFieldEditor(understood, choices, edit);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const hasText = draft.text.trim() !== '';
-  useImperativeHandle(ref, () => ({ hasText, save }));
+  useImperativeHandle(ref, () => ({ hasText, save, editDetails }));
 
   const item = () => ({ ...itemDraftOf(understood), projectId: understood.projectId });
 
@@ -82,13 +81,6 @@ export function Composer({ ref, preset, onDone }) {
       ) : (
         <Examples onTry={(text) => keepTyping(withText(draft, text))} />
       )}
-      <ActionButton
-        variant="plain"
-        compact
-        icon={SlidersHorizontal}
-        label={t('quickAdd.editDetails')}
-        onPress={editDetails}
-      />
       <FieldSheet understood={understood} {...sheetProps} />
     </Column>
   );

@@ -1,9 +1,10 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { ActionButton, Sheet } from '../../../../components/index.js';
-import { useDiscardQuestion, useIsOnScreen } from '../../../../hooks/index.js';
+import { ActionButton, IconButton, Row, Sheet } from '../../../../components/index.js';
+import { useDiscardQuestion, useIsOnScreen, useLook } from '../../../../hooks/index.js';
 import { Composer } from './Composer.jsx';
 
 const QuickAdd = createContext(null);
@@ -40,12 +41,28 @@ export function QuickAddProvider({ children }) {
       <Sheet
         open={visit.isOpen}
         title={t('common.quickAdd')}
-        actions={<ActionButton compact label={t('common.save')} onPress={() => composer.current.save()} />}
+        footer={<Buttons onSave={() => composer.current.save()} onEditDetails={() => composer.current.editDetails()} />}
         onClose={leave}
       >
         <Composer ref={composer} preset={visit.preset} onDone={close} />
       </Sheet>
     </QuickAdd>
+  );
+}
+
+/** They keep to one line, since the keyboard leaves little room. */
+function Buttons({ onSave, onEditDetails }) {
+  const { t } = useTranslation();
+  const details = { label: t('quickAdd.editDetails'), onPress: onEditDetails };
+  return (
+    <Row>
+      {useLook().largeText ? (
+        <IconButton icon={SlidersHorizontal} {...details} />
+      ) : (
+        <ActionButton variant="soft" {...details} />
+      )}
+      <ActionButton label={t('common.save')} onPress={onSave} style={styles.save} />
+    </Row>
   );
 }
 
@@ -62,3 +79,5 @@ export function useQuickAddTarget({ day, projectId }) {
     return () => suggest({});
   }, [suggest, isOnScreen, day, projectId]);
 }
+
+const styles = StyleSheet.create({ save: { flex: 1 } });

@@ -63,7 +63,8 @@ function withoutWords(draft, { start, end }) {
 function movedWith({ kind, date, lastDate, time, rrule }, day) {
   const movedRule = rrule && ruleMovedTo(rrule, date, day);
   return {
-    ...(kind === 'event' && !time && { kind, lastDate: lastDate && addDays(lastDate, daysBetween(date, day)) }),
+    lastDate: lastDate && addDays(lastDate, daysBetween(date, day)),
+    ...(kind === 'event' && !time && { kind }),
     ...(movedRule !== rrule && { rrule: movedRule }),
   };
 }

@@ -33,7 +33,8 @@ function withRunAsRepeat(found, assumed) {
   const { time, cycle } = found;
   const day = found.day ?? (assumed.date && assumed.lastDate ? assumed : undefined);
   if (!day?.lastDate || !(time || assumed.time || cycle)) return { ...found, day };
-  return { ...found, day: { date: day.date }, cycle: cycle ?? period('day'), ending: { until: () => day.lastDate } };
+  const repeat = { cycle: cycle ?? period('day'), ending: { until: () => day.lastDate } };
+  return { ...found, day: { date: day.date }, ...((cycle || !assumed.rrule) && repeat) };
 }
 
 /** Minutes from the start of the item's day, or undefined if it has no time. */
