@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { BlankSlate, Ghosts, Loaded, Page } from '../../../components/index.js';
+import { BlankSlate, Ghosts, LoadedPage } from '../../../components/index.js';
 import { useDevice, useScreens, useVaultSnapshot } from '../../../hooks/index.js';
 import { EntryEditor } from '../components/editor/EntryEditor.jsx';
 import { openEntry } from '../services/index.js';
@@ -12,19 +12,22 @@ export function EntryEditorScreen({ route }) {
   const { clock } = useDevice();
   const screens = useScreens();
   const query = useVaultSnapshot((vault) => openEntry(vault, route.params ?? {}, { now: clock.now(), t }));
-  if (query.data) return <EntryEditor opened={query.data} sought={route.params?.sought} />;
+  const missing = (
+    <BlankSlate
+      icon={Trash}
+      title={t('journal.gone.title')}
+      message={t('journal.gone.message')}
+      action={{ label: t('trash.title'), onPress: () => screens.replace('Trash', { type: 'entry' }) }}
+    />
+  );
   return (
-    <Page title={t('common.tabs.journal')}>
-      <Loaded query={query} ghost={<Ghosts count={2} cardHeight={44} />}>
-        {() => (
-          <BlankSlate
-            icon={Trash}
-            title={t('journal.gone.title')}
-            message={t('journal.gone.message')}
-            action={{ label: t('trash.title'), onPress: () => screens.replace('Trash', { type: 'entry' }) }}
-          />
-        )}
-      </Loaded>
-    </Page>
+    <LoadedPage
+      title={t('common.tabs.journal')}
+      query={query}
+      ghost={<Ghosts count={2} cardHeight={44} />}
+      missing={missing}
+    >
+      {(opened) => <EntryEditor opened={opened} sought={route.params?.sought} />}
+    </LoadedPage>
   );
 }

@@ -3,17 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BlankSlate,
-  Column,
-  GroupedRow,
-  IconButton,
-  ListRow,
-  Loaded,
-  Page,
-  PageList,
-  Row,
-} from '../../../components/index.js';
+import { BlankSlate, Column, IconButton, ListRow, Loaded, Page, Row, RowList } from '../../../components/index.js';
 import { useAction, useFormats, useScreens, useToday, useVault, useVaultQuery } from '../../../hooks/index.js';
 import { loadChatRows } from '../services/index.js';
 
@@ -27,26 +17,24 @@ export function ChatsScreen() {
   const query = useVaultQuery(['journalAi', 'chats'], loadChatRows);
   const startChat = { label: t('journalAi.chat.today'), onPress: () => screens.replace('DailyChat') };
 
-  const renderChat = ({ item: { id, day, opening }, index }) => (
-    <GroupedRow first={index === 0} last={index === query.data.length - 1}>
-      <Row gap="none">
-        <Column grow>
-          <ListRow
-            icon={MessageCircle}
-            title={formats.relativeDay(day, today)}
-            detail={opening}
-            trailing={null}
-            onPress={() => screens.replace('DailyChat', { id })}
-          />
-        </Column>
-        <IconButton
-          variant="plain"
-          icon={Trash}
-          label={t('journalAi.chat.delete', { opening })}
-          onPress={() => act(() => vault.remove('chat', id), t('journalAi.chat.deleted'))}
+  const renderChat = ({ id, day, opening }) => (
+    <Row gap="none">
+      <Column grow>
+        <ListRow
+          icon={MessageCircle}
+          title={formats.relativeDay(day, today)}
+          detail={opening}
+          trailing={null}
+          onPress={() => screens.replace('DailyChat', { id })}
         />
-      </Row>
-    </GroupedRow>
+      </Column>
+      <IconButton
+        variant="plain"
+        icon={Trash}
+        label={t('journalAi.chat.delete', { opening })}
+        onPress={() => act(() => vault.remove('chat', id), t('journalAi.chat.deleted'))}
+      />
+    </Row>
   );
   const blank = (
     <BlankSlate
@@ -59,11 +47,7 @@ export function ChatsScreen() {
 
   return (
     <Page title={t('journalAi.chat.all')} actions={<IconButton icon={Plus} {...startChat} />}>
-      <Loaded query={query}>
-        {(rows) => (
-          <PageList data={rows} keyExtractor={({ id }) => id} renderItem={renderChat} ListEmptyComponent={blank} />
-        )}
-      </Loaded>
+      <Loaded query={query}>{(rows) => <RowList rows={rows} renderRow={renderChat} blank={blank} />}</Loaded>
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, IconButton, Loaded, Page } from '../../../components/index.js';
+import { ActionButton, IconButton, Loaded, LoadedPage, Page } from '../../../components/index.js';
 import { useFormats, useJob, useScreens, useToday, useVaultSnapshot } from '../../../hooks/index.js';
 import { AiAllowance } from '../../ai/index.js';
 import { ChatMessages } from '../components/ChatMessages.jsx';
@@ -18,11 +18,10 @@ export function DailyChatScreen({ route: { params } }) {
     const isWanted = (row) => (params?.id ? row.id === params.id : row.day === today && !row.hasEntry);
     return (await loadChatRows(vault)).find(isWanted) ?? { id: vault.newId(), day: today };
   });
-  if (query.data) return <Chat id={query.data.id} day={query.data.day} />;
   return (
-    <Page title={t('journalAi.chat.title')}>
-      <Loaded query={query} />
-    </Page>
+    <LoadedPage title={t('journalAi.chat.title')} query={query}>
+      {({ id, day }) => <Chat id={id} day={day} />}
+    </LoadedPage>
   );
 }
 

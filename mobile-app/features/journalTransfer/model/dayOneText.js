@@ -23,8 +23,6 @@ export const mediaLinksOf = (text = '') =>
 const tidyProse = (markdown) =>
   markdown
     .replace(/!\[\]\((https?:[^)\s]+)\)/g, '$1')
-    // Markdown would take "[Theo]: hello" for a link's definition, and show none of it.
-    .replace(/\]:/g, ']\\:')
     .replace(BARE_ADDRESS, (address, isInLink) => (isInLink ? address : unescaped(address)))
     // Markdown ignores a marker with a space on its inner side.
     .replace(BOLD, '$2$1$3$1$4')

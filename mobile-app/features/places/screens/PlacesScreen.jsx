@@ -10,20 +10,21 @@ import { useTranslation } from 'react-i18next';
 import {
   BlankSlate,
   Glyph,
-  GroupedRow,
   IconButton,
   ListRow,
   Loaded,
   Page,
-  PageList,
+  RowList,
+  SearchField,
 } from '../../../components/index.js';
-import { useAction, useDialogs, useVault } from '../../../hooks/index.js';
+import { makeStyles, useAction, useDialogs, useVault } from '../../../hooks/index.js';
 import { PinSheet } from '../components/PlaceSheet.jsx';
 import { usePlaces, usePlacesQuery } from '../hooks/usePlaces.js';
 import { isPinned } from '../model/index.js';
-import { savePlace } from '../services/index.js';
+import { savePlace, searchPlaces } from '../services/index.js';
 
 export function PlacesScreen() {
+  const styles = useStyles();
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
@@ -31,6 +32,7 @@ export function PlacesScreen() {
   const query = usePlacesQuery();
   const { named, coordinatesOf } = usePlaces();
   const [pinning, setPinning] = useState(null);
+  const [sought, setSought] = useState('');
   const add = () => setPinning({});
 
   const rename = ({ id, name: value }) =>
@@ -56,21 +58,19 @@ export function PlacesScreen() {
       ],
     });
 
-  const renderPlace = ({ item: place, index }) => (
-    <GroupedRow first={index === 0} last={index === named().length - 1}>
-      <ListRow
-        icon={MapPin}
-        title={place.name}
-        detail={isPinned(place) ? coordinatesOf(place) : t('places.notPinned')}
-        trailing={<Glyph icon={Ellipsis} />}
-        onPress={() => openMenu(place)}
-      />
-    </GroupedRow>
+  const renderPlace = (place) => (
+    <ListRow
+      icon={MapPin}
+      title={place.name}
+      detail={isPinned(place) ? coordinatesOf(place) : t('places.notPinned')}
+      trailing={<Glyph icon={Ellipsis} />}
+      onPress={() => openMenu(place)}
+    />
   );
   const blank = (
     <BlankSlate
       icon={MapPin}
-      title={t('places.empty.title')}
+      title={t(named().length > 0 ? 'common.noMatches' : 'places.empty.title')}
       message={t('places.empty.message')}
       action={{ label: t('places.drop'), onPress: add }}
     />
@@ -78,12 +78,15 @@ export function PlacesScreen() {
 
   return (
     <Page title={t('places.title')} actions={<IconButton icon={Plus} label={t('places.new')} onPress={add} />}>
+      {named().length > 0 && (
+        <SearchField label={t('places.search')} value={sought} onChange={setSought} style={styles.search} />
+      )}
       <Loaded query={query}>
-        {() => (
-          <PageList data={named()} keyExtractor={({ id }) => id} renderItem={renderPlace} ListEmptyComponent={blank} />
-        )}
+        {(places) => <RowList rows={searchPlaces(places, sought)} renderRow={renderPlace} blank={blank} />}
       </Loaded>
       <PinSheet place={pinning} onClose={() => setPinning(null)} needsName />
     </Page>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({ search: { marginHorizontal: space.md, marginVertical: space.sm } }));

@@ -16,7 +16,7 @@ export function HitGroup({ labelKey, icon, hits, hasMore, query, onMore }) {
   const matcher = createMatcher(query);
   return (
     <RowGroup title={t(labelKey)}>
-      {hits.map(({ id, title, snippet, day, open }) => (
+      {hits.map(({ id, title, snippet, day, caption, open }) => (
         <Tappable key={id} wide onPress={() => screens.open(open.screen, open.params)} style={styles.hit}>
           {!largeText && <IconDisc icon={icon} />}
           <Column gap="none" grow>
@@ -24,9 +24,11 @@ export function HitGroup({ labelKey, icon, hits, hasMore, query, onMore }) {
               <MatchedText text={title} ranges={matcher.ranges(title)} variant="strong" tone="text" numberOfLines={2} />
             )}
             {Boolean(snippet?.text) && <MatchedText {...snippet} variant="small" tone="secondary" numberOfLines={2} />}
-            {Boolean(day) && (
+            {Boolean(day || caption) && (
               <AppText variant="caption" tone="faint">
-                {formats.relativeDay(day, today)}
+                {[day && formats.relativeDay(day, today), caption && t(caption.key, caption.values)]
+                  .filter(Boolean)
+                  .join(' · ')}
               </AppText>
             )}
           </Column>

@@ -11,7 +11,7 @@ import {
   ChipRow,
   Column,
   Field,
-  Loaded,
+  LoadedPage,
   Page,
   Row,
   TextField,
@@ -42,11 +42,10 @@ export function TemplateEditorScreen({ route }) {
   const query = useVaultSnapshot(
     async (vault) => (await loadTemplates(vault, t)).find((template) => template.id === id) ?? NEW_TEMPLATE,
   );
-  if (query.data) return <TemplateForm title={title} template={query.data} />;
   return (
-    <Page title={title}>
-      <Loaded query={query} />
-    </Page>
+    <LoadedPage title={title} query={query}>
+      {(template) => <TemplateForm title={title} template={template} />}
+    </LoadedPage>
   );
 }
 

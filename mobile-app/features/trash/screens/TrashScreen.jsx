@@ -10,12 +10,11 @@ import {
   ChipRow,
   Column,
   Glyph,
-  GroupedRow,
   IconButton,
   ListRow,
   Loaded,
   Page,
-  PageList,
+  RowList,
 } from '../../../components/index.js';
 import { makeStyles, useContributions, useFormats, useNow, useVault, useVaultQuery } from '../../../hooks/index.js';
 import { instantOf } from '../../../utils/dates/index.js';
@@ -65,16 +64,12 @@ export function TrashScreen({ route }) {
     >
       <Loaded query={query}>
         {() => (
-          <PageList
-            data={items}
+          <RowList
+            rows={items}
             keyExtractor={({ record }) => record.id}
-            renderItem={({ item, index }) => (
-              <GroupedRow first={index === 0} last={index === items.length - 1}>
-                <TrashRow item={item} onPress={openMenu} />
-              </GroupedRow>
-            )}
+            renderRow={(item) => <TrashRow item={item} onPress={openMenu} />}
             ListHeaderComponent={header || null}
-            ListEmptyComponent={<BlankSlate icon={Trash} title={t('trash.empty')} message={promise} />}
+            blank={<BlankSlate icon={Trash} title={t('trash.empty')} message={promise} />}
           />
         )}
       </Loaded>

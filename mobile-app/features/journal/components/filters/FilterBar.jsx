@@ -71,6 +71,7 @@ function FilterSheet({ open, groups, onClear, onClose }) {
       open={open}
       title={t('journal.filters.title')}
       onClose={onClose}
+      footer={<ActionButton label={t('common.done')} onPress={onClose} />}
       actions={onClear && <ActionButton variant="plain" compact label={t('common.clear')} onPress={onClear} />}
     >
       {Object.entries(groups)
@@ -84,7 +85,6 @@ function FilterSheet({ open, groups, onClear, onClose }) {
             </ChipRow>
           </Labelled>
         ))}
-      <ActionButton label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

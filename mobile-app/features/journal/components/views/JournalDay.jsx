@@ -20,7 +20,6 @@ export function JournalDay({ day, mark, selected, ...props }) {
     <Tappable
       label={[formats.day(day, 'longWithYear'), mark?.label].filter(Boolean).join(', ')}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
       style={styles.cell}
       {...props}
     >
