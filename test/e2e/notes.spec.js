@@ -111,7 +111,9 @@ test('the caret stays in a table as it shrinks, and the table goes with its last
   for (const step of ['Remove row', 'Remove row', 'Remove column']) await tap(page, step);
   await page.keyboard.type('Only');
   await expect(noteText(page).locator('th, td')).toHaveText(['Only']);
-  await tap(page, 'Remove row');
+  await tap(page, 'Row above');
+  await expect(noteText(page).locator('td')).toHaveText(['Only']);
+  for (const step of ['Remove row', 'Remove row']) await tap(page, step);
   await expect(noteText(page)).toHaveText('Above');
 });
 

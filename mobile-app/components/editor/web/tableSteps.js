@@ -14,10 +14,16 @@ const goToCell =
 /** Gives a step the table's `map`, and the `top`, `bottom`, `left` and `right` of its selected cells. */
 const atCells = (step) => (chain, editor) => step(chain, selectedRect(editor.state));
 
+function addRowAbove(chain, { table, tableStart, top }) {
+  const isAboveHeader = top === 0 && table.firstChild.lastChild.type.name === 'tableHeader';
+  const added = isAboveHeader ? chain.toggleHeaderRow().addRowBefore().toggleHeaderRow() : chain.addRowBefore();
+  return added.command(goToCell(tableStart, top, 0));
+}
+
 /** The caret moves into whatever is added, and stays in the table. A table goes with its last row or column. */
 export const TABLE_STEPS = {
   addRow: atCells((chain, { tableStart, bottom }) => chain.addRowAfter().command(goToCell(tableStart, bottom, 0))),
-  addRowAbove: atCells((chain, { tableStart, top }) => chain.addRowBefore().command(goToCell(tableStart, top, 0))),
+  addRowAbove: atCells(addRowAbove),
   addColumn: (chain) => chain.addColumnAfter().goToNextCell(),
   addColumnBefore: (chain) => chain.addColumnBefore().goToPreviousCell(),
   removeRow: atCells((chain, { tableStart, map, top, bottom, left }) =>

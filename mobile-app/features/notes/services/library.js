@@ -73,7 +73,9 @@ function firstMatchingStretch(text, matcher) {
 /** Opens what a search reads, ahead of the first letter. A failure is left for the search to report. */
 export function warmNoteSearch(vault) {
   warmSearch(vault, 'note');
-  loadDirectory(vault).catch(() => {});
+  loadDirectory(vault)
+    .then(({ all, linkedWordsOf }) => all.forEach(linkedWordsOf))
+    .catch(() => {});
 }
 
 /**

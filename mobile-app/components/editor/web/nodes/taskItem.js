@@ -1,6 +1,13 @@
 import { InputRule } from '@tiptap/core';
 import { TaskItem } from '@tiptap/extension-list';
 
+import { shownTitle } from './wikilink.js';
+
+function labelOf({ firstChild: line }, settings) {
+  const words = line.textBetween(0, line.content.size, ' ', (leaf) => shownTitle(leaf.attrs, settings) ?? ' ');
+  return words.trim() || settings.words.emptyTask;
+}
+
 // "- " has already become a bullet by the time "[ ] " follows it.
 const fromBullet = new InputRule({
   find: /^\[([ x])?\] $/,
@@ -37,12 +44,13 @@ export const taskItemNode = (page) =>
           view.dispatch(view.state.tr.setNodeAttribute(getPos(), 'checked', box.checked)),
         );
 
-        function update({ type, attrs, firstChild }) {
-          if (type !== node.type) return false;
-          box.checked = attrs.checked;
-          dom.dataset.checked = attrs.checked;
-          const words = firstChild.textBetween(0, firstChild.content.size, ' ', (leaf) => leaf.attrs.title ?? ' ');
-          box.setAttribute('aria-label', words.trim() || page.settings.words.emptyTask);
+        let item = node;
+        function update(next) {
+          if (next.type !== node.type) return false;
+          item = next;
+          box.checked = item.attrs.checked;
+          dom.dataset.checked = item.attrs.checked;
+          box.setAttribute('aria-label', labelOf(item, page.settings));
           return true;
         }
 
@@ -51,6 +59,7 @@ export const taskItemNode = (page) =>
           dom,
           contentDOM,
           update,
+          destroy: page.watch(() => update(item)),
           stopEvent: ({ target }) => handle.contains(target),
           ignoreMutation: ({ type, target }) => type === 'attributes' && (target === dom || target === box),
         };

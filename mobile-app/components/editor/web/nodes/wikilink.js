@@ -50,15 +50,18 @@ export const WIKILINK_COMMANDS = {
   },
 };
 
-function draw(element, { id, title }, { linkTitles, words }) {
-  const current = linkTitles?.[id];
+/** What a link's note is called now, or else what it was called when the link was made. */
+export const shownTitle = ({ id, title }, { linkTitles }) => linkTitles?.[id] ?? title;
+
+function draw(element, attrs, settings) {
+  const isDeleted = settings.linkTitles?.[attrs.id] === null;
   element.classList.add('wikilink');
-  element.classList.toggle('unwritten', !id);
-  element.classList.toggle('deleted', current === null);
+  element.classList.toggle('unwritten', !attrs.id);
+  element.classList.toggle('deleted', isDeleted);
   element.setAttribute('role', 'link');
-  element.textContent = current ?? title;
-  if (current === null)
-    element.append(' ', Object.assign(document.createElement('small'), { textContent: words.deleted }));
+  element.textContent = shownTitle(attrs, settings);
+  if (isDeleted)
+    element.append(' ', Object.assign(document.createElement('small'), { textContent: settings.words.deleted }));
 }
 
 /** A link to a note by its id. It emits `wikilinkTyped`, `wikilinkPressed` and, for Enter, `wikilinkEntered`. */
@@ -73,8 +76,12 @@ export const wikilinkNode = (page) =>
     priority: 200,
     addAttributes: () => ({ id: dataAttribute('id'), title: dataAttribute('title') }),
     parseHTML: () => [{ tag: 'span[data-wikilink][data-title]' }],
-    renderHTML: ({ node, HTMLAttributes }) => ['span', { ...HTMLAttributes, 'data-wikilink': '' }, node.attrs.title],
-    renderText: ({ node }) => `[[${page.settings.linkTitles?.[node.attrs.id] ?? node.attrs.title}]]`,
+    renderHTML: ({ node, HTMLAttributes }) => [
+      'span',
+      { ...HTMLAttributes, 'data-wikilink': '' },
+      shownTitle(node.attrs, page.settings),
+    ],
+    renderText: ({ node }) => `[[${shownTitle(node.attrs, page.settings)}]]`,
 
     addNodeView: () =>
       atomView(page, {
