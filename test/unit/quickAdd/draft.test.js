@@ -54,6 +54,9 @@ it.each([
   ['Call Friday 2-3pm', 'durationMin', 30, 'Call'],
   ['!1 Call Friday', 'priority', 0, 'Call Friday'],
   ['Fair June 5-7 9am-5pm', 'rrule', 'FREQ=YEARLY', 'Fair June 5-7 9am-5pm'],
+  ['Quiz Tuesday evening at 7:30', 'date', '2027-03-20', 'Quiz'],
+  ['Tomorrow buy wine for Saturday', 'date', '2027-03-12', 'buy wine for Saturday'],
+  ['Sort receipts (45 min) #work', 'durationMin', 30, 'Sort receipts #work'],
   ['Call in 40 min', 'date', '2027-03-20', 'Call'],
   ['Offsite Friday all day', 'date', '2027-03-20', 'Offsite'],
   ['Birthday every June 9', 'rrule', 'FREQ=YEARLY;COUNT=3', 'Birthday'],
@@ -86,6 +89,10 @@ it('leaves out of the title a # that got no name', () => {
 it('takes a new title as it is', () => {
   const draft = withTitle(typed('Tomorrow call Sam at 3pm'), read, 'Plan for Monday');
   expect(read(draft)).toMatchObject({ title: 'Plan for Monday', date: '2027-03-11', time: '15:00' });
+});
+
+it('keeps the half of the day that the old title told', () => {
+  expect(read(withTitle(typed('Dinner Saturday at 8'), read, 'Sam’s birthday')).time).toBe('20:00');
 });
 
 it('suggests saved names, first those that begin with what was typed', () => {

@@ -69,31 +69,54 @@ function movedWith({ kind, date, lastDate, time, rrule }, day) {
   };
 }
 
-/** Sets a field from a picker. Its words leave the text, which would otherwise contradict it. */
+const assuming = (draft, wanted, fields) => ({
+  ...draft.assumed,
+  ...Object.fromEntries(fields.map((field) => [field, wanted[field]])),
+});
+
+/** These fields take their `wanted` values, and their words leave the text. */
+const withSettled = (draft, wanted, fields) => ({
+  ...wanted.spans.filter(({ field }) => fields.includes(field)).reduceRight(withoutWords, draft),
+  assumed: assuming(draft, wanted, fields),
+});
+
+/** The same, with the text written afresh: the title, which is never read for dates, then the other phrases. */
+function withRewritten(draft, wanted, fields) {
+  const kept = wanted.spans.filter(({ field }) => !fields.includes(field));
+  return {
+    text: [wanted.title, ...kept.map(({ start, end }) => draft.text.slice(start, end))].join(' '),
+    caret: 0,
+    dismissed: [{ start: 0, end: wanted.title.length }],
+    assumed: assuming(draft, wanted, fields),
+  };
+}
+
+const agree = (understood, wanted, fields) => fields.every((field) => understood[field] === wanted[field]);
+
+/** Sets a field from a picker, taking out as few words as it can without changing what the others mean. */
 export function withPicked(draft, read, field, value) {
   const before = read(draft);
   const changes = { [field]: value, ...(field === 'date' && movedWith(before, value)) };
   const wanted = { ...before, ...changes };
-  const settle = (fields) => ({
-    ...wanted.spans.filter((span) => fields.includes(span.field)).reduceRight(withoutWords, draft),
-    assumed: { ...draft.assumed, ...Object.fromEntries(fields.map((each) => [each, wanted[each]])) },
-  });
-  const alone = settle(Object.keys(changes));
-  const after = read(alone);
+  const fields = Object.keys(changes);
+  if (!ENTANGLED.includes(field) && !before.spans.some((span) => span.field === field)) {
+    return withSettled(draft, wanted, fields);
+  }
   // A time with no day of its own goes to the next day that has it.
-  const holds = (each) => after[each] === wanted[each] || (each === 'date' && field === 'time');
-  return ENTANGLED.every(holds) ? alone : settle([...Object.keys(changes), ...ENTANGLED]);
+  const checked = ['title', ...ENTANGLED.filter((each) => each !== 'date' || field !== 'time')];
+  const tries = [fields, [...fields, ...ENTANGLED]].map((each) => withSettled(draft, wanted, each));
+  return (
+    tries.find((each) => agree(read(each), wanted, checked)) ?? withRewritten(draft, wanted, [...fields, ...ENTANGLED])
+  );
 }
 
-/** Puts a new title, which is never read for dates, before the understood phrases. */
+/** The old title may have decided the time, as in "dinner at 8". */
 export function withTitle(draft, read, title) {
-  const { spans, time, reminderMin } = read(draft);
-  const phrases = spans
-    .filter(({ field }) => field !== 'reminderMin')
-    .map(({ start, end }) => draft.text.slice(start, end));
-  const text = [title, ...phrases].join(' ');
-  const assumed = { ...draft.assumed, ...(reminderMin !== null && { reminderMin, time }) };
-  return { text, caret: 0, dismissed: [{ start: 0, end: title.length }], assumed };
+  const wanted = { ...read(draft), title };
+  const retitled = withRewritten(draft, wanted, ['reminderMin']);
+  return agree(read(retitled), wanted, ENTANGLED)
+    ? retitled
+    : withRewritten(draft, wanted, ['reminderMin', ...ENTANGLED]);
 }
 
 export function withTagRenamed(draft, read, name, newName) {
