@@ -21,6 +21,7 @@ export { TimeChooser, TimeField } from './calendar/TimeField.jsx';
 export { BlankSlate } from './feedback/BlankSlate.jsx';
 export { Ghosts } from './feedback/Ghosts.jsx';
 export { JobProgress, JobSheet } from './feedback/JobProgress.jsx';
+export { LazyPart } from './feedback/LazyPart.jsx';
 export { Loaded, Trouble } from './feedback/Loaded.jsx';
 export { Notice } from './feedback/Notice.jsx';
 export { PermissionPrompt } from './feedback/PermissionPrompt.jsx';

@@ -1,8 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
 
-import { useIsOnScreen } from '../context/PresenceProvider.jsx';
+import { usePresenceWatch } from '../context/PresenceProvider.jsx';
 import { useTrackedLoader, useVault } from '../context/VaultProvider.jsx';
+import { useLatest } from './useLatest.js';
 
 /**
  * Reads from the vault, and again whenever a record type that `load(vault)` touched is written.
@@ -11,12 +12,13 @@ import { useTrackedLoader, useVault } from '../context/VaultProvider.jsx';
  */
 export function useVaultQuery(key, load, { enabled = true, ...options } = {}) {
   const loadTracked = useTrackedLoader();
-  return useQuery({
-    queryKey: key,
-    queryFn: () => loadTracked(key, load),
-    enabled: useIsOnScreen() && enabled,
-    ...options,
-  });
+  const client = useQueryClient();
+  const { isOnScreen, onShow } = usePresenceWatch();
+  const query = { queryKey: key, queryFn: () => loadTracked(key, load), ...options };
+  // A failure reaches the screen through the query's own state.
+  const loadIfStale = useLatest(() => enabled && client.query(query).catch(() => {}));
+  useEffect(() => onShow(loadIfStale), [onShow, loadIfStale]);
+  return useQuery({ ...query, enabled: () => enabled && isOnScreen() });
 }
 
 /** Reads once, as the component mounts. For editors, whose text must not move under the writer. */

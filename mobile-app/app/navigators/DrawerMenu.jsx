@@ -1,4 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,15 @@ import { AppText, Column, Dormant, LeafMark, ListRow, Row } from '../../componen
 import { makeStyles, useContributions, useLook, useScreens } from '../../hooks/index.js';
 
 export function DrawerMenu({ onLeave }) {
+  return (
+    <Dormant asleep={useDrawerStatus() !== 'open'}>
+      <MenuContent onLeave={onLeave} />
+    </Dormant>
+  );
+}
+
+// The drawer renders with every move between screens.
+const MenuContent = memo(function MenuContent({ onLeave }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useLook();
@@ -20,33 +30,31 @@ export function DrawerMenu({ onLeave }) {
   }
 
   return (
-    <Dormant asleep={useDrawerStatus() !== 'open'}>
-      <ScrollView role="navigation" contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}>
-        <Row wrap style={styles.brand}>
-          <View style={styles.mark}>
-            <LeafMark size={34} color={colors.onPrimary} />
-          </View>
-          <Column gap="none" style={styles.name}>
-            <AppText variant="title">{t('common.appName')}</AppText>
-            <AppText variant="caption" tone="faint">
-              {t('common.tagline')}
-            </AppText>
-          </Column>
-        </Row>
-        {items.map(({ screen, icon, labelKey }) => (
-          <ListRow
-            key={screen}
-            icon={icon}
-            title={t(labelKey)}
-            trailing={null}
-            onPress={() => open(screen)}
-            style={styles.item}
-          />
-        ))}
-      </ScrollView>
-    </Dormant>
+    <ScrollView role="navigation" contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}>
+      <Row wrap style={styles.brand}>
+        <View style={styles.mark}>
+          <LeafMark size={34} color={colors.onPrimary} />
+        </View>
+        <Column gap="none" style={styles.name}>
+          <AppText variant="title">{t('common.appName')}</AppText>
+          <AppText variant="caption" tone="faint">
+            {t('common.tagline')}
+          </AppText>
+        </Column>
+      </Row>
+      {items.map(({ screen, icon, labelKey }) => (
+        <ListRow
+          key={screen}
+          icon={icon}
+          title={t(labelKey)}
+          trailing={null}
+          onPress={() => open(screen)}
+          style={styles.item}
+        />
+      ))}
+    </ScrollView>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
   brand: { gap: 12, padding: space.lg },

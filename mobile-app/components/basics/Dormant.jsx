@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   asleep: { pointerEvents: 'none' },
   // Not display: none, under which a long list measures no height and renders every row.
-  hidden: Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
+  hidden: Platform.select({ web: { visibility: 'hidden', contentVisibility: 'hidden' }, default: { opacity: 0 } }),
 });

@@ -6,6 +6,7 @@ import { useBottomRoom } from './useTabBarMetrics.js';
 
 // A row added at the top should show, not push the list up out of sight.
 const STAY_AT_OFFSET = { disabled: true };
+const DRAWN_AHEAD = 200;
 
 /** A page's scrolling content, spaced out and ending clear of the tab bar. */
 export function PageScroll({ gap = 'md', contentContainerStyle, ...props }) {
@@ -28,6 +29,7 @@ export function PageList(props) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      drawDistance={DRAWN_AHEAD}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       contentContainerStyle={{ ...styles.content, paddingBottom: useBottomRoom() }}
       {...props}

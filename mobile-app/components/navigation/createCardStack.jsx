@@ -1,5 +1,5 @@
 import { createNavigatorFactory, StackActions, StackRouter, useNavigationBuilder } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { memo, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { motion } from '../../constants/motion.js';
@@ -26,6 +26,14 @@ function useCards(routes, descriptors) {
   return { ...shown, stacked: routes.map(({ key }) => descriptors[key]) };
 }
 
+// A screen that is leaving slides away as it last was, without rendering again.
+const Scene = memo(
+  function Scene({ card }) {
+    return card.render();
+  },
+  (last, next) => next.leaving || last.card === next.card,
+);
+
 function CardStack(props) {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, props);
   const { stacked, leaving, isSettled } = useCards(state.routes, descriptors);
@@ -51,7 +59,7 @@ function CardStack(props) {
                 onSwipingChange={setIsSwiping}
                 onSwipedAway={() => navigation.dispatch(StackActions.pop())}
               >
-                {card.render()}
+                <Scene card={card} leaving={card === leaving} />
               </SlidingCard>
             )}
           </Dormant>
