@@ -3,13 +3,16 @@ import { chooseFiles, plainFileOf } from './browserFiles.js';
 
 async function download({ blob, name }) {
   Object.assign(document.createElement('a'), { href: URL.createObjectURL(blob), download: name }).click();
-  return true;
 }
 
 export const files = {
   pick: chooseFiles,
   share: download,
-  save: download,
+  /** A page cannot see its downloads, so the bytes that it handed over stand for the saved copy. */
+  async save(file) {
+    await download(file);
+    return { size: file.size, read: file.read };
+  },
 
   async create(name, type) {
     const file = plainFileOf(new Blob([], { type }), safeFileName(name));

@@ -117,7 +117,9 @@ test('a restore refuses a wrong or cut file and a full phone, and brings back wh
   await expectNothingInTheClear(page, [PASSPHRASE, 'allotment']);
 });
 
-test('an export needs the owner, can be cancelled, and counts only once it is saved', async ({ page }) => {
+test('an export needs the owner, can be cancelled, and counts only once the saved copy reads back', async ({
+  page,
+}) => {
   await openApp(page, { sample: null });
   for (const name of ['Get started', 'Turn on the lock', 'Recognise me']) await tap(page, name);
   await openFromDrawer(page, 'Settings');
@@ -131,7 +133,7 @@ test('an export needs the owner, can be cancelled, and counts only once it is sa
     const { chunks, files } = window.standIns;
     const slowAnswer = new Promise((resolve) => (window.answerFreeBytes = () => resolve(1e12)));
     Object.assign(chunks, { freeBytes: () => slowAnswer });
-    Object.assign(files, { save: async () => false });
+    Object.assign(files, { save: async () => null });
   });
   await tap(page, 'Create backup');
   await tap(page, 'Recognise me');
@@ -142,6 +144,11 @@ test('an export needs the owner, can be cancelled, and counts only once it is sa
   await tap(page, 'Create backup');
   await tap(page, 'Recognise me');
   await expect(button(page, 'Choose where to save it')).toBeEnabled();
+  await page.evaluate(() => {
+    window.standIns.files.save = async ({ size, read }) => ({ size: size - 1, read });
+  });
+  await tap(page, 'Choose where to save it');
+  await expect(shown(page, /didn’t arrive whole/)).toBeVisible();
   await tap(page, 'Back');
   await expect(shown(page, 'No backup yet')).toBeVisible();
 });

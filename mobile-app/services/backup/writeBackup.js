@@ -75,8 +75,15 @@ async function sizeOfMedia(vault) {
  * Writes every record and file that travels into `file`, a frame at a time, and reads it all back.
  * @param {import('../../utils/bytes.js').ByteSource & { append: (bytes) => Promise }} file Empty.
  * @param {(fraction: number, step: string) => void} [options.onProgress]
- * @returns {Promise<{ createdAt, counts, unreadable: number, incompleteFiles: number }>} The last
- *   two say what this phone could not supply.
+ * @returns {Promise<WrittenBackup>}
+ *
+ * @typedef {object} WrittenBackup
+ * @property {number} createdAt
+ * @property {Object<string, number>} counts
+ * @property {number} unreadable Records that this phone could not supply.
+ * @property {number} incompleteFiles Files likewise.
+ * @property {(copy: ByteSource, options?: { signal, onProgress }) => Promise} checkCopy Throws unless
+ *   the copy holds the whole of this very backup.
  */
 export async function writeBackup({ vault, cipher, clock }, file, passphrase, { cost, signal, onProgress } = {}) {
   const [records, mediaBytes] = await Promise.all([vault.transfer.measure(), sizeOfMedia(vault)]);
@@ -100,5 +107,7 @@ export async function writeBackup({ vault, cipher, clock }, file, passphrase, { 
   );
 
   await readBack(file, key, signal, steps.checking);
-  return { createdAt, counts, unreadable, incompleteFiles };
+  const checkCopy = (copy, job = {}) =>
+    readBack(copy, key, job.signal, inSteps({ checking: 1 }, job.onProgress).checking);
+  return { createdAt, counts, unreadable, incompleteFiles, checkCopy };
 }

@@ -10,6 +10,7 @@ import {
   writeSetting,
 } from '../../../mobile-app/services/settings/index.js';
 import { CONFLICTS } from '../../../mobile-app/services/vault/index.js';
+import { sourceOfBytes } from '../../../mobile-app/utils/bytes.js';
 import { Cancelled } from '../../../mobile-app/utils/errors.js';
 import { derivedId } from '../../../mobile-app/utils/ids.js';
 import { backUp, lookInto, PASSPHRASE, restore } from '../../support/backups.js';
@@ -151,6 +152,17 @@ describe('an export', () => {
     const { append } = file;
     file.append = (bytes) => append(bytes.length > 100_000 ? bytes.with(500, ~bytes[500]) : bytes);
     await expectFailure(writeBackup(phone, file, PASSPHRASE), 'notReadBack');
+  });
+
+  it('passes a saved copy only if it is the whole of this very backup', async () => {
+    const phone = await setUp();
+    await savePageWithPhoto(phone.vault, 'Weir');
+    const earlier = await backUp(phone);
+    const { bytes, checkCopy } = await backUp(phone);
+    await checkCopy(sourceOfBytes(bytes));
+    const middle = bytes.length >> 1;
+    for (const copy of [new Uint8Array(0), bytes.subarray(0, -1), bytes.with(middle, ~bytes[middle]), earlier.bytes])
+      await expectFailure(checkCopy(sourceOfBytes(copy)), 'notReadBack');
   });
 
   it('goes on past a damaged record or file, and says how many it left out', async () => {

@@ -2,18 +2,22 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useOffer, useToday, useVault } from '../../../hooks/index.js';
+import { useDevice, useIsOnScreen, useOffer, useToday, useVault } from '../../../hooks/index.js';
 import { useUnreadableCount } from '../hooks/useUnreadableCount.js';
 import { claimReminder } from '../services/reminder.js';
 
 const UPKEEP_DELAY_MS = 20_000;
 
+/** Looks each day, since a phone can keep the app running for weeks, and never behind the lock. */
 export function BackupReminder() {
   const { t } = useTranslation();
   const { clock } = useDevice();
   const vault = useVault();
   const offer = useOffer();
+  const today = useToday();
+  const isUnlocked = useIsOnScreen();
   useEffect(() => {
+    if (!isUnlocked) return;
     const remind = (isDue) =>
       isDue &&
       offer({
@@ -23,7 +27,7 @@ export function BackupReminder() {
         screen: 'ExportBackup',
       });
     claimReminder(vault, clock.now()).then(remind, console.warn);
-  }, [vault, clock, offer, t]);
+  }, [vault, clock, offer, t, today, isUnlocked]);
   return null;
 }
 

@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -18,21 +17,11 @@ import {
   PageScroll,
   RowGroup,
 } from '../../../components/index.js';
-import {
-  useAction,
-  useCheckedForm,
-  useDevice,
-  useFormats,
-  useNow,
-  useSetting,
-  useSubmit,
-} from '../../../hooks/index.js';
-import { isLongEnough, writeBackup } from '../../../services/backup/index.js';
-import { useConfirmIdentity } from '../../lock/index.js';
+import { useCheckedForm, useFormats, useSubmit } from '../../../hooks/index.js';
+import { isLongEnough } from '../../../services/backup/index.js';
 import { BackupOutcome } from '../components/BackupOutcome.jsx';
 import { PassphraseField } from '../components/PassphraseField.jsx';
-import { useBackupJob, useHeldFile } from '../hooks/useBackupJob.js';
-import { lastBackupSetting } from '../services/reminder.js';
+import { useExport } from '../hooks/useExport.js';
 
 const schema = z
   .object({ passphrase: z.string().refine(isLongEnough, 'backup.errors.tooShort'), again: z.string() })
@@ -47,37 +36,6 @@ export function ExportScreen() {
       <JobSheet job={job} title={t('backup.export.working')} />
     </>
   );
-}
-
-/** `made.stage` is "saving", "saved", or "unsaved" when no folder was chosen, so that the work is not lost. */
-function useExport() {
-  const { t } = useTranslation();
-  const { files } = useDevice();
-  const now = useNow();
-  const act = useAction();
-  const job = useBackupJob();
-  const confirmIdentity = useConfirmIdentity();
-  const [, setLastBackup] = useSetting(lastBackupSetting);
-  const [heldFile, holdFile] = useHeldFile();
-  const [made, setMade] = useState(null);
-
-  async function save(file, details) {
-    holdFile(file);
-    setMade({ ...details, stage: 'saving' });
-    const { value: isSaved } = await act(() => files.save(file));
-    if (isSaved) await setLastBackup(details.createdAt);
-    setMade({ ...details, stage: isSaved ? 'saved' : 'unsaved' });
-  }
-
-  async function create({ passphrase }) {
-    if (!(await confirmIdentity())) return;
-    const name = t('backup.export.fileName', { day: now.replace('T', ' ').replace(':', '') });
-    const file = await files.create(`${name}.morrowleaf`, 'application/octet-stream');
-    const { ok, value } = await job.run((phone, options) => writeBackup(phone, file, passphrase, options));
-    await (ok ? save(file, { ...value, name, size: file.size }) : file.release());
-  }
-
-  return { job, made, create, saveAgain: () => save(heldFile, made) };
 }
 
 function PassphraseForm({ onSubmit }) {
@@ -115,6 +73,7 @@ function MadeBackup({ made: { stage, name, size, counts, unreadable, incompleteF
         };
   return (
     <BackupOutcome title={t('backup.export.title')} counts={counts} {...outcome}>
+      {stage === 'failed' && <Notice tone="danger" message={t('backup.export.copyFailed')} />}
       {unreadable > 0 && <Notice tone="warning" message={t('backup.export.leftOutRecords', { count: unreadable })} />}
       {incompleteFiles > 0 && (
         <Notice tone="warning" message={t('backup.export.leftOutFiles', { count: incompleteFiles })} />

@@ -15,7 +15,7 @@ export async function isBackupOverdue(vault, now) {
   return now - Math.max(safeAt, firstLaunchAt) >= OVERDUE_MS && vault.transfer.hasChangesSince(safeAt);
 }
 
-/** Called at launch. While a backup is overdue, it says yes once a week. */
+/** While a backup is overdue, it says yes once a week. */
 export async function claimReminder(vault, now) {
   const { firstLaunchAt, remindedAt = 0 } = (await vault.state.read(REMINDER)) ?? {};
   if (!firstLaunchAt) await vault.state.write(REMINDER, { firstLaunchAt: now.getTime() });
