@@ -6,6 +6,9 @@ const LARGEST_CIPHERTEXT = 4 * 1024 * 1024;
 const MOST_PASSES = 3;
 const LARGEST_BATCH = 500;
 const SHRINK_BY = 8;
+const LONGEST_NAME = 60;
+
+const withStatus = (wanted) => (outcome) => outcome.status === wanted;
 
 /** Pulls what other phones wrote, merges it, and pushes what the server lacks. */
 export function createRecordSync({ vault, connection, envelopes }) {
@@ -42,7 +45,7 @@ export function createRecordSync({ vault, connection, envelopes }) {
     for (const stamp of damaged) refetchedStamps.add(stamp);
   }
 
-  /** @returns {Promise<string[]>} What became of each record. */
+  /** @returns {Promise<{ id: string, type: string, status: string }[]>} The records that were not accepted. */
   async function pushBatch(round, batch) {
     const sealed = await Promise.all(
       batch.map(async ({ revision, stamp }) => ({ ...(await envelopes.seal(revision)), baseStamp: stamp })),
@@ -60,23 +63,35 @@ export function createRecordSync({ vault, connection, envelopes }) {
 
     const rivals = results.flatMap(({ record }) => record ?? []);
     if (rivals.length > 0) await receive(round, rivals, { seen: stamp });
-    return [...results.map(({ status }) => status), ...(fitting.length < sealed.length ? ['tooLarge'] : [])];
+    const statuses = new Map(results.map(({ id, status }) => [id, status]));
+    return sealed
+      .map(({ id, type }) => ({ id, type, status: statuses.get(id) ?? 'tooLarge' }))
+      .filter(({ status }) => status !== 'accepted');
+  }
+
+  async function refusalOf(leftBehind) {
+    if (leftBehind.some(withStatus('full'))) return new SyncTrouble('full');
+    const { id, type } = leftBehind.find(withStatus('tooLarge')) ?? {};
+    const record = id && (await vault.get(type, id));
+    if (!record) return null;
+    const name = vault.typeNamed(type).describe(record).slice(0, LONGEST_NAME);
+    return new SyncTrouble('recordTooLarge', { values: { name, context: name ? 'named' : undefined } });
   }
 
   /** @returns {Promise<{ refusal: SyncTrouble | null }>} Why some records stay in the outbox, though the rest went. */
   async function exchange(round) {
-    let outcomes = ['conflict'];
-    for (let pass = 0; pass < MOST_PASSES && outcomes.includes('conflict'); pass += 1) {
-      outcomes = [];
+    let leftBehind = [];
+    for (let pass = 0; pass < MOST_PASSES; pass += 1) {
+      leftBehind = [];
       await pull(round);
       if (mayNeedMedia) await vault.media.reviveUsed();
       mayNeedMedia = false;
       for await (const page of replica.outbox()) {
-        for (const batch of inBatches(page, batchSize)) outcomes.push(...(await pushBatch(round, batch)));
+        for (const batch of inBatches(page, batchSize)) leftBehind.push(...(await pushBatch(round, batch)));
       }
+      if (!leftBehind.some(withStatus('conflict'))) break;
     }
-    const reason = ['full', 'tooLarge'].find((outcome) => outcomes.includes(outcome));
-    return { refusal: reason ? new SyncTrouble(reason) : null };
+    return { refusal: await refusalOf(leftBehind) };
   }
 
   // On a slow line a full batch would time out on every retry, so batches shrink until they get through.

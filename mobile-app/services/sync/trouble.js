@@ -5,8 +5,8 @@ const PASSING = ['unreachable', 'slow', 'serverFault', 'restored'];
 
 /** Why sync cannot go on. `reason` is the server's refusal, or "unreachable", "slow" or "notAServer". */
 export class SyncTrouble extends AppError {
-  constructor(reason, options) {
-    super(`sync.trouble.${reason}`, {}, options);
+  constructor(reason, { values, ...options } = {}) {
+    super(`sync.trouble.${reason}`, values, options);
     this.reason = reason;
     this.isPassing = PASSING.includes(reason);
   }

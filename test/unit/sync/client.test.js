@@ -161,7 +161,7 @@ describe('records', () => {
     const { first, second } = await setUp();
     await first.vault.save('page', { title: 'Vast', text: 'x'.repeat(7e6) });
     await first.vault.save('page', { title: 'Small' });
-    await expect(first.sync()).rejects.toMatchObject({ reason: 'tooLarge' });
+    await expect(first.sync()).rejects.toMatchObject({ reason: 'recordTooLarge', values: { name: 'Vast' } });
     await second.sync();
     expect(await titlesIn(second.vault)).toEqual(['Small']);
   });
