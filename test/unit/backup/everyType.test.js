@@ -1,3 +1,5 @@
+import { jest } from '@jest/globals';
+
 import { recordTypes } from '../../../mobile-app/app/recordTypes.js';
 import { backUp, restore } from '../../support/backups.js';
 import { createPhone, newPerson, syncAll } from '../../support/sync/phones.js';
@@ -48,6 +50,7 @@ it('check 12: every record and file returns from a backup, byte for byte, and a 
 
 it('every record and file syncs through the real server, which sees none of their words', async () => {
   const server = await startRealServer();
+  const requests = jest.spyOn(globalThis, 'fetch');
   try {
     const person = newPerson();
     const [first, second] = [await fillWithWeek(await createPhone(server)), await createPhone(server)];
@@ -55,11 +58,16 @@ it('every record and file syncs through the real server, which sees none of thei
     const contents = await contentsOf(first.vault);
     expect(await contentsOf(second.vault)).toEqual(contents);
 
-    const seen = (await server.database.everything()) + server.logs.join('');
+    const traffic = requests.mock.calls
+      .flatMap(([url, { headers, body }]) => [url, ...Object.values(headers), Buffer.from(body ?? '').toString()])
+      .join('\n');
+    expect(traffic).toContain(person.email);
+    const seen = traffic + (await server.database.everything()) + server.logs.join('');
     const words = [...wordsIn(contents.revisions), 'Maya’s own phone', person.syncKey, '%PDF-1.'];
     expect(words.length).toBeGreaterThan(300);
     expect(words.filter((text) => seen.includes(text))).toEqual([]);
   } finally {
+    requests.mockRestore();
     await server.stop();
   }
 });
