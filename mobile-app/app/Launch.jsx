@@ -30,8 +30,7 @@ export function Launch() {
   async function startOver(intent) {
     if ((await inspectVault(platform)) === 'ready') return lookAgain();
     await eraseEverything(platform);
-    await found.lock.reset();
-    return start(intent);
+    return setFound({ ...(await startUp(platform)), intent });
   }
 
   function erase(cutOff) {
@@ -50,7 +49,7 @@ export function Launch() {
       ) : (
         <Overlays>
           {found.status === 'new' ? (
-            <WelcomeScreen onStart={start} />
+            <WelcomeScreen knownIntent={found.intent} onStart={start} />
           ) : (
             <LostKeyScreen onRetry={lookAgain} onStartOver={startOver} />
           )}

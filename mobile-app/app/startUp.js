@@ -1,5 +1,6 @@
-import { openLock } from '../features/lock/services/index.js';
+import { LOCK, openLock } from '../features/lock/services/index.js';
 import { recordingSessionOf } from '../features/memos/services/index.js';
+import { SYNC_SECRETS } from '../services/sync/index.js';
 import { eraseVault } from '../services/vault/erase.js';
 import { inspectVault } from '../services/vault/index.js';
 import { pause } from '../utils/pause.js';
@@ -7,12 +8,21 @@ import { pause } from '../utils/pause.js';
 // A key store can be busy for a moment, most of all just after the phone starts.
 const RETRY_AFTER_MS = [200, 600, 1500];
 
+/** Whatever the app keeps outside its vault. One failure does not spare the rest. */
+function eraseTraces(platform) {
+  const { keyStore, notifications, widgets, bankNotifications } = platform;
+  return [
+    recordingSessionOf(platform).erase(),
+    ...[LOCK, ...SYNC_SECRETS].map((name) => keyStore.remove(name)),
+    ...[notifications, widgets, bankNotifications].map((service) => service.clear()),
+  ];
+}
+
 async function look(platform) {
   const status = await inspectVault(platform);
-  const lock = await openLock(platform);
-  // iOS keeps the key store through a reinstall, and an old lock has nothing left to guard.
-  if (status === 'new' && lock.current().isOn) await lock.reset();
-  return { status, lock };
+  // An erase may have been cut short, and iOS keeps the key store through a reinstall.
+  if (status === 'new') await Promise.allSettled(eraseTraces(platform));
+  return { status, lock: await openLock(platform) };
 }
 
 /** What is on this phone, and its lock. No content is opened. */
@@ -26,12 +36,8 @@ export async function startUp(platform, delays = RETRY_AFTER_MS) {
   }
 }
 
-/** Leaves this phone as it was before the app was first opened. */
+/** Leaves nothing of the person's on this phone but their choice of theme. */
 export async function eraseEverything(platform) {
-  await recordingSessionOf(platform).erase();
   await eraseVault(platform);
-  await Promise.all(['lock', 'sessionToken', 'syncKey'].map((name) => platform.keyStore.remove(name)));
-  await Promise.all(
-    [platform.notifications, platform.widgets, platform.bankNotifications].map((service) => service.clear()),
-  );
+  await Promise.all(eraseTraces(platform));
 }

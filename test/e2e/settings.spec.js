@@ -37,12 +37,12 @@ test('a busy key store leads to a retry and a lost key to a calm screen, and nei
   await expect(button(page, 'garden')).toBeVisible();
 });
 
-test('after a lost key, starting fresh gives a working, empty app', async ({ page }) => {
+test('after a lost key, starting fresh offers the lock again and gives a working, empty app', async ({ page }) => {
   await installWithATag(page);
   await setKeyStore(page, 'wiped');
   await page.reload();
   await tap(page, 'Start fresh');
-  await tap(page, 'Remove and continue');
+  for (const name of ['Remove and continue', 'Turn on the lock', 'Recognise me']) await tap(page, name);
   await openFromDrawer(page, 'Tags');
   await expect(shown(page, 'No tags yet')).toBeVisible();
 });

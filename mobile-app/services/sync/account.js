@@ -6,6 +6,9 @@ import { SyncTrouble } from './trouble.js';
 const SESSION_TOKEN = 'sessionToken';
 const SYNC_KEY = 'syncKey';
 
+/** What sync keeps in the key store. */
+export const SYNC_SECRETS = [SESSION_TOKEN, SYNC_KEY];
+
 /**
  * Where this phone stands with sync.
  * @typedef {object} SyncLink

@@ -1,4 +1,4 @@
-export { createSyncAccount, isAnotherAccount, syncLinkSetting } from './account.js';
+export { createSyncAccount, isAnotherAccount, SYNC_SECRETS, syncLinkSetting } from './account.js';
 export { readAddress } from './address.js';
 export { loadLastSync } from './client.js';
 export { createSyncKey, groupsOf, readSyncKey } from './syncKey.js';

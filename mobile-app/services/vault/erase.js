@@ -27,5 +27,6 @@ export async function eraseVault({ database, keyStore, chunks }) {
   await tables.commit(names.map(({ name }) => [`DELETE FROM ${name}`, []]));
   await keyStore.remove(DATA_KEY);
   for (const fileId of await chunks.fileIds()) await chunks.remove(fileId);
-  await database.exec('VACUUM');
+  // It only gives space back, and needs some itself. With the key gone, nothing in the file can be read.
+  await database.exec('VACUUM').catch(() => {});
 }

@@ -87,6 +87,29 @@ it.each([
   expect(isLockedAfter(away)).toBe(isLocked);
 });
 
+it('hides the content while away, so that none shows in the moment before a delayed lock', async () => {
+  const { phone, lock } = await phoneWithLock();
+  await lock.setDelay(5);
+  const hidden = [];
+  lock.subscribe(() => hidden.push(lock.current().isAway || lock.current().isLocked));
+  lock.noteAppState('background');
+  phone.clock.advance(6 * MINUTE);
+  lock.noteAppState('active');
+  expect(new Set(hidden)).toEqual(new Set([true]));
+  await lock.unlock();
+  expect(hidden.at(-1)).toBe(false);
+});
+
+it('asks for the owner to lengthen the delay, but not to shorten it', async () => {
+  const { phone, lock } = await phoneWithLock();
+  await lock.setDelay(5);
+  phone.outcome = 'cancelled';
+  await lock.setDelay(60);
+  expect(lock.current().delayMin).toBe(5);
+  await lock.setDelay(1);
+  expect(lock.current().delayMin).toBe(1);
+});
+
 it('forgives our own picker, but not one left open for an hour', async () => {
   const { phone, isLockedAfter } = await phoneWithLock();
   phone.isOnExcursion = true;

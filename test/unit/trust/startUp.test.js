@@ -1,5 +1,5 @@
 import { eraseEverything, startUp } from '../../../mobile-app/app/startUp.js';
-import { withCutOff } from '../../../mobile-app/services/vault/erase.js';
+import { eraseVault, withCutOff } from '../../../mobile-app/services/vault/erase.js';
 import { createVault, openVault } from '../../../mobile-app/services/vault/index.js';
 import { createDatabase } from '../../support/nodePlatform.js';
 import { createTestVault } from '../../support/testVault.js';
@@ -9,7 +9,17 @@ const NO_WAITS = [0, 0];
 async function phoneWithData() {
   const test = await createTestVault();
   await test.vault.save('tag', { name: 'kept' });
-  return { ...test, key: await test.keyStore.get('dataKey') };
+  const cleared = [];
+  const system = Object.fromEntries(
+    ['notifications', 'widgets', 'bankNotifications'].map((name) => [name, { clear: async () => cleared.push(name) }]),
+  );
+  const recorder = { takes: async () => [{ release: () => cleared.push('recording') }] };
+  return {
+    ...test,
+    cleared,
+    platform: { ...test.platform, ...system, recorder },
+    key: await test.keyStore.get('dataKey'),
+  };
 }
 
 const statusOf = async (platform) => (await startUp(platform, NO_WAITS)).status;
@@ -33,12 +43,13 @@ it.each([
   ['no key', null],
   ['another key', Buffer.alloc(32, 7).toString('base64')],
 ])('keeps the data and makes no key when the store returns %s', async (_, returned) => {
-  const { platform, keyStore, restart, key } = await phoneWithData();
+  const { platform, keyStore, restart, key, cleared } = await phoneWithData();
   const { get } = keyStore;
   keyStore.get = async (name) => (name === 'dataKey' ? returned : null);
   expect(await statusOf(platform)).toBe('keyLost');
   await expect(createVault(platform)).rejects.toThrow();
   expect(keyStore.secrets.get('dataKey')).toBe(key);
+  expect(cleared).toEqual([]);
   keyStore.get = get;
   expect(await (await restart()).list('tag')).toMatchObject([{ name: 'kept' }]);
 });
@@ -51,27 +62,24 @@ it('treats a key and a lock with no data as a fresh install', async () => {
 });
 
 it('erases records, media, secrets and what the system holds, and a late write cannot undo that', async () => {
-  const { platform, keyStore, chunks } = await phoneWithData();
+  const { platform, keyStore, chunks, cleared } = await phoneWithData();
   const { database, cutOff } = withCutOff(platform.database);
   const vault = await openVault({ ...platform, database });
   await vault.media.store(new Uint8Array(9), { kind: 'photo', mimeType: 'image/png' });
   await keyStore.set('sessionToken', 'token');
-  const cleared = [];
-  const system = Object.fromEntries(
-    ['notifications', 'widgets', 'bankNotifications'].map((name) => [name, { clear: () => cleared.push(name) }]),
-  );
 
   await cutOff();
-  await eraseEverything({
-    ...platform,
-    ...system,
-    recorder: { takes: async () => [{ release: () => cleared.push('recording') }] },
-  });
+  await eraseEverything(platform);
+  expect(cleared).toHaveLength(4);
   await expect(vault.save('tag', { name: 'late' })).rejects.toThrow();
-  expect([await statusOf(platform), keyStore.secrets.size, await chunks.fileIds(), cleared.length]).toEqual([
-    'new',
-    0,
-    [],
-    4,
-  ]);
+  expect([await statusOf(platform), keyStore.secrets.size, await chunks.fileIds()]).toEqual(['new', 0, []]);
+});
+
+it('finishes at the next launch an erase that was cut short, even if one service fails', async () => {
+  const { platform, keyStore, cleared } = await phoneWithData();
+  await keyStore.set('syncKey', 'key');
+  await eraseVault(platform);
+  platform.notifications.clear = () => Promise.reject(new Error('busy'));
+  expect([await statusOf(platform), keyStore.secrets.size]).toEqual(['new', 0]);
+  expect(cleared.sort()).toEqual(['bankNotifications', 'recording', 'widgets']);
 });

@@ -33,7 +33,7 @@ export function LockSection() {
           title={t('lock.delay')}
           options={delays}
           value={delayMin}
-          onChange={(minutes) => act(() => setDelay(minutes))}
+          onChange={(minutes) => act(() => setDelay(minutes, t('lock.confirmReason')))}
         />
       )}
     </RowGroup>

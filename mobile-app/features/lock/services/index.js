@@ -3,13 +3,16 @@ import { pause } from '../../../utils/pause.js';
 import { FAILURES_BEFORE_WAIT, LOCK_OFF, locksAfter, WAIT_SECONDS } from '../model/index.js';
 
 // In the key store, since it is needed before the vault opens and no backup may carry it.
-const LOCK = 'lock';
+export const LOCK = 'lock';
 
-/** The lock's state and rules. `current()` is `{ isOn, delayMin, failures, isLocked, waitSeconds }`. */
+/**
+ * The lock's state and rules. `current()` is `{ isOn, delayMin, failures, isLocked, isAway, waitSeconds }`.
+ * `isAway` holds from leaving the app until it is known whether coming back locks it.
+ */
 export async function openLock({ keyStore, authenticator, excursions, clock }) {
   const listeners = createListeners();
   const kept = JSON.parse(await keyStore.get(LOCK)) ?? LOCK_OFF;
-  let state = { ...kept, isLocked: kept.isOn, waitSeconds: 0 };
+  let state = { ...kept, isLocked: kept.isOn, isAway: false, waitSeconds: 0 };
   let departure = null;
   let asking = null;
 
@@ -61,8 +64,10 @@ export async function openLock({ keyStore, authenticator, excursions, clock }) {
     subscribe: listeners.subscribe,
     current: () => state,
     confirm,
-    setDelay: (delayMin) => keep({ delayMin }),
-    reset: () => keep({ ...LOCK_OFF, isLocked: false }),
+    /** A longer delay weakens the lock, so it takes the owner, as turning it off does. */
+    async setDelay(delayMin, reason) {
+      if (delayMin <= state.delayMin || (await confirm(reason))) await keep({ delayMin });
+    },
 
     async unlock(reason) {
       if (await confirm(reason)) change({ isLocked: false });
@@ -85,6 +90,7 @@ export async function openLock({ keyStore, authenticator, excursions, clock }) {
       if (departure && state.isOn && locksAfter(now - departure.at, { ...state, ...departure }))
         change({ isLocked: true });
       if (appState === 'active') departure = null;
+      change({ isAway: state.isOn && departure !== null && !departure.wasExcursion });
     },
   };
 }

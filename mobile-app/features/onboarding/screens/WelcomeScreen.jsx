@@ -11,10 +11,13 @@ import { useTurnLockOn } from '../../lock/index.js';
 
 const PROMISES = { local: Smartphone, encrypted: KeyRound, backups: Archive };
 
-/** The first launch. `onStart({ restoring })` makes the device key and opens the app. */
-export function WelcomeScreen({ onStart }) {
+/**
+ * The first launch. `onStart({ restoring })` makes the device key and opens the app.
+ * Someone who starts over after a lost key has a `knownIntent`, and is only offered the lock.
+ */
+export function WelcomeScreen({ knownIntent = null, onStart }) {
   const { t } = useTranslation();
-  const [intent, setIntent] = useState(null);
+  const [intent, setIntent] = useState(knownIntent);
   useBackButton(intent !== null, () => setIntent(null));
   if (intent) return <LockOffer onDone={() => onStart(intent)} />;
 
