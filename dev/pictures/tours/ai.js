@@ -7,7 +7,9 @@ export default async function tour(page, scene) {
   await field(page, 'Message').fill('The tiles finally came, and Theo and I laid the first row before dinner.');
   await tap(page, 'Send');
   await shown(page, /stayed with you most/).waitFor();
+  await field(page, 'Message').fill('Standing back with the light off, and seeing that the green was right after all.');
   await scene('chat');
+  await field(page, 'Message').clear();
   await tap(page, 'All chats');
   await button(page, /^Today/).waitFor();
   await scene('chats');

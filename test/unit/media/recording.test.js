@@ -71,6 +71,14 @@ test('a memo whose entry was deleted during the recording does not follow it the
   expect(await memos()).toEqual([]);
 });
 
+test('an entry that a memo begins has the place that it was given during the recording', async () => {
+  await recordFor(5);
+  session.updateEntry({ ...ENTRY, placeId: 'ridge' });
+  session.updateEntry({ ...ENTRY, id: 'another' });
+  await session.finish(vault);
+  expect(await vault.get('entry', ENTRY.id)).toMatchObject({ placeId: 'ridge' });
+});
+
 test('double taps make one recording and one memo', async () => {
   await Promise.all([session.start(vault, ENTRY), session.start(vault, ENTRY)]);
   recorder.reach(2);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAction, useDevice, usePermission, useVault } from '../../../hooks/index.js';
@@ -13,6 +13,10 @@ export function useMemoRecorder(entry) {
   const playback = usePlayback();
   const microphone = usePermission('microphone');
   const [wasRefused, setWasRefused] = useState(false);
+  const [hasStarted, setHasStarted] = useState(false);
+
+  // The recording can outlast the editor, and its entry's date or place may have changed since it began.
+  useEffect(() => () => session.updateEntry(entry), [session, entry]);
 
   async function record() {
     Keyboard.dismiss();
@@ -22,10 +26,12 @@ export function useMemoRecorder(entry) {
     haptics.light();
     await playback.close();
     await session.start(vault, entry);
+    setHasStarted(true);
   }
 
   return {
     start: () => act(record),
+    hasStarted,
     isRefused: wasRefused && microphone.isDenied,
     dismissRefusal: () => setWasRefused(false),
   };

@@ -83,6 +83,10 @@ function createRecordingSession({ recorder, clock }) {
       });
     },
 
+    /** Brings what `start` was told of its entry up to date. */
+    updateEntry(entry) {
+      if (live?.note.entry.id === entry.id) live.note.entry = entry;
+    },
     pause: () => live?.recording.pause(),
     resume: () => live?.recording.resume(),
     tuckAway: (isTuckedAway) => change({ isTuckedAway }),

@@ -47,9 +47,9 @@ function useHere(isWanted) {
 
 /**
  * Fills a new entry's place, weather and health in the background. Place and weather are those of
- * here and now, so an entry that is backdated loses them. `awaitedSpot` is a place that it will get once it is stored.
+ * here and now, so an entry that is backdated loses them. `awaitedSpot` is a place that it will get once it is begun.
  */
-export function useSurroundings(entry, onChange, { isNew, isStored }) {
+export function useSurroundings(entry, onChange, { isNew, isBegun }) {
   const { health, weather } = useDevice();
   const vault = useVault();
   const [isHealthOn] = useSetting(healthOnSetting);
@@ -62,8 +62,8 @@ export function useSurroundings(entry, onChange, { isNew, isStored }) {
 
   useFilledField(entry, onChange, {
     name: 'placeId',
-    // An untouched entry leaves nothing behind, so a new place waits until the entry is stored.
-    source: here && (here.isSaved || isStored),
+    // An untouched entry leaves nothing behind, so a new place waits until the entry is begun.
+    source: here && (here.isSaved || isBegun),
     find: () => ensurePlace(vault, here),
   });
   useFilledField(entry, onChange, {
@@ -77,5 +77,5 @@ export function useSurroundings(entry, onChange, { isNew, isStored }) {
     find: async () => joinHealth(null, await health.read(entry.day)),
   });
 
-  return { awaitedSpot: here && !here.isSaved && !entry.placeId && !isStored ? here : undefined };
+  return { awaitedSpot: here && !here.isSaved && !entry.placeId && !isBegun ? here : undefined };
 }

@@ -27,10 +27,11 @@ export function EntryEditor({ opened, sought }) {
   const editor = useRef(null);
   const writing = useEntryDraft(opened, editor);
   const { entry, change, isStored } = writing;
-  const { awaitedSpot } = useSurroundings(entry, change, { isNew: opened.isNew, isStored });
+  const memoRecorder = useMemoRecorder(seedOf(entry));
+  const isBegun = isStored || memoRecorder.hasStarted;
+  const { awaitedSpot } = useSurroundings(entry, change, { isNew: opened.isNew, isBegun });
   const template = useEntryTemplate(writing, editor, { startingTemplate: opened.template, awaitedSpot });
   const photoAdder = usePhotoAdder(seedOf(entry));
-  const memoRecorder = useMemoRecorder(seedOf(entry));
   const companion = useEntryAi(editor);
   const [picking, setPicking] = useState(null);
 
