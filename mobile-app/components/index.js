@@ -30,7 +30,6 @@ export { BareInput } from './forms/BareInput.jsx';
 export { CheckCircle } from './forms/CheckCircle.jsx';
 export { ChoiceGrid } from './forms/ChoiceGrid.jsx';
 export { Field } from './forms/Field.jsx';
-export { GrowingField } from './forms/GrowingField.jsx';
 export { GrowingInput } from './forms/GrowingInput.jsx';
 export { HueField } from './forms/HueField.jsx';
 export { Labelled, useInputStyles } from './forms/Labelled.jsx';

@@ -153,6 +153,8 @@ test('a place named in Quick Add can be pinned later, and then shows on the map'
   await expect(sectionTitles(page)).toHaveText(['Not pinned yet']);
   await tap(page, /^Buy compost/);
   await tap(page, 'Pin it on the map');
+  await tap(page, 'Current location');
+  await expect(shown(page, 'Not on the map yet')).toBeHidden();
   await tap(page, 'Save place');
   await expect(sheet(page)).toBeHidden();
   await tap(page, 'Back');
