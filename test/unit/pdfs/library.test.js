@@ -123,6 +123,11 @@ describe('searching', () => {
     expect(await paramsFor('moss')).toEqual([{ id: pdf.id, page: 0, query: 'moss' }]);
   });
 
+  it('gives the drawer the number of a hit’s page', async () => {
+    const [{ caption }] = await findForDrawer(tools.vault, 'creme', { limit: 1 });
+    expect(caption).toEqual({ key: 'pdfs.page', values: { number: 2 } });
+  });
+
   it('leaves out a deleted PDF, and erasing it takes all that belongs to it', async () => {
     const { vault, clock } = tools;
     await savePlace(vault, pdf.id, { page: 1, offset: 0 }, clock.now());

@@ -5,12 +5,12 @@ import { BlankSlate, Ghosts, LoadedPage } from '../../../components/index.js';
 import { usePdf } from '../hooks/usePdfs.js';
 
 /** A page that is loading or has failed, and then `children(pdf)`, which draws its own. */
-export function WithPdf({ id, children }) {
+export function WithPdf({ id, atOnce, children }) {
   const { t } = useTranslation();
   return (
     <LoadedPage
       title={t('pdfs.one')}
-      query={usePdf(id)}
+      query={usePdf(id, { atOnce })}
       ghost={<Ghosts count={1} cardHeight={480} />}
       missing={<BlankSlate icon={FileX} title={t('pdfs.errors.gone')} />}
     >

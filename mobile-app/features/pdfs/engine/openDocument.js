@@ -49,8 +49,10 @@ async function contentOf(file, ports, onFail) {
  */
 export async function openDocument(file, ports, parser) {
   const { promise: failure, reject: fail } = Promise.withResolvers();
-  const reading = contentOf(file, ports, fail);
-  const settings = {
+  const content = await contentOf(file, ports, fail);
+  const task = getDocument({
+    ...content,
+    worker: await parser.worker,
     password: file.password,
     useWorkerFetch: false,
     // Android has no font as narrow as Times, so the bundled one is used on every phone.
@@ -58,8 +60,7 @@ export async function openDocument(file, ports, parser) {
     BinaryDataFactory: bundledData(ports.readAsset),
     canvasMaxAreaInBytes: LARGEST_PICTURE_BYTES,
     verbosity: VerbosityLevel.ERRORS,
-  };
-  const task = getDocument({ ...settings, ...(await reading), worker: await parser.worker });
+  });
   const close = () => task.destroy().catch(() => {});
   try {
     return { document: await Promise.race([task.promise, failure]), failure, close };

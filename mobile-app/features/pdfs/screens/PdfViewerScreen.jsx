@@ -31,7 +31,11 @@ const ZOOM_STEP = 1.6;
 
 /** Params: `id`, and a `page` to open at, with a `query` to find there. New params go to their page. */
 export function PdfViewerScreen({ route: { params } }) {
-  return <WithPdf id={params.id}>{(pdf) => <Viewer pdf={pdf} params={params} />}</WithPdf>;
+  return (
+    <WithPdf atOnce id={params.id}>
+      {(pdf) => <Viewer pdf={pdf} params={params} />}
+    </WithPdf>
+  );
 }
 
 function Viewer({ pdf, params }) {

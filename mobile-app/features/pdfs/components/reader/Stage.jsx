@@ -7,7 +7,7 @@ import { palettes, withAlpha } from '../../../../constants/theme.js';
 import { makeStyles, useLook, useVault } from '../../../../hooks/index.js';
 import { toBase64 } from '../../../../utils/bytes.js';
 import { sheetsOf } from '../../model/pages.js';
-import { fileOf } from '../../services/documents.js';
+import { fileOf, loadPdf } from '../../services/documents.js';
 import { loadPageMarks } from '../../services/marks.js';
 import { openForRanges } from '../../services/ranges.js';
 import { loadRecognisedLines } from '../../services/texts.js';
@@ -84,7 +84,7 @@ export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, child
           selection={annotating.selection}
           readRange={readRange}
           readAsset={readAsset}
-          readSheets={async () => sheetsOf(pdf)}
+          readSheets={() => loadPdf(vault, pdf.id).then(sheetsOf, setFailure)}
           readPlace={reading.readPlace}
           readMarks={(page) => loadPageMarks(vault, pdf.id, page)}
           readRecognised={(page) => loadRecognisedLines(vault, pdf.id, page)}
