@@ -46,7 +46,7 @@ describe('readBankNotification', () => {
     return (
       payment.amountMinor === Number(wanted.amount.replace('.', '')) &&
       payment.currency === wanted.currency &&
-      payment.merchant === wanted.merchant.replace(/\.$/, '')
+      payment.merchant === wanted.merchant.normalize('NFKC').replace(/\.$/, '')
     );
   }
 

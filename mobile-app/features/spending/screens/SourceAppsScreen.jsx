@@ -7,10 +7,9 @@ import {
   ActionButton,
   AppText,
   Column,
-  GroupedRow,
   Loaded,
   Page,
-  PageList,
+  RowList,
   SearchField,
   SwitchRow,
 } from '../../../components/index.js';
@@ -35,14 +34,12 @@ export function SourceAppsScreen() {
   });
   const apps = query.data?.filter(({ name }) => foldText(name).includes(foldText(search.trim())));
 
-  const renderApp = ({ item: app, index }) => (
-    <GroupedRow first={index === 0} last={index === apps.length - 1}>
-      <SwitchRow
-        label={app.name}
-        value={chosen.some(({ id }) => id === app.id)}
-        onChange={(isRead) => act(() => chooseSourceApp(vault, app, isRead))}
-      />
-    </GroupedRow>
+  const renderApp = (app) => (
+    <SwitchRow
+      label={app.name}
+      value={chosen.some(({ id }) => id === app.id)}
+      onChange={(isRead) => act(() => chooseSourceApp(vault, app, isRead))}
+    />
   );
   const nothing = (
     <AppText tone="secondary" centered>
@@ -61,11 +58,7 @@ export function SourceAppsScreen() {
         </AppText>
         <SearchField label={t('spending.detection.searchApps')} value={search} onChange={setSearch} />
       </Column>
-      <Loaded query={query}>
-        {() => (
-          <PageList data={apps} keyExtractor={({ id }) => id} renderItem={renderApp} ListEmptyComponent={nothing} />
-        )}
-      </Loaded>
+      <Loaded query={query}>{() => <RowList rows={apps} renderRow={renderApp} blank={nothing} />}</Loaded>
     </Page>
   );
 }

@@ -1,9 +1,14 @@
+import {
+  isOtherParty,
+  isPlainName,
+  isTerminalName,
+  leadingName,
+  NAME_BREAK,
+  withoutEnding,
+  withoutFullStop,
+} from './names.js';
 import { AMOUNT_MARK } from './sentences.js';
-import { findWords, isWord, says, startsWithWord } from './vocabulary.js';
-
-// Punctuation, an amount or an emoji.
-const NAME_BREAK = /[,;:?()|•·¤、。【】]|\s-\s|[\u2190-\u2bff\ud83c-\ud83e]/;
-const TIME_DATE_OR_CARD = /^(\d+ ?([ap]m|h\d*|uhr|x)\b|\d+-?[a-z]{3}-?\d|[x*]+\d|[\d./-]{4})/i;
+import { findWords, isWord, says } from './vocabulary.js';
 
 // Banks write "Co., Ltd." as "カ)".
 const JAPANESE_CLAUSE_END =
@@ -13,34 +18,7 @@ const JAPANESE_NAME =
 // The same particles follow a card, an account or a time.
 const JAPANESE_MEANS =
   /^(.*(カード|デビット|口座|残高|振替|決済|払い|ペイ|Pay|預金|アプリ)|iD|QUICPay|海外|国内|ネット|オンライン|[\d\s/:年月日時分]*)$/;
-const JAPANESE_GRAMMAR = /^[をがのでに分]|[はがをのにで]$|です|ま[すし]/;
-
-const looksProper = (word) => /^[\p{Lu}\p{Lo}\d&*#+]|\p{Ll}['.@]?\p{Lu}|\w[.@]\w/u.test(word);
-const withoutFullStop = (name) => name.trim().replace(/[.!\s]+$/, '');
-
-const withoutEnding = (name) => name.replace(/ (\S+)$/, (end, word) => (isWord('ending', word) ? '' : end));
-
-/** The name at the start of some text: its capitalised words, and the small ones between them. */
-function leadingName(text) {
-  const words = text
-    .replace(/["“”„«»]/g, '')
-    .replace(/^[\s:]+/, '')
-    .split(NAME_BREAK)[0]
-    .trim()
-    .split(/\s+/);
-  // An article with a capital is part of the name: "The Fox and Hounds".
-  if (isWord('article', words[0]) && !/^\p{Lu}\p{Ll}*$|^(THE|EL|L[AE])$/u.test(words[0])) words.shift();
-
-  const goesOn = (index) => {
-    const word = words[index] ?? '';
-    if (looksProper(word)) return index === 0 || !isWord('ending', withoutFullStop(word));
-    return index > 0 && isWord('joiner', word) && goesOn(index + 1) && isOtherParty(words.slice(index + 1).join(' '));
-  };
-  const end = words.findIndex((_, index) => !goesOn(index));
-  return withoutFullStop(words.slice(0, end < 0 ? undefined : end).join(' '));
-}
-
-const isOtherParty = (name) => /\p{L}/u.test(name) && !startsWithWord('own', name) && !TIME_DATE_OR_CARD.test(name);
+const JAPANESE_GRAMMAR = /^[をがのでに分]|[はがをのにで]$|を|ください|で[す\d]|ま[すし]|[える]る$/;
 
 const namesAfter = (kind, sentences) =>
   sentences.flatMap((sentence) => findWords(kind, sentence).map(({ end }) => leadingName(sentence.slice(end))));
@@ -83,35 +61,40 @@ const namesBesideAmount = ([sentence]) =>
       (part) => part.length > 2 && part === leadingName(part) && !JAPANESE_GRAMMAR.test(part) && isPlainName(part),
     );
 
-/** Card terminals give their names in capitals, which is enough where no preposition leads to one. */
-const isTerminalName = (text) =>
-  /^\p{Lu}[\p{Lu} &'*.-]{4,}$/u.test(text) &&
-  isPlainName(text) &&
-  !['bank', 'failed', 'done'].some((kind) => says(kind, text));
+/** "Your $9.99 Soundwave membership was billed" */
+const namesInPassing = ([sentence]) =>
+  says('spent', sentence)
+    ? [...namesAfter('paying', [sentence]), ...sentence.split(AMOUNT_MARK).slice(1).map(leadingName)].filter(
+        (name) => /^\p{Lu}/u.test(name) && isPlainName(name),
+      )
+    : [];
 
-/** Whether some words could be a name alone, with nothing of a bank's wording in them. */
-export const isPlainName = (text) =>
-  isOtherParty(text) &&
-  !text.includes(AMOUNT_MARK) &&
-  !['spent', 'paying', 'received', 'refunded', 'asideBefore'].some((kind) => says(kind, text));
+/** After a bare "Charged $12", the name is on the next line. */
+const namesBelow = ([sentence, next = '']) =>
+  isWord('spent', sentence.replace(AMOUNT_MARK, '').trim())
+    ? namesBesideAmount([next]).filter((name) => !says('bank', name))
+    : [];
 
 /** Who was paid, or who paid, or null. The surest wording is tried first. */
 export function findParty(sentences, isIncoming) {
   const prepositions = isIncoming ? ['from', 'at', 'by'] : ['at', 'to', 'by', 'from'];
-  const actors = subjects(sentences);
-  const names = [
+  const [actors, beside] = [subjects(sentences), namesBesideAmount(sentences)];
+  const name = [
     ...labelledNames(sentences),
-    // The "de" of "Sanne de Wit" is no preposition.
-    ...namesAfter(prepositions[0], sentences).map(
-      (name) => actors.find((actor) => name && actor.endsWith(name)) ?? name,
-    ),
+    ...namesAfter(prepositions[0], sentences),
     ...(isIncoming ? actors : []),
     ...namesAfter(prepositions[1], sentences),
     ...actors,
     ...prepositions.slice(2).flatMap((kind) => namesAfter(kind, sentences)),
     ...namesBeforeParticles(sentences),
-    ...namesBesideAmount(sentences),
+    ...beside,
     ...[...sentences, ...namesAfter('paying', sentences.slice(0, 1))].filter(isTerminalName),
-  ];
-  return names.find(isOtherParty) ?? null;
+    ...namesInPassing(sentences),
+    ...namesBelow(sentences),
+  ].find(isOtherParty);
+  if (!name) return null;
+
+  // The "de" of "Sanne de Wit" is no preposition.
+  const isLonger = (whole) => whole.endsWith(` ${name}`) && whole.split(' ').length > name.split(' ').length + 1;
+  return [...actors, ...beside].find(isLonger) ?? name;
 }

@@ -3,7 +3,6 @@ import { lazyPattern, says, wordsFor } from './vocabulary.js';
 
 const CODE_FIGURE = /(?<![\w*•.,/#-])(\d{4,8}|\d{3}[ -]\d{3})(?![.,/-]?\d)/;
 const SIX_DIGITS = /(?<![\w*•.,/#-])\d{3} ?\d{3}(?![.,/-]?\d)/;
-
 const AFTERTHOUGHT = /(¤.*….*?), .*/;
 
 const PAST = ['spent', 'received', 'refunded', 'done'];
@@ -28,20 +27,33 @@ export function movesNoMoney({ sentences, heading, isNamed }) {
   const [main] = sentences;
   const whole = sentences.join('\n');
   const isPast = saysAny(PAST, main);
-  if (says('failed', whole) || says('recap', heading) || holdsCode(sentences, isPast)) return true;
+  if (says('failed', whole) || holdsCode(sentences, isPast)) return true;
   if (reportsPayment(main)) return false;
-  if (saysAny(TALK, main)) return true;
+  if (saysAny(TALK, main) || says('recap', heading)) return true;
   if (isPast && isNamed) return false;
 
   // With nothing in the past tense, or no one named, the rest of it has a say too.
-  if (!isPast && (saysAny(TALK, isNamed ? heading : whole) || says('asking', whole))) return true;
-  const strange = strangeWords(main.replace(AFTERTHOUGHT, '$1'));
-  if (isNamed) return strange.length > 1;
+  // A purchase at a shop is never announced ahead, though, so "it will show on your statement" is harmless there.
+  const objections = says('at', main) ? ['asking'] : ['asking', 'ahead'];
+  if (!isPast && (saysAny(TALK, isNamed ? heading : whole) || saysAny(objections, whole))) return true;
+  return isNamed ? isOddlyWorded(main, whole) : isNotice(sentences, heading, isPast);
+}
 
+function isOddlyWorded(main, whole) {
+  const strange = strangeWords(main.replace(AFTERTHOUGHT, '$1'));
+  // "Move $5,000 to Savings Plus"
+  const isCommand = main.startsWith(`${strange[0]} ${AMOUNT_MARK}`) && !saysAny(['paying', ...PAST], whole);
+  return strange.length > 1 || isCommand;
+}
+
+/** What names no one is an advert or a notice, unless it is all in stock words. */
+function isNotice(sentences, heading, isPast) {
+  const [main] = sentences;
   // A wallet's title is the shop, and a word with a capital may be a name that was not found.
-  const isAdvert = main.includes('!') || sentences.some((each) => each !== heading && says('offer', each));
-  const doubts = isPast ? strange.filter((word) => word === word.toLowerCase()) : strange;
-  return isAdvert || doubts.length > (says('spent', main) ? 1 : 0);
+  if (main.includes('!') || sentences.some((each) => each !== heading && says('offer', each))) return true;
+  const mayHoldName = isPast || main.startsWith(AMOUNT_MARK);
+  const doubts = strangeWords(main).filter((word) => !mayHoldName || word === word.toLowerCase());
+  return doubts.length > (says('spent', main) ? 1 : 0);
 }
 
 /** Whether one clause says that an amount was paid and to whom, which makes the others chatter. */

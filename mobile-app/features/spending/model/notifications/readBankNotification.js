@@ -1,5 +1,6 @@
-import { findParty, isPlainName } from './findParty.js';
+import { findParty } from './findParty.js';
 import { movesNoMoney } from './movesNoMoney.js';
+import { isPlainName } from './names.js';
 import { AMOUNT_MARK, NAME_MARK, readSentences, readTitle } from './sentences.js';
 import { findWords, isWord, says, startsWithWord } from './vocabulary.js';
 
@@ -29,7 +30,7 @@ export function readBankNotification({ title, text }, home) {
   const wording = sentences.map(unnamed);
   if (movesNoMoney({ sentences: wording, heading: unnamed(heading.words), isNamed: Boolean(party) })) return null;
 
-  const kind = kindIn(wording, sign) ?? kindWithoutVerb(wording);
+  const kind = kindIn(wording, sign) ?? (shop && main.words === AMOUNT_MARK ? 'spend' : kindWithoutVerb(wording));
   if (!kind) return null;
   return { kind, amountMinor: kind === 'spend' ? -minor : minor, currency, merchant: party ?? shop };
 }

@@ -39,7 +39,7 @@ function readSentence(sentence, home) {
     (rest, { start, end, isAside }) => rest.slice(0, start) + (isAside ? ASIDE_MARK : AMOUNT_MARK) + rest.slice(end),
     sentence,
   );
-  const words = amount ? withoutAsides(withoutAdvice(marked)) : marked;
+  const words = withoutAsides(withoutAdvice(marked));
   return { words: words.replaceAll(ASIDE_MARK, AMOUNT_MARK).replace(MOMENT, '|').trim(), amount };
 }
 

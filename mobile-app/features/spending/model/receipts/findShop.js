@@ -13,7 +13,8 @@ const TRADE = anyWord(`
   restaurante?s? restoran kedai perniagaan syarikat cafe coffee baker(y|ies) confectionery cuisine kitchen catering
   foods? seafood beverages? hardware machinery electrical motors? timber (super|hyper|mini)?market mart (book)?stores?
   shop pharmacy stationery printing suppl(y|ies) services? products cent(re|er) house station malaysia
-  backerei gasthaus apotheke boulangerie brasserie pharmacie panaderia farmacia supermercado padaria pizzeria`);
+  backerei gasthaus apotheke boulangerie brasserie pharmacie panaderia farmacia supermercado padaria pizzeria
+  laundry salon clinic florist grill bistro deli boutique optical furniture nursery`);
 const NOT_A_NAME = [
   anyWord(`
     invoice receipt bill rechnung quittung kassenbon beleg ticket factur[ae] fatura recibo cupom documento resit
@@ -60,6 +61,9 @@ function isTail(name, above) {
   return !/\p{L}/u.test(own) || /^(&|and\b)|^[^(]*\)/i.test(name) || /(&|\b(and|the|of))$/i.test(above);
 }
 
+/** One word between a name and its company number has wrapped. */
+const isLastWord = (name, below = '') => !name.includes(' ') && COMPANY_NUMBER.test(below);
+
 /** The business at the head of the receipt: its registered name if that is printed, else the first name. */
 export function findShop(rows) {
   const customerRow = rows.findIndex((row) => CUSTOMER.test(row));
@@ -78,7 +82,8 @@ export function findShop(rows) {
   const isStacked = (row) => !names.slice(row, last + 1).some((name) => name.includes(' '));
   let name = names[last];
   for (let row = last - 1; names[row]; row -= 1) {
-    if (!isTail(name, names[row]) && !isTail(names[row], '') && !isStacked(row)) break;
+    const isEnd = isTail(name, names[row]) || isLastWord(name, rows[last + 1]);
+    if (!isEnd && !isTail(names[row], '') && !isStacked(row)) break;
     name = `${names[row]} ${name}`;
   }
   return name;
@@ -88,7 +93,7 @@ function endOfName(names, first, rows) {
   const [name, next] = [names[first], names[first + 1]];
   if (!next) return first;
   const isLogo = foldText(next).includes(foldText(name)) && TRADE.test(foldText(next)) && !TRADE.test(foldText(name));
-  const isLastWord = !next.includes(' ') && COMPANY_NUMBER.test(rows[first + 2] ?? '');
-  const runsOn = isTail(next, name) || isTail(name, '') || isLastWord;
+
+  const runsOn = isTail(next, name) || isTail(name, '') || isLastWord(next, rows[first + 2]);
   return isLogo || runsOn ? first + 1 : first;
 }

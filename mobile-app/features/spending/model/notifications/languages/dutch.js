@@ -20,7 +20,7 @@ export const dutch = {
   at: anyOf`bij`,
   to: anyOf`aan, naar`,
   from: anyOf`van`,
-  by: anyOf`door`,
+  by: anyOf`door, voor`,
   did: anyOf`heeft`,
   own: anyOf`je, jouw, uw, \w*rekening`,
   asideBefore: anyOf`\w*limiet, beschikbaar, nog`,

@@ -3,7 +3,7 @@ import { anyOf } from './anyOf.js';
 export const japanese = {
   spent: anyOf`支払いました, 出金, 送金しました, 送りました, 振り?込みました, (へ|宛に).{0,12}振り?込, 使いました,
     引き?落と?[しさ]`,
-  paying: anyOf`利用, 支払, 決済, 購入, 買い?物, 振替, 送金`,
+  paying: anyOf`利用, 支払, 決済, 購入, 買い?物, 振替, 送金, 振込`,
   done: anyOf`完了, ありました, しました, されました`,
   received: anyOf`入金, 受け?取, 振り?込み?が, 振り込まれ, 届きました, 送金され, 届いています, 受領`,
   wages: anyOf`給与`,
@@ -26,4 +26,5 @@ export const japanese = {
   filler: anyOf`は, が`,
   label: anyOf`ご?利用(先|店舗?名?), 加盟店名?, 店舗?名, 店舗, お?支払い?先, 振込(先|人|依頼人), 送金先`,
   bank: anyOf`銀行, カード, ペイ, お知らせ`,
+  ending: anyOf`宛, 様`,
 };
