@@ -1,7 +1,8 @@
-import { lazy, Suspense, useState } from 'react';
+import { lazy, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { makeStyles } from '../../context/LookProvider.jsx';
+import { LazyPart } from '../feedback/LazyPart.jsx';
 
 const MapCanvas = lazy(() => import('./MapCanvas.jsx'));
 
@@ -27,7 +28,11 @@ export function PinMap({ style, children, ...props }) {
   return (
     <View style={[styles.map, style]} onLayout={measure}>
       <View style={[styles.canvas, props.still && styles.still]}>
-        <Suspense>{size?.height > 0 && <MapCanvas size={size} {...props} />}</Suspense>
+        {size?.height > 0 && (
+          <LazyPart>
+            <MapCanvas size={size} {...props} />
+          </LazyPart>
+        )}
       </View>
       {children}
     </View>

@@ -79,7 +79,13 @@ export function PlacesScreen() {
   return (
     <Page title={t('places.title')} actions={<IconButton icon={Plus} label={t('places.new')} onPress={add} />}>
       {named().length > 0 && (
-        <SearchField label={t('places.search')} value={sought} onChange={setSought} style={styles.search} />
+        <SearchField
+          label={t('places.search')}
+          placeholder={t('common.search')}
+          value={sought}
+          onChange={setSought}
+          style={styles.search}
+        />
       )}
       <Loaded query={query}>
         {(places) => <RowList rows={searchPlaces(places, sought)} renderRow={renderPlace} blank={blank} />}

@@ -7,7 +7,6 @@ import { groupBy } from '../../../../utils/collections.js';
 import { useEntryMenu } from '../../hooks/useEntryMenu.js';
 import { EntryCard } from './EntryCard.jsx';
 
-const DRAWN_AHEAD = 200;
 const AT_ONCE = { minimumViewTime: 0 };
 
 /**
@@ -43,7 +42,6 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) 
         keyExtractor={({ id }) => id}
         getItemType={({ section }) => (section ? 'heading' : 'card')}
         renderItem={renderItem}
-        drawDistance={DRAWN_AHEAD}
         viewabilityConfig={AT_ONCE}
         onViewableItemsChanged={noteTop}
         {...props}
