@@ -62,6 +62,8 @@ describe('readBankNotification', () => {
       'Your $20.00 coupon took the total at Big Sky Outdoor down. You paid $80.00.',
       'Card 7043 was charged $5.00 at Dollar 25 Store at 5:00 PM.',
       'INR 60.00 sent to Metro Card Topup. Available balance INR 7,215.35.',
+      'We paid $96.50 to Plains Natural Gas as planned.',
+      'Seu Pix de R$ 27,00 chegou para Zeca Lanches.',
     ]);
   });
 
