@@ -8,7 +8,8 @@ module.exports = {
         locationWhenInUsePermission: 'Morrowleaf adds where you are, and the weather there, to entries and plans.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store refuses a build without this and the health update line, as the libraries link those APIs.
+        motionUsagePermission: 'Morrowleaf does not use your motion data.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
@@ -16,12 +17,14 @@ module.exports = {
       '@kingstinct/react-native-healthkit',
       {
         NSHealthShareUsageDescription: 'Morrowleaf shows that day’s steps and sleep on your journal entries.',
-        NSHealthUpdateUsageDescription: false,
+        NSHealthUpdateUsageDescription: 'Morrowleaf only reads steps and sleep, and never changes your health data.',
         background: false,
       },
     ],
     'react-native-health-connect',
   ],
   androidPermissions: ['android.permission.health.READ_STEPS', 'android.permission.health.READ_SLEEP'],
+  // expo-network needs this only for the phone's IP address.
+  blockedPermissions: ['android.permission.ACCESS_WIFI_STATE'],
   extra: { weatherUrl: process.env.WEATHER_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },
 };

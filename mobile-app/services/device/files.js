@@ -1,10 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { safeFileName } from '../../utils/fileNames.js';
 import { whileAway } from './excursions.js';
-import { createScratchFile, plainFileAt } from './plainFiles.js';
+import { createScratchFile, lend, plainFileAt } from './plainFiles.js';
+
+/** A copy takes its source's name and fails if that is taken, so the source borrows a free one meanwhile. */
+async function copyInto(folder, file) {
+  const { name } = file;
+  const taken = folder.list().map((item) => item.name);
+  let free = name;
+  for (let count = 2; taken.includes(free); count += 1) free = name.replace(/(\.[^.]*)?$/, ` (${count})$1`);
+  if (free === name) return file.copy(folder);
+  file.rename(free);
+  return file.copy(folder).finally(() => file.rename(name));
+}
 
 /**
  * Plaintext files on their way into and out of the app.
@@ -25,11 +37,15 @@ export const files = {
 
   create: async (name, mimeType) => createScratchFile(safeFileName(name), mimeType),
 
-  share: ({ uri, mimeType }) => whileAway(() => shareAsync(uri, { mimeType })),
+  share({ uri, mimeType }) {
+    // Android's sheet can return before the chosen app has opened the file.
+    if (Platform.OS === 'android') lend(uri);
+    return whileAway(() => shareAsync(uri, { mimeType }));
+  },
 
   async save({ uri }) {
     try {
-      await new File(uri).copy(await whileAway(() => Directory.pickDirectoryAsync()));
+      await copyInto(await whileAway(() => Directory.pickDirectoryAsync()), new File(uri));
       return true;
     } catch (error) {
       if (/CANCEL/.test(error.code)) return false;

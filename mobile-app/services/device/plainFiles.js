@@ -16,9 +16,16 @@ export const scratchFolder = () => new Directory(Paths.cache, 'scratch');
  * @property {() => Promise} release Deletes our copy. Call it once the content is encrypted.
  */
 
+const LOAN_MS = 5 * 60_000;
+const lentUris = new Set();
+
+/** Lets a file outlive its release by a few minutes, for another app that has yet to read it. */
+export const lend = (uri) => void lentUris.add(uri);
+
 /** @returns {PlainFile} */
 export function plainFileAt(uri, { name, mimeType } = {}) {
   const file = new File(uri);
+  const remove = () => void (file.exists && file.delete());
   return {
     uri,
     name: name ?? file.name,
@@ -36,14 +43,16 @@ export function plainFileAt(uri, { name, mimeType } = {}) {
       }
     },
     async release() {
-      if (file.exists) file.delete();
+      if (lentUris.has(uri)) setTimeout(remove, LOAN_MS);
+      else remove();
     },
   };
 }
 
 /** @returns {PlainFile & { append: (bytes: Uint8Array) => Promise }} An empty file of that name. */
 export function createScratchFile(name, mimeType) {
-  const file = new File(scratchFolder(), cipher.randomId(), name);
+  // The library leaves square brackets unescaped, and Android refuses such an address.
+  const file = new File(`${Paths.join(scratchFolder(), cipher.randomId())}/${encodeURIComponent(name)}`);
   file.create({ intermediates: true });
   return Object.assign(plainFileAt(file.uri, { name, mimeType }), {
     append: async (bytes) => file.write(bytes, { append: true }),
