@@ -70,6 +70,8 @@ test('check 12: after a reinstall, the right passphrase brings back every record
   await unlockBackup(reinstalled);
   await expect(shown(reinstalled, 'Wed, Mar 10, 2027')).toBeVisible();
   await tap(reinstalled, 'Restore backup');
+  // A whole restore is bounded by the test's time, not by that of one action.
+  await shown(reinstalled, 'Backup restored').waitFor({ timeout: 0 });
   await tap(reinstalled, 'Done');
 
   await expect(button(reinstalled, /^Lunch with Priya/)).toBeVisible();

@@ -75,15 +75,19 @@ export async function importBackup(vault, backup, { bringBack = false, signal, o
   const files = [...backup.files.values()];
   const newFiles = files.filter(({ id }) => !here.has(id));
   await requireSpace(vault, recordBytes * COPIES_OF_RECORDS + sumBy(newFiles, ({ size }) => size));
+  const recordWeight = recordBytes * RECORD_BYTE_WEIGHT;
   const steps = inSteps(
-    { files: sumBy(files, ({ size }) => size), records: recordBytes * RECORD_BYTE_WEIGHT },
+    { files: sumBy(files, ({ size }) => size), records: recordWeight, totals: recordWeight / 2 },
     onProgress,
   );
 
   let outcome;
   try {
     await importFiles(vault, backup, signal, steps.files);
-    outcome = await vault.transfer.mergeAll(revisionsOf(backup, signal, steps.records), { bringBack });
+    outcome = await vault.transfer.mergeAll(revisionsOf(backup, signal, steps.records), {
+      bringBack,
+      onRebuilt: steps.totals,
+    });
   } catch (error) {
     // Whatever cannot be removed now is left to the sweep.
     await Promise.allSettled(newFiles.map(({ id }) => vault.sealedFiles.remove(id)));

@@ -56,9 +56,10 @@ export function createTransfer(parts) {
     /**
      * Merges batches of revisions in one commit, with one batch in memory at a time.
      * @param {AsyncIterable<Revision[]>} batches If it throws, nothing changes.
+     * @param {(fraction: number) => void} [options.onRebuilt] Follows the summaries, which are made after the commit.
      * @returns {Promise<{ changed: number }>}
      */
-    async mergeAll(batches, { bringBack }) {
+    async mergeAll(batches, { bringBack, onRebuilt }) {
       const changedTypes = new Set();
       let changed = 0;
       await inWriteTurn(() =>
@@ -72,7 +73,10 @@ export function createTransfer(parts) {
         }),
       );
       // Rebuilt now, while progress shows, or else by the first screen that wants them.
-      await Promise.allSettled([...changedTypes].map((type) => summaries.read(`${type}.count`)));
+      for (const [index, type] of [...changedTypes].entries()) {
+        await summaries.read(`${type}.count`).catch(() => {});
+        onRebuilt?.((index + 1) / changedTypes.size);
+      }
       return { changed };
     },
 
