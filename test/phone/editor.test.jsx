@@ -1,5 +1,4 @@
 // The editor on Expo's real DOM bridge. Only the WebView is replaced: these tests speak for its page.
-import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -10,6 +9,7 @@ import { DeviceProvider } from '../../mobile-app/context/DeviceProvider.jsx';
 import { DialogsProvider } from '../../mobile-app/context/DialogsProvider.jsx';
 import { LookProvider } from '../../mobile-app/context/LookProvider.jsx';
 import { PreferencesProvider } from '../../mobile-app/context/PreferencesProvider.jsx';
+import { PresenceProvider } from '../../mobile-app/context/PresenceProvider.jsx';
 import { createTranslator } from '../../mobile-app/i18n/index.js';
 import { docFromText } from '../../mobile-app/utils/richText/index.js';
 
@@ -33,7 +33,6 @@ jest.mock('react-native-webview', () => {
 
 const never = () => () => {};
 const device = { textScale: { subscribe: never, current: () => 2 }, preferences: { load: async () => ({}) } };
-const navigation = { isFocused: () => true, addListener: never };
 const i18n = createTranslator();
 
 const Providers = ({ children }) => (
@@ -42,9 +41,7 @@ const Providers = ({ children }) => (
       <PreferencesProvider>
         <LookProvider>
           <DialogsProvider>
-            <SafeAreaInsetsContext value={{ bottom: 34 }}>
-              <NavigationContext value={navigation}>{children}</NavigationContext>
-            </SafeAreaInsetsContext>
+            <SafeAreaInsetsContext value={{ bottom: 34 }}>{children}</SafeAreaInsetsContext>
           </DialogsProvider>
         </LookProvider>
       </PreferencesProvider>
@@ -66,15 +63,17 @@ async function openEditor(props) {
     new Function('window', 'CustomEvent', script)(window, CustomEvent),
   );
 
-  const element = () => (
-    <RichTextEditor
-      ref={editor}
-      label="Text"
-      initialDoc={docFromText('first\nsecond')}
-      placeholderLabels={{ date: 'Date' }}
-      wikilinks={{ titles: { a: 'Kyoto', b: null } }}
-      {...props}
-    />
+  const element = ({ onScreen = true } = {}) => (
+    <PresenceProvider onScreen={onScreen}>
+      <RichTextEditor
+        ref={editor}
+        label="Text"
+        initialDoc={docFromText('first\nsecond')}
+        placeholderLabels={{ date: 'Date' }}
+        wikilinks={{ titles: { a: 'Kyoto', b: null } }}
+        {...props}
+      />
+    </PresenceProvider>
   );
   render(element(), { wrapper: Providers });
   await screen.findByTestId('web view', {}, { timeout: 60_000 });
@@ -95,7 +94,7 @@ async function openEditor(props) {
   };
   page.type = (text) =>
     page.call('onReport', { patch: { path: [], start: 1, count: 1, nodes: docFromText(text).content } });
-  return { editor, page, renderAgain: () => screen.rerender(element()) };
+  return { editor, page, renderAgain: (presence) => screen.rerender(element(presence)) };
 }
 
 test('its props survive JSON, carry the theme and text size, and never hold the text', async () => {
@@ -133,6 +132,14 @@ test('a flush waits for the keystrokes that are still on their way', async () =>
   await page.type('last words');
   await page.call('onReport', { answer: { id: page.commands.at(-1).id, value: null } });
   expect(await flushed).toEqual(docFromText('first\nlast words'));
+});
+
+test('it gives up the keyboard when it goes off screen, as behind the lock', async () => {
+  const { page, renderAgain } = await openEditor();
+  await page.start();
+  await page.call('onReport', { status: { isFocused: true, active: [], possible: [], linkQuery: null } });
+  renderAgain({ onScreen: false });
+  expect(page.commands).toMatchObject([{ name: 'blur' }]);
 });
 
 test('the focus and the toolbar wait for the page, and then reach it in order', async () => {

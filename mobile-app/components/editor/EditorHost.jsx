@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
-import { lazy, memo, Suspense, useRef } from 'react';
+import { lazy, memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLook } from '../../context/LookProvider.jsx';
+import { LazyPart } from '../feedback/LazyPart.jsx';
 
 const EditorPage = lazy(() => import('./web/EditorPage.jsx'));
 
@@ -44,7 +45,7 @@ export const EditorHost = memo(function EditorHost({
     emptyTask: t('editor.emptyTask'),
   };
   return (
-    <Suspense fallback={<View style={SHORTEST} />}>
+    <LazyPart placeholder={<View style={SHORTEST} />}>
       <EditorPage
         ref={page}
         dom={WEB_VIEW}
@@ -57,6 +58,6 @@ export const EditorHost = memo(function EditorHost({
         onStart={async () => bridge.connect(page.current)}
         onReport={async (report) => bridge.hear(report)}
       />
-    </Suspense>
+    </LazyPart>
   );
 }, isEqual);

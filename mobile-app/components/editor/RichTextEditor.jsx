@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme.js';
+import { useIsOnScreen } from '../../context/PresenceProvider.jsx';
 import { useIsAnySheetOpen } from '../../context/SheetStackProvider.jsx';
 import { useLatest } from '../../hooks/useLatest.js';
 import { createBridge } from './bridge.js';
@@ -40,7 +40,7 @@ export function RichTextEditor({
   const [bridge] = useState(() => createBridge(initialDoc));
   const { scrollProps, textProps, scrollToLine } = useCaretInView(bridge);
   const [findQuery, setFindQuery] = useState(sought);
-  const isInFront = useIsFocused();
+  const isInFront = useIsOnScreen();
   const isCovered = useIsAnySheetOpen() || !isInFront;
 
   const hear = useLatest(({ patch, event, status }) => {

@@ -84,7 +84,7 @@ export function createBridge(initialDoc) {
         });
       }),
 
-    /** A WebView keeps its keyboard up under a sheet or another screen, unless it is told. */
+    /** A WebView keeps its keyboard up under a sheet, another screen or the lock, unless it is told. */
     setCovered(covered) {
       isCovered = covered;
       if (covered && status.isFocused) run('blur');

@@ -14,9 +14,22 @@ const goToCell =
 /** Gives a step the table's `map`, and the `top`, `bottom`, `left` and `right` of its selected cells. */
 const atCells = (step) => (chain, editor) => step(chain, selectedRect(editor.state));
 
+const hasHeader = (table) => table.firstChild.lastChild.type.name === 'tableHeader';
+
+// TipTap's own takes the first cell of a lone row for a header column, and leaves it.
+const toggleHeader =
+  (tableStart) =>
+  ({ tr, state: { schema } }) => {
+    const table = tr.doc.nodeAt(tableStart - 1);
+    const type = schema.nodes[hasHeader(table) ? 'tableCell' : 'tableHeader'];
+    table.firstChild.forEach((_, offset) => tr.setNodeMarkup(tableStart + 1 + offset, type));
+    return true;
+  };
+
 function addRowAbove(chain, { table, tableStart, top }) {
-  const isAboveHeader = top === 0 && table.firstChild.lastChild.type.name === 'tableHeader';
-  const added = isAboveHeader ? chain.toggleHeaderRow().addRowBefore().toggleHeaderRow() : chain.addRowBefore();
+  const toggle = toggleHeader(tableStart);
+  const isAboveHeader = top === 0 && hasHeader(table);
+  const added = isAboveHeader ? chain.command(toggle).addRowBefore().command(toggle) : chain.addRowBefore();
   return added.command(goToCell(tableStart, top, 0));
 }
 
@@ -33,6 +46,6 @@ export const TABLE_STEPS = {
     right - left === map.width ? chain.deleteTable() : chain.deleteColumn().command(goToCell(tableStart, top, left)),
   ),
   nextCell: (chain, editor) => (editor.can().goToNextCell() ? chain : chain.addRowAfter()).goToNextCell(),
-  headerRow: (chain) => chain.toggleHeaderRow(),
+  headerRow: atCells((chain, { tableStart }) => chain.command(toggleHeader(tableStart))),
   removeTable: (chain) => chain.deleteTable(),
 };
