@@ -107,6 +107,11 @@ test('text in fonts that the file does not hold is drawn, and found where it is 
   expect(Math.min(...inkUnderMarks)).toBeGreaterThan(0.05);
 });
 
+test('a PDF still opens where pdf.js’s worker never answers', async ({ page }) => {
+  await page.context().route(/parserWorker/, (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
+  await expect(await openPdf(page, chapters(1))).toHaveText('Chapter 1 of the fern book');
+});
+
 test('a double tap zooms in, and another zooms out', async ({ page }) => {
   const paper = await openPdf(page, chapters(1));
   const doubleTap = () =>

@@ -1,6 +1,7 @@
-import { Suspense, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LazyPart } from '../../../components/index.js';
 import { usePdfTools } from '../hooks/usePdfTools.js';
 import { readAsset, ReadingEngine, WEB_VIEW, WritingEngine } from './lazyParts.js';
 
@@ -48,9 +49,9 @@ function EngineHost({ queue, engine: Engine }) {
   if (!isNeeded) return null;
   return (
     <View aria-hidden style={styles.unseen}>
-      <Suspense>
+      <LazyPart>
         <Engine key={restarts} dom={WEB_VIEW} readAsset={readAsset} {...queue.ports} />
-      </Suspense>
+      </LazyPart>
     </View>
   );
 }

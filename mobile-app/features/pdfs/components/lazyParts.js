@@ -6,7 +6,7 @@ const loadPdfJs = () => import('./pdfJsParts.js');
 
 /**
  * A query for the viewer's component, which the library asks for ahead of the first tap.
- * It is not `lazy`, since React holds back whatever has suspended for 300 ms.
+ * Unlike a `lazy` one, it is then there for the viewer's very first render.
  */
 export const usePageScroller = () =>
   useQuery({ queryKey: ['pdfs', 'scroller'], queryFn: async () => (await loadPdfJs()).PageScroller });

@@ -4,12 +4,20 @@ import { PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Not an `import()`: a WebView that cannot load the worker's file may not load that one either.
 import { WorkerMessageHandler } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
-const startThread = () =>
-  new Promise((resolve, reject) => {
-    const thread = new Worker(new URL('./parserWorker.js', window.location.href));
-    thread.addEventListener('message', () => resolve(thread), { once: true });
-    thread.addEventListener('error', reject, { once: true });
+const SLOWEST_START_MS = 8000;
+
+/** Null if it fails, or never answers. */
+async function startThread() {
+  const thread = new Worker(new URL('./parserWorker.js', window.location.href));
+  const hasStarted = await new Promise((resolve) => {
+    thread.addEventListener('message', () => resolve(true), { once: true });
+    thread.addEventListener('error', () => resolve(false), { once: true });
+    setTimeout(resolve, SLOWEST_START_MS, false);
   });
+  if (hasStarted) return thread;
+  thread.terminate();
+  return null;
+}
 
 /** A WebView may refuse a page on a file:// origin its worker. pdf.js then parses on this thread. */
 function workerOn(port) {
