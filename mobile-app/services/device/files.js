@@ -10,12 +10,19 @@ import { createScratchFile, lend, plainFileAt } from './plainFiles.js';
 /** A copy takes its source's name and fails if that is taken, so the source borrows a free one meanwhile. */
 async function copyInto(folder, file) {
   const { name } = file;
-  const taken = folder.list().map((item) => item.name);
+  const before = new Map(folder.list().map((item) => [item.uri, item.name]));
+  const taken = new Set(before.values());
   let free = name;
-  for (let count = 2; taken.includes(free); count += 1) free = name.replace(/(\.[^.]*)?$/, ` (${count})$1`);
-  if (free === name) return file.copy(folder);
-  file.rename(free);
-  return file.copy(folder).finally(() => file.rename(name));
+  for (let count = 2; taken.has(free); count += 1) free = name.replace(/(\.[^.]*)?$/, `-${count}$1`);
+  if (free !== name) file.rename(free);
+  try {
+    await file.copy(folder);
+  } finally {
+    if (free !== name) file.rename(name);
+  }
+  // An Android folder may give the copy a name or an address of its own.
+  const added = folder.list().filter((item) => !before.has(item.uri));
+  return added.find((item) => item.name === free) ?? added[0];
 }
 
 /**
@@ -26,8 +33,8 @@ async function copyInto(folder, file) {
  * @property {(name: string, mimeType: string) => Promise<PlainFile & { append }>} create
  *   A file to fill and then share or save. Any text will do as its name. Release it afterwards.
  * @property {(file: PlainFile) => Promise} share
- * @property {(file: PlainFile) => Promise<boolean>} save Into a folder that the person chooses.
- *   False when cancelled.
+ * @property {(file: PlainFile) => Promise<ByteSource | null>} save Into a folder that the person chooses.
+ *   Gives the saved copy, or null when cancelled.
  */
 export const files = {
   async pick({ types = ['*/*'], multiple = false }) {
@@ -45,10 +52,11 @@ export const files = {
 
   async save({ uri }) {
     try {
-      await copyInto(await whileAway(() => Directory.pickDirectoryAsync()), new File(uri));
-      return true;
+      const copy = await copyInto(await whileAway(() => Directory.pickDirectoryAsync()), new File(uri));
+      const { size, read } = plainFileAt(copy.uri);
+      return { size, read };
     } catch (error) {
-      if (/CANCEL/.test(error.code)) return false;
+      if (/CANCEL/.test(error.code)) return null;
       throw error;
     }
   },
