@@ -49,7 +49,13 @@ function periodBefore({ unit, interval, weekStart }, firstDay, day) {
   return firstDayOf(addMonths(origin, months));
 }
 
-/** rrule sifts a whole year for a birthday, which most weeks need not ask about. */
+/** Where rrule starts and how it steps. It sifts every day of a step, so a birthday goes as every twelfth month. */
+function stepsFrom(start, { unit, interval, months }) {
+  if (unit !== 'year' || months.length !== 1) return { freq: FREQUENCIES[unit], interval, dtstart: midnightOf(start) };
+  return stepsFrom(firstDayOf(addMonths(monthOf(start), months[0] - 1)), { unit: 'month', interval: interval * 12 });
+}
+
+/** Most weeks need not ask rrule about a birthday at all. */
 const missesMonths = (months, from, to) =>
   months.length > 0 &&
   monthsBetween(monthOf(from), monthOf(to)) <= 1 &&
@@ -64,9 +70,7 @@ export function patternDays(rule, firstDay, { from, to, limit = Infinity }) {
   );
   if (to && missesMonths(months, from, to)) return days;
   const options = {
-    freq: FREQUENCIES[unit],
-    interval,
-    dtstart: midnightOf(periodBefore(rule, firstDay, from)),
+    ...stepsFrom(periodBefore(rule, firstDay, from), { unit, interval, months }),
     wkst: fromMonday(weekStart),
     byweekday: weekdays.map(({ weekday, nth }) => new Weekday(fromMonday(weekday), nth)),
     bymonthday: monthDays,
