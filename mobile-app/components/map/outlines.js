@@ -1,10 +1,10 @@
 import { geoArea, geoCentroid, geoMercator, geoPath } from 'd3-geo';
 import { feature } from 'topojson-client';
-import fineAtlas from 'world-atlas/countries-50m.json';
 import coarseAtlas from 'world-atlas/countries-110m.json';
 
 import { sortBy } from '../../utils/collections.js';
 import { boundsOf, offsetOf, worldWidth } from '../../utils/map/index.js';
+import { fineAtlas } from './fineAtlas.js';
 
 const FINE_FROM_ZOOM = 3.5;
 const NAMED_FROM_POINTS = 70;

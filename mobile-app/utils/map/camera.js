@@ -49,9 +49,11 @@ export function boundsOf(camera, { width, height }) {
   return [camera.lng - halfSpan, south, camera.lng + halfSpan, north];
 }
 
+const distinctInOrder = (numbers) => sortBy(new Set(numbers), (number) => number);
+
 /** The narrowest band that holds every longitude is whatever the widest gap between them leaves. */
 function narrowestBand(longitudes) {
-  const sorted = sortBy(longitudes, (lng) => lng);
+  const sorted = distinctInOrder(longitudes);
   return sorted
     .map((west, index) => ({ west, span: index === 0 ? sorted.at(-1) - west : 360 - (west - sorted[index - 1]) }))
     .reduce((best, band) => (band.span < best.span ? band : best));
@@ -61,10 +63,7 @@ function narrowestBand(longitudes) {
 export function cameraAround(spots, { width, height }, closestZoom = TOWN_ZOOM) {
   if (spots.length === 0) return WORLD_CAMERA;
   const { west, span } = narrowestBand(spots.map(({ lng }) => lng));
-  const souths = sortBy(
-    spots.map(({ lat }) => southing(lat)),
-    (south) => south,
-  );
+  const souths = distinctInOrder(spots.map(({ lat }) => southing(lat)));
   const zoomToFit = (room, share) => Math.log2(Math.max(1, room - 2 * FIT_MARGIN) / (worldWidth(0) * share));
   const zoom = Math.min(zoomToFit(width, span / 360), zoomToFit(height, souths.at(-1) - souths[0]));
   return {
