@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
 
 import { Dormant } from '../../components/index.js';
 import { FloatingTabs } from '../../components/navigation/FloatingTabs.jsx';
@@ -9,6 +9,13 @@ import { ScreenBoundary } from './ScreenBoundary.jsx';
 
 const Tabs = createBottomTabNavigator();
 
+// Not useNavigationState, which answers a render late, and would keep a new tab from loading until then.
+const CurrentTab = createContext(null);
+
+const nameOfCurrent = (state) => state.routes[state.index].name;
+
+const layout = ({ state, children }) => <CurrentTab value={nameOfCurrent(state)}>{children}</CurrentTab>;
+
 const screenLayout = ({ route, children }) => <TabPane name={route.name}>{children}</TabPane>;
 
 export function TabNavigator() {
@@ -17,7 +24,7 @@ export function TabNavigator() {
   const tabBar = ({ state, navigation }) => (
     <FloatingTabs
       tabs={tabs}
-      current={state.routes[state.index].name}
+      current={nameOfCurrent(state)}
       onSelect={(name) => navigation.navigate(name)}
       onPlus={() => openQuickAdd()}
     />
@@ -26,6 +33,7 @@ export function TabNavigator() {
     <Tabs.Navigator
       detachInactiveScreens={false}
       screenOptions={{ headerShown: false }}
+      layout={layout}
       screenLayout={screenLayout}
       tabBar={tabBar}
     >
@@ -37,9 +45,8 @@ export function TabNavigator() {
 }
 
 function TabPane({ name, children }) {
-  const isCurrent = useNavigationState((state) => state.routes[state.index].name === name);
   return (
-    <Dormant hidden={!isCurrent}>
+    <Dormant hidden={useContext(CurrentTab) !== name}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </Dormant>
   );

@@ -1,8 +1,9 @@
 import { Suspense, useDeferredValue } from 'react';
 
 /**
- * Holds a `lazy` component. React keeps a fallback up for 300 ms once it has shown one, so this
- * paints the `placeholder` as ordinary content, and lets the component load in a deferred render.
+ * What the first paint need not wait for: a `lazy` component, or content below the fold.
+ * React keeps a fallback up for 300 ms once it has shown one, so the `placeholder` is painted as
+ * ordinary content, and the children follow in a deferred render.
  */
 export function LazyPart({ placeholder = null, children }) {
   const hasPainted = useDeferredValue(true, false);

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { AppText, Column, IconButton, Row } from '../../../components/index.js';
-import { makeStyles, useBackButton, useIsOnScreen } from '../../../hooks/index.js';
+import { makeStyles, useBackButton } from '../../../hooks/index.js';
 
 /** The entries of a spot or an area, over the foot of the map. */
 export function SpotEntries({ title, entries, renderEntry, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  useBackButton(useIsOnScreen(), onClose);
+  useBackButton(true, onClose);
   return (
     <View style={styles.panel}>
       <Row style={styles.heading}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useBackButton, useIsOnScreen, useLatest } from '../../../hooks/index.js';
+import { useBackButton, useLatest } from '../../../hooks/index.js';
 import { toggled } from '../../../utils/collections.js';
 
 /** The `ids` of the notes picked to move or delete together. They are null until the first `toggle`. */
@@ -8,6 +8,6 @@ export function useSelection() {
   const [ids, setIds] = useState(null);
   const end = () => setIds(null);
   const toggle = useLatest((id) => setIds((last) => toggled(last ?? [], id)));
-  useBackButton(useIsOnScreen() && ids !== null, end);
+  useBackButton(ids !== null, end);
   return { ids, toggle, end };
 }

@@ -13,7 +13,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, IconButton, JobSheet, Page } from '../../../components/index.js';
-import { useBackButton, useDialogs, useIsOnScreen, useScreens } from '../../../hooks/index.js';
+import { useBackButton, useDialogs, useScreens } from '../../../hooks/index.js';
 import { ActionBar } from '../components/ActionBar.jsx';
 import { AnnotationTools } from '../components/reader/AnnotationTools.jsx';
 import { ContentsSheet } from '../components/reader/ContentsSheet.jsx';
@@ -63,7 +63,7 @@ function Viewer({ pdf, params }) {
     annotating.take(null);
     finding.close();
   }
-  useBackButton(useIsOnScreen() && Boolean(annotating.tool || finding.isOpen), putToolsAway);
+  useBackButton(Boolean(annotating.tool || finding.isOpen), putToolsAway);
 
   async function askWhereTo() {
     const position = await askPage(total, { title: t('pdfs.goTo.title'), confirmLabel: t('pdfs.goTo.confirm') });

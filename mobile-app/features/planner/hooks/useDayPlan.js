@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAction, useBackButton, useIsOnScreen, useNow, useSnackbar, useVault } from '../../../hooks/index.js';
+import { useAction, useBackButton, useNow, useSnackbar, useVault } from '../../../hooks/index.js';
 import { planDay, tasksToPlan } from '../model/dayPlan.js';
 import { fieldsAt } from '../model/daySpans.js';
 import { rescheduleAll } from '../services/itemEdits.js';
@@ -21,7 +21,7 @@ export function useDayPlan({ day, items, wakingHours, onProposed }) {
   const [adjustedTask, adjust] = useState(null);
   const spans = draft?.day === day ? draft.spans : null;
   const drop = () => setDraft(null);
-  useBackButton(useIsOnScreen() && Boolean(spans), drop);
+  useBackButton(Boolean(spans), drop);
 
   // From what is stored now, so a task that is done or moved meanwhile leaves the plan.
   const tasks = useMemo(() => (spans ? tasksToPlan(items, listed, draft.madeAt) : NONE), [spans, draft, items, listed]);

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Ghosts,
   IconButton,
+  LazyPart,
   ListRow,
   Loaded,
   Notice,
@@ -76,9 +77,11 @@ function Overview({ catalogue, safe, spentTodayMinor, budgets, dues, recent, rev
         <MoneyTools />
       </Rise>
       <HomeBudgets lines={budgets} catalogue={catalogue} />
-      <HomeBills dues={dues} />
-      <HomeTransactions transactions={recent} catalogue={catalogue} />
-      <AdSpot list="spending" />
+      <LazyPart>
+        <HomeBills dues={dues} />
+        <HomeTransactions transactions={recent} catalogue={catalogue} />
+        <AdSpot list="spending" />
+      </LazyPart>
     </>
   );
 }

@@ -1,9 +1,19 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BlankSlate, Column, Ghosts, Loaded, Page, PageScroll, PeriodPager, Rise } from '../../../components/index.js';
+import {
+  BlankSlate,
+  Column,
+  Ghosts,
+  LazyPart,
+  Loaded,
+  Page,
+  PageScroll,
+  PeriodPager,
+  Rise,
+} from '../../../components/index.js';
 import { useScreens, useToday, useVaultQuery } from '../../../hooks/index.js';
 import { YearSummary } from '../../journalAi/index.js';
 import { MoodByMonth } from '../components/MoodByMonth.jsx';
@@ -50,22 +60,18 @@ function YearPager({ review: { year, years }, onChange }) {
 }
 
 function Review({ review }) {
-  // What lies below the first screenful is drawn just after it.
-  const isTopShown = useDeferredValue(true, false);
   return (
     <Column gap="lg">
       <Rise>
         <YearTotals review={review} />
       </Rise>
       <YearPhotos review={review} />
-      {isTopShown && (
-        <>
-          <MoodByMonth review={review} />
-          <YearOfDays review={review} />
-          <YearPlaces review={review} />
-          <YearSummary year={review.year} />
-        </>
-      )}
+      <LazyPart>
+        <MoodByMonth review={review} />
+        <YearOfDays review={review} />
+        <YearPlaces review={review} />
+        <YearSummary year={review.year} />
+      </LazyPart>
     </Column>
   );
 }

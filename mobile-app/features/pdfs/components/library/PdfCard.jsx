@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,15 +13,22 @@ export const CARD_GAP = 12;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** A PDF in the library: a tile, or at large text a row. */
-export function PdfCard({ pdf, onOpen, onMenu }) {
+export const PdfCard = memo(function PdfCard({ pdf, onOpen, onMenu }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
   const size = formats.fileSize(pdf.size).replace(' ', NO_BREAK_SPACE);
   const facts = t('pdfs.facts', { count: pdf.pageOrder.length, size });
+  const showMenu = () => onMenu(pdf);
   return (
     <View style={styles.cell}>
-      <Panel flush label={`${pdf.title}, ${facts}`} onPress={onOpen} onLongPress={onMenu} style={styles.card}>
+      <Panel
+        flush
+        label={`${pdf.title}, ${facts}`}
+        onPress={() => onOpen(pdf)}
+        onLongPress={showMenu}
+        style={styles.card}
+      >
         <View style={styles.stand}>
           <Cover pdf={pdf} />
         </View>
@@ -40,12 +48,12 @@ export function PdfCard({ pdf, onOpen, onMenu }) {
         variant="plain"
         icon={Ellipsis}
         label={t('common.moreFor', { name: pdf.title })}
-        onPress={onMenu}
+        onPress={showMenu}
         style={styles.more}
       />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, largeText, space, type }) => ({
   cell: { flex: 1, padding: CARD_GAP / 2 },

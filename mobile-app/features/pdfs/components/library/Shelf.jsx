@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, JobSheet, PageList, SectionTitle } from '../../../../components/index.js';
 import { space } from '../../../../constants/theme.js';
-import { useDialogs, useLook, useScreens, useSetting } from '../../../../hooks/index.js';
+import { useDialogs, useLatest, useLook, useScreens, useSetting } from '../../../../hooks/index.js';
 import { AdSpot } from '../../../premium/index.js';
 import { usePdfActions } from '../../hooks/usePdfActions.js';
 import { SORTS, unfinishedOf } from '../../model/library.js';
@@ -24,7 +24,8 @@ export function Shelf({ pdfs, notices }) {
   const [sort, setSort] = useSetting(sortSetting);
   const columns = useLook().largeText ? 1 : 2;
   const unfinished = unfinishedOf(pdfs);
-  const open = ({ id }) => screens.open('PdfViewer', { id });
+  const open = useLatest(({ id }) => screens.open('PdfViewer', { id }));
+  const showMenu = useLatest((pdf) => dialogs.menu({ title: pdf.title, actions: Object.values(actionsFor(pdf)) }));
   // So that it is there by the time a PDF is tapped.
   usePageScroller();
 
@@ -59,13 +60,7 @@ export function Shelf({ pdfs, notices }) {
     </Column>
   );
 
-  const renderPdf = ({ item: pdf }) => (
-    <PdfCard
-      pdf={pdf}
-      onOpen={() => open(pdf)}
-      onMenu={() => dialogs.menu({ title: pdf.title, actions: Object.values(actionsFor(pdf)) })}
-    />
-  );
+  const renderPdf = ({ item: pdf }) => <PdfCard pdf={pdf} onOpen={open} onMenu={showMenu} />;
 
   return (
     <View style={styles.grid}>

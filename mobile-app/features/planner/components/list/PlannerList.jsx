@@ -9,7 +9,7 @@ import { useVaultQuery } from '../../../../hooks/index.js';
 import { AdSpot } from '../../../premium/index.js';
 import { useItemLabels } from '../../hooks/usePlannerData.js';
 import { isFiltering, NO_FILTER } from '../../model/filters.js';
-import { useQuickAdd, useQuickAddTarget } from '../quickAdd/QuickAddProvider.jsx';
+import { QuickAddTarget, useQuickAdd } from '../quickAdd/QuickAddProvider.jsx';
 import { ItemList } from './ItemList.jsx';
 import { ListTools } from './ListTools.jsx';
 
@@ -22,7 +22,6 @@ export function PlannerList() {
   const { data: hasItems } = useVaultQuery(['planner', 'hasItems'], hasAnyItem);
   const shownFilter = useDeferredValue(filter);
   const { text, ...choices } = shownFilter;
-  useQuickAddTarget({ projectId: filter.projectId });
   const blank = (
     <NothingListed
       {...{ hasItems, showsCompleted }}
@@ -31,6 +30,7 @@ export function PlannerList() {
   );
   return (
     <>
+      <QuickAddTarget projectId={filter.projectId} />
       {(hasItems !== false || showsCompleted) && (
         <ListTools
           filter={filter}

@@ -69,8 +69,8 @@ function Buttons({ onSave, onEditDetails }) {
 /** Gives `open({ day?, time?, durationMin?, projectId? })`. What the person types wins over those. */
 export const useQuickAdd = () => useContext(QuickAdd).open;
 
-/** While the caller shows, the "+" adds to its day or its project, so that the new item is in view. */
-export function useQuickAddTarget({ day, projectId }) {
+/** While this is on screen, the "+" adds to its day or its project, so that the new item is in view. */
+export function QuickAddTarget({ day, projectId }) {
   const { suggest } = useContext(QuickAdd);
   const isOnScreen = useIsOnScreen();
   useEffect(() => {
@@ -78,6 +78,7 @@ export function useQuickAddTarget({ day, projectId }) {
     suggest({ day, projectId });
     return () => suggest({});
   }, [suggest, isOnScreen, day, projectId]);
+  return null;
 }
 
 const styles = StyleSheet.create({ save: { flex: 1 } });

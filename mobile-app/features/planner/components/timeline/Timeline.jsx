@@ -5,15 +5,14 @@ import { useDevice, useToday, useVaultQuery } from '../../../../hooks/index.js';
 import { addDays, eachDay, startOfWeek } from '../../../../utils/dates/index.js';
 import { OCCURRENCE_QUERY, useItemLabels } from '../../hooks/usePlannerData.js';
 import { loadDays } from '../../services/itemReads.js';
-import { useQuickAddTarget } from '../quickAdd/QuickAddProvider.jsx';
+import { QuickAddTarget } from '../quickAdd/QuickAddProvider.jsx';
 import { DayView } from './DayView.jsx';
 import { WeekStrip } from './WeekStrip.jsx';
 
 export function Timeline({ day, onChangeDay }) {
   const { firstWeekday } = useDevice().locale;
   const labels = useItemLabels();
-  // From today, a time that has passed still means tomorrow.
-  useQuickAddTarget({ day: day > useToday() ? day : null });
+  const today = useToday();
   const first = startOfWeek(day, firstWeekday);
   const week = useMemo(() => eachDay(first, addDays(first, 6)), [first]);
   const query = useVaultQuery(['planner', 'week', first], (vault) => loadDays(vault, week), OCCURRENCE_QUERY);
@@ -23,6 +22,8 @@ export function Timeline({ day, onChangeDay }) {
 
   return (
     <>
+      {/* From today, a time that has passed still means tomorrow. */}
+      <QuickAddTarget day={day > today ? day : null} />
       <WeekStrip week={week} days={query.data} value={day} labels={labels} onChange={onChangeDay} />
       <Loaded query={query} ghost={<Ghosts count={5} cardHeight={72} />}>
         {renderDay}

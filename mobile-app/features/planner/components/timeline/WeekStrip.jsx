@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText, DayCell, IconButton, PressesHeld } from '../../../../components/index.js';
 import { motion } from '../../../../constants/motion.js';
-import { makeStyles, useFormats, useFrame, useLook } from '../../../../hooks/index.js';
+import { makeStyles, useFormats, useFrame, useLatest, useLook } from '../../../../hooks/index.js';
 import { addDays, weekdayOf } from '../../../../utils/dates/index.js';
 
 const NARROWEST_WITH_ARROWS = 375;
@@ -17,10 +17,9 @@ const SWIPE = 24;
 export function WeekStrip({ week, days, value, labels, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const formats = useFormats();
-  const { largeText } = useLook();
   const hasArrows = useFrame().width >= NARROWEST_WITH_ARROWS;
   const [isSwiping, setIsSwiping] = useState(false);
+  const choose = useLatest(onChange);
   const step = (weeks) => onChange(addDays(value, weeks * 7));
 
   const swipe = Gesture.Pan()
@@ -32,10 +31,6 @@ export function WeekStrip({ week, days, value, labels, onChange }) {
       if (completed) step(-Math.sign(translationX || velocityX));
     });
 
-  const markOf = (items = []) =>
-    items.length > 0
-      ? { colors: [...new Set(items.map(labels.colorOf))], label: t('timeline.planned', { count: items.length }) }
-      : undefined;
   const arrow = (icon, label, weeks) =>
     hasArrows && <IconButton variant="plain" icon={icon} label={label} onPress={() => step(weeks)} />;
 
@@ -45,17 +40,14 @@ export function WeekStrip({ week, days, value, labels, onChange }) {
         <PressesHeld value={isSwiping}>
           {arrow(ChevronLeft, t('common.previous.week'), -1)}
           {week.map((day, index) => (
-            <DayCell
+            <StripDay
               key={index}
               day={day}
-              mark={markOf(days?.[index].items)}
+              items={days?.[index].items}
               selected={day === value}
-              onPress={() => onChange(day)}
-            >
-              <AppText variant="caption" tone={day === value ? 'accent' : 'faint'}>
-                {formats.weekday(weekdayOf(day), largeText ? 'narrow' : 'short')}
-              </AppText>
-            </DayCell>
+              labels={labels}
+              onChoose={choose}
+            />
           ))}
           {arrow(ChevronRight, t('common.next.week'), 1)}
         </PressesHeld>
@@ -63,6 +55,23 @@ export function WeekStrip({ week, days, value, labels, onChange }) {
     </GestureDetector>
   );
 }
+
+const StripDay = memo(function StripDay({ day, items = [], selected, labels, onChoose }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { largeText } = useLook();
+  const mark =
+    items.length > 0
+      ? { colors: [...new Set(items.map(labels.colorOf))], label: t('timeline.planned', { count: items.length }) }
+      : undefined;
+  return (
+    <DayCell day={day} mark={mark} selected={selected} onPress={() => onChoose(day)}>
+      <AppText variant="caption" tone={selected ? 'accent' : 'faint'}>
+        {formats.weekday(weekdayOf(day), largeText ? 'narrow' : 'short')}
+      </AppText>
+    </DayCell>
+  );
+});
 
 const useStyles = makeStyles(({ space }) => ({
   strip: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, paddingTop: space.xs },
