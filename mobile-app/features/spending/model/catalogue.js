@@ -45,3 +45,10 @@ export function createCatalogue({ accounts, categories, goals, homeCurrency }) {
     goal: lookUpIn(goals),
   };
 }
+
+/** The `latest` catalogue, still with any account that an `earlier` one had. */
+export function keepingAccountsOf(earlier, latest) {
+  if (!earlier || !latest) return latest ?? earlier;
+  const accounts = [...latest.accounts, ...earlier.accounts.filter(({ id }) => !latest.account(id))];
+  return { ...latest, accounts, account: lookUpIn(accounts) };
+}
