@@ -9,7 +9,7 @@ const LATE_DELIVERY_MS = 15 * 60_000;
 
 /**
  * The soonest reminders, as notifications. An id changes with anything that the person would
- * notice, so comparing ids tells what to cancel and what to add.
+ * notice, so comparing ids tells what to cancel and what to add. Android's reminder-clock module reads them too.
  * @param {string} lastCall Added to the last one when more were left out.
  * @returns {import('../../../services/device/notifications.js').Notification[]}
  */
@@ -23,7 +23,7 @@ export function planNotifications(reminders, { now, clock, lastCall }) {
     const isLastCall = index === MOST_PENDING - 1 && ahead.length > MOST_PENDING;
     const body = [ownBody, isLastCall && lastCall].filter(Boolean).join('\n');
     const instant = clock.instantAt(at);
-    return { id: `${instant}.${derivedId(key, at, title, body, open)}`, at, instant, title, body, open };
+    return { id: `${instant}.${at}.${derivedId(key, title, body, open)}`, at, instant, title, body, open };
   });
 }
 
