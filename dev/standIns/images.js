@@ -42,4 +42,4 @@ export const imageTools = {
 };
 
 /** The browser keeps picked files in memory, so a reload leaves none. */
-export const leftovers = { find: async () => [] };
+export const leftovers = { find: async () => [], clear: async () => {} };

@@ -10,11 +10,11 @@ const RETRY_AFTER_MS = [200, 600, 1500];
 
 /** Whatever the app keeps outside its vault. One failure does not spare the rest. */
 function eraseTraces(platform) {
-  const { keyStore, notifications, widgets, bankNotifications } = platform;
+  const { keyStore, notifications, widgets, bankNotifications, leftovers } = platform;
   return [
     recordingSessionOf(platform).erase(),
     ...[LOCK, ...SYNC_SECRETS].map((name) => keyStore.remove(name)),
-    ...[notifications, widgets, bankNotifications].map((service) => service.clear()),
+    ...[notifications, widgets, bankNotifications, leftovers].map((service) => service.clear()),
   ];
 }
 

@@ -109,7 +109,7 @@ export const palettes = {
 export const HUES = Object.keys(palettes.light.hues);
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
-export const radius = { sm: 10, md: 16, lg: 24, xl: 32, full: 999 };
+const radius = { sm: 10, md: 16, lg: 24, xl: 32, full: 999 };
 export const sizes = { touch: 44, control: 48, tabBar: 56, tabBarMargin: 20, plus: 56, drawer: 280 };
 export const fonts = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 

@@ -1,4 +1,4 @@
 export { InkCanvas } from './InkCanvas.jsx';
-export { InkPicture, Strokes } from './Strokes.jsx';
+export { InkPicture } from './Strokes.jsx';
 export { PenTools } from './PenTools.jsx';
 export { useUndoable } from './useUndoable.js';

@@ -1,9 +1,9 @@
 import { ReminderScheduler } from './components/ReminderScheduler.jsx';
-import { ReminderSettings } from './components/ReminderSettings.jsx';
+import { RemindersSection } from './components/RemindersSection.jsx';
 import { itemReminders } from './services/index.js';
 
 export default {
   background: [ReminderScheduler],
   reminders: [itemReminders],
-  settings: [{ order: 50, getSection: () => ReminderSettings }],
+  settings: [{ order: 50, getSection: () => RemindersSection }],
 };

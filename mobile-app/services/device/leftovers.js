@@ -16,6 +16,15 @@ function haunts() {
   return [...everywhere.map((folder) => [folder, /./]), ...(Platform.OS === 'ios' ? onIos() : [])];
 }
 
+async function listAll() {
+  const lists = await Promise.allSettled(
+    haunts().map(async ([folder, names]) =>
+      folder.exists ? folder.list().filter(({ name }) => names.test(name)) : [],
+    ),
+  );
+  return lists.flatMap(({ value = [] }) => value);
+}
+
 let hasLooked = false;
 
 /**
@@ -23,16 +32,16 @@ let hasLooked = false;
  * @typedef {object} Leftovers
  * @property {() => Promise<{ release: () => Promise }[]>} find Only the first call after launch finds
  *   any, since what is there later is in use. Recordings are not among them: see `recorder.takes`.
+ * @property {() => Promise} clear Deletes all of it, in use or not.
  */
 export const leftovers = {
   async find() {
     if (hasLooked) return [];
     hasLooked = true;
-    const lists = await Promise.allSettled(
-      haunts().map(async ([folder, names]) =>
-        folder.exists ? folder.list().filter(({ name }) => names.test(name)) : [],
-      ),
-    );
-    return lists.flatMap(({ value = [] }) => value).map((item) => ({ release: async () => item.delete() }));
+    return (await listAll()).map((item) => ({ release: async () => item.delete() }));
+  },
+
+  async clear() {
+    for (const item of await listAll()) item.delete();
   },
 };

@@ -1,7 +1,7 @@
 import { button, expect, field, openApp, openTab, tap } from './index.js';
 
 /** Ten days before the end of March. */
-export const NOW = '2027-03-22T12:00';
+const NOW = '2027-03-22T12:00';
 
 export const expectSafeToSpend = (page, amount) =>
   expect(button(page, /^Safe to spend today/)).toContainText(`Safe to spend today${amount}`);

@@ -11,7 +11,10 @@ async function phoneWithData() {
   await test.vault.save('tag', { name: 'kept' });
   const cleared = [];
   const system = Object.fromEntries(
-    ['notifications', 'widgets', 'bankNotifications'].map((name) => [name, { clear: async () => cleared.push(name) }]),
+    ['notifications', 'widgets', 'bankNotifications', 'leftovers'].map((name) => [
+      name,
+      { clear: async () => cleared.push(name) },
+    ]),
   );
   const recorder = { takes: async () => [{ release: () => cleared.push('recording') }] };
   return {
@@ -70,7 +73,7 @@ it('erases records, media, secrets and what the system holds, and a late write c
 
   await cutOff();
   await eraseEverything(platform);
-  expect(cleared).toHaveLength(4);
+  expect(cleared).toHaveLength(5);
   await expect(vault.save('tag', { name: 'late' })).rejects.toThrow();
   expect([await statusOf(platform), keyStore.secrets.size, await chunks.fileIds()]).toEqual(['new', 0, []]);
 });
@@ -81,5 +84,5 @@ it('finishes at the next launch an erase that was cut short, even if one service
   await eraseVault(platform);
   platform.notifications.clear = () => Promise.reject(new Error('busy'));
   expect([await statusOf(platform), keyStore.secrets.size]).toEqual(['new', 0]);
-  expect(cleared.sort()).toEqual(['bankNotifications', 'recording', 'widgets']);
+  expect(cleared.sort()).toEqual(['bankNotifications', 'leftovers', 'recording', 'widgets']);
 });

@@ -20,12 +20,7 @@ export function JournalScreen() {
   const actions = (
     <>
       <JournalMenu />
-      <IconButton
-        variant={query.data?.length === 0 ? 'bordered' : 'filled'}
-        icon={SquarePen}
-        label={t('journal.new')}
-        onPress={write}
-      />
+      <IconButton icon={SquarePen} label={t('journal.new')} onPress={write} />
     </>
   );
   return (

@@ -14,7 +14,7 @@ import { endOf, isTimed, momentOf, scheduleFields } from './schedule.js';
 export const STEP_MIN = 5;
 
 /** The room that a task takes when it has no duration of its own. */
-export const USUAL_TASK_MIN = 30;
+const USUAL_TASK_MIN = 30;
 
 /** Anything shorter is drawn this long, so that it can be read. */
 export const SHORTEST_DRAWN_MIN = 15;

@@ -25,7 +25,7 @@ export const NUMBER = oneOf(figures('[1-9]\\d{0,2}'), SPELLED_FROM_TEN, ONES);
 /** "3", "three", "a", "a couple of". */
 export const COUNT = oneOf(NUMBER, words({ 'a|an': 1, 'a couple|a couple of|couple of': 2, 'a few': 3 }));
 
-export const ORDINAL_ENDING = 'st|nd|rd|th';
+const ORDINAL_ENDING = 'st|nd|rd|th';
 
 const FIRST_TO_NINTH = counted('first second third fourth fifth sixth seventh eighth ninth');
 

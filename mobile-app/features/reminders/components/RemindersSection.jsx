@@ -5,7 +5,7 @@ import { Column, PermissionPrompt, RowGroup, SwitchRow } from '../../../componen
 import { useSetting } from '../../../hooks/index.js';
 import { reminderTitlesSetting } from '../model/index.js';
 
-export function ReminderSettings() {
+export function RemindersSection() {
   const { t } = useTranslation();
   const [showTitles, setShowTitles] = useSetting(reminderTitlesSetting);
   return (
