@@ -39,6 +39,13 @@ body {
   margin: 0 0 0.55em;
 }
 
+/* A key then repaints only its own paragraph. Each reaches the page's edges, so that nothing is clipped. */
+.rich-text .tiptap > p {
+  contain: paint;
+  margin-inline: -20px;
+  padding-inline: 20px;
+}
+
 /* A line of Arabic or Hebrew runs from the right. */
 .rich-text :is(p, h1, h2, h3) {
   unicode-bidi: plaintext;
