@@ -1,8 +1,10 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { withAlpha } from '../../constants/theme.js';
 import { makeStyles, useLook } from '../../context/LookProvider.jsx';
 import { AppText } from '../basics/AppText.jsx';
 import { Glyph } from '../basics/Glyph.jsx';
@@ -15,11 +17,16 @@ const LARGEST_SCALE_WITH_LABELS = 1.1;
 export function FloatingTabs({ tabs, current, onSelect, onPlus }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { scheme, textScale } = useLook();
+  const { colors, scheme, textScale } = useLook();
   const { barBottom, plusBottom } = useTabBarMetrics();
   const hasLabels = textScale <= LARGEST_SCALE_WITH_LABELS;
   return (
     <>
+      <LinearGradient
+        colors={[withAlpha(colors.background, 0), colors.background]}
+        locations={[0, 0.8]}
+        style={[styles.fade, { height: plusBottom }]}
+      />
       <Tappable label={t('common.quickAdd')} onPress={onPlus} style={[styles.plus, { bottom: plusBottom }]}>
         <Glyph icon={Plus} size={24} tone="onPrimary" />
       </Tappable>
@@ -65,6 +72,7 @@ const useStyles = makeStyles(({ colors, shadow, sizes, space }) => {
       ...round,
       ...shadow.lg,
     },
+    fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
     blur: { position: 'absolute', inset: 0, overflow: 'hidden', ...round },
     tabs: {
       flex: 1,
