@@ -78,6 +78,7 @@ export default [
         { basePath: import.meta.dirname, zones: [...layerZones, ...featureZones, productZone] },
       ],
       'import/extensions': ['error', 'ignorePackages'],
+      'import/named': 'error',
       'no-nested-ternary': 'error',
       'prefer-const': 'error',
       'max-lines': ['error', { max: 300 }],
