@@ -13,6 +13,7 @@ import { projectPath, runExpo } from './expo.js';
 export default async function serveWebBuild({ port = 0 } = {}) {
   if (process.env.APP_URL) return () => {};
   const folder = projectPath('dev/dist');
+  console.log('Building the app for the browser. The first time takes a few minutes.');
   await runExpo('dev', ['export', '--platform', 'web', '--output-dir', folder]);
   const server = createServer(sirv(folder, { etag: true })).listen(port, '127.0.0.1');
   await once(server, 'listening');
