@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
 // What pdf.js loads as it needs it: image decoders, fonts and character maps.
 config.resolver.assetExts.push('wasm', 'pfb', 'bcmap');
 
+// Metro's cache serves every checkout on a machine, and a DOM component's holds its absolute path.
+config.cacheVersion = __dirname;
+
 module.exports = config;
