@@ -17,15 +17,19 @@ function createWatch(initial) {
 }
 
 const Presence = createContext(true);
+const Awake = createContext(true);
 const Watch = createContext(createWatch(true));
 
-export function PresenceProvider({ onScreen, children }) {
+export function PresenceProvider({ onScreen, awake, children }) {
   const isOnScreen = useContext(Presence) && onScreen;
+  const isAwake = useContext(Awake) && awake;
   const [watch] = useState(() => createWatch(isOnScreen));
   useLayoutEffect(() => watch.set(isOnScreen), [watch, isOnScreen]);
   return (
     <Watch value={watch}>
-      <Presence value={isOnScreen}>{children}</Presence>
+      <Presence value={isOnScreen}>
+        <Awake value={isAwake}>{children}</Awake>
+      </Presence>
     </Watch>
   );
 }
@@ -35,3 +39,6 @@ export const useIsOnScreen = () => useContext(Presence);
 
 /** The same as `{ isOnScreen(), onShow(listener) }`, for what need not render again when it changes. */
 export const usePresenceWatch = () => useContext(Watch);
+
+/** True while on screen, with no sheet or drawer on top. */
+export const useIsAwake = () => useContext(Awake);

@@ -15,7 +15,9 @@ export function Dormant({ asleep, hidden = false, style, children }) {
       collapsable={false}
       style={[styles.fill, style, isOut && styles.asleep, hidden && styles.hidden]}
     >
-      <PresenceProvider onScreen={!hidden}>{children}</PresenceProvider>
+      <PresenceProvider onScreen={!hidden} awake={!isOut}>
+        {children}
+      </PresenceProvider>
     </View>
   );
 }

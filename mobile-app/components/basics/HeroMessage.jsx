@@ -1,5 +1,6 @@
 import { useLook } from '../../context/LookProvider.jsx';
 import { AppText } from './AppText.jsx';
+import { Heading } from './Heading.jsx';
 import { HeroPanel } from './HeroPanel.jsx';
 import { IconDisc } from './IconDisc.jsx';
 import { Column } from './Stack.jsx';
@@ -16,9 +17,9 @@ export function HeroMessage({ icon, lead, title, message }) {
             {lead}
           </AppText>
         )}
-        <AppText role="heading" aria-level={2} variant="title" tone="onPrimary">
+        <Heading variant="title" tone="onPrimary">
           {title}
-        </AppText>
+        </Heading>
         <AppText variant="small" tone="onPrimary">
           {message}
         </AppText>

@@ -1,6 +1,7 @@
 import { makeStyles } from '../../context/LookProvider.jsx';
 import { ActionButton } from './ActionButton.jsx';
 import { AppText } from './AppText.jsx';
+import { Heading } from './Heading.jsx';
 import { Row } from './Stack.jsx';
 
 /** A heading within a page, with a quiet `detail` and an `action` of `{ label, onPress }`. */
@@ -9,9 +10,7 @@ export function SectionTitle({ title, detail, tone, action }) {
   return (
     <Row wrap spread gap="none" style={styles.line}>
       <Row wrap style={styles.words}>
-        <AppText role="heading" aria-level={2} variant="heading" tone={tone}>
-          {title}
-        </AppText>
+        <Heading tone={tone}>{title}</Heading>
         {detail != null && (
           <AppText variant="small" tone="faint" tabular>
             {detail}

@@ -5,6 +5,7 @@ import { makeStyles } from '../../context/LookProvider.jsx';
 import { ActionButton } from '../basics/ActionButton.jsx';
 import { AppText } from '../basics/AppText.jsx';
 import { Glyph } from '../basics/Glyph.jsx';
+import { Heading } from '../basics/Heading.jsx';
 
 /** What stands where there is nothing yet: why, in one sentence, and one `action` to take. */
 export function BlankSlate({ icon, title, message, action, children }) {
@@ -14,9 +15,9 @@ export function BlankSlate({ icon, title, message, action, children }) {
       <View style={styles.disc}>
         <Glyph icon={icon} size={32} tone="accent" />
       </View>
-      <AppText role="heading" aria-level={2} variant="heading" centered style={styles.words}>
+      <Heading centered style={styles.words}>
         {title}
-      </AppText>
+      </Heading>
       <AppText tone="secondary" centered style={styles.words}>
         {message}
       </AppText>

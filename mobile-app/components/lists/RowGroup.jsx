@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { makeStyles } from '../../context/LookProvider.jsx';
 import { AppText } from '../basics/AppText.jsx';
+import { Heading } from '../basics/Heading.jsx';
 import { Panel } from '../basics/Panel.jsx';
 import { Column } from '../basics/Stack.jsx';
 
@@ -12,9 +13,9 @@ export function RowGroup({ title, note, children }) {
   return (
     <Column gap="sm">
       {Boolean(title) && (
-        <AppText role="heading" aria-level={2} variant="label" tone="secondary" style={styles.aside}>
+        <Heading variant="label" tone="secondary" style={styles.aside}>
           {title}
-        </AppText>
+        </Heading>
       )}
       <Panel flush>
         {Children.toArray(children).map((row, index) => (
