@@ -35,4 +35,5 @@ export { textRecognition } from './textRecognition.js';
 export { textScale } from './textScale.js';
 export { wakeLock } from './wakeLock.js';
 export { weather } from './weather.js';
+export { WebViewHost } from './WebViewHost.jsx';
 export { widgets } from './widgets.js';
