@@ -20,13 +20,15 @@ test('check 5: events at 09–10 and 13–15 leave 13 h free', async ({ page }) 
   await expect(sectionTitles(page)).toHaveText('11 h 30 min free');
 });
 
-test('a free user sees what the timeline offers, and has it after buying', async ({ page }) => {
+test('a free user sees what the timeline offers, and after buying the app opens on it', async ({ page }) => {
   await openApp(page, { now });
   await addItems(page, 'Dentist Friday at 3pm for 45 min');
   await option(page, 'Timeline').click();
   await tap(page, 'See Premium');
   await tap(page, /^Unlock for/);
   await tap(page, 'Continue');
+  await expect(button(page, 'Plan my day')).toBeVisible();
+  await page.reload();
   await tap(page, /^Friday, March 12/);
   await expect(button(page, /^Dentist, 3:00 – 3:45\sPM/)).toBeInViewport();
 });

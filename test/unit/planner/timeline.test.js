@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { layOutBlocks, layOutDay, minuteTappedIn } from '../../../mobile-app/features/planner/model/dayLayout.js';
 import { planDay, tasksToPlan } from '../../../mobile-app/features/planner/model/dayPlan.js';
+import { createRuler } from '../../../mobile-app/features/planner/model/dayRuler.js';
 import {
   draggedSpan,
   fieldsAfterDrag,
@@ -65,10 +66,29 @@ describe('the column', () => {
     );
   });
 
+  test('every block and gap is tall enough for a thumb, and a touch finds the minute that is drawn there', () => {
+    fc.assert(
+      fc.property(anyEvents, fc.nat(1440), (items, minute) => {
+        const { spans } = layOutDay({ day: DAY, items, proposals: [], wakingHours: WAKING });
+        const { offsetOf, minuteAt } = createRuler(spans, { minuteHeight: 1.6, leastHeight: 44 });
+        for (const { start, end } of spans) expect(offsetOf(end) - offsetOf(start)).toBeGreaterThan(43.99);
+        expect(minuteAt(offsetOf(minute))).toBeCloseTo(minute);
+      }),
+    );
+  });
+
+  test('short blocks that follow one another keep the whole width, and stretch only their own minutes', () => {
+    const items = [event('09:00', 5), event('09:05', 10)];
+    const { blocks, spans } = layOutDay({ day: DAY, items, proposals: [], wakingHours: WAKING });
+    const { offsetOf } = createRuler(spans, { minuteHeight: 2, leastHeight: 50 });
+    expect(blocks.map(({ width }) => width)).toEqual([1, 1]);
+    expect([540, 545, 555, 600].map(offsetOf)).toEqual([1080, 1130, 1180, 1270]);
+  });
+
   test('gaps lie between events and tasks', () => {
     const items = [event('09:00', 60), item('Call', at(`${DAY}T12:00`, 45))];
     const { gaps } = layOutDay({ day: DAY, items, proposals: [], wakingHours: WAKING });
-    expect(gaps.map(({ span }) => [span.start, span.end].map(timeFromMinutes).join('–'))).toEqual([
+    expect(gaps.map(({ start, end }) => [start, end].map(timeFromMinutes).join('–'))).toEqual([
       '07:00–09:00',
       '10:00–12:00',
       '12:45–23:00',

@@ -9,8 +9,8 @@ import { useListedQuery } from './usePlannerData.js';
 
 const NONE = [];
 
-/** Plan my day. Nothing is stored until `accept`, and `onProposed` hears the minute of the first task. */
-export function useDayPlan({ day, items, wakingHours, onProposed }) {
+/** Plan my day. Nothing is stored until `accept`. `propose(onProposed)` tells the minute of the first task. */
+export function useDayPlan({ day, items, wakingHours }) {
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
@@ -30,7 +30,7 @@ export function useDayPlan({ day, items, wakingHours, onProposed }) {
     [tasks, spans],
   );
 
-  function propose() {
+  function propose(onProposed) {
     const waiting = tasksToPlan(items, listed, now);
     if (waiting.length === 0) return tell({ message: t('timeline.plan.nothing') });
     const planned = planDay(waiting, items, wakingHours, now);

@@ -1,18 +1,10 @@
 import { clamp, sortBy } from '../../../utils/collections.js';
 import { MINUTES_PER_DAY, minutesOf } from '../../../utils/dates/index.js';
-import {
-  holdsMinute,
-  lengthOf,
-  nextStep,
-  SHORTEST_DRAWN_MIN,
-  spanOn,
-  subtractSpans,
-  wakingSpans,
-  WHOLE_DAY,
-} from './daySpans.js';
+import { holdsMinute, lengthOf, nextStep, spanOn, subtractSpans, wakingSpans, WHOLE_DAY } from './daySpans.js';
 import { isTimed } from './schedule.js';
 
 const HALF_HOUR = 30;
+const SHORTEST_GAP_MIN = 15;
 
 // A gap's label lies within its first hour, and a tap anywhere there means its start.
 const HEAD_MIN = 60;
@@ -21,8 +13,8 @@ export const overlap = (first, second) => first.start < second.end && second.sta
 
 /** The part of a span that the day's column shows. */
 export function drawnSpan(span) {
-  const start = Math.min(Math.max(span.start, 0), MINUTES_PER_DAY - SHORTEST_DRAWN_MIN);
-  return { start, end: Math.min(Math.max(span.end, start + SHORTEST_DRAWN_MIN), MINUTES_PER_DAY) };
+  const start = clamp(span.start, 0, MINUTES_PER_DAY - 1);
+  return { start, end: clamp(span.end, start + 1, MINUTES_PER_DAY) };
 }
 
 /** Runs of blocks that overlap, directly or through one another. */
@@ -66,18 +58,16 @@ export function layOutBlocks(blocks) {
   return clustersOf(inOrder).flatMap(sideBySide);
 }
 
-/** A day's blocks, with `proposals` in place of their tasks, and the gaps between them that can hold a label. */
+/** A day's blocks, with `proposals` in place of their tasks, and the gaps between them that are of any use. */
 export function layOutDay({ day, items, proposals, wakingHours }) {
   const stored = items.filter((item) => isTimed(item) && !proposals.some((each) => each.item.key === item.key));
   const blocks = layOutBlocks([
     ...stored.map((item) => ({ item, span: spanOn(item, day) })),
     ...proposals.map((proposal) => ({ ...proposal, isProposed: true })),
   ]);
-  const [taken, covered] = [blocks.map(({ span }) => span), blocks.map(({ drawn }) => drawn)];
-  const gaps = subtractSpans(wakingSpans(wakingHours), taken)
-    .flatMap((span) => subtractSpans([span], covered).map((drawn) => ({ span, drawn })))
-    .filter(({ drawn }) => lengthOf(drawn) >= SHORTEST_DRAWN_MIN);
-  return { blocks, gaps };
+  const taken = blocks.map(({ drawn }) => drawn);
+  const gaps = subtractSpans(wakingSpans(wakingHours), taken).filter((gap) => lengthOf(gap) >= SHORTEST_GAP_MIN);
+  return { blocks, gaps, spans: [...taken, ...gaps] };
 }
 
 /** Today opens at the now-line, and another day at the first thing that starts in it. */
@@ -90,10 +80,10 @@ export function openingMinute({ blocks }, nowMinute, wakingHours) {
 const headOf = (gap, nowMinute) =>
   holdsMinute(gap, nowMinute) ? Math.min(nextStep(nowMinute), gap.end - 1) : gap.start;
 
-export function labelMinuteIn(gap, nowMinute) {
-  const head = headOf(gap, nowMinute);
-  const middle = head + Math.min(gap.end - head, HEAD_MIN) / 2;
-  return clamp(middle - SHORTEST_DRAWN_MIN / 2, gap.start, gap.end - SHORTEST_DRAWN_MIN);
+/** The stretch of a gap that its label is in the middle of. */
+export function labelSpanIn(gap, nowMinute) {
+  const start = Math.min(headOf(gap, nowMinute), gap.end - SHORTEST_GAP_MIN);
+  return { start, end: Math.min(start + HEAD_MIN, gap.end) };
 }
 
 /** The time that a tap at `minute` means: the gap's start, or further down a long one, the half hour touched. */

@@ -1,7 +1,7 @@
 import { sortBy } from '../../../utils/collections.js';
 import { dayOf, minutesOf, timeOf } from '../../../utils/dates/index.js';
 import { priorityRank } from './agenda.js';
-import { freeGaps, nextStep, roomFor, SHORTEST_DRAWN_MIN } from './daySpans.js';
+import { freeGaps, nextStep, roomFor } from './daySpans.js';
 import { isOverdue, isTimed } from './schedule.js';
 
 /** Overdue tasks and today's untimed ones, most pressing first. A repeat comes once, as today's if it can. */
@@ -31,7 +31,7 @@ export function planDay(tasks, todaysItems, wakingHours, now) {
     if (!gap) continue;
     const start = nextStep(gap.start);
     spans[task.key] = { start, end: start + roomFor(task) };
-    gap.start = start + Math.max(roomFor(task), SHORTEST_DRAWN_MIN);
+    gap.start = spans[task.key].end;
   }
   return spans;
 }

@@ -16,9 +16,6 @@ export const STEP_MIN = 5;
 /** The room that a task takes when it has no duration of its own. */
 const USUAL_TASK_MIN = 30;
 
-/** Anything shorter is drawn this long, so that it can be read. */
-export const SHORTEST_DRAWN_MIN = 15;
-
 export const WHOLE_DAY = { start: 0, end: MINUTES_PER_DAY };
 
 export const holdsMinute = ({ start, end }, minute) => minute >= start && minute < end;

@@ -50,7 +50,7 @@ export function createItemWords({ t, formats, today }) {
     minute: (minute) => formats.time(timeAt(minute)),
     /** "9 AM" where there is a half of the day, and otherwise "09:00". */
     hour: (minute) => formats.time(timeAt(minute)).replace(/[:.]00(?=\D)/, ''),
-    figures: (minute) => formats.time(timeAt(minute)).replace(/(\d)\D+$/, '$1'),
+    figures: (minute) => formats.time(timeAt(minute)).replace(/^\D*(\d.*\d)\D*$/, '$1'),
     doneAt: ({ doneAt }) => t('planner.doneAt', { day: formats.relativeDay(dayOf(doneAt), today) }),
   };
 }

@@ -5,7 +5,7 @@ import { withAlpha } from '../../../../constants/theme.js';
 import { makeStyles, useLook } from '../../../../hooks/index.js';
 import { clamp } from '../../../../utils/collections.js';
 
-const EDGE = 7;
+const EDGE = 6;
 
 /**
  * What lies behind a block's words.
@@ -42,7 +42,7 @@ export function BlockWords({ look, height, title, details, style }) {
   const styles = useStyles();
   const { type } = useLook();
   const lines = details.filter(Boolean);
-  const spare = height - 2 * EDGE - type.label.lineHeight;
+  const spare = Math.round(height) - 2 * EDGE - type.label.lineHeight;
   const detailCount = clamp(Math.floor(spare / type.caption.lineHeight), 0, lines.length);
   const titleLines =
     1 + clamp(Math.floor((spare - lines.length * type.caption.lineHeight) / type.label.lineHeight), 0, 3);

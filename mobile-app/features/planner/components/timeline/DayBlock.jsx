@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { CheckCircle, Tappable } from '../../../../components/index.js';
-import { useFormats, useLook } from '../../../../hooks/index.js';
+import { useFormats } from '../../../../hooks/index.js';
 import { useGrip } from '../../hooks/useGrip.js';
 import { useTick } from '../../hooks/useTick.js';
 import { joinFacts } from '../../model/itemWords.js';
@@ -21,14 +21,12 @@ function lookOf({ item, isProposed }, isDone, isUnderWay) {
 }
 
 /** An event or a task in the column. Dragging moves it, and dragging its foot changes its length. */
-export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, labels, actions, grip, onOpen }) {
+export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, ruler, labels, actions, grip, onOpen }) {
   const { t } = useTranslation();
-  const theme = useLook();
   const formats = useFormats();
   const { item, span, drawn, isProposed } = block;
   const [isDone, toggle] = useTick(item, actions.toggleDone);
-  const place = placement(theme, drawn, block);
-  const isRoomy = place.height >= theme.sizes.touch;
+  const place = placement(ruler, drawn, block);
   const endsHere = span.end <= drawn.end;
   const gesture = useGrip(grip, (y) => ({
     item,
@@ -46,9 +44,9 @@ export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, l
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[place, styles.block, isLifted && styles.left]}>
-        <BlockFace look={look} color={color} hasHandle={isRoomy && endsHere && !isDone} />
+        <BlockFace look={look} color={color} hasHandle={endsHere && !isDone} />
         {hasCheckbox && (
-          <View style={isRoomy ? styles.checkbox : styles.smallCheckbox}>
+          <View style={styles.checkbox}>
             <CheckCircle label={item.title} value={isDone} color={color} onChange={toggle} />
           </View>
         )}
@@ -74,8 +72,7 @@ export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, l
 const styles = StyleSheet.create({
   block: { flexDirection: 'row' },
   left: { opacity: 0.35 },
-  checkbox: { paddingLeft: 4, paddingTop: 2 },
-  smallCheckbox: { alignSelf: 'center', marginHorizontal: -6, transform: [{ scale: 0.64 }] },
+  checkbox: { paddingLeft: 4, paddingTop: 1 },
   body: { flex: 1 },
   afterCheckbox: { paddingLeft: 0 },
 });

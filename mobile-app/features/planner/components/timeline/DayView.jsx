@@ -1,9 +1,9 @@
-import { useDeferredValue, useLayoutEffect, useMemo } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { PressesHeld, useBottomRoom } from '../../../../components/index.js';
-import { makeStyles, useAction, useLatest, useNow, useSetting } from '../../../../hooks/index.js';
+import { makeStyles, useAction, useLatest, useLook, useNow, useSetting } from '../../../../hooks/index.js';
 import { minutesBetween } from '../../../../utils/dates/index.js';
 import { useColumnScroll } from '../../hooks/useColumnScroll.js';
 import { useDayDrag } from '../../hooks/useDayDrag.js';
@@ -13,6 +13,7 @@ import { layOutDay, openingMinute } from '../../model/dayLayout.js';
 import { fieldsAfterDrag, momentAt, WHOLE_DAY } from '../../model/daySpans.js';
 import { isTimed } from '../../model/schedule.js';
 import { wakingHoursSetting } from '../../services/settings.js';
+import { rulerFor } from './columnMetrics.js';
 import { DayBar } from './DayBar.jsx';
 import { DayColumn } from './DayColumn.jsx';
 import { DaySummary } from './DaySummary.jsx';
@@ -23,22 +24,23 @@ import { PlanReview } from './PlanReview.jsx';
 export function DayView({ day, items, labels, onChangeDay }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const theme = useLook();
   const act = useAction();
   const actions = useItemActions();
   const bottomRoom = useBottomRoom();
   const [wakingHours] = useSetting(wakingHoursSetting);
   const nowMinute = minutesBetween(momentAt(day, 0), useNow());
-  const { column, viewportRef, scrollProps } = useColumnScroll();
-  const plan = useDayPlan({ day, items, wakingHours, onProposed: (minute) => column.show(minute, true) });
-  const { dragged, grip } = useDayDrag(column, drop);
+  const plan = useDayPlan({ day, items, wakingHours });
   const layout = useMemo(
     () => layOutDay({ day, items, proposals: plan.proposals, wakingHours }),
     [day, items, plan.proposals, wakingHours],
   );
-
+  const ruler = useMemo(() => rulerFor(theme, layout.spans), [theme, layout]);
+  const { column, viewportRef, scrollProps } = useColumnScroll(ruler);
+  const { dragged, grip } = useDayDrag(column, drop);
   const opening = openingMinute(layout, nowMinute, wakingHours);
-  const showOpening = useLatest(() => column.show(opening));
-  useLayoutEffect(showOpening, [day, showOpening]);
+  const onMeasured = useOpening(day, () => column.show(opening));
+  const proposePlan = () => plan.propose((minute) => column.show(minute, true));
 
   // A new day first paints only what is in view. The rest follows at once, out of sight.
   const isArriving = useDeferredValue(day, null) !== day;
@@ -57,19 +59,19 @@ export function DayView({ day, items, labels, onChangeDay }) {
       {plan.isOpen ? (
         <PlanReview plan={plan} />
       ) : (
-        <DaySummary {...{ day, items, wakingHours, nowMinute, onChangeDay }} onPlan={plan.propose} />
+        <DaySummary {...{ day, items, wakingHours, nowMinute, onChangeDay }} onPlan={proposePlan} />
       )}
       <DayBar blocks={layout.blocks} {...{ wakingHours, nowMinute, labels }} />
       <DayTrays {...shared} items={items} isArriving={isArriving} unplaced={plan.isOpen && plan.unplaced} />
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
         <ScrollView
           {...scrollProps}
-          onContentSizeChange={showOpening}
+          onContentSizeChange={onMeasured}
           contentContainerStyle={{ paddingBottom: bottomRoom }}
         >
           <DayColumn
             {...shared}
-            {...{ layout, wakingHours, nowMinute }}
+            {...{ layout, ruler, wakingHours, nowMinute }}
             within={isArriving ? column.spanShownFor(opening) : WHOLE_DAY}
             onAdjust={plan.adjust}
           />
@@ -77,6 +79,18 @@ export function DayView({ day, items, labels, onChangeDay }) {
       </View>
     </PressesHeld>
   );
+}
+
+/** Runs `scroll` for each new day or text size. A phone cannot scroll until the column is measured, so call the result then. */
+function useOpening(day, scroll) {
+  const { textScale } = useLook();
+  const scrollNow = useLatest(scroll);
+  const measuredScale = useRef(null);
+  useLayoutEffect(scrollNow, [day, scrollNow]);
+  return () => {
+    if (measuredScale.current !== textScale) scrollNow();
+    measuredScale.current = textScale;
+  };
 }
 
 const useStyles = makeStyles(({ colors, radius, scheme, shadow, space }) => ({

@@ -5,31 +5,30 @@ import { Pressable, View } from 'react-native';
 
 import { AppText, Glyph } from '../../../../components/index.js';
 import { withAlpha } from '../../../../constants/theme.js';
-import { makeStyles, useFormats, useLook } from '../../../../hooks/index.js';
-import { labelMinuteIn, minuteTappedIn } from '../../model/dayLayout.js';
-import { holdsMinute, lengthOf, SHORTEST_DRAWN_MIN } from '../../model/daySpans.js';
-import { minuteHeight, placement } from './columnMetrics.js';
+import { makeStyles, useFormats } from '../../../../hooks/index.js';
+import { labelSpanIn, minuteTappedIn } from '../../model/dayLayout.js';
+import { holdsMinute, lengthOf } from '../../model/daySpans.js';
+import { placement } from './columnMetrics.js';
 
 /** A free stretch, labelled with its length. A tap gives `onAdd` the minute that it meant. */
-export const FreeGap = memo(function FreeGap({ gap, nowMinute, labels, onAdd }) {
+export const FreeGap = memo(function FreeGap({ gap, nowMinute, ruler, labels, onAdd }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const theme = useLook();
   const formats = useFormats();
   const touchedMinute = useRef(null);
-  const { span, drawn } = gap;
-  const isPast = span.end <= nowMinute;
-  const usable = holdsMinute(span, nowMinute) ? { ...span, start: nowMinute } : span;
+  const isPast = gap.end <= nowMinute;
+  const usable = holdsMinute(gap, nowMinute) ? { ...gap, start: nowMinute } : gap;
   const words = t('timeline.free', { duration: formats.duration(lengthOf(usable)) });
-  const labelTop = (labelMinuteIn(drawn, nowMinute) - drawn.start) * minuteHeight(theme);
+  const place = placement(ruler, gap);
+  const labelPlace = placement(ruler, labelSpanIn(gap, nowMinute));
 
   // A key or a screen reader presses without touching anywhere.
   function noteTouch({ nativeEvent: { locationY } }) {
-    touchedMinute.current = locationY === undefined ? null : drawn.start + locationY / minuteHeight(theme);
+    touchedMinute.current = locationY === undefined ? null : ruler.minuteAt(place.top + locationY);
   }
 
   function add() {
-    onAdd(minuteTappedIn(span, touchedMinute.current, nowMinute));
+    onAdd(minuteTappedIn(gap, touchedMinute.current, nowMinute));
     touchedMinute.current = null;
   }
 
@@ -40,9 +39,9 @@ export const FreeGap = memo(function FreeGap({ gap, nowMinute, labels, onAdd }) 
       accessibilityHint={t('timeline.gapHint')}
       onPressIn={noteTouch}
       onPress={add}
-      style={({ pressed }) => [placement(theme, drawn), styles.gap, pressed && styles.pressed]}
+      style={({ pressed }) => [place, styles.gap, pressed && styles.pressed]}
     >
-      <View style={[styles.line, { top: labelTop }]}>
+      <View style={[styles.line, { top: labelPlace.top - place.top, height: labelPlace.height }]}>
         <View style={[styles.label, !isPast && styles.ahead]}>
           {!isPast && <Glyph icon={Plus} size={14} tone="accent" />}
           <AppText variant={isPast ? 'caption' : 'badge'} tone={isPast ? 'faint' : 'accent'} numberOfLines={1}>
@@ -54,26 +53,18 @@ export const FreeGap = memo(function FreeGap({ gap, nowMinute, labels, onAdd }) 
   );
 });
 
-const useStyles = makeStyles((theme) => {
-  const { colors, radius, space } = theme;
-  return {
-    gap: { borderRadius: radius.sm },
-    pressed: { backgroundColor: withAlpha(colors.brand, 0.08) },
-    line: {
-      height: SHORTEST_DRAWN_MIN * minuteHeight(theme),
-      alignItems: 'center',
-      justifyContent: 'center',
-      pointerEvents: 'none',
-    },
-    label: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: space.xs,
-      paddingHorizontal: 10,
-      paddingVertical: 2,
-      borderRadius: radius.full,
-      backgroundColor: colors.surface,
-    },
-    ahead: { backgroundColor: colors.tint },
-  };
-});
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  gap: { borderRadius: radius.sm },
+  pressed: { backgroundColor: withAlpha(colors.brand, 0.08) },
+  line: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+  ahead: { backgroundColor: colors.tint },
+}));

@@ -2,31 +2,39 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/index.js';
-import { makeStyles, useLook } from '../../../../hooks/index.js';
+import { makeStyles } from '../../../../hooks/index.js';
 import { range } from '../../../../utils/collections.js';
 import { wakingSpans } from '../../model/daySpans.js';
-import { gutterWidth, minuteHeight, placement } from './columnMetrics.js';
+import { gutterWidth, placement } from './columnMetrics.js';
 
 const HOURS = range(23).map((index) => (index + 1) * 60);
 
 /** The column's ruling, with waking hours lit. */
-export const HourLines = memo(function HourLines({ wakingHours, labels }) {
+export const HourLines = memo(function HourLines({ wakingHours, ruler, labels }) {
   const styles = useStyles();
-  const theme = useLook();
   return (
     <View aria-hidden style={styles.sheet}>
       {wakingSpans(wakingHours).map((span) => (
-        <View key={span.start} style={[placement(theme, span), styles.awake]} />
+        <View key={span.start} style={[placement(ruler, span), styles.awake]} />
       ))}
       {HOURS.map((minute) => (
-        <View key={minute} style={[styles.hour, { top: minute * minuteHeight(theme) }]}>
-          <AppText variant="caption" tone="faint" tabular numberOfLines={1} style={styles.label}>
-            {labels.hour(minute)}
-          </AppText>
-          <View style={styles.line} />
+        <View key={minute} style={[styles.hour, { top: ruler.offsetOf(minute) }]}>
+          <HourLine minute={minute} labels={labels} />
         </View>
       ))}
     </View>
+  );
+});
+
+const HourLine = memo(function HourLine({ minute, labels }) {
+  const styles = useStyles();
+  return (
+    <>
+      <AppText variant="caption" tone="faint" tabular numberOfLines={1} style={styles.label}>
+        {labels.hour(minute)}
+      </AppText>
+      <View style={styles.line} />
+    </>
   );
 });
 

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../../components/index.js';
 import { makeStyles, useLook } from '../../../../hooks/index.js';
-import { gutterWidth, minuteHeight } from './columnMetrics.js';
+import { gutterWidth } from './columnMetrics.js';
 
 /** A time in the gutter: now, with its line across the day, or where a drag has got to. */
-export function TimeMarker({ minute, isNow, labels }) {
+export function TimeMarker({ minute, isNow, ruler, labels }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const theme = useLook();
@@ -16,7 +16,7 @@ export function TimeMarker({ minute, isNow, labels }) {
       accessible
       role="img"
       aria-label={isNow ? t('timeline.now', { time: labels.minute(minute) }) : labels.minute(minute)}
-      style={[styles.marker, { top: minute * minuteHeight(theme) }]}
+      style={[styles.marker, { top: ruler.offsetOf(minute) }]}
     >
       <View style={[styles.pill, ink]}>
         <AppText variant="badge" tabular centered numberOfLines={1} style={styles.time}>

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { Panel } from '../../../../components/index.js';
 import { useLook } from '../../../../hooks/index.js';
 import { useItemLabels } from '../../hooks/usePlannerData.js';
-import { lengthOf } from '../../model/daySpans.js';
 import { wakingHoursSetting } from '../../services/settings.js';
 import { BlockFace, BlockWords } from './BlockFace.jsx';
-import { minuteHeight, placement } from './columnMetrics.js';
+import { placement, rulerFor } from './columnMetrics.js';
 import { useColumnStyles } from './DayColumn.jsx';
 import { FreeGap } from './FreeGap.jsx';
 import { HourLines } from './HourLines.jsx';
@@ -31,10 +30,12 @@ export function TimelinePreview() {
   const { t } = useTranslation();
   const theme = useLook();
   const labels = useItemLabels();
-  const scale = minuteHeight(theme);
+  const ruler = rulerFor(theme, []);
+  const shown = placement(ruler, SHOWN);
+  const drawing = { ruler, labels };
 
   function renderBlock({ name, look, hue, span, ...lane }) {
-    const place = placement(theme, span, lane);
+    const place = placement(ruler, span, lane);
     const title = t(`timeline.preview.${name}`);
     return (
       <View key={name} style={place}>
@@ -45,14 +46,14 @@ export function TimelinePreview() {
   }
 
   return (
-    <Panel flush style={{ height: lengthOf(SHOWN) * scale }}>
-      <View style={[styles.day, { top: -SHOWN.start * scale }]}>
-        <HourLines wakingHours={wakingHoursSetting.fallback} labels={labels} />
+    <Panel flush style={{ height: shown.height }}>
+      <View style={{ top: -shown.top, height: ruler.height }}>
+        <HourLines wakingHours={wakingHoursSetting.fallback} {...drawing} />
         <View style={styles.lanes}>
-          <FreeGap gap={{ span: GAP, drawn: GAP }} nowMinute={NOW} labels={labels} />
+          <FreeGap gap={GAP} nowMinute={NOW} {...drawing} />
           {BLOCKS.map(renderBlock)}
         </View>
-        <TimeMarker isNow minute={NOW} labels={labels} />
+        <TimeMarker isNow minute={NOW} {...drawing} />
       </View>
     </Panel>
   );
