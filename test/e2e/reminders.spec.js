@@ -29,6 +29,16 @@ test('a repeat’s reminders are private until titles are turned on, follow a co
   await expect(field(page, 'Title')).toHaveValue('take penicillin');
 });
 
+test('a reminder that could never come is given a time before it is saved', async ({ page }) => {
+  await openApp(page, { now });
+  await tap(page, 'Quick Add');
+  await field(page, 'What’s the plan?').fill('Remind me to order grout today');
+  await tap(page, 'Save');
+  await tap(page, /^Today, 6:00\sPM/);
+  await tap(page, 'Keep them private');
+  await pending(page).toEqual(['2027-03-10T18:00 A task is due']);
+});
+
 test('reminders that reach a phone which was never asked bring up the question', async ({ page }) => {
   await openApp(page, { now, sample: 'week', only: 'planner' });
   await pending(page).not.toEqual([]);

@@ -13,7 +13,7 @@ import {
   suggestionsFor,
   withSuggestion,
 } from '../../../mobile-app/features/planner/model/quickAdd/draft/suggestions.js';
-import { addItem } from '../../../mobile-app/features/planner/services/quickAdd.js';
+import { addItem } from '../../../mobile-app/features/planner/services/itemDrafts.js';
 import { createTestVault } from '../../support/testVault.js';
 
 const known = { tags: ['homework', 'work'], places: ['Café Luna', 'Library'] };

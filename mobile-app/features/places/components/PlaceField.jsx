@@ -10,21 +10,21 @@ import { usePlaces } from '../hooks/usePlaces.js';
 import { isPinned } from '../model/index.js';
 import { PinSheet, PlaceSheet } from './PlaceSheet.jsx';
 
-/** A form's place, over a small map of it. `value` is its id, or null. */
-export function PlaceField({ value, onChange }) {
+/** A form's place, over a small map of it. `value` is its id, or null. One with no id yet goes by its `unsaved` name. */
+export function PlaceField({ value, unsaved, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const places = usePlaces();
   const [sheet, setSheet] = useState(null);
   const pins = useMemo(() => [places.get(value)].filter(isPinned), [places, value]);
-  const place = places.get(value);
+  const place = places.get(value) ?? (unsaved && { name: unsaved });
   const close = () => setSheet(null);
   return (
     <Column gap="sm">
       <PickerField
         label={t('places.place')}
         icon={MapPin}
-        text={places.labelOf(value)}
+        text={places.labelOf(value) ?? unsaved}
         onPress={() => setSheet('choose')}
         onClear={() => onChange(null)}
       />
@@ -39,7 +39,7 @@ export function PlaceField({ value, onChange }) {
         />
       )}
       <PlaceSheet open={sheet === 'choose'} onClose={close} value={value} onChange={onChange} />
-      <PinSheet place={sheet === 'pin' && place} onClose={close} />
+      <PinSheet place={sheet === 'pin' && place} onClose={close} onSaved={onChange} />
     </Column>
   );
 }

@@ -24,13 +24,16 @@ export function searchPlaces(places, query) {
   return wanted ? places.named().filter(({ name }) => foldText(name).includes(wanted)) : places.named();
 }
 
+/** The saved place with this name, on this spot, or both. */
+export const findPlace = async (store, wanted) => findSamePlace(await store.list('place'), wanted);
+
 /**
  * The id of the place with this name, on this spot, or both, which is made if it is new.
  * @param store The vault, or a transaction.
  */
 export async function ensurePlace(store, { name, lat = null, lng = null }) {
   const wanted = { name: tidyName(name ?? ''), lat, lng };
-  const same = findSamePlace(await store.list('place'), wanted);
+  const same = await findPlace(store, wanted);
   if (!same) return (await store.save('place', wanted)).id;
   if (isPinned(wanted) && !isPinned(same)) await store.update('place', same.id, { lat, lng });
   return same.id;

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormats, useNow, useSetting } from '../../../hooks/index.js';
 import { sortBy } from '../../../utils/collections.js';
 import { MINUTES_PER_DAY } from '../../../utils/dates/index.js';
-import { reminderMoment } from '../model/schedule.js';
+import { isTooLate, usualLeads } from '../model/lateReminders.js';
 import { wakingHoursSetting } from '../services/settings.js';
-
-const DAYS_BEFORE = [0, 1, 2, 7].map((days) => days * MINUTES_PER_DAY);
-const MINUTES_BEFORE = [5, 10, 15, 30, 60, 120];
 
 /** The reminders that suit an item, as `options`, and a `hint` where the chosen one could surprise. */
 export function useReminderChoices({ day, time, rrule, reminderMin }) {
@@ -15,7 +12,7 @@ export function useReminderChoices({ day, time, rrule, reminderMin }) {
   const formats = useFormats();
   const now = useNow();
   const [wakingHours] = useSetting(wakingHoursSetting);
-  const leads = sortBy(new Set([...DAYS_BEFORE, ...(time ? MINUTES_BEFORE : []), reminderMin ?? 0]), Number);
+  const leads = sortBy(new Set([...usualLeads({ time }), reminderMin ?? 0]), Number);
 
   function labelOf(minutes) {
     if (minutes === 0) return t(time ? 'planner.reminder.atTime' : 'planner.reminder.onDay');
@@ -25,7 +22,7 @@ export function useReminderChoices({ day, time, rrule, reminderMin }) {
 
   function hint() {
     if (reminderMin === null || !day) return null;
-    const hasPassed = !rrule && reminderMoment({ day, time, reminderMin }, wakingHours) <= now;
+    const hasPassed = isTooLate({ day, time, rrule, reminderMin }, now, wakingHours);
     const waking = { time: formats.time(wakingHours.start) };
     if (!hasPassed) return time ? null : t('planner.reminder.atWaking', waking);
     return time || reminderMin > 0 ? t('planner.reminder.passed') : t('planner.reminder.needsTime', waking);

@@ -37,6 +37,8 @@ export const itemFormSchema = z
     time: timeSchema.nullable(),
     endDay: daySchema.nullable(),
     endTime: timeSchema.nullable(),
+    tagNames: z.array(z.string()),
+    placeName: z.string().nullable(),
   })
   .refine((values) => values.kind === 'task' || eventMinutes(values) > 0, {
     path: ['endDay'],
@@ -56,6 +58,8 @@ export function formValuesOf(item) {
     allDay: isEvent && item.allDay,
     endDay: isEvent ? dayOf(item.end) : null,
     endTime: isEvent && !item.allDay ? timeOf(item.end) : null,
+    tagNames: item.tagNames ?? [],
+    placeName: item.placeName ?? null,
   };
 }
 

@@ -6,17 +6,18 @@ import { PickerField } from '../../../components/index.js';
 import { useTags } from '../hooks/useTags.js';
 import { TagSheet } from './TagSheet.jsx';
 
-/** A form's tags. `value` is their ids. */
-export function TagField({ value, onChange }) {
+/** A form's tags. It takes the props of a TagSheet. */
+export function TagField({ value, unsaved = [], ...props }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const names = useTags()
     .of(value)
     .map(({ name }) => name);
+  const text = [...new Set([...names, ...unsaved])].join(', ');
   return (
     <>
-      <PickerField label={t('tags.title')} icon={Hash} text={names.join(', ')} onPress={() => setIsOpen(true)} />
-      <TagSheet open={isOpen} onClose={() => setIsOpen(false)} value={value} onChange={onChange} />
+      <PickerField label={t('tags.title')} icon={Hash} text={text} onPress={() => setIsOpen(true)} />
+      <TagSheet open={isOpen} onClose={() => setIsOpen(false)} value={value} unsaved={unsaved} {...props} />
     </>
   );
 }

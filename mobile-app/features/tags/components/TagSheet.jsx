@@ -12,17 +12,20 @@ import { useTags } from '../hooks/useTags.js';
 import { tagName } from '../model/index.js';
 import { ensureTags } from '../services/index.js';
 
-/** Picks tags and makes new ones. `value` is their ids. */
-export function TagSheet({ open, onClose, value, onChange }) {
+/**
+ * Picks tags and makes new ones. `value` is their ids. Any `unsaved` names, which a form will make
+ * into tags when it is saved, show as chosen too, and `onChangeUnsaved` hears which are left.
+ */
+export function TagSheet({ open, onClose, ...props }) {
   const { t } = useTranslation();
   return (
     <Sheet open={open} title={t('tags.title')} onClose={onClose}>
-      <TagChooser value={value} onChange={onChange} onDone={onClose} />
+      <TagChooser onDone={onClose} {...props} />
     </Sheet>
   );
 }
 
-function TagChooser({ value, onChange, onDone }) {
+function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) {
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
@@ -61,6 +64,9 @@ function TagChooser({ value, onChange, onDone }) {
       />
       <ChipRow>
         {name !== '' && !tags.named(name) && <Chip icon={Plus} label={t('tags.add', { name })} onPress={addTyped} />}
+        {unsaved.map((each) => (
+          <Chip key={each} selected icon={Check} label={each} onPress={() => onChangeUnsaved(toggled(unsaved, each))} />
+        ))}
         {matches.map((tag) => {
           const isChosen = chosenIds.includes(tag.id);
           return (

@@ -16,9 +16,10 @@ import { PlaceField } from '../../../places/index.js';
 import { useReminderConsent } from '../../../reminders/index.js';
 import { TagField } from '../../../tags/index.js';
 import { useItemActions } from '../../hooks/useItemActions.js';
+import { useTimelyReminder } from '../../hooks/useTimelyReminder.js';
 import { formValuesOf, itemFieldsOf, itemFormSchema, withScheduleChange } from '../../model/itemForm.js';
 import { SCOPES } from '../../model/seriesEdits.js';
-import { createItem } from '../../services/itemEdits.js';
+import { addItem } from '../../services/itemDrafts.js';
 import { ProjectField } from '../projects/ProjectField.jsx';
 import { PriorityField } from './PriorityField.jsx';
 import { ReminderField } from './ReminderField.jsx';
@@ -33,6 +34,7 @@ export function ItemForm({ item }) {
   const now = useNow();
   const actions = useItemActions();
   const askForReminders = useReminderConsent();
+  const withTimelyReminder = useTimelyReminder();
   const form = useCheckedForm(itemFormSchema, formValuesOf(item));
   const values = useWatch({ control: form.control });
   const { errors, isDirty } = form.formState;
@@ -40,10 +42,11 @@ export function ItemForm({ item }) {
   const isNew = !item.id;
   const Times = values.kind === 'event' ? EventTimes : TaskTimes;
   const errorOf = (name) => errors[name] && t(errors[name].message);
+  const setValue = (name, value) => form.setValue(name, value, { shouldDirty: true });
 
   function changeSchedule(change) {
     for (const [name, value] of Object.entries(withScheduleChange(form.getValues(), change, now))) {
-      if (!isEqual(value, form.getValues(name))) form.setValue(name, value, { shouldDirty: true });
+      if (!isEqual(value, form.getValues(name))) setValue(name, value);
     }
     form.trigger(['endDay', 'rrule']);
   }
@@ -53,19 +56,20 @@ export function ItemForm({ item }) {
     changeSchedule({ rrule });
   }
 
-  async function create(fields) {
-    const written = await vault.write((transaction) => createItem(transaction, fields));
+  async function create(draft) {
+    const written = await addItem(vault, await withTimelyReminder(draft));
     // A reminder that came with the draft was not chosen in its field, which would have asked.
-    if (item.reminderMin !== null && fields.reminderMin !== null) askForReminders();
+    if (item.reminderMin !== null && written.result.reminderMin !== null) askForReminders();
     return written;
   }
 
-  function save(checked) {
+  async function save({ tagNames, placeName, ...checked }) {
     const fields = itemFieldsOf(checked);
-    if (isNew) return create(fields);
+    if (isNew) return create({ ...fields, tagNames, placeName });
+    if (!isDirty) return null;
     // One occurrence has no rule of its own to change.
     const scopes = SCOPES.filter((scope) => scope !== 'this' || !hasNewRule);
-    return isDirty && actions.edit(item, fields, scopes);
+    return actions.edit(item, item.done ? fields : await withTimelyReminder(fields, item), scopes);
   }
 
   return (
@@ -73,7 +77,7 @@ export function ItemForm({ item }) {
       title={t(isNew ? `planner.editor.new.${values.kind}` : `planner.kinds.${values.kind}`)}
       form={form}
       onSave={save}
-      savedMessage={(isNew || isDirty) && t('planner.editor.saved')}
+      savedMessage={(isNew || isDirty) && t(`planner.editor.saved.${values.kind}`)}
       startsUnsaved={isNew && item.title !== ''}
       closingActions={isNew ? [] : closingActionsFor(item, { t, actions, isDirty })}
     >
@@ -113,8 +117,20 @@ export function ItemForm({ item }) {
       )}
       <Field form={form} name="priority" as={PriorityField} />
       <Field form={form} name="projectId" as={ProjectField} />
-      <Field form={form} name="tagIds" as={TagField} />
-      <Field form={form} name="placeId" as={PlaceField} />
+      <Field
+        form={form}
+        name="tagIds"
+        as={TagField}
+        unsaved={values.tagNames}
+        onChangeUnsaved={(names) => setValue('tagNames', names)}
+      />
+      <Field
+        form={form}
+        name="placeId"
+        as={PlaceField}
+        unsaved={values.placeName}
+        onChange={() => setValue('placeName', null)}
+      />
     </FormPage>
   );
 }
