@@ -2,6 +2,7 @@ const REFUSALS = {
   badRequest: [400, 'The request is not valid.'],
   wrongCode: [400, 'The code is wrong, used up or out of date.'],
   signedOut: [401, 'Sign in first.'],
+  notInvited: [403, 'This address may not make an account on this server.'],
   needsKey: [403, 'Show the proof of the sync key first.'],
   wrongKey: [403, 'This account has another sync key.'],
   notFound: [404, 'There is nothing here.'],

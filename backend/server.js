@@ -29,6 +29,7 @@ export async function startServer({
   port,
   codeSecret,
   sender,
+  allowedEmails,
   limits = LIMITS,
   logger = pino(),
   ...options
@@ -36,7 +37,7 @@ export async function startServer({
   const database = await openDatabase(databaseUrl);
   const services = {
     codes: createCodes({ database, limits, codeSecret, sender }),
-    accounts: createAccounts({ database, limits }),
+    accounts: createAccounts({ database, limits, allowedEmails }),
     records: createRecords({ database, limits }),
     media: createMedia({ database, limits }),
   };
@@ -47,7 +48,7 @@ export async function startServer({
     await database.sequelize.close();
     throw error;
   });
-  logger.info({ port: server.address().port }, 'listening');
+  logger.info({ port: server.address().port, signUp: allowedEmails ? 'ALLOWED_EMAILS' : 'anyone' }, 'listening');
 
   const tidy = () =>
     Promise.all([services.codes.removeExpired(), services.accounts.removeIdleSessions()]).catch((error) =>

@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
+import { LIMITS } from './limits.js';
+
 const SHORTEST_SECRET = 32;
+const GB = 1e9;
+
+const isAddressOrDomain = (entry) => z.email().safeParse(entry.replace(/^@/, 'anyone@')).success;
+
+const emailList = z
+  .string()
+  .transform((text) => text.toLowerCase().match(/[^\s,]+/g) ?? [])
+  .refine((list) => list.length > 0 && list.every(isAddressOrDomain), 'must list email addresses or @domains');
 
 const schema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -8,6 +18,11 @@ const schema = z.object({
   SMTP_URL: z.string().regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
   MAIL_FROM: z.string().includes('@', 'must be an email address'),
   CODE_SECRET: z.string().min(SHORTEST_SECRET, `must be at least ${SHORTEST_SECRET} characters long`),
+  ALLOWED_EMAILS: emailList.optional(),
+  ACCOUNT_GB: z.coerce
+    .number('must be a number')
+    .positive('must be more than 0')
+    .default(LIMITS.accountBytes / GB),
   HOST: z.string().optional(),
   PROXY_HOPS: z.coerce.number('must be a number').int().min(0).default(0),
 });
@@ -28,6 +43,8 @@ export function readSettings(environment) {
       smtpUrl: data.SMTP_URL,
       mailFrom: data.MAIL_FROM,
       codeSecret: data.CODE_SECRET,
+      allowedEmails: data.ALLOWED_EMAILS,
+      limits: { ...LIMITS, accountBytes: Math.round(data.ACCOUNT_GB * GB) },
       host: data.HOST,
       proxyHops: data.PROXY_HOPS,
     },

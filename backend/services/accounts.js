@@ -11,15 +11,23 @@ const NOTE_SEEN_EVERY_MS = 5 * 60 * 1000;
 // Tokens and proofs are long and random, so a plain hash cannot be searched backwards.
 const hashOf = (secret) => createHash('sha256').update(secret).digest('hex');
 
-/** Accounts, and the sessions of the phones that are signed in to them. */
-export function createAccounts({ database: { Account, Session }, limits }) {
+/**
+ * Accounts, and the sessions of the phones that are signed in to them.
+ * @param {string[]} [options.allowedEmails] The addresses and "@domains" that may make one. Without it, all may.
+ */
+export function createAccounts({ database: { Account, Session }, limits, allowedEmails }) {
   const idleBefore = () => new Date(Date.now() - limits.idleSessionDays * DAY_MS);
   const inUse = () => ({ lastSeenAt: { [Op.gt]: idleBefore() } });
 
+  const maySignUp = (email) =>
+    !allowedEmails || [email, email.slice(email.lastIndexOf('@'))].some((entry) => allowedEmails.includes(entry));
+
   return {
-    /** The first sign-in makes the account. */
+    /** The first sign-in makes the account. It takes a code, so nobody learns who else is allowed. */
     async signIn(email) {
-      const [account] = await Account.findCreateFind({ where: { email } });
+      const where = { email };
+      const [account] = await (maySignUp(email) ? Account.findCreateFind({ where }) : Account.findAll({ where }));
+      if (!account) throw new Refusal('notInvited');
       const token = randomBytes(TOKEN_BYTES).toString('base64url');
       const session = await Session.create({ accountId: account.id, tokenHash: hashOf(token) });
       return { token, sessionId: session.id, accountId: account.id, hasKey: Boolean(account.proofHash) };

@@ -3,7 +3,7 @@ import { replies } from '../sync/replies.js';
 import { SyncTrouble } from '../sync/trouble.js';
 
 const TIMEOUT_MS = 15_000;
-const REFUSALS = ['wrongCode', 'wrongKey', 'restored', 'tooLarge', 'tooManyCodes', 'codeNotSent', 'full'];
+const REFUSALS = ['wrongCode', 'notInvited', 'wrongKey', 'restored', 'tooLarge', 'tooManyCodes', 'codeNotSent', 'full'];
 
 /**
  * A sync server, as one session sees it. A call that fails throws a SyncTrouble. Those that move

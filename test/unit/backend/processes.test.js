@@ -29,14 +29,40 @@ it('three processes start at once on an empty database, and migrate it once', as
 });
 
 it('names each setting that is missing or unusable, and stops', async () => {
-  const server = await spawnOne({ DATABASE_URL: '', SMTP_URL: '', PORT: 'any', CODE_SECRET: 'short' });
+  const server = await spawnOne({
+    DATABASE_URL: '',
+    SMTP_URL: '',
+    PORT: 'any',
+    CODE_SECRET: 'short',
+    ALLOWED_EMAILS: 'morrowleaf.test',
+    ACCOUNT_GB: '0',
+  });
   expect(await server.exitCode).toBe(1);
   expect(server.output).toEqual([
     'DATABASE_URL is not set.',
     'PORT must be a port number.',
     'SMTP_URL is not set.',
     'CODE_SECRET must be at least 32 characters long.',
+    'ALLOWED_EMAILS must list email addresses or @domains.',
+    'ACCOUNT_GB must be more than 0.',
   ]);
+});
+
+it('lets only the listed addresses and domains make an account, and keeps the accounts that it has', async () => {
+  const earlier = newPerson();
+  await signInByMail(earlier);
+  const server = await spawnOne({ ALLOWED_EMAILS: 'Maya@morrowleaf.test, @family.test', ACCOUNT_GB: '20' });
+  servers.push(server);
+  const attempt = (email) => signIn({ ...server, codeFor: mailbox.codeFor }, { ...earlier, email });
+
+  for (const email of ['maya@morrowleaf.test', 'theo@family.test', earlier.email]) {
+    expect(await (await attempt(email)).account()).toMatchObject({ maxBytes: 20e9 });
+  }
+  for (const email of ['stranger.maya@morrowleaf.test', 'stranger@notfamily.test', 'stranger@sub.family.test']) {
+    await expect(attempt(email)).rejects.toMatchObject({ reason: 'notInvited' });
+  }
+  expect(await database.query("SELECT id FROM accounts WHERE email LIKE 'stranger%'")).toEqual([]);
+  await servers.pop().stop();
 });
 
 it('mails a code through SMTP, which any process then takes', async () => {

@@ -82,7 +82,7 @@ function CodeStep({ target, onChangeTarget }) {
     { code: '' },
     {
       onSubmit: ({ code }) => account.signIn({ ...target, code }),
-      blame: { wrongCode: 'code' },
+      blame: { wrongCode: 'code', notInvited: 'code' },
     },
   );
   const resend = () => act(() => account.requestCode(target), t('sync.signIn.resent'));
