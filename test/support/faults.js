@@ -3,7 +3,18 @@ import { createDatabase, createMemoryChunks } from './nodePlatform.js';
 
 export const FAULTS = ['a crash', 'a full disk'];
 
-/** A copy of a phone on which one write, counted from `arm()`, goes wrong. */
+/**
+ * Spoils a record's `head` or `body` on disk.
+ * @returns {Promise<() => Promise>} Puts it right again.
+ */
+export async function damageRecord(database, id, column = 'head') {
+  const [{ sealed }] = await database.all(`SELECT ${column} AS sealed FROM records WHERE id = ?`, [id]);
+  const store = (value) => database.run(`UPDATE records SET ${column} = ? WHERE id = ?`, [value, id]);
+  await store(`AAAAAAAA${sealed.slice(8)}`);
+  return () => store(sealed);
+}
+
+/** A copy of a phone on which one write, counted from the start of `attempt`, goes wrong. */
 function breakableCopy(platform, databaseBytes, fault, failingWrite) {
   const database = createDatabase(databaseBytes.slice());
   const chunks = createMemoryChunks();
@@ -41,34 +52,47 @@ function breakableCopy(platform, databaseBytes, fault, failingWrite) {
   return {
     broken,
     hasFailed,
-    arm: () => void (writes = 0),
     close: database.close,
-    async reopen() {
+    /** Gives what the work threw, or null. */
+    attempt(work) {
+      writes = 0;
+      return work().then(
+        () => null,
+        (thrown) => thrown,
+      );
+    },
+    /** The same phone, healthy again. */
+    async recover() {
       // As SQLite does from its journal when it next opens the file.
       if (fault === 'a crash') await database.exec('ROLLBACK').catch(() => {});
-      return openVault({ ...platform, chunks, database });
+      return { ...platform, chunks, database };
     },
   };
 }
 
 /**
- * Runs `work(vault)` on a fresh copy of the phone for each of its writes, failing that one. After
- * each run, `check` gets the vault that the work ran on and one opened afresh from the disk.
+ * Gives `run` a fresh breakable copy of the phone for each write that it attempts, failing that one.
  * @returns {Promise<number>} How many writes there were.
  */
-export async function failEachWrite(platform, fault, work, check) {
+export async function failEachWriteOf(platform, fault, run) {
   const databaseBytes = platform.database.fileBytes();
   for (let write = 0; ; write += 1) {
     const copy = breakableCopy(platform, databaseBytes, fault, write);
-    const vault = await openVault(copy.broken);
-    copy.arm();
-    const error = await work(vault).then(
-      () => null,
-      (thrown) => thrown,
-    );
-    if (!copy.hasFailed()) return write;
-    if (fault === 'a full disk') await check(vault, error);
-    await check(await copy.reopen(), error, { isHealthy: true });
+    await run(copy);
     copy.close();
+    if (!copy.hasFailed()) return write;
   }
 }
+
+/**
+ * The same for `work(vault)`. After each failure, `check` gets the vault that the work ran on and
+ * one opened afresh from the disk.
+ */
+export const failEachWrite = (platform, fault, work, check) =>
+  failEachWriteOf(platform, fault, async (copy) => {
+    const vault = await openVault(copy.broken);
+    const error = await copy.attempt(() => work(vault));
+    if (!copy.hasFailed()) return;
+    if (fault === 'a full disk') await check(vault, error);
+    await check(await openVault(await copy.recover()), error, { isHealthy: true });
+  });

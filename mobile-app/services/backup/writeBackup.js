@@ -1,6 +1,6 @@
 import { range, sumBy } from '../../utils/collections.js';
 import { AppError, Cancelled, stopIfCancelled } from '../../utils/errors.js';
-import { fileOf } from '../vault/index.js';
+import { fileOf, loadMediaSizes } from '../vault/index.js';
 import { manifestFrame, mediaFrame, recordsFrame } from './contents.js';
 import { MANIFEST, MEDIA, readFrames, RECORDS, startFrames } from './frames.js';
 import { createBackupKey, damaged, readHeader, sameBytes } from './header.js';
@@ -67,10 +67,6 @@ async function readBack(file, key, signal, onProgress) {
   }
 }
 
-async function sizeOfMedia(vault) {
-  return sumBy([...(await vault.digest('media', 'size')).values()].flatMap(Object.values), Number);
-}
-
 /**
  * Writes every record and file that travels into `file`, a frame at a time, and reads it all back.
  * @param {import('../../utils/bytes.js').ByteSource & { append: (bytes) => Promise }} file Empty.
@@ -86,7 +82,8 @@ async function sizeOfMedia(vault) {
  *   the copy holds the whole of this very backup.
  */
 export async function writeBackup({ vault, cipher, clock }, file, passphrase, { cost, signal, onProgress } = {}) {
-  const [records, mediaBytes] = await Promise.all([vault.transfer.measure(), sizeOfMedia(vault)]);
+  const records = await vault.transfer.measure();
+  const mediaBytes = sumBy(await loadMediaSizes(vault), ({ size }) => size);
   await requireSpace(vault, records.bytes + mediaBytes);
   const recordWeight = records.bytes * RECORD_BYTE_WEIGHT;
   const steps = inSteps(

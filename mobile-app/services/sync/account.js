@@ -99,6 +99,12 @@ export function createSyncAccount(vault, { syncServer, keyStore, cipher, clock }
       await connection?.signOut().catch(() => {});
     },
 
+    /** For a phone that is about to be erased. It stores nothing and waits for no answer, so it cannot be in the way. */
+    async sayGoodbye() {
+      const connection = await connect().catch(() => null);
+      connection?.signOut().catch(() => {});
+    },
+
     async deleteAccount(code) {
       await (await connect()).deleteAccount(code);
       await forgetSession();

@@ -27,7 +27,7 @@ export function createRecordSync({ vault, connection, envelopes }) {
 
   async function pull(round) {
     // Going back for a record that no longer opens here lets the server's copy replace it.
-    const damaged = (await replica.stampsOfUnreadable()).filter((stamp) => !refetchedStamps.has(stamp));
+    const damaged = (await replica.stampsToRefetch()).filter((stamp) => !refetchedStamps.has(stamp));
     let since = damaged.reduce((earliest, stamp) => Math.min(earliest, stamp - 1), round.cursor());
     try {
       for (let isDone = false; !isDone;) {
@@ -42,6 +42,7 @@ export function createRecordSync({ vault, connection, envelopes }) {
     } finally {
       replica.announce();
     }
+    if (damaged.length > 0) await replica.noteRefetched(damaged);
     for (const stamp of damaged) refetchedStamps.add(stamp);
   }
 

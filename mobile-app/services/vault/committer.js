@@ -18,8 +18,11 @@ function touchedBuckets(changes) {
   return [...touched.values()];
 }
 
-/** Stores changes with their summaries and outbox flags in one transaction, then tells listeners. */
-export function createCommitter({ tables, codec, reader, summaries, typeNamed, heldMedia }) {
+/**
+ * Stores changes with their summaries and outbox flags in one transaction, then tells listeners.
+ * A draft vault has `takeOver`, whose statements open the commit of its import.
+ */
+export function createCommitter({ tables, codec, reader, summaries, typeNamed, heldMedia, takeOver = async () => [] }) {
   const listeners = createListeners();
   let untold = new Set();
 
@@ -46,9 +49,21 @@ export function createCommitter({ tables, codec, reader, summaries, typeNamed, h
       .filter(([, some]) => (moreFollow && some.length >= FLOOD) || some.some(({ id }) => reader.isUnreadable(id)))
       .map(([type]) => type);
 
+  /** For statements that move or drop rows without opening them. All that was known of their `types` is dropped. */
+  async function commitRows(statements, { types, repairedIds }) {
+    const summaryWork = await summaries.prepare([], types);
+    await tables.commit([...statements, ...summaryWork.statements]);
+    summaryWork.noteCommitted();
+    reader.forgetBuckets();
+    reader.noteRewritten(repairedIds);
+    for (const type of types) untold.add(type);
+    announce();
+  }
+
   return {
     subscribe: listeners.subscribe,
     announce,
+    commitRows,
 
     /** `statements` are stored with the changes. With `moreFollow`, listeners wait for `announce`. */
     async commit(changes, { statements = [], moreFollow = false } = {}) {
@@ -70,26 +85,20 @@ export function createCommitter({ tables, codec, reader, summaries, typeNamed, h
     async commitStaged(work) {
       const clearStage = () => tables.commit([['DELETE FROM staged', []]]);
       const types = new Set();
-      const repaired = [];
+      const repairedIds = [];
       await clearStage();
       try {
         await work(async (changes) => {
           await tables.commit(upserts('staged', await Promise.all(changes.map(rowOf))));
           for (const { type } of changes) types.add(type);
-          repaired.push(...changes.map(({ id }) => id).filter(reader.isUnreadable));
+          repairedIds.push(...changes.map(({ id }) => id).filter(reader.isUnreadable));
         });
-        const summaryWork = await summaries.prepare([], [...types]);
-        await tables.commit([...MOVE_STAGED_ROWS, ...summaryWork.statements]);
-        summaryWork.noteCommitted();
+        await commitRows([...(await takeOver()), ...MOVE_STAGED_ROWS], { types, repairedIds });
       } catch (error) {
         // If this fails too, the next import clears it.
         await clearStage().catch(() => {});
         throw error;
       }
-      reader.forgetBuckets();
-      reader.noteRewritten(repaired);
-      for (const type of types) untold.add(type);
-      announce();
     },
   };
 }

@@ -1,4 +1,6 @@
-export { createVault, inspectVault, openVault } from './lifecycle.js';
+export { eraseVault, withCutOff } from './erase.js';
+export { createVault, draftVault, inspectVault, openVault } from './lifecycle.js';
+export { loadMediaSizes } from './mediaStore.js';
 export { CONFLICTS, defineRecordType, fieldsOf, LIVE } from './recordTypes.js';
 export { revisionSchema } from './revisions.js';
 export { fileOf } from './sealedFiles.js';

@@ -1,4 +1,5 @@
 import { fromBase64, toBase64 } from '../../utils/bytes.js';
+import { AppError } from '../../utils/errors.js';
 import { mediaType } from './mediaStore.js';
 import { createRowCodec } from './rowCodec.js';
 import { createSealer, KEY_BYTES } from './sealer.js';
@@ -17,7 +18,7 @@ const ROWS_TO_TRY = 20;
  * @typedef {{ database, chunks, cipher, keyStore, clock, recordTypes: object[] }} VaultPlatform
  */
 
-const hasRows = async (tables, table) => (await tables.all(`SELECT 1 FROM ${table} LIMIT 1`)).length > 0;
+const hasRecords = async (tables) => (await tables.all('SELECT 1 FROM records LIMIT 1')).length > 0;
 
 async function keyedParts({ cipher, recordTypes, clock, chunks }, tables, dataKey) {
   const sealer = await createSealer(cipher, dataKey);
@@ -39,6 +40,23 @@ async function unlockParts(platform, tables) {
   return parts && (await keyFits(parts)) ? parts : null;
 }
 
+async function newParts(platform) {
+  const { cipher, database } = platform;
+  const parts = await keyedParts(platform, await openTables(database), cipher.randomBytes(KEY_BYTES));
+  return { ...parts, phoneId: cipher.randomId() };
+}
+
+/** Stores a new key, and gives the statements that empty the tables for it. */
+async function changeKey({ keyStore }, { dataKey, state, phoneId }) {
+  const key = toBase64(dataKey);
+  await keyStore.set(DATA_KEY, key);
+  if ((await keyStore.get(DATA_KEY)) !== key) throw new Error('The key store did not keep the new key');
+  return [
+    ...['records', 'summaries', 'state'].map((table) => [`DELETE FROM ${table}`, []]),
+    ...(await state.statements(PHONE_ID, phoneId)),
+  ];
+}
+
 /**
  * Says what is on this phone, without opening anyone's content. A key store's exception passes
  * through: it means "try again", never "the key is gone".
@@ -48,26 +66,34 @@ async function unlockParts(platform, tables) {
 export async function inspectVault(platform) {
   const tables = await openTables(platform.database);
   if (await unlockParts(platform, tables)) return 'ready';
-  return (await hasRows(tables, 'records')) ? 'keyLost' : 'new';
+  return (await hasRecords(tables)) ? 'keyLost' : 'new';
 }
 
 /** Makes the device key and an empty vault. It refuses while any record exists. */
 export async function createVault(platform) {
-  const tables = await openTables(platform.database);
-  if (await hasRows(tables, 'records')) throw new Error('A new key would make the existing records unreadable');
+  const parts = await newParts(platform);
+  const { tables, state, recordTypes } = parts;
+  if (await hasRecords(tables)) throw new Error('A new key would make the existing records unreadable');
 
-  const dataKey = platform.cipher.randomBytes(KEY_BYTES);
-  await platform.keyStore.set(DATA_KEY, toBase64(dataKey));
-  const { state, recordTypes } = await keyedParts(platform, tables, dataKey);
   const summaryNames = recordTypes.flatMap(summaryRulesOf).map(({ name }) => name);
   await tables.commit([
-    ['DELETE FROM state', []],
-    ['DELETE FROM summaries', []],
-    ...(await state.statements(PHONE_ID, platform.cipher.randomId())),
+    ...(await changeKey(platform, parts)),
     ...(await state.statements(BUILT_SUMMARIES, summaryNames)),
   ]);
-  // Opening reads the key back, so nothing is ever written under a key that was not kept.
-  return openVault(platform);
+  return assembleVault(parts);
+}
+
+/**
+ * A vault to import one backup into, on a phone that has none or has lost its key. Its own key is
+ * only in memory, and whatever is on the phone stays, until the commit that ends the import.
+ */
+export async function draftVault(platform) {
+  const parts = await newParts(platform);
+  async function takeOver() {
+    if (await unlockParts(platform, parts.tables)) throw new AppError('backup.errors.keyIsBack');
+    return changeKey(platform, parts);
+  }
+  return assembleVault({ ...parts, takeOver });
 }
 
 /** @param {VaultPlatform} platform */

@@ -28,10 +28,16 @@ export const mediaType = defineRecordType({
   describe: (media) => media.kind,
   // Media are fetched by id, so buckets only need to be small.
   bucket: (media) => media.id.slice(0, 2),
-  digests: { size: (media) => media.size },
+  digests: { kindAndSize: ({ kind, size }) => [kind, size] },
   keepLoser: () => null,
   outlivesDeletion: true,
 });
+
+/** @returns {Promise<{ kind: string, size: number }[]>} One for each file. */
+export async function loadMediaSizes(vault) {
+  const buckets = await vault.digest(mediaType.name, 'kindAndSize');
+  return [...buckets.values()].flatMap(Object.values).map(([kind, size]) => ({ kind, size }));
+}
 
 export const failWith = (messageKey) => (cause) => {
   throw new AppError(messageKey, {}, { cause });

@@ -16,6 +16,8 @@ export const CONFLICTS = 'conflicts';
  *   A field added later needs a default, which older records take as they are read.
  * @param {(record) => string} definition.describe A line that tells a person which record this is.
  * @param {(record) => string} [definition.bucket] The group that it loads with: LIVE, or a month.
+ * @param {number} [definition.bucketVersion] Raise it when `bucket` stops keeping some records in
+ *   LIVE, and they move at the next launch.
  * @param {string[]} [definition.longFields] Sealed apart, and returned only by `get` and `scan`.
  * @param {Object<string, (records) => any>} [definition.summaries] JSON for a whole bucket,
  *   without long fields. Rename one when its shape changes, and it is rebuilt.

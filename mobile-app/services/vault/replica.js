@@ -1,10 +1,11 @@
 import { inBatches } from '../../utils/collections.js';
 import { planMerge } from './arrivals.js';
 import { isSameRevision } from './merge.js';
-import { placeholders, TRAVELS } from './tables.js';
+import { AMONG_IDS, placeholders, TRAVELS } from './tables.js';
 
 export const SYNC_PROGRESS = 'syncProgress';
 
+const DISCARDED_STAMPS = 'discardedStamps';
 const WAITING = 'pending = 1';
 const FILE_DUE = 'fileDue = 1';
 const ROWS_PER_STATEMENT = 250;
@@ -34,6 +35,13 @@ export function createReplica(parts) {
     ...(await state.statements(SYNC_PROGRESS, progress)),
   ];
 
+  const discardedStamps = async () => (await state.read(DISCARDED_STAMPS)) ?? [];
+
+  async function withStampsOf(ids) {
+    const rows = await tables.all(`SELECT stamp FROM records WHERE stamp > 0 AND ${AMONG_IDS}`, [JSON.stringify(ids)]);
+    return [...(await discardedStamps()), ...rows.map(({ stamp }) => stamp)];
+  }
+
   async function* outgoing(condition) {
     for await (const rows of tables.pages(condition)) {
       const rowsById = new Map(rows.map((row) => [row.id, row]));
@@ -55,11 +63,15 @@ export function createReplica(parts) {
     /** @returns {AsyncIterable<Outgoing[]>} Synced media whose file may be missing here or there. */
     filesDue: () => outgoing(`${FILE_DUE} AND pending = 0`),
 
-    /** The server's stamps for records that would not open here, and that it can therefore replace. */
-    async stampsOfUnreadable() {
-      const ids = reader.damage.records().map(({ id }) => id);
-      const sql = 'SELECT stamp FROM records WHERE stamp > 0 AND id IN (SELECT value FROM json_each(?))';
-      return (await tables.all(sql, [JSON.stringify(ids)])).map(({ stamp }) => stamp);
+    /** The server's stamps for records that would not open here, discarded or not, which it can replace. */
+    stampsToRefetch: () => withStampsOf(reader.damage.records().map(({ id }) => id)),
+
+    /** Statements that keep the stamps of records that are about to be discarded. */
+    wantBack: async (ids) => state.statements(DISCARDED_STAMPS, await withStampsOf(ids)),
+
+    async noteRefetched(stamps) {
+      const left = (await discardedStamps()).filter((stamp) => !stamps.includes(stamp));
+      await state.write(DISCARDED_STAMPS, left);
     },
 
     /** Takes what the server accepted, each under its new `stamp`, out of the outbox unless it was edited meanwhile. */

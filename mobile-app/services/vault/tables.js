@@ -37,6 +37,9 @@ const ROW_BYTES = 'octet_length(head) + ifnull(octet_length(body), 0)';
 /** A record that may leave the phone is always waiting to, or has. This holds for unknown types too. */
 export const TRAVELS = '(pending = 1 OR stamp > 0)';
 
+/** Its parameter is the JSON of a list of ids, of any length. */
+export const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
+
 const replacing = (columns) =>
   `ON CONFLICT (id) DO UPDATE SET ${columns.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`)}`;
 

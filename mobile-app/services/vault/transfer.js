@@ -1,6 +1,6 @@
 import { parkedType, planMerge, sortArrivals, wasDeletedSince } from './arrivals.js';
 import { nextRevision } from './revisions.js';
-import { TRAVELS } from './tables.js';
+import { AMONG_IDS, TRAVELS } from './tables.js';
 import { changeBetween } from './transaction.js';
 
 const PARKED = `type = '${parkedType.name}' AND deleted = 0`;
@@ -43,7 +43,7 @@ export function createTransfer(parts) {
 
     /** Those of these revisions that this phone has deleted since. */
     async deletedSince(revisions) {
-      const sql = 'SELECT * FROM records WHERE deleted = 1 AND id IN (SELECT value FROM json_each(?))';
+      const sql = `SELECT * FROM records WHERE deleted = 1 AND ${AMONG_IDS}`;
       const rows = await tables.all(sql, [JSON.stringify(revisions.map(({ id }) => id))]);
       const tombstones = new Map((await reader.openRows(rows)).map((tombstone) => [tombstone.id, tombstone]));
       const { usable } = sortArrivals(

@@ -3,10 +3,12 @@ import pLimit from 'p-limit';
 import { sortBy } from '../../utils/collections.js';
 import { parkedType } from './arrivals.js';
 import { createCommitter } from './committer.js';
+import { createDamageControl } from './damage.js';
 import { createMediaStore } from './mediaStore.js';
 import { createMediaSweep } from './mediaSweep.js';
 import { createReader } from './reader.js';
 import { CONFLICTS, recordOf } from './recordTypes.js';
+import { refileLiveRecords } from './refiling.js';
 import { createReplica } from './replica.js';
 import { createRowCodec } from './rowCodec.js';
 import { createSealedFiles } from './sealedFiles.js';
@@ -15,7 +17,8 @@ import { beginTransaction, revertChanges } from './transaction.js';
 import { createTransfer } from './transfer.js';
 
 /** Joins the vault's parts. What it returns is shared with its caches: never change it in place. */
-export async function assembleVault({ tables, sealer, state, dataKey, phoneId, recordTypes, cipher, clock, chunks }) {
+export async function assembleVault(keyed) {
+  const { tables, sealer, state, dataKey, phoneId, recordTypes, cipher, clock, chunks, takeOver } = keyed;
   const types = new Map([...recordTypes, parkedType].map((type) => [type.name, type]));
   function typeNamed(name) {
     if (!types.has(name)) throw new Error(`Unknown record type: ${name}`);
@@ -36,7 +39,8 @@ export async function assembleVault({ tables, sealer, state, dataKey, phoneId, r
   });
   // The media that this run of the app has stored or dropped, which the sweep leaves alone.
   const heldMedia = new Set();
-  const committer = createCommitter({ tables, codec, reader, summaries, typeNamed, heldMedia });
+  const committer = createCommitter({ tables, codec, reader, summaries, typeNamed, heldMedia, takeOver });
+  if (!takeOver) await refileLiveRecords({ tables, state, codec, reader, summaries, types });
   const editor = { clock, cipher, phoneId };
   const parts = {
     tables,
@@ -69,9 +73,6 @@ export async function assembleVault({ tables, sealer, state, dataKey, phoneId, r
 
     /** Hears `{ types }`, the set of changed record types, after each commit. */
     subscribe: committer.subscribe,
-
-    /** The records that would not open, as `{ id, type }`. The rest are unaffected. */
-    damage: reader.damage,
 
     /** One whole record, or null. */
     get: async (type, id) => (await vault.getMany(type, [id]))[0] ?? null,
@@ -122,5 +123,6 @@ export async function assembleVault({ tables, sealer, state, dataKey, phoneId, r
     remove: (type, id) => vault.write((transaction) => transaction.remove(type, id)),
   };
   vault.media = { ...createMediaStore({ ...parts, records: vault }), ...createMediaSweep(parts) };
+  vault.damage = createDamageControl(parts, vault);
   return vault;
 }

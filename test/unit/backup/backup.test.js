@@ -14,6 +14,7 @@ import { sourceOfBytes } from '../../../mobile-app/utils/bytes.js';
 import { Cancelled } from '../../../mobile-app/utils/errors.js';
 import { derivedId } from '../../../mobile-app/utils/ids.js';
 import { backUp, lookInto, PASSPHRASE, restore } from '../../support/backups.js';
+import { damageRecord } from '../../support/faults.js';
 import { createMemoryFile } from '../../support/nodePlatform.js';
 import { holdsBytes, pageType, savePageWithPhoto, titlesIn } from '../../support/pages.js';
 import { createTestVault } from '../../support/testVault.js';
@@ -171,7 +172,7 @@ describe('an export', () => {
       await savePageWithPhoto(first.vault, 'Broken'),
       await savePageWithPhoto(first.vault, 'Sound'),
     ];
-    await first.database.run("UPDATE records SET head = 'AAAA' || substr(head, 5) WHERE id = ?", [broken.page.id]);
+    await damageRecord(first.database, broken.page.id);
     await first.chunks.write(broken.photo.id, 1, new Uint8Array(50));
     const backup = await backUp(first);
     expect(backup).toMatchObject({ unreadable: 1, incompleteFiles: 1 });
@@ -193,7 +194,7 @@ it('an earlier backup repairs a record and a file that were damaged since', asyn
   const phone = await setUp();
   const saved = await savePageWithPhoto(phone.vault, 'Weir');
   const backup = await backUp(phone);
-  await phone.database.run("UPDATE records SET head = 'AAAA' || substr(head, 5) WHERE type = 'page'", []);
+  await damageRecord(phone.database, saved.page.id);
   await phone.chunks.write(saved.photo.id, 1, new Uint8Array(50));
   phone.vault = await phone.restart();
   await restore(phone, backup);

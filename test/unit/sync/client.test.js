@@ -5,6 +5,7 @@ import { readSetting, recordTypes as settingTypes, writeSetting } from '../../..
 import { createEnvelopes } from '../../../mobile-app/services/sync/envelopes.js';
 import { CONFLICTS, openVault } from '../../../mobile-app/services/vault/index.js';
 import { range } from '../../../mobile-app/utils/collections.js';
+import { damageRecord } from '../../support/faults.js';
 import { holdsBytes, pageType, savePageWithPhoto, titlesIn } from '../../support/pages.js';
 import { createMemoryServer } from '../../support/sync/memoryServer.js';
 import { createPhone, newPerson, signIn, syncAll } from '../../support/sync/phones.js';
@@ -129,9 +130,9 @@ describe('records', () => {
 
   it('that no longer open on a phone are replaced from the server', async () => {
     const { first } = await setUp();
-    await first.vault.save('page', { title: 'Heron' });
+    const { id } = await first.vault.save('page', { title: 'Heron' });
     await first.sync();
-    await first.database.run("UPDATE records SET head = 'AAAA' || substr(head, 5) WHERE type = 'page'", []);
+    await damageRecord(first.database, id);
     await first.restart();
     expect(await titlesIn(first.vault)).toEqual([]);
     await first.sync();

@@ -1,4 +1,5 @@
 import { CONFLICTS, openVault } from '../../../mobile-app/services/vault/index.js';
+import { damageRecord } from '../../support/faults.js';
 import { holdsBytes, pageType, savePageWithPhoto, titlesIn } from '../../support/pages.js';
 import { createTestVault } from '../../support/testVault.js';
 
@@ -64,8 +65,8 @@ describe('a file stays', () => {
   });
 
   it('while its record cannot be read, even once the summaries are rebuilt without it', async () => {
-    const { database, restart, survives } = await setUp();
-    await database.run("UPDATE records SET head = 'AAAA' || substr(head, 5) WHERE type = 'page'", []);
+    const { database, page, restart, survives } = await setUp();
+    await damageRecord(database, page.id);
     expect(await survives(await restart())).toBe(true);
     await database.run("UPDATE summaries SET sealed = 'AAAA' || substr(sealed, 5)", []);
     expect(await survives(await restart())).toBe(true);

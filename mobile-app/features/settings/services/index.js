@@ -1,3 +1,4 @@
+import { loadMediaSizes } from '../../../services/vault/index.js';
 import { sumBy } from '../../../utils/collections.js';
 
 /** The database file and all media, in bytes. */
@@ -6,6 +7,5 @@ export async function loadStorageUsed(vault, database) {
     'SELECT page_count * page_size AS bytes FROM pragma_page_count(), pragma_page_size()',
     [],
   );
-  const mediaSizes = [...(await vault.digest('media', 'size')).values()].flatMap(Object.values);
-  return bytes + sumBy(mediaSizes, (size) => size);
+  return bytes + sumBy(await loadMediaSizes(vault), ({ size }) => size);
 }
