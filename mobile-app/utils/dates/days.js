@@ -16,9 +16,6 @@ export const dayParts = (day) => ({
   dayOfMonth: Number(day.slice(8, 10)),
 });
 
-/** The day that the phone's clock shows at this moment. */
-export const localDay = (date) => makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
-
 /** Days since 1970-01-01. */
 export function dayNumber(day) {
   const { year, month, dayOfMonth } = dayParts(day);

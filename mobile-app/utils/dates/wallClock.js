@@ -1,6 +1,6 @@
 // A time is "15:00" and a wall-clock moment is "2027-03-10T15:00": what a clock on the wall
 // shows wherever the person is, so 09:00 stays 09:00 through clock changes and travel.
-import { addDays, daysBetween, localDay, twoDigits } from './days.js';
+import { addDays, daysBetween, twoDigits } from './days.js';
 
 export const MINUTES_PER_DAY = 1440;
 
@@ -13,13 +13,6 @@ export const wallClock = (day, time) => `${day}T${time}`;
 export const dayOf = (moment) => moment.slice(0, 10);
 
 export const timeOf = (moment) => moment.slice(11, 16);
-
-/** What the phone's clock shows at this moment. */
-export const localWallClock = (date) =>
-  wallClock(localDay(date), timeFromMinutes(date.getHours() * 60 + date.getMinutes()));
-
-/** The instant at which the phone's clock shows this moment. */
-export const instantOf = (moment) => new Date(`${moment}:00`);
 
 export function addMinutes(moment, count) {
   const minutes = minutesOf(timeOf(moment)) + count;

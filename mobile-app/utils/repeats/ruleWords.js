@@ -1,5 +1,5 @@
 import { sortBy } from '../collections.js';
-import { dayOf, makeDay, monthOf } from '../dates/index.js';
+import { dayOf, makeDay } from '../dates/index.js';
 import { LAST, readRule, spelledOut } from './ruleText.js';
 
 const A_LEAP_YEAR = 2024;
@@ -20,9 +20,12 @@ function positionWords(position, t) {
   return position > 0 ? nth : t('repeats.words.fromEnd', { nth });
 }
 
-function weekdayWords(rule, { t, formats }) {
+/** The names are in the sentence's language, where the phone's would give "on the last Freitag". */
+function weekdayWords(rule, { t }) {
   const weekdays = weekdaysOf(rule);
-  const names = weekdays.map((weekday) => formats.weekday(weekday, weekdays.length > 2 ? 'short' : 'long'));
+  const names = weekdays.map((weekday) =>
+    t(`repeats.words.weekdays.${weekdays.length > 2 ? 'short' : 'long'}.${weekday}`),
+  );
   const positions = [...new Set([...rule.positions, ...rule.weekdays.map(({ nth }) => nth).filter(Boolean)])];
   if (positions.length === 0) return listed(names, t);
   const nths = positions.map((position) => positionWords(position, t));
@@ -49,7 +52,7 @@ function dayWords(rule, wording) {
   }
   const days = weekdays.length > 0 ? weekdayWords(rule, wording) : dateWords(rule, wording);
   if (!days || months.length === 0) return days;
-  const names = months.map((month) => formats.month(monthOf(makeDay(A_LEAP_YEAR, month, 1)), 'long'));
+  const names = months.map((month) => t(`repeats.words.months.${month}`));
   return t('repeats.words.inMonths', { days, months: listed(names, t) });
 }
 

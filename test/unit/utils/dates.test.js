@@ -17,6 +17,16 @@ it('agrees with the calendar on weekdays and the ends of months', () => {
   );
 });
 
+it('tells the local time in the zone that it is told to follow', () => {
+  const instant = new Date('2027-03-10T20:00:30Z');
+  const atHome = dates.localWallClock(instant);
+  dates.followTimeZone('Asia/Kathmandu');
+  const abroad = [dates.localWallClock(instant), dates.utcOffsetOf(instant), dates.instantOf('2027-03-11T01:45')];
+  dates.followTimeZone(null);
+  expect(abroad).toEqual(['2027-03-11T01:45', 345, new Date('2027-03-10T20:00Z')]);
+  expect(dates.localWallClock(instant)).toBe(atHome);
+});
+
 it('measures back the minutes that were added', () => {
   fc.assert(
     fc.property(moment, fc.integer({ min: -1e6, max: 1e6 }), (from, minutes) => {

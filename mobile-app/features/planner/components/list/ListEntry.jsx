@@ -3,7 +3,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, GroupedRow, SectionTitle } from '../../../../components/index.js';
+import { GroupedRow, Heading, SectionTitle } from '../../../../components/index.js';
 import { makeStyles, useFormats, useLook, useNow, useToday, useVaultQuery } from '../../../../hooks/index.js';
 import { addDays } from '../../../../utils/dates/index.js';
 import { joinFacts } from '../../model/itemWords.js';
@@ -16,7 +16,7 @@ const ROWS = { item: Item, holiday: Holiday, clearDay: ClearDay };
 
 /** One of the entries that `agendaEntries` and `itemSection` make. */
 export function ListEntry({ entry, isFirst, labels, actions }) {
-  if (entry.type === 'heading') return <Heading entry={entry} isFirst={isFirst} actions={actions} />;
+  if (entry.type === 'heading') return <Section entry={entry} isFirst={isFirst} actions={actions} />;
   if (entry.type === 'period') return <Period entry={entry} />;
   const Content = ROWS[entry.type];
   return (
@@ -26,7 +26,7 @@ export function ListEntry({ entry, isFirst, labels, actions }) {
   );
 }
 
-function Heading({ entry: { section, items }, isFirst, actions }) {
+function Section({ entry: { section, items }, isFirst, actions }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const isLate = section === 'overdue';
@@ -50,9 +50,9 @@ function Period({ entry: { period, isMonth } }) {
   const isTomorrow = period === addDays(useToday(), 1);
   const date = isMonth ? formats.month(period) : formats.day(period, 'long');
   return (
-    <AppText role="heading" aria-level={3} variant="label" tone="secondary" style={styles.period}>
+    <Heading level={3} variant="label" tone="secondary" style={styles.period}>
       {isTomorrow ? t('common.tomorrow') : date}
-    </AppText>
+    </Heading>
   );
 }
 

@@ -1,10 +1,9 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BlankSlate } from '../../../../components/index.js';
+import { BlankSlate, NoMatches } from '../../../../components/index.js';
 import { useVaultQuery } from '../../../../hooks/index.js';
 import { AdSpot } from '../../../premium/index.js';
 import { useItemLabels } from '../../hooks/usePlannerData.js';
@@ -22,11 +21,10 @@ export function PlannerList() {
   const { data: hasItems } = useVaultQuery(['planner', 'hasItems'], hasAnyItem);
   const shownFilter = useDeferredValue(filter);
   const { text, ...choices } = shownFilter;
-  const blank = (
-    <NothingListed
-      {...{ hasItems, showsCompleted }}
-      onClear={isFiltering(shownFilter) && (() => setFilter(NO_FILTER))}
-    />
+  const blank = isFiltering(shownFilter) ? (
+    <NoMatches filtered={Object.values(choices).some(Boolean)} onClear={() => setFilter(NO_FILTER)} />
+  ) : (
+    <NothingListed hasItems={hasItems} showsCompleted={showsCompleted} />
   );
   return (
     <>
@@ -53,7 +51,7 @@ export function PlannerList() {
   );
 }
 
-function NothingListed({ hasItems, showsCompleted, onClear }) {
+function NothingListed({ hasItems, showsCompleted }) {
   const { t } = useTranslation();
   const openQuickAdd = useQuickAdd();
   const slate = (name, icon, onPress) => (
@@ -64,7 +62,6 @@ function NothingListed({ hasItems, showsCompleted, onClear }) {
       action={onPress && { label: t(`planner.empty.${name}.action`), onPress }}
     />
   );
-  if (onClear) return slate('filtered', SearchX, onClear);
   if (showsCompleted) return slate('completed', CheckCheck);
   return slate(hasItems ? 'allDone' : 'first', CalendarCheck, () => openQuickAdd());
 }

@@ -4,7 +4,16 @@ import Wand from 'lucide-react-native/icons/wand';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, AppText, Column, DayChooser, IconButton, Row, Sheet } from '../../../../components/index.js';
+import {
+  ActionButton,
+  AppText,
+  Column,
+  DayChooser,
+  Heading,
+  IconButton,
+  Row,
+  Sheet,
+} from '../../../../components/index.js';
 import { makeStyles, useFormats, useFrame, useLook, useToday } from '../../../../hooks/index.js';
 import { freeMinutes } from '../../model/daySpans.js';
 
@@ -40,9 +49,7 @@ export function DaySummary({ day, items, wakingHours, nowMinute, onChangeDay, on
   return (
     <Row style={styles.summary}>
       <Column gap="none" grow>
-        <AppText role="heading" aria-level={2} variant="heading">
-          {free > 0 ? t('timeline.free', { duration: formats.duration(free) }) : t('timeline.full')}
-        </AppText>
+        <Heading>{free > 0 ? t('timeline.free', { duration: formats.duration(free) }) : t('timeline.full')}</Heading>
         <AppText variant="caption" tone="faint">
           {detail()}
         </AppText>
