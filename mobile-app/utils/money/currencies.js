@@ -21,6 +21,9 @@ export function exponentOf(currency) {
 /** Minor units in one whole unit. */
 export const unitOf = (currency) => 10 ** exponentOf(currency);
 
+// A bare letter is money only where that currency is at home.
+const LETTERS_AT_HOME = { F: 'XOF XAF XPF', N: 'NGN', Q: 'GTQ' };
+
 // A sign that several currencies share lists the likeliest first.
 const CURRENCIES_BY_SIGN = new Map(
   [
@@ -29,16 +32,26 @@ const CURRENCIES_BY_SIGN = new Map(
     ['€ euro euros ユーロ', 'EUR'],
     ['£', 'GBP EGP GIP'],
     ['¥ 円 yen', 'JPY CNY'],
-    ['Rs ₨ rupees', 'INR PKR LKR NPR MUR'],
+    ['₨ rupees', 'INR PKR LKR NPR MUR'],
+    // Brazil's text messages write "R$" as "RS".
+    ['Rs', 'INR PKR LKR NPR MUR BRL'],
+    ['FCFA CFA', 'XOF XAF'],
+    ['Dh Dhs dirhams', 'AED MAD'],
+    ['Bs', 'BOB VES'],
+    ['reais', 'BRL'],
     ['kr', 'SEK NOK DKK ISK'],
-    ['US$ U$S ドル', 'USD'],
-    ['C$ CA$', 'CAD'],
+    ['US$ $US U$S ドル', 'USD'],
+    ['C$', 'CAD NIO'],
+    ['CA$ $CA', 'CAD'],
     ['A$ AU$', 'AUD'],
     ['Fr SFr', 'CHF'],
     ...Object.entries({ NZ$: 'NZD', S$: 'SGD', HK$: 'HKD', MX$: 'MXN', NT$: 'TWD', R$: 'BRL', RM: 'MYR', Rp: 'IDR' }),
     ...Object.entries({ '₹': 'INR', '₩': 'KRW', '₺': 'TRY', '₽': 'RUB', '₴': 'UAH', '₪': 'ILS', '₱': 'PHP' }),
     ...Object.entries({ '₦': 'NGN', '₫': 'VND', '฿': 'THB', zł: 'PLN', Kč: 'CZK', Ft: 'HUF', lei: 'RON', 元: 'CNY' }),
-    ...Object.entries({ R: 'ZAR', 'S/': 'PEN', KSh: 'KES', KD: 'KWD', BD: 'BHD', Dhs: 'AED', TL: 'TRY' }),
+    ...Object.entries({ R: 'ZAR', 'S/': 'PEN', KSh: 'KES', KD: 'KWD', BD: 'BHD', SR: 'SAR', QR: 'QAR', TL: 'TRY' }),
+    ...Object.entries({ '₡': 'CRC', '₲ Gs': 'PYG', '₸': 'KZT', '₾': 'GEL', '₵ GH₵': 'GHS', '৳ Tk': 'BDT', 원: 'KRW' }),
+    ...Object.entries({ RD$: 'DOP', TSh: 'TZS', USh: 'UGX', 'E£': 'EGP', DT: 'TND', Kz: 'AOA', MTn: 'MZN' }),
+    ...Object.entries({ Ar: 'MGA', MK: 'MWK', 'B/': 'PAB', FBu: 'BIF', FRw: 'RWF', Birr: 'ETB', ...LETTERS_AT_HOME }),
   ].flatMap(([signs, codes]) => words(signs).map((sign) => [sign.toLowerCase(), words(codes)])),
 );
 
@@ -60,5 +73,6 @@ export const nationalCurrency = (localeTag) => CURRENCIES.find((code) => code.st
 /** What a sign means to someone with that home `currency`, or else in that `locale`: "$" is AUD in Australia. */
 export function currencyForSign(sign, { currency, locale }) {
   const candidates = currenciesSigned(sign);
-  return [currency, nationalCurrency(locale)].find((code) => candidates.includes(code)) ?? candidates[0] ?? null;
+  const likeliest = sign.toUpperCase() in LETTERS_AT_HOME ? null : candidates[0];
+  return [currency, nationalCurrency(locale)].find((code) => candidates.includes(code)) ?? likeliest ?? null;
 }

@@ -43,12 +43,15 @@ export async function collectNotifications(vault, { bankNotifications, locale })
     const { currency } = await loadCatalogue(write);
     for (const notification of waiting) {
       const app = apps.find(({ id }) => id === notification.appId);
-      const payment = app && readBankNotification(notification, { locale: locale.tag, currency });
+      const payment = app && readBankNotification(wordingOf(notification, app), { locale: locale.tag, currency });
       if (payment) await fileForReview(write, payment, deliveryOf(notification, app));
     }
   });
   await bankNotifications.forget(waiting.map(({ id }) => id));
 }
+
+/** A title can be the shop's name, but not when it is the app's own. */
+const wordingOf = ({ title, text }, app) => ({ title: title === app.name ? '' : title, text });
 
 const deliveryOf = ({ key, title, text, postedAt }, app) => ({
   appName: app.name,

@@ -1,5 +1,12 @@
 import { sortBy } from '../../../../utils/collections.js';
-import { CURRENCIES, CURRENCY_SIGNS, currencyForSign, exponentOf, parseAmount } from '../../../../utils/money/index.js';
+import {
+  CURRENCIES,
+  CURRENCY_SIGNS,
+  currencyForSign,
+  exponentOf,
+  nationalCurrency,
+  parseAmount,
+} from '../../../../utils/money/index.js';
 import { lazyPattern, says, startsWithWord, wordsFor } from './vocabulary.js';
 
 const FIGURE = /\d{1,3}(?: \d{3})+(?:[.,]\d{1,3})?(?!\d)|\d(?:[\d.,']*\d)?(?:[.,]-+(?!\d))?/g;
@@ -14,7 +21,8 @@ function anySign() {
 
 const signBefore = lazyPattern(() => `([+-]?)(?<![A-Za-zà-ÿ])(${anySign()})\\.? ?([+-]?)$`, '');
 const signAfter = lazyPattern(() => `^ ?(${anySign()})(?![A-Za-zà-ÿ])`, '');
-const asideBefore = lazyPattern(() => `${wordsFor('asideBefore')}(?:[ :.=-]|${wordsFor('filler')}|[x*]*\\d{4})*$`);
+const asideBefore = lazyPattern(() => `${wordsFor('asideBefore')}(?:[ :.=(-]|${wordsFor('filler')}|[x*]*\\d{4})*$`);
+const unsignedBefore = lazyPattern(() => `${wordsFor('unsigned')} ?$`);
 const atBefore = lazyPattern(() => `^ (?:${wordsFor('spent', 'paying')} )?${wordsFor('at')} `);
 const asideAfter = lazyPattern(() => `^(?: |${wordsFor('filler')})*${wordsFor('asideAfter')}(?!:)`);
 
@@ -26,7 +34,9 @@ export function findAmounts(sentence, home) {
   const amounts = [];
   for (const { 0: figure, index } of sentence.matchAll(FIGURE)) {
     const from = amounts.at(-1)?.end ?? 0;
-    const marked = markedAround(sentence.slice(from, index), figure, sentence.slice(index + figure.length));
+    const before = sentence.slice(from, index);
+    const marked =
+      markedAround(before, figure, sentence.slice(index + figure.length)) ?? unmarked(before, figure, home);
     const currency = marked && currencyForSign(marked.symbol, home);
     const minor = currency && readFigure(figure, { ...home, currency });
     if (!minor) continue;
@@ -63,6 +73,12 @@ function markedAround(before, figure, after) {
   }
   const sign = /(?:^|\s)([+-])$/.exec(before)?.[1] ?? '';
   return isOurs ? { symbol: trailing[1], sign, before: sign.length, after: trailing[0].length } : null;
+}
+
+/** "Debited by 120.00" is in the home currency. */
+function unmarked(before, figure, { currency, locale }) {
+  const symbol = /\.\d\d?$/.test(figure) && unsignedBefore().test(before) && (currency ?? nationalCurrency(locale));
+  return symbol ? { symbol, sign: '', before: 0, after: 0 } : null;
 }
 
 function readFigure(figure, context) {

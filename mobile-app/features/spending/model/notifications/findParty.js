@@ -4,6 +4,7 @@ import {
   isTerminalName,
   leadingName,
   NAME_BREAK,
+  withoutBankCodes,
   withoutEnding,
   withoutFullStop,
 } from './names.js';
@@ -12,7 +13,7 @@ import { findWords, isWord, says } from './vocabulary.js';
 
 // Banks write "Co., Ltd." as "カ)".
 const JAPANESE_CLAUSE_END =
-  /[、(「【】|]|(?<!カ)\)|として|¤[をがの]?|(?<=カード|デビット|ペイ|残高|決済)で|(?<=口座)から/;
+  /[、(「【】|]|(?<!カ)\)|として|により|¤[をがの]?|(?<=カード|デビット|ペイ|残高|決済)で|(?<=口座)から/;
 const JAPANESE_NAME =
   /^[\sに]*(.+?)」?(?:さん|様)?(?:(?:にて|から|より|で|に|へ)(?:の|お?支払|ご?利用|送|返金|入金|振|受け|決済|カード|\s*$)|のご?(?:利用)?[料代]金)/;
 // The same particles follow a card, an account or a time.
@@ -20,15 +21,26 @@ const JAPANESE_MEANS =
   /^(.*(カード|デビット|口座|残高|振替|決済|払い|ペイ|Pay|預金|アプリ)|iD|QUICPay|海外|国内|ネット|オンライン|[\d\s/:年月日時分]*)$/;
 const JAPANESE_GRAMMAR = /^[をがのでに分]|[はがをのにで]$|を|ください|で[す\d]|ま[すし]|[える]る$/;
 
+// The "do" of "Banco do Brasil" leads to no one.
+const BANK_OF = /\b(banco|banque|banca|caja|caixa) $/i;
+
 const namesAfter = (kind, sentences) =>
-  sentences.flatMap((sentence) => findWords(kind, sentence).map(({ end }) => leadingName(sentence.slice(end))));
+  sentences.flatMap((sentence) =>
+    findWords(kind, sentence)
+      .filter(({ start }) => !BANK_OF.test(sentence.slice(0, start)))
+      .map(({ end }) => leadingName(sentence.slice(end))),
+  );
 
 /** "Merchant: Quarry Street Dental" */
 const labelledNames = (sentences) =>
   sentences.flatMap((sentence) =>
     findWords('label', sentence).map(({ end }) => {
-      const value = /^ ?[:】\]] ?(.*)/.exec(sentence.slice(end))?.[1] ?? '';
-      return withoutFullStop(value.replace(/\s\S+ ?:.*|【.*/, '').split(NAME_BREAK)[0]);
+      const value = /^(?: ?[:】\]]|-) ?(.*)/.exec(sentence.slice(end))?.[1] ?? '';
+      return withoutFullStop(
+        withoutBankCodes(value)
+          .replace(/\s\S+ ?:.*|【.*/, '')
+          .split(NAME_BREAK)[0],
+      );
     }),
   );
 
@@ -54,7 +66,7 @@ const namesBeforeParticles = (sentences) =>
 const namesBesideAmount = ([sentence]) =>
   sentence
     // A sentence's first word has a capital whatever it is.
-    .replace(/^[\p{Lu}][\p{Ll}']* (?=¤)/u, '')
+    .replace(/^[\p{Lu}][\p{Ll}']* (?=¤.*[\p{L}!])/u, '')
     .split(NAME_BREAK)
     .map((part) => withoutEnding(withoutFullStop(part)))
     .filter(
@@ -96,5 +108,5 @@ export function findParty(sentences, isIncoming) {
 
   // The "de" of "Sanne de Wit" is no preposition.
   const isLonger = (whole) => whole.endsWith(` ${name}`) && whole.split(' ').length > name.split(' ').length + 1;
-  return [...actors, ...beside].find(isLonger) ?? name;
+  return withoutBankCodes([...actors, ...beside].find(isLonger) ?? name);
 }

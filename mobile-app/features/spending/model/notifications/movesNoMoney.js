@@ -4,6 +4,9 @@ import { lazyPattern, says, wordsFor } from './vocabulary.js';
 const CODE_FIGURE = /(?<![\w*•.,/#-])(\d{4,8}|\d{3}[ -]\d{3})(?![.,/-]?\d)/;
 const SIX_DIGITS = /(?<![\w*•.,/#-])\d{3} ?\d{3}(?![.,/-]?\d)/;
 const AFTERTHOUGHT = /(¤.*….*?), .*/;
+// A card, an account or a plan can be called anything: "from Free Up", "your American Express".
+const PRODUCT_NAME = /(?<=\b(?:your|from|on) )\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)*/gu;
+const BARE_PURCHASE = /^¤ (\S+) …(?= - )/;
 
 const PAST = ['spent', 'received', 'refunded', 'done'];
 const TALK = ['negation', 'ahead', 'arranged', 'asking', 'recap', 'offer'];
@@ -23,8 +26,9 @@ const saysAny = (kinds, text) => kinds.some((kind) => says(kind, text));
  * @param {string[]} notification.sentences The one with the amount comes first.
  * @param {boolean} notification.isNamed Whether its text names someone who was paid, or who paid.
  */
-export function movesNoMoney({ sentences, heading, isNamed }) {
-  const [main] = sentences;
+export function movesNoMoney({ sentences: [first, ...others], heading, isNamed }) {
+  const main = isNamed ? first.replace(PRODUCT_NAME, '') : first;
+  const sentences = [main, ...others];
   const whole = sentences.join('\n');
   const isPast = saysAny(PAST, main);
   if (says('failed', whole) || holdsCode(sentences, isPast)) return true;
@@ -43,7 +47,8 @@ function isOddlyWorded(main, whole) {
   const strange = strangeWords(main.replace(AFTERTHOUGHT, '$1'));
   // "Move $5,000 to Savings Plus"
   const isCommand = main.startsWith(`${strange[0]} ${AMOUNT_MARK}`) && !saysAny(['paying', ...PAST], whole);
-  return strange.length > 1 || isCommand;
+  // "A withdrawal of $9 by Corner Larder" is a payment in whatever words it comes.
+  return strange.length > (says('paying', main) ? 2 : 1) || isCommand;
 }
 
 /** What names no one is an advert or a notice, unless it is all in stock words. */
@@ -53,11 +58,14 @@ function isNotice(sentences, heading, isPast) {
   if (main.includes('!') || sentences.some((each) => each !== heading && says('offer', each))) return true;
   const mayHoldName = isPast || main.startsWith(AMOUNT_MARK);
   const doubts = strangeWords(main).filter((word) => !mayHoldName || word === word.toLowerCase());
-  return doubts.length > (says('spent', main) ? 1 : 0);
+  // "… was taken from your account" needs no name that we can find.
+  if (says('spent', main)) return doubts.length > (says('own', main) ? 2 : 1);
+  return doubts.length > 0;
 }
 
 /** Whether one clause says that an amount was paid and to whom, which makes the others chatter. */
 function reportsPayment(sentence) {
+  if (says('at', BARE_PURCHASE.exec(sentence)?.[1] ?? '')) return true;
   const clauses = clausesOf(sentence);
   const index = clauses.findIndex((each) => each.includes(AMOUNT_MARK) && each.includes(NAME_MARK));
   const isOtherTime = saysAny(['ahead', 'recap'], clauses.slice(0, index).join());

@@ -60,6 +60,8 @@ function kindWithoutVerb([main, ...others]) {
   }
   const between = main.slice(Math.min(amountAt, partyAt), Math.max(amountAt, partyAt));
   const link = between.match(/[\p{L}@]+/gu)?.at(-1);
-  if (!link || isWord('at', link) || isWord('to', link)) return 'spend';
+  // "En faveur de" ends in a word that alone means "from".
+  const leadsTo = findWords('to', between).some(({ end }) => end === between.trimEnd().length);
+  if (!link || leadsTo || isWord('at', link) || isWord('to', link)) return 'spend';
   return isWord('from', link) ? 'income' : null;
 }

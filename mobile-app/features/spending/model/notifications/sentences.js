@@ -11,10 +11,14 @@ const ASIDE_MARK = '※';
 const LONGEST_TEXT = 1000;
 // A full stop ends no sentence after an initial, an abbreviation or a German date ("am 04.03.").
 const SENTENCE_END =
-  /\n|。|(?<=[ぁ-ヿ]!)|(?<=[.!?])(?<!\b(?:[A-Z]|R[sS]|Fr|St|Mr?s?|Dr|Sra?|[Nn]o|Avl|[Bb]al|[av]o?m [\d.]+)\.) (?![a-z]+ )/;
-const CLAUSE_START = /(?=[,;:] | - | \(|[、!]| (?:and|after) )/;
+  /\n|。|(?<=[ぁ-ヿ]!)|(?<=[.!?])(?<!\b(?:[A-Z]|R[sS]|Fr|St|Mr?s?|[CD]r|Sra?|[Nn]o|Avl|[Bb]al|[av]o?m [\d.]+)\.) (?![a-z]+ )/;
+const CLAUSE_START = /(?=[,;:] | - | \(|[、!]| [\u2600-\u27bf\ud83c-\ud83e]| (?:and|after) )/;
+// Japanese counts in tens of thousands: "1万2,000円".
+const MYRIADS = /(\d+)万([\d,]*)(?=円)/g;
 const PENCE = /(?<![\w.,:])(\d\d?)p(?!\w|\.m)/g;
-const MOMENT = /\d\d?:\d\d(:\d\d)?( ?[ap]m\b)?|(\d+年)?\d+月\d+日/gi;
+// "Moneda nacional"
+const IN_PESOS = /(?<=\d) ?M\.N\./g;
+const MOMENT = /\d\d?:\d\d(:\d\d)?( ?[ap]m\b)?( (IST|GMT|UTC|[ECMP][SD]T)\b)?|(\d+年)?\d+月\d+日/gi;
 
 export const clausesOf = (sentence) => sentence.split(CLAUSE_START);
 
@@ -30,6 +34,8 @@ export const readTitle = (title, home) => readSentence(plainText(title).replace(
 const plainText = (text) =>
   plainFigures((text ?? '').slice(0, LONGEST_TEXT))
     .replace(/[^\S\n]+/g, ' ')
+    .replace(IN_PESOS, '')
+    .replace(MYRIADS, (_, myriads, rest) => myriads * 10_000 + Number(rest.replaceAll(',', '')))
     .replace(PENCE, (_, pence) => `£0.${pence.padStart(2, '0')}`);
 
 function readSentence(sentence, home) {

@@ -19,6 +19,7 @@ import { spanish } from './languages/spanish.js';
  * @property {string[]} failed With `negation`, `ahead`, `arranged`, `asking`, `offer`, `recap` and `code`: no money moved.
  * @property {string[]} advice Marks a sentence of safety advice, whose words prove nothing.
  * @property {string[]} asideBefore With `asideAfter`, across any `filler`: the amount is a balance or a limit.
+ * @property {string[]} unsigned Comes before an amount that may have no currency sign.
  * @property {string[]} label With `at`, `to`, `from` and `by`: comes before the other party's name.
  * @property {string[]} did Follows a name that starts the sentence.
  * @property {string[]} joiner A small word inside a name. An `article` precedes one, and an `ending` follows.

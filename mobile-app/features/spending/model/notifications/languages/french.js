@@ -4,7 +4,7 @@ export const french = {
   spent: anyOf`payée?s?, de payer, dépensée?s?, débitée?s?, prélevée?s?, réglée?s?, avez envoyé, as envoyé,
     de (régler|dépenser|envoyer), retirée?s?, facturée?s?`,
   paying: anyOf`paiement, achat, prélèvement, retrait, virement, opération, dépense, transaction, débit, cb,
-    sans contact, utilisée, abonnement`,
+    sans contact, utilisée, abonnement, domiciliation, transfert, règlement, cotisation`,
   done: anyOf`effectuée?, acceptée?, validée?, confirmée?, réussie?, exécutée?, émis, envoyée?s?, réalisée?,
     autorisée?, passée?, partie?`,
   received: anyOf`reçue?s?, de recevoir, créditée?s?, vous a (envoyé|viré|versé|payé), entrant, en votre faveur,

@@ -2,7 +2,8 @@ import { anyOf } from './anyOf.js';
 
 export const german = {
   spent: anyOf`bezahlt, gezahlt, ausgegeben, abgebucht, belastet, abgehoben, eingezogen, ging(en)? an, beglichen,
-    bezogen, abgegangen, (hast|haben) .{0,50}(überwiesen|gesendet|geschickt), gekostet`,
+    bezogen, abgegangen, (hast|haben) .{0,50}(überwiesen|gesendet|geschickt), gekostet,
+    (deine|ihre) zahlung(?= .{0,50}erhalten)`,
   paying: anyOf`\w*zahlung, \w*umsatz, \w*kauf, abbuchung, belastung, lastschrift, überweisung, überwiesen, gesendet,
     geschickt, \w*abhebung, dauerauftrag, eingesetzt, transaktion, \w*ausgang, ausgabe, karteneinsatz, \w*bezug`,
   done: anyOf`erfolgreich, ausgeführt, genehmigt, gebucht, getätigt, bestätigt, erfolgt, autorisiert, abgeschlossen,
@@ -50,10 +51,10 @@ export const german = {
   did: anyOf`hat, haben`,
   joiner: anyOf`am, im, und, der, zum, zur`,
   article: anyOf`der, dem, die, das, den`,
-  own: anyOf`(dein|ihr)\w*, du, sie, wir, (giro)?konto, (kredit|debit)?karte, (mon|diens|donners|frei|sams|sonn)tag,
-    mittwoch`,
+  own: anyOf`(dein|ihr)\w*, du, sie, wir, \w*konto, (kredit|debit)?karte, (mon|diens|donners|frei|sams|sonn)tag,
+    mittwoch, heute$`,
   bank: anyOf`sparkasse`,
   plain: anyOf`neue?[rn]?, gerade, (so)?eben, über, höhe, mit, per, wurden?, eine?[nr]?, nach, auf, vom, uhr, ausland,
     kontaktlos, handy, endend, raus, miete, hast, gab, gibt, registriert, vorgemerkt, erfasst, verwendet, genutzt,
-    benutzt, virtuellen?, endung, gestern, wert`,
+    benutzt, virtuellen?, endung, gestern, wert, \w*automat(en)?`,
 };
