@@ -74,7 +74,7 @@ test('a goal sets its share aside, and putting that in changes nothing more', as
   await expectNothingInTheClear(page, ['Greenhouse fund']);
 });
 
-test('a debt that is never paid off gets a date once there is an extra payment', async ({ page }) => {
+test('a debt that is never paid off gets a date with an extra payment, and shrinks when paid', async ({ page }) => {
   await startWithAnAccount(page);
   await tap(page, 'Debts');
   await tap(page, 'Add a debt');
@@ -89,6 +89,13 @@ test('a debt that is never paid off gets a date once there is an extra payment',
   await field(page, 'Amount').fill('90');
   await tap(sheet(page), 'Save');
   await expect(option(page, /^Snowball/)).toContainText('Feb 2028$58.98 interest');
+  await tap(page, /^Furniture store card/);
+  await tap(page, 'Record a payment');
+  await field(page, 'Amount').fill('100');
+  await tap(sheet(page), 'Record a payment');
+  await expect(button(page, /^Furniture store card.*\$910\.00/)).toBeVisible();
+  await goBackTo(page, 'Spending');
+  await expectSafeToSpend(page, '$90.00');
   await expectNothingInTheClear(page, ['Furniture store card']);
 });
 
@@ -126,6 +133,8 @@ test('reports need premium, and then lead to their transactions', async ({ page 
   await option(page, 'Merchant').click();
   await tap(page, /^Rent/);
   await expect(shown(page, 'Holding steady')).toBeVisible();
-  await tap(page, 'February 2027: $1,480.00');
+  const bars = page.getByRole('slider', { name: 'Spending by month' });
+  await bars.click({ position: { x: ((await bars.boundingBox()).width * 10.5) / 12, y: 20 } });
+  await tap(page, 'February 2027 $1,480.00');
   await expect(button(page, 'Rent, Home, −$1,480.00')).toHaveCount(1);
 });

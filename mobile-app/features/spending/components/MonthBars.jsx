@@ -1,16 +1,25 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '../../../components/charts/index.js';
-import { useFormats, useLook, useScreens } from '../../../hooks/index.js';
+import { Column, ListRow } from '../../../components/index.js';
+import { makeStyles, useFormats, useLook, useScreens, useToday } from '../../../hooks/index.js';
+import { monthOf } from '../../../utils/dates/index.js';
 import { useMoney } from '../hooks/useMoney.js';
 import { periodAround } from '../model/index.js';
 
-/** Spending for some `months`, each `{ month, minor }`. A bar leads to its transactions, narrowed by `filter`. */
-export function MonthBars({ months, currency, strongMonth, filter, onLeave, height }) {
+/**
+ * Spending for some `months`, each `{ month, minor }`. A finger picks one, and the row beneath
+ * leads to its transactions, narrowed by `filter`.
+ */
+export function MonthBars({ months, currency, filter, onLeave, height }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const screens = useScreens();
   const formats = useFormats();
   const money = useMoney(currency);
+  const thisMonth = monthOf(useToday());
+  const [wanted, setWanted] = useState(null);
   const isCrowded = useLook().largeText || months.length > 6;
   const bars = months.map(({ month, minor }) => ({
     key: month,
@@ -18,20 +27,30 @@ export function MonthBars({ months, currency, strongMonth, filter, onLeave, heig
     spokenLabel: formats.month(month),
     value: minor,
     text: money.exact(minor),
-    caption: !isCrowded && minor > 0 && money.rounded(minor),
   }));
+  const picked =
+    bars.find(({ key }) => key === wanted) ??
+    bars.findLast(({ key, value }) => key <= thisMonth && value !== 0) ??
+    bars.at(-1);
 
-  function openMonth({ key }) {
+  function openPicked() {
     onLeave?.();
-    screens.open('Transactions', { filter: { ...filter, period: periodAround('month', key) } });
+    screens.open('Transactions', { filter: { ...filter, period: periodAround('month', picked.key) } });
   }
   return (
-    <BarChart
-      label={t('spending.reports.byMonth')}
-      bars={bars}
-      strongKey={strongMonth}
-      height={height}
-      onPress={openMonth}
-    />
+    <Column gap="sm">
+      <BarChart
+        label={t('spending.reports.byMonth')}
+        bars={bars}
+        height={height}
+        pickedKey={picked.key}
+        onPick={setWanted}
+      />
+      <ListRow title={picked.spokenLabel} value={picked.text} onPress={openPicked} style={styles.picked} />
+    </Column>
   );
 }
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  picked: { minHeight: 48, borderRadius: radius.md, backgroundColor: colors.tint },
+}));

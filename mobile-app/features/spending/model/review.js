@@ -28,6 +28,9 @@ export const findSettledDue = ({ kind, amountMinor, currency, date }, schedule) 
         paymentKindOf(bill) === kind && bill.currency === currency && bill.amountMinor === Math.abs(amountMinor),
     ) ?? null;
 
+/** A dinner can cost just what the internet does, but a merchant known under another category gives it away. */
+export const suitsBill = ({ categoryId }, bill) => !categoryId || !bill.categoryId || categoryId === bill.categoryId;
+
 /** A recorded transaction, or an earlier detected one, that a detected one may be a repeat of. */
 export const findLookAlike = (detected, others) =>
   others.find(

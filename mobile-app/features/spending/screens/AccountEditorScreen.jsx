@@ -1,27 +1,28 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field, FormPage, PickerField, Segments, SwitchRow, TextField } from '../../../components/index.js';
+import { Field, FormPage, LoadedPage, PickerField, Segments, SwitchRow, TextField } from '../../../components/index.js';
 import { useCheckedForm, useToday, useVault } from '../../../hooks/index.js';
 import { typedAmount } from '../../../utils/money/index.js';
 import { LargeAmountField } from '../components/amounts/LargeAmountField.jsx';
-import { EditorLoader } from '../components/EditorLoader.jsx';
 import { useCurrencyChoice } from '../hooks/useCurrencyChoice.js';
 import { useDeletion } from '../hooks/useDeletion.js';
 import { useMoney } from '../hooks/useMoney.js';
+import { useEditorStart } from '../hooks/useEditorStart.js';
 import { ACCOUNT_KINDS, accountForm, signedBalance } from '../model/index.js';
-import { addAccount, deleteAccount, isAccountInUse, saveEdit } from '../services/index.js';
+import { addAccount, deleteAccount, isAccountInUse, loadToEdit, saveEdit } from '../services/index.js';
 
 const loadAccount = async (vault, id) =>
-  id ? { account: await vault.get('account', id), isInUse: await isAccountInUse(vault, id) } : {};
+  id ? { account: await loadToEdit(vault, 'account', id), isInUse: await isAccountInUse(vault, id) } : {};
 
 export function AccountEditorScreen({ route: { params: { id } = {} } }) {
   const { t } = useTranslation();
   const title = t(id ? 'spending.accounts.edit' : 'spending.accounts.new');
+  const query = useEditorStart((vault) => loadAccount(vault, id));
   return (
-    <EditorLoader title={title} load={(vault) => loadAccount(vault, id)}>
+    <LoadedPage title={title} query={query}>
       {(loaded) => <AccountEditor title={title} {...loaded} />}
-    </EditorLoader>
+    </LoadedPage>
   );
 }
 

@@ -1,31 +1,19 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BlankSlate,
-  Field,
-  HeroPanel,
-  IconButton,
-  Loaded,
-  Page,
-  PageScroll,
-  Rise,
-  RowGroup,
-  Sheet,
-  SwitchRow,
-} from '../../../components/index.js';
+import { Field, HeroPanel, Rise, RowGroup, Sheet, SwitchRow } from '../../../components/index.js';
 import { useDevice, useDialogs, useScreens, useVault } from '../../../hooks/index.js';
 import { AmountQuestion } from '../components/amounts/AmountQuestion.jsx';
 import { HeroFigure } from '../components/Figure.jsx';
 import { ACCOUNT_ICONS } from '../components/icons.js';
 import { MoneyRow } from '../components/MoneyRow.jsx';
 import { Section } from '../components/Section.jsx';
+import { CollectionPage } from '../components/CollectionPage.jsx';
 import { useBooks } from '../hooks/useBooks.js';
 import { useMoneyIn } from '../hooks/useMoney.js';
 import { signedBalance } from '../model/index.js';
@@ -33,25 +21,15 @@ import { correctBalance } from '../services/index.js';
 
 export function AccountsScreen() {
   const { t } = useTranslation();
-  const screens = useScreens();
-  const add = () => screens.open('AccountEditor');
-  const blank = (
-    <BlankSlate
-      icon={Landmark}
-      title={t('spending.accounts.none')}
-      message={t('spending.welcome.steps.account.detail')}
-      action={{ label: t('spending.welcome.action'), onPress: add }}
-    />
-  );
   return (
-    <Page
+    <CollectionPage
       title={t('spending.accounts.title')}
-      actions={<IconButton icon={Plus} label={t('spending.accounts.new')} onPress={add} />}
+      add={{ screen: 'AccountEditor', label: t('spending.accounts.new'), firstLabel: t('spending.accounts.first') }}
+      blank={{ icon: Landmark, title: t('spending.accounts.none'), message: t('spending.accounts.why') }}
+      query={useBooks()}
     >
-      <Loaded query={useBooks()}>
-        {(books) => <PageScroll>{books.accounts.length > 0 ? <Balances {...books} /> : blank}</PageScroll>}
-      </Loaded>
-    </Page>
+      {(books) => books.accounts.length > 0 && <Balances {...books} />}
+    </CollectionPage>
   );
 }
 

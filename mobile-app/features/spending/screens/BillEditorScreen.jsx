@@ -6,6 +6,7 @@ import {
   DayField,
   Field,
   FormPage,
+  LoadedPage,
   PermissionPrompt,
   Segments,
   SelectField,
@@ -19,17 +20,18 @@ import { ruleMovedTo } from '../../../utils/repeats/index.js';
 import { useReminderConsent } from '../../reminders/index.js';
 import { AmountField } from '../components/amounts/AmountField.jsx';
 import { CategoryField } from '../components/categories/CategoryField.jsx';
-import { EditorLoader } from '../components/EditorLoader.jsx';
+import { NoAccounts } from '../components/NoAccounts.jsx';
 import { accountOption } from '../components/icons.js';
 import { useDeletion } from '../hooks/useDeletion.js';
 import { useMoney } from '../hooks/useMoney.js';
+import { useEditorStart } from '../hooks/useEditorStart.js';
 import { billForm, REMINDER_DAYS, sideOf } from '../model/index.js';
-import { loadComingSeries, saveBill } from '../services/index.js';
+import { loadComingSeries, loadToEdit, saveBill } from '../services/index.js';
 
 const MONTHLY = 'FREQ=MONTHLY';
 
 async function loadBill(vault, id) {
-  const bill = id && (await vault.get('bill', id));
+  const bill = await loadToEdit(vault, 'bill', id);
   return bill ? { bill, series: await loadComingSeries(vault, bill) } : {};
 }
 
@@ -38,10 +40,11 @@ export function BillEditorScreen({ route: { params: { id, day } = {} } }) {
   const { t } = useTranslation();
   const today = useToday();
   const title = t(id ? 'spending.bills.edit' : 'spending.bills.new');
+  const query = useEditorStart((vault) => loadBill(vault, id), { needsAccount: true });
   return (
-    <EditorLoader title={title} load={(vault) => loadBill(vault, id)} needsAccount>
+    <LoadedPage title={title} query={query} missing={<NoAccounts />}>
       {(loaded) => <BillEditor title={title} series={{ nextDue: day ?? today, rrule: MONTHLY }} {...loaded} />}
-    </EditorLoader>
+    </LoadedPage>
   );
 }
 
@@ -75,7 +78,7 @@ function BillEditor({ title, bill, series, catalogue }) {
           as={Segments}
           label={t('spending.editor.kind')}
           options={sides}
-          onChange={() => form.setValue('categoryId', null)}
+          onChange={() => ['categoryId', 'reminderDays'].forEach((name) => form.setValue(name, null))}
         />
       )}
       <Field

@@ -1,35 +1,34 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useTranslation } from 'react-i18next';
 
-import { BlankSlate, IconButton, ListRow, Loaded, Page, PageScroll, RowGroup } from '../../../components/index.js';
+import { ListRow, RowGroup } from '../../../components/index.js';
 import { useScreens } from '../../../hooks/index.js';
+import { CollectionPage } from '../components/CollectionPage.jsx';
 import { useCatalogue } from '../hooks/useBooks.js';
 import { useCategoryLook } from '../hooks/useCategoryLook.js';
 
 export function CategoriesScreen() {
   const { t } = useTranslation();
-  const screens = useScreens();
-  const add = { label: t('spending.categories.new'), onPress: () => screens.open('CategoryEditor') };
   return (
-    <Page title={t('spending.categories.title')} actions={<IconButton icon={Plus} {...add} />}>
-      <Loaded query={useCatalogue()}>
-        {(catalogue) => (
-          <PageScroll>
+    <CollectionPage
+      title={t('spending.categories.title')}
+      add={{
+        screen: 'CategoryEditor',
+        label: t('spending.categories.new'),
+        firstLabel: t('spending.categories.first'),
+      }}
+      blank={{ icon: Shapes, title: t('spending.categories.empty'), message: t('spending.categories.why') }}
+      query={useCatalogue()}
+    >
+      {(catalogue) =>
+        catalogue.categories.length > 0 && (
+          <>
             <CategoryGroup title={t('spending.categories.ofSpending')} catalogue={catalogue} isIncome={false} />
             <CategoryGroup title={t('spending.kinds.income')} catalogue={catalogue} isIncome />
-            {catalogue.categories.length === 0 && (
-              <BlankSlate
-                icon={Shapes}
-                title={t('spending.categories.empty')}
-                message={t('spending.categories.why')}
-                action={{ ...add, label: t('spending.categories.first') }}
-              />
-            )}
-          </PageScroll>
-        )}
-      </Loaded>
-    </Page>
+          </>
+        )
+      }
+    </CollectionPage>
   );
 }
 

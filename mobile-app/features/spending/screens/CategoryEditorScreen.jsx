@@ -2,22 +2,23 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Field, FormPage, IconDisc, Segments, TextField } from '../../../components/index.js';
+import { Field, FormPage, IconDisc, LoadedPage, Segments, TextField } from '../../../components/index.js';
 import { useCheckedForm, useLook, useVault } from '../../../hooks/index.js';
 import { LookFields } from '../components/categories/LookFields.jsx';
-import { EditorLoader } from '../components/EditorLoader.jsx';
 import { iconNamed } from '../components/icons.js';
 import { useDeletion } from '../hooks/useDeletion.js';
+import { useEditorStart } from '../hooks/useEditorStart.js';
 import { categoryForm } from '../model/index.js';
-import { deleteCategory, saveEdit } from '../services/index.js';
+import { deleteCategory, loadToEdit, saveEdit } from '../services/index.js';
 
 export function CategoryEditorScreen({ route: { params: { id } = {} } }) {
   const { t } = useTranslation();
   const title = t(id ? 'spending.categories.edit' : 'spending.categories.new');
+  const query = useEditorStart(async (vault) => ({ category: await loadToEdit(vault, 'category', id) }));
   return (
-    <EditorLoader title={title} load={async (vault) => ({ category: id && (await vault.get('category', id)) })}>
+    <LoadedPage title={title} query={query}>
       {(loaded) => <CategoryEditor title={title} {...loaded} />}
-    </EditorLoader>
+    </LoadedPage>
   );
 }
 

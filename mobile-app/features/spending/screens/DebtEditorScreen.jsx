@@ -1,23 +1,24 @@
 import Percent from 'lucide-react-native/icons/percent';
 import { useTranslation } from 'react-i18next';
 
-import { Field, FormPage, TextField } from '../../../components/index.js';
+import { Field, FormPage, LoadedPage, TextField } from '../../../components/index.js';
 import { useCheckedForm, useVault } from '../../../hooks/index.js';
 import { decimalMarkOf, typedAmount } from '../../../utils/money/index.js';
 import { AmountField } from '../components/amounts/AmountField.jsx';
-import { EditorLoader } from '../components/EditorLoader.jsx';
 import { useDeletion } from '../hooks/useDeletion.js';
 import { useMoney } from '../hooks/useMoney.js';
+import { useEditorStart } from '../hooks/useEditorStart.js';
 import { debtForm } from '../model/index.js';
-import { saveEdit } from '../services/index.js';
+import { loadToEdit, saveEdit } from '../services/index.js';
 
 export function DebtEditorScreen({ route: { params: { id } = {} } }) {
   const { t } = useTranslation();
   const title = t(id ? 'spending.debts.edit' : 'spending.debts.new');
+  const query = useEditorStart(async (vault) => ({ debt: await loadToEdit(vault, 'debt', id) }));
   return (
-    <EditorLoader title={title} load={async (vault) => ({ debt: id && (await vault.get('debt', id)) })}>
+    <LoadedPage title={title} query={query}>
       {(loaded) => <DebtEditor title={title} {...loaded} />}
-    </EditorLoader>
+    </LoadedPage>
   );
 }
 

@@ -1,61 +1,39 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import Plus from 'lucide-react-native/icons/plus';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  BlankSlate,
-  Ghosts,
-  HeroPanel,
-  IconButton,
-  ListRow,
-  Loaded,
-  Page,
-  PageScroll,
-  Rise,
-  RowGroup,
-  Sheet,
-} from '../../../components/index.js';
-import { useFormats, useScreens, useSetting, useToday, useVault, useVaultQuery } from '../../../hooks/index.js';
-import { sortBy, sumBy } from '../../../utils/collections.js';
+import { Ghosts, HeroPanel, ListRow, Rise, RowGroup, Sheet } from '../../../components/index.js';
+import { useFormats, useSetting, useToday, useVault, useVaultQuery } from '../../../hooks/index.js';
+import { sumBy } from '../../../utils/collections.js';
 import { addMonths, monthOf } from '../../../utils/dates/index.js';
 import { AmountQuestion } from '../components/amounts/AmountQuestion.jsx';
-import { DebtRow } from '../components/debts/DebtRow.jsx';
+import { PayoffOrder } from '../components/debts/PayoffOrder.jsx';
 import { PayoffChart } from '../components/debts/PayoffChart.jsx';
 import { StrategyCards } from '../components/debts/StrategyCards.jsx';
 import { FigureTiles, HeroFigure } from '../components/Figure.jsx';
-import { Section } from '../components/Section.jsx';
+import { CollectionPage } from '../components/CollectionPage.jsx';
 import { useMoney } from '../hooks/useMoney.js';
 import { debtPlanSetting, planDebtPayoff, STRATEGIES } from '../model/index.js';
 import { loadDebts, setExtraPayment } from '../services/index.js';
 
 export function DebtsScreen() {
   const { t } = useTranslation();
-  const screens = useScreens();
-  const add = () => screens.open('DebtEditor');
-  const blank = (
-    <BlankSlate
-      icon={TrendingDown}
-      title={t('spending.debts.none')}
-      message={t('spending.debts.why')}
-      action={{ label: t('spending.debts.first'), onPress: add }}
-    />
-  );
   return (
-    <Page
+    <CollectionPage
       title={t('spending.debts.title')}
-      actions={<IconButton icon={Plus} label={t('spending.debts.new')} onPress={add} />}
+      add={{ screen: 'DebtEditor', label: t('spending.debts.new'), firstLabel: t('spending.debts.first') }}
+      blank={{ icon: TrendingDown, title: t('spending.debts.none'), message: t('spending.debts.why') }}
+      query={useVaultQuery(['spending', 'debts'], loadDebts)}
+      ghost={<Ghosts count={3} cardHeight={180} />}
     >
-      <Loaded query={useVaultQuery(['spending', 'debts'], loadDebts)} ghost={<Ghosts count={3} cardHeight={180} />}>
-        {(data) => <PageScroll>{data.debts.length > 0 ? <Plan {...data} /> : blank}</PageScroll>}
-      </Loaded>
-    </Page>
+      {(data) => data.debts.length > 0 && <Plan {...data} />}
+    </CollectionPage>
   );
 }
 
-function Plan({ debts, currency }) {
+function Plan({ debts, currency, catalogue }) {
   const { t } = useTranslation();
   const today = useToday();
   const formats = useFormats();
@@ -113,11 +91,7 @@ function Plan({ debts, currency }) {
         money={money}
         monthAfter={monthAfter}
       />
-      <Section title={t('spending.debts.order')} note={t('spending.debts.note')}>
-        {sortBy(debts, (debt) => monthsFor(debt) ?? Infinity).map((debt) => (
-          <DebtRow key={debt.id} debt={debt} clearedIn={monthsFor(debt) > 0 && monthAfter(monthsFor(debt))} />
-        ))}
-      </Section>
+      <PayoffOrder debts={debts} catalogue={catalogue} monthsFor={monthsFor} monthAfter={monthAfter} />
     </>
   );
 }

@@ -1,22 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { DayField, Field, FormPage, TextField } from '../../../components/index.js';
+import { DayField, Field, FormPage, LoadedPage, TextField } from '../../../components/index.js';
 import { useCheckedForm, useToday, useVault } from '../../../hooks/index.js';
 import { typedAmount } from '../../../utils/money/index.js';
 import { AmountField } from '../components/amounts/AmountField.jsx';
 import { LookFields } from '../components/categories/LookFields.jsx';
-import { EditorLoader } from '../components/EditorLoader.jsx';
 import { useMoney } from '../hooks/useMoney.js';
+import { useEditorStart } from '../hooks/useEditorStart.js';
 import { goalForm } from '../model/index.js';
-import { saveEdit } from '../services/index.js';
+import { loadToEdit, saveEdit } from '../services/index.js';
 
 export function GoalEditorScreen({ route: { params: { id } = {} } }) {
   const { t } = useTranslation();
   const title = t(id ? 'spending.goals.edit' : 'spending.goals.new');
+  const query = useEditorStart(async (vault) => ({ goal: await loadToEdit(vault, 'goal', id) }));
   return (
-    <EditorLoader title={title} load={async (vault) => ({ goal: id && (await vault.get('goal', id)) })}>
+    <LoadedPage title={title} query={query}>
       {(loaded) => <GoalEditor title={title} {...loaded} />}
-    </EditorLoader>
+    </LoadedPage>
   );
 }
 

@@ -1,45 +1,41 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DayField, Field, FormPage, Segments, TextField } from '../../../components/index.js';
+import { DayField, Field, FormPage, LoadedPage, Segments, TextField } from '../../../components/index.js';
 import { useCheckedForm, useDevice, useToday, useVault } from '../../../hooks/index.js';
-import { AppError } from '../../../utils/errors.js';
 import { LargeAmountField } from '../components/amounts/LargeAmountField.jsx';
 import { SettlesSwitch } from '../components/bills/SettlesSwitch.jsx';
 import { AccountFields } from '../components/editor/AccountFields.jsx';
 import { EditorNotice } from '../components/editor/EditorNotice.jsx';
 import { MerchantFields } from '../components/editor/MerchantFields.jsx';
 import { ReceiptCard, ScanButtons } from '../components/editor/ReceiptCard.jsx';
-import { EditorLoader } from '../components/EditorLoader.jsx';
+import { NoAccounts } from '../components/NoAccounts.jsx';
 import { useBillMatch } from '../hooks/useBillMatch.js';
 import { useDeletion } from '../hooks/useDeletion.js';
 import { useMerchantMemory } from '../hooks/useMerchantMemory.js';
 import { useMoney } from '../hooks/useMoney.js';
 import { useReceiptScan } from '../hooks/useReceiptScan.js';
+import { useEditorStart } from '../hooks/useEditorStart.js';
 import { hasMerchant, isConfirmed, transactionFields, transactionForm, transactionValues } from '../model/index.js';
-import { deleteTransaction, saveTransaction } from '../services/index.js';
+import { deleteTransaction, loadToEdit, saveTransaction } from '../services/index.js';
 
 const CHOSEN_KINDS = ['spend', 'income', 'refund', 'transfer'];
 
 async function loadStart(vault, { id, draft = {} }) {
-  const stored = id && (await vault.get('transaction', id));
-  if (id && !stored) throw new AppError('spending.editor.gone');
+  const stored = await loadToEdit(vault, 'transaction', id);
   const bill = stored?.billId ? await vault.get('bill', stored.billId) : null;
-  return { start: stored || draft, draft, bill };
+  return { start: stored ?? draft, draft, bill };
 }
 
 /** Params: the `id` of a stored transaction, if any, and a `draft` of fields to fill in. */
 export function TransactionEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
-
+  const title = t(params.id ? 'spending.editor.edit' : 'spending.editor.titles.spend');
+  const query = useEditorStart((vault) => loadStart(vault, params), { needsAccount: true });
   return (
-    <EditorLoader
-      title={t(params.id ? 'spending.editor.edit' : 'spending.editor.titles.spend')}
-      load={(vault) => loadStart(vault, params)}
-      needsAccount
-    >
+    <LoadedPage title={title} query={query} missing={<NoAccounts />}>
       {(loaded) => <TransactionEditor {...loaded} />}
-    </EditorLoader>
+    </LoadedPage>
   );
 }
 

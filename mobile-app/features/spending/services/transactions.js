@@ -1,8 +1,16 @@
 import { localDay } from '../../../utils/dates/index.js';
+import { AppError } from '../../../utils/errors.js';
 import { reopening } from '../model/index.js';
 
 /** The dates of a transaction that is made at this moment. */
 export const enteredAt = (now) => ({ date: localDay(now), createdAt: now.getTime() });
+
+/** The record that an editor opens on, or null for a new one. */
+export async function loadToEdit(vault, type, id) {
+  const record = id ? await vault.get(type, id) : null;
+  if (id && !record) throw new AppError('spending.gone');
+  return record;
+}
 
 /** Saves a form: a new record, or only what was changed of the one that it began from. */
 export const saveEdit = (write, type, start, fields) =>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Row } from '../../../../components/index.js';
-import { useAction, useFormats, useScreens, useVault } from '../../../../hooks/index.js';
+import { ActionButton } from '../../../../components/index.js';
+import { useAction, useFormats, useVault } from '../../../../hooks/index.js';
 import { unitOf } from '../../../../utils/money/index.js';
 import { useMoney } from '../../hooks/useMoney.js';
-import { periodAround, totalOf } from '../../model/index.js';
+import { totalOf } from '../../model/index.js';
 import { setBudget } from '../../services/index.js';
 import { AmountQuestion } from '../amounts/AmountQuestion.jsx';
 import { MonthBars } from '../MonthBars.jsx';
@@ -14,7 +14,6 @@ export function BudgetDetails({ line: { categoryId, limitMinor }, month, months,
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
-  const screens = useScreens();
   const formats = useFormats();
   const money = useMoney(currency);
 
@@ -37,18 +36,14 @@ export function BudgetDetails({ line: { categoryId, limitMinor }, month, months,
   async function end() {
     if ((await act(() => setLimit(0), t('spending.budgets.ended'))).ok) onDone();
   }
-  function seeTransactions() {
-    onDone();
-    screens.open('Transactions', { filter: { categoryId, period: periodAround('month', month) } });
-  }
 
   return (
     <>
-      {totalOf(history) > 0 && (
+      {history.some(({ minor }) => minor !== 0) && (
         <MonthBars
           months={history}
           currency={currency}
-          strongMonth={month}
+
           filter={{ categoryId }}
           onLeave={onDone}
           height={72}
@@ -66,12 +61,7 @@ export function BudgetDetails({ line: { categoryId, limitMinor }, month, months,
         onSave={({ amount }) => setLimit(amount)}
         onDone={onDone}
       />
-      <Row wrap spread gap="none">
-        <ActionButton variant="plain" compact label={t('spending.transactions.see')} onPress={seeTransactions} />
-        {limitMinor > 0 && (
-          <ActionButton variant="plainDanger" compact label={t('spending.budgets.end')} onPress={end} />
-        )}
-      </Row>
+      {limitMinor > 0 && <ActionButton variant="plainDanger" compact label={t('spending.budgets.end')} onPress={end} />}
     </>
   );
 }

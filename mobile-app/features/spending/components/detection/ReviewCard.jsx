@@ -8,6 +8,7 @@ import { useAction, useFormats, useScreens, useToday, useVault } from '../../../
 import { localWallClock } from '../../../../utils/dates/index.js';
 import { useCategoryLook } from '../../hooks/useCategoryLook.js';
 import { useMoney } from '../../hooks/useMoney.js';
+import { suitsBill } from '../../model/index.js';
 import { acceptDetected, dismissDetected } from '../../services/index.js';
 import { SettlesSwitch } from '../bills/SettlesSwitch.jsx';
 import { MoneyRow } from '../MoneyRow.jsx';
@@ -22,7 +23,7 @@ export function ReviewCard({ item, catalogue }) {
   const today = useToday();
   const formats = useFormats();
   const lookOf = useCategoryLook(catalogue);
-  const [settles, setSettles] = useState(true);
+  const [settles, setSettles] = useState(Boolean(due) && suitsBill(suggestion, due.bill));
   const nameOf = ({ merchant, kind }) => merchant || t(`spending.kinds.${kind}`);
 
   const edit = () => screens.open('TransactionEditor', { id: detected.id, draft: suggestion });

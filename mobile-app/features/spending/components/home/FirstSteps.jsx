@@ -27,7 +27,7 @@ export function FirstSteps() {
           <AppText tone="onPrimary">{t('spending.welcome.message')}</AppText>
           <ActionButton
             variant="outline"
-            label={t('spending.welcome.action')}
+            label={t('spending.accounts.first')}
             onPress={() => screens.open('AccountEditor')}
             style={styles.action}
           />
