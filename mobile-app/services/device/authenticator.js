@@ -1,16 +1,20 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { authenticateAsync } from 'expo-local-authentication';
+import { Platform } from 'react-native';
 
 import { whileAway } from './excursions.js';
 
-const CANCELS = ['user_cancel', 'app_cancel', 'system_cancel', 'user_fallback', 'timeout'];
+// Only this reply may open the lock unchecked. On iOS, "not_enrolled" is a phone with a passcode but no face.
+const NO_PASSCODE = Platform.select({ ios: 'passcode_not_set', android: 'not_enrolled' });
+// The last is iOS's "not interactive": the app left the front before the prompt could show.
+const CANCELLED = /^((user|app|system)_cancel|user_fallback|timeout|unknown: -1004)/;
 
 async function authenticate(promptMessage) {
-  // Asked first, since "not_enrolled" can also mean a phone with a passcode but no fingerprint.
-  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unprotected';
-  const { success, error } = await whileAway(() => authenticateAsync({ promptMessage, disableDeviceFallback: false }));
+  // Android would otherwise want a tap after it has recognised a face.
+  const options = { promptMessage, disableDeviceFallback: false, requireConfirmation: false };
+  const { success, error } = await whileAway(() => authenticateAsync(options));
   if (success) return 'passed';
-  if (error === 'passcode_not_set') return 'unprotected';
-  return CANCELS.includes(error) ? 'cancelled' : 'failed';
+  if (error === NO_PASSCODE) return 'unprotected';
+  return CANCELLED.test(error) ? 'cancelled' : 'failed';
 }
 
 /**

@@ -7,6 +7,29 @@ import { safeFileName } from '../../utils/fileNames.js';
 import { whileAway } from './excursions.js';
 import { createScratchFile, lend, plainFileAt } from './plainFiles.js';
 
+/** iOS hands over a copy, in a folder that it soon empties. Android lends the person's own file. */
+async function fill(copy, picked) {
+  if (Platform.OS === 'ios') return picked.move(new File(copy.uri), { overwrite: true });
+  await picked.copy(new File(copy.uri), { overwrite: true });
+  // From a provider that can only stream, the library copies nothing and calls that a success.
+  return copy.size === 0 && copy.append(await picked.bytes());
+}
+
+/** Not the picker's own copying, which freezes Android for a large file and leaves a second plain one on iOS. */
+async function copiesOf(assets) {
+  const copies = [];
+  try {
+    for (const { uri, name, mimeType } of assets) {
+      copies.push(Object.assign(createScratchFile(safeFileName(name), mimeType), { name }));
+      await fill(copies.at(-1), new File(uri));
+    }
+    return copies;
+  } catch (error) {
+    await Promise.all(copies.map((copy) => copy.release()));
+    throw error;
+  }
+}
+
 /** A copy takes its source's name and fails if that is taken, so the source borrows a free one meanwhile. */
 async function copyInto(folder, file) {
   const { name } = file;
@@ -38,8 +61,8 @@ async function copyInto(folder, file) {
  */
 export const files = {
   async pick({ types = ['*/*'], multiple = false }) {
-    const { assets } = await whileAway(() => getDocumentAsync({ type: types, multiple, copyToCacheDirectory: true }));
-    return (assets ?? []).map((asset) => plainFileAt(asset.uri, asset));
+    const { assets } = await whileAway(() => getDocumentAsync({ type: types, multiple, copyToCacheDirectory: false }));
+    return copiesOf(assets ?? []);
   },
 
   create: async (name, mimeType) => createScratchFile(safeFileName(name), mimeType),

@@ -19,8 +19,11 @@ export const imageTools = {
     try {
       const context = hold(ImageManipulator.manipulate(uri));
       let image = hold(await context.renderAsync());
-      if (Math.max(image.width, image.height) > longestSide) {
-        context.resize(image.width >= image.height ? { width: longestSide } : { height: longestSide });
+      const scale = longestSide / Math.max(image.width, image.height);
+      if (scale < 1) {
+        // Given one side, Android rounds the other down, even to nothing, and iOS leaves a pale last line.
+        const scaled = (side) => Math.max(1, Math.round(side * scale));
+        context.resize({ width: scaled(image.width), height: scaled(image.height) });
         image = hold(await context.renderAsync());
       }
       const { width, height, ...saved } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });

@@ -3,6 +3,10 @@ import { getCalendars, getLocales } from 'expo-localization';
 const [{ languageTag, regionCode, currencyCode, temperatureUnit }] = getLocales();
 const [{ firstWeekday, uses24hourClock }] = getCalendars();
 
+// An iPhone's language can name another country than its region, and the decimal pad follows the region.
+const [language] = /^[a-z]+(-[A-Z][a-z]{3})?/.exec(languageTag);
+const hasRegion = /^([A-Z]{2}|\d{3})$/.test(regionCode);
+
 /**
  * The phone's regional choices.
  * @typedef {object} Locale
@@ -15,7 +19,7 @@ const [{ firstWeekday, uses24hourClock }] = getCalendars();
  * @property {() => string | null} timeZone Asked afresh, since people travel.
  */
 export const locale = {
-  tag: languageTag,
+  tag: hasRegion ? `${language}-${regionCode}` : language,
   region: regionCode,
   currency: currencyCode,
   firstWeekday: firstWeekday ? firstWeekday - 1 : 1,

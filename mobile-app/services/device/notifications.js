@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { clock } from './clock.js';
+
 const CHANNEL_ID = 'reminders';
 
 // Without this, a reminder that comes while the app is open would not show.
@@ -19,6 +21,23 @@ function triggerFor({ at, instant }) {
   // With no time zone of its own, it follows the phone's clock even while the app is closed.
   const [year, month, day, hour, minute] = at.split(/\D/).map(Number);
   return { type: CALENDAR, year, month, day, hour, minute };
+}
+
+const arm = (identifier, { title, body, data }, when) =>
+  Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title, body, sound: true, data },
+    trigger: triggerFor(when),
+  });
+
+// A force stop, which some phones do on a swipe, cancels Android's alarms while the library still lists them.
+let alarmsMayBeLost = Platform.OS === 'android';
+
+async function armAgain(requests) {
+  for (const { identifier, content, trigger } of requests) {
+    if (trigger.value > clock.now().getTime()) await arm(identifier, content, { instant: trigger.value });
+  }
+  alarmsMayBeLost = false;
 }
 
 /**
@@ -48,15 +67,15 @@ export const notifications = {
     });
   },
 
-  pendingIds: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  async pendingIds() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    if (alarmsMayBeLost) await armAgain(requests);
+    return requests.map(({ identifier }) => identifier);
+  },
 
+  // `open` goes as text, since iOS keeps it in a property list, which has no null.
   schedule: ({ id, title, body, open, ...when }) =>
-    Notifications.scheduleNotificationAsync({
-      identifier: id,
-      // As text, since iOS keeps this in a property list, which has no null.
-      content: { title, body, sound: true, data: { open: JSON.stringify(open) } },
-      trigger: triggerFor(when),
-    }),
+    arm(id, { title, body, data: { open: JSON.stringify(open) } }, when),
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 

@@ -10,11 +10,15 @@ const PERMISSIONS = {
   camera: { read: getCameraPermissionsAsync, ask: requestCameraPermissionsAsync },
   microphone: { read: getRecordingPermissionsAsync, ask: requestRecordingPermissionsAsync },
   location: { read: getForegroundPermissionsAsync, ask: requestForegroundPermissionsAsync },
-  notifications: { read: getPermissionsAsync, ask: requestPermissionsAsync },
+  notifications: {
+    read: getPermissionsAsync,
+    ask: () => requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+  },
 };
 
-function statusOf({ granted, canAskAgain }) {
-  if (granted) return 'granted';
+function statusOf({ status, granted, canAskAgain }) {
+  // Android can hold the permission to notify and still have the app's notifications turned off.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -27,6 +31,6 @@ function statusOf({ granted, canAskAgain }) {
  */
 export const permissions = {
   status: async (name) => statusOf(await PERMISSIONS[name].read()),
-  request: async (name) => ((await whileAway(() => PERMISSIONS[name].ask())).granted ? 'granted' : 'denied'),
+  request: async (name) => (statusOf(await whileAway(PERMISSIONS[name].ask)) === 'granted' ? 'granted' : 'denied'),
   openSettings: () => openSettings(),
 };

@@ -25,7 +25,8 @@ export const lend = (uri) => void lentUris.add(uri);
 /** @returns {PlainFile} */
 export function plainFileAt(uri, { name, mimeType } = {}) {
   const file = new File(uri);
-  const remove = () => void (file.exists && file.delete());
+  // Android's photo picker hands over the original, as a content:// address, when it does not know its type.
+  const remove = () => void (uri.startsWith('file:') && file.exists && file.delete());
   return {
     uri,
     name: name ?? file.name,

@@ -1,27 +1,23 @@
 import { requireOptionalNativeModule } from 'expo';
-import {
-  AudioModule,
-  AudioQuality,
-  IOSOutputFormat,
-  requestNotificationPermissionsAsync,
-  setAudioModeAsync,
-} from 'expo-audio';
+import { AudioModule, AudioQuality, IOSOutputFormat, requestNotificationPermissionsAsync } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { m4aOf } from '../../utils/audio/index.js';
 import { clamp } from '../../utils/collections.js';
+import { claimAudio, releaseAudio } from './audioSession.js';
 import { whileAway } from './excursions.js';
 import { plainFileAt } from './plainFiles.js';
 
 const STATUS_MS = 100;
 const SILENCE_DB = -55;
+const FIRST_ANDROID_THAT_ASKS_TO_NOTIFY = 33;
 const isAndroid = Platform.OS === 'android';
 
 // Not the cache, which the system may empty before a recording is recovered.
 const takesFolder = () => new Directory(Paths.document, isAndroid ? 'Audio' : 'ExpoAudio');
 
-// ADTS, since an M4A file that was never finished does not play.
+// ADTS, since an M4A file that was never finished does not play. iOS chooses that by the extension.
 const recordingOptions = () => ({
   directory: 'document',
   extension: '.aac',
@@ -35,7 +31,15 @@ const recordingOptions = () => ({
 });
 
 /** Android records behind the lock screen only under a notification. Without one, it pauses there. */
-const mayRecordUnseen = async () => !isAndroid || (await whileAway(requestNotificationPermissionsAsync)).granted;
+async function mayRecordUnseen() {
+  if (!isAndroid || Platform.Version < FIRST_ANDROID_THAT_ASKS_TO_NOTIFY) return true;
+  return (await whileAway(requestNotificationPermissionsAsync)).granted;
+}
+
+async function free(native) {
+  native.release();
+  await releaseAudio();
+}
 
 function follow(native, onStatus) {
   // iOS pauses a recorder for a call by itself. Android only silences it, but takes the audio focus.
@@ -47,7 +51,8 @@ function follow(native, onStatus) {
     const { isRecording, durationMillis, metering = SILENCE_DB } = native.getStatus();
     if (state === 'recording' && !isRecording) state = 'interrupted';
     // expo-audio resumes every recorder after a call, and only the person may do that.
-    else if (state !== 'recording' && isRecording) native.pause();
+    // Android calls one that has failed "recording" still, and throws if that is paused.
+    else if (isRecording && state !== 'recording' && state !== 'ended') native.pause();
     seconds = Math.max(seconds, durationMillis / 1000);
     onStatus({ state, seconds, level: clamp(1 - metering / SILENCE_DB, 0, 1) });
   }
@@ -80,8 +85,7 @@ function follow(native, onStatus) {
       try {
         if (state !== 'ended') await native.stop();
       } finally {
-        native.release();
-        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+        await free(native);
       }
     },
   };
@@ -108,18 +112,14 @@ function follow(native, onStatus) {
 export const recorder = {
   async start(onStatus) {
     const survivesLock = await mayRecordUnseen();
-    await setAudioModeAsync({
-      allowsRecording: true,
-      allowsBackgroundRecording: survivesLock,
-      playsInSilentMode: true,
-      interruptionMode: 'doNotMix',
-    });
+    await claimAudio({ allowsRecording: true, allowsBackgroundRecording: survivesLock });
     const native = new AudioModule.AudioRecorder(recordingOptions());
     try {
       await native.prepareToRecordAsync();
       native.record();
+      if (!native.isRecording) throw new Error('The microphone is in use');
     } catch (error) {
-      native.release();
+      await free(native);
       throw error;
     }
     return { takeId: new File(native.uri).name, survivesLock, ...follow(native, onStatus) };

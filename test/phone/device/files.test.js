@@ -1,11 +1,51 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { files } from '../../../mobile-app/services/device/files.js';
+import { plainFileAt, scratchFolder } from '../../../mobile-app/services/device/plainFiles.js';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-sharing', () => ({ shareAsync: async () => {} }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.useFakeTimers();
+
+const scratchFiles = () =>
+  scratchFolder()
+    .list()
+    .flatMap((folder) => folder.list());
+
+function documentNamed(name) {
+  const file = new File(Paths.document, 'picked');
+  file.create({ overwrite: true });
+  file.write(Uint8Array.of(1, 2, 3));
+  return { uri: file.uri, name, mimeType: 'application/pdf' };
+}
+
+it('a picked file leaves no copy once it is released, and Android’s original stays', async () => {
+  const asset = documentNamed('Lease: [signed].pdf');
+  getDocumentAsync.mockResolvedValue({ assets: [asset] });
+  const [file] = await files.pick({});
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+  expect([file.name, ...(await file.read(0, 9))]).toEqual([asset.name, 1, 2, 3]);
+  await file.release();
+  expect([scratchFiles(), new File(asset.uri).exists]).toEqual([[], Platform.OS === 'android']);
+});
+
+it('a pick that is cancelled, or fails part way, leaves nothing', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await files.pick({})).toEqual([]);
+  getDocumentAsync.mockResolvedValue({ assets: [documentNamed('One.pdf'), { uri: 'file:///gone', name: 'Two.pdf' }] });
+  await expect(files.pick({ multiple: true })).rejects.toThrow();
+  expect(scratchFiles()).toEqual([]);
+});
+
+it('releasing never deletes a file of another app’s', async () => {
+  const original = new File('content://media/1');
+  original.create({ intermediates: true });
+  await plainFileAt(original.uri).release();
+  expect(original.exists).toBe(true);
+});
 
 it('a shared file waits for the other app on Android, and then goes', async () => {
   const file = await files.create('Memo.m4a', 'audio/mp4');

@@ -45,8 +45,9 @@ it('gives nothing when the camera is cancelled', async () => {
 });
 
 it.each([
-  [{ width: 3000, height: 4000 }, [[{ height: 720 }]]],
-  [{ width: 4000, height: 3000 }, [[{ width: 720 }]]],
+  [{ width: 3000, height: 4000 }, [[{ width: 540, height: 720 }]]],
+  [{ width: 4032, height: 2269 }, [[{ width: 720, height: 405 }]]],
+  [{ width: 9000, height: 2 }, [[{ width: 720, height: 1 }]]],
   [{ width: 300, height: 400 }, []],
 ])('fits %j by its longer side, never enlarging, and frees the bitmaps', async (size, resizes) => {
   const { image, context } = bitmapOf(size);

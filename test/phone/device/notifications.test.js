@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -33,6 +34,20 @@ it('schedules by the clock on iOS, and by the instant in our channel on Android'
       android: { type: 'date', date: 1234, channelId },
     }),
   );
+});
+
+it('sets Android’s coming alarms again once after launch, since a force stop cancels them', async () => {
+  const { content } = await scheduledRequest();
+  const later = Date.parse('2999-01-01');
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: 'due', content, trigger: { type: 'date', value: 1234 } },
+    { identifier: 'later', content: { ...content, sound: 'default' }, trigger: { type: 'date', value: later } },
+  ]);
+  Notifications.scheduleNotificationAsync.mockClear();
+  await notifications.pendingIds();
+  expect(await notifications.pendingIds()).toEqual(['due', 'later']);
+  const again = { identifier: 'later', content, trigger: { type: 'date', date: later, channelId: 'reminders' } };
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toEqual(Platform.OS === 'android' ? [[again]] : []);
 });
 
 it('hears the tap that launched the app, once', async () => {

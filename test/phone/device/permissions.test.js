@@ -13,7 +13,8 @@ jest.mock('expo-image-picker', () => ({
 
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: true, canAskAgain: true, status: 'denied' }, 'denied'],
+  [{ granted: false, canAskAgain: true, status: 'denied' }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'denied'],
 ])('reads %j as %s', async (reply, status) => {
   getCameraPermissionsAsync.mockResolvedValue(reply);

@@ -1,29 +1,43 @@
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { player } from '../../../mobile-app/services/device/player.js';
 import { createListeners } from '../../../mobile-app/utils/listeners.js';
+import { moveAppTo } from '../appStates.js';
 
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
+}));
+jest.useFakeTimers();
 
-function nativeThatTells(firstStatus) {
+function nativeWith(currentStatus) {
   const { subscribe, tell } = createListeners();
   const native = {
     tell,
-    currentStatus: {},
+    currentStatus,
     addListener: (_, listener) => ({ remove: subscribe(listener) }),
-    pause() {},
+    play() {},
+    pause: jest.fn(),
     remove() {},
     release: jest.fn(),
   };
   createAudioPlayer.mockReturnValue(native);
-  setTimeout(() => tell(firstStatus));
   return native;
 }
 
-it('waits for the sound to load, reports it, and falls silent once closed', async () => {
-  const native = nativeThatTells({ isLoaded: true });
+async function open() {
+  const native = nativeWith({});
   const onStatus = jest.fn();
-  const sound = await player.open({ uri: 'file:///memo.m4a' }, onStatus);
+  const opening = player.open({ uri: 'file:///memo.m4a' }, onStatus);
+  await jest.advanceTimersByTimeAsync(1);
+  native.tell({ isLoaded: true });
+  return { native, onStatus, sound: await opening };
+}
+
+it('waits for the sound to load, reports it, and falls silent once closed', async () => {
+  const { native, onStatus, sound } = await open();
   native.tell({ currentTime: 3, duration: 9, playing: true, didJustFinish: false });
   sound.close();
   native.tell({ currentTime: 4 });
@@ -31,8 +45,31 @@ it('waits for the sound to load, reports it, and falls silent once closed', asyn
   expect(native.release).toHaveBeenCalled();
 });
 
-it('rejects and frees a sound that will not load', async () => {
-  const native = nativeThatTells({ error: 'Unsupported' });
-  await expect(player.open({ uri: 'file:///memo.webm' })).rejects.toThrow('Unsupported');
+it('ends iOS’s audio session itself, at once, and never turns Android’s sound off', async () => {
+  setIsAudioActiveAsync.mockClear();
+  (await open()).sound.close();
+  expect(createAudioPlayer.mock.lastCall[1].keepAudioSessionActive).toBe(true);
+  expect(setIsAudioActiveAsync.mock.calls).toEqual(Platform.OS === 'ios' ? [[false]] : []);
+});
+
+it('stays silent when the library plays again on a return to the app', async () => {
+  const { native, onStatus, sound } = await open();
+  ['background', 'active'].forEach(moveAppTo);
+  native.tell({ playing: true });
+  expect([native.muted, onStatus.mock.lastCall[0].isPlaying]).toEqual([true, false]);
+  sound.play();
+  native.tell({ playing: true });
+  expect([native.muted, onStatus.mock.lastCall[0].isPlaying]).toEqual([false, true]);
+  expect(native.pause).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [{ error: 'Unsupported' }, 'Unsupported'],
+  [{}, 'never loaded'],
+])('rejects and frees a sound whose status stays %j', async (status, message) => {
+  const native = nativeWith(status);
+  const refusal = expect(player.open({ uri: 'file:///memo.webm' })).rejects.toThrow(message);
+  await jest.runAllTimersAsync();
+  await refusal;
   expect(native.release).toHaveBeenCalled();
 });

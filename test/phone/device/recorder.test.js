@@ -1,5 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
-import { AudioModule, requestNotificationPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { AudioModule, requestNotificationPermissionsAsync, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { recorder } from '../../../mobile-app/services/device/recorder.js';
@@ -10,6 +10,7 @@ jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   requestNotificationPermissionsAsync: jest.fn(async () => ({ granted: true })),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-file-system', () => ({ File: jest.fn((uri) => ({ name: uri.split('/').pop() })) }));
 jest.mock('../../../mobile-app/services/device/plainFiles.js', () => ({}));
@@ -17,7 +18,7 @@ jest.useFakeTimers();
 
 const isAndroid = Platform.OS === 'android';
 
-async function start() {
+async function start(quirks) {
   const events = {};
   const addListener = (name, listener) => ({ listener: (events[name] = listener), remove: () => delete events[name] });
   const native = {
@@ -29,6 +30,7 @@ async function start() {
     getStatus: () => ({ isRecording: native.isRecording, durationMillis: 2500, metering: -11 }),
     stop: jest.fn(),
     release: jest.fn(),
+    ...quirks,
   };
   AudioModule.AudioRecorder.mockReturnValue(native);
   requireOptionalNativeModule.mockReturnValue(isAndroid ? { addListener, take: () => true, giveUp() {} } : null);
@@ -54,9 +56,21 @@ it('records behind the lock screen, in a format that plays when cut, outside the
   expect([recording.takeId, status()]).toEqual(['recording-1.aac', { state: 'recording', seconds: 2.5, level: 0.8 }]);
 });
 
-it('still records when Android refuses its notification', async () => {
-  requestNotificationPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  expect((await start()).recording.survivesLock).toBe(!isAndroid);
+it.each([
+  [32, true],
+  [33, !isAndroid],
+])('still records when Android %i has its notifications off', async (version, survivesLock) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  requestNotificationPermissionsAsync.mockResolvedValue({ granted: false });
+  expect((await start()).recording.survivesLock).toBe(survivesLock);
+});
+
+it('fails when the microphone silently refuses, and gives other apps their sound back', async () => {
+  const release = jest.fn();
+  setIsAudioActiveAsync.mockClear();
+  await expect(start({ record() {}, release })).rejects.toThrow('in use');
+  expect(release).toHaveBeenCalled();
+  expect(setIsAudioActiveAsync.mock.calls).toEqual(isAndroid ? [] : [[false]]);
 });
 
 it('stays paused after a call until the person resumes', async () => {
@@ -69,11 +83,12 @@ it('stays paused after a call until the person resumes', async () => {
   expect([status().state, native.isRecording]).toEqual(['recording', true]);
 });
 
-it('does not stop again what the system has ended', async () => {
-  const { native, events, recording, status } = await start();
+it('neither pauses nor stops what the system has ended', async () => {
+  const { native, events, recording, status } = await start({ pause: jest.fn() });
   events.recordingStatusUpdate({ isFinished: true });
   expect(status().state).toBe('ended');
   await recording.stop();
+  expect(native.pause).not.toHaveBeenCalled();
   expect(native.stop).not.toHaveBeenCalled();
   expect(native.release).toHaveBeenCalled();
   expect([events, jest.getTimerCount()]).toEqual([{}, 0]);

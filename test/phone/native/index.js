@@ -2,8 +2,9 @@
 // phone. Import it first. jest-expo supplies the modules that are not named here.
 import 'react-native-gesture-handler/jestSetup.js';
 
-import { AppState, NativeModules, Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
+import '../appStates.js';
 import { ExpoCrypto, ExpoCryptoAES } from './aes.js';
 import { ExpoSQLite } from './sqlite.js';
 
@@ -42,6 +43,7 @@ const onAndroid = {
     forget: done,
     clear: done,
   },
+  WebViewControls: { resetTextZoom: done, showKeyboard: done },
   GeminiNano: { isSupported: async () => true },
   ExpoNotificationChannelManager: { setNotificationChannelAsync: done },
   ExpoNotificationChannelGroupManager: {},
@@ -94,7 +96,6 @@ Object.assign(NativeModules, {
   RNCWebViewModule: {},
   RNMapsAirModule: {},
 });
-AppState.currentState = 'active';
 
 // Node has these, and a phone does not.
 for (const name of ['crypto', 'MessageChannel']) delete globalThis[name];
@@ -103,8 +104,10 @@ for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'Rela
 }
 
 // Timers that tidy caches minutes later must not keep Jest waiting.
-const startTimer = globalThis.setTimeout;
-globalThis.setTimeout = (work, delay, ...rest) => {
-  const timer = startTimer(work, delay, ...rest);
-  return delay > 1000 ? timer.unref() : timer;
-};
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = globalThis[name];
+  globalThis[name] = (work, delay, ...rest) => {
+    const timer = startTimer(work, delay, ...rest);
+    return delay > 1000 ? timer.unref() : timer;
+  };
+}
