@@ -9,6 +9,7 @@ import {
   tap,
   test,
 } from './support/index.js';
+import { addItems, undo } from './support/planner.js';
 
 async function addTag(page, name) {
   await tap(page, 'New tag');
@@ -40,13 +41,18 @@ test('a failed write says so and keeps what was typed', async ({ page }) => {
   await expect(button(page, 'garden')).toBeVisible();
 });
 
-test('merging tags can be undone', async ({ page }) => {
-  await addTag(page, 'garden');
-  await addTag(page, 'yard');
+test('a tag’s page gathers what carries it, and merging tags can be undone', async ({ page }) => {
+  await tap(page, 'Back');
+  await addItems(page, 'Sow beans #garden', 'Rake leaves #yard');
+  await openFromDrawer(page, 'Tags');
   await tap(page, 'yard');
+  await expect(button(page, /^Rake leaves/)).toBeVisible();
+  await tap(page, 'More');
   await tap(page, 'Merge into another tag');
   await tap(page, 'garden');
-  await expect(shown(page, 'yard')).toBeHidden();
-  await tap(page, 'Undo');
+  await expect(button(page, /^Sow beans/)).toBeVisible();
+  await undo(page, 'Merged');
+  await expect(button(page, /^Sow beans/)).toBeHidden();
+  await tap(page, 'Back');
   await expect(button(page, 'yard')).toBeVisible();
 });

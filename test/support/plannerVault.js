@@ -7,6 +7,15 @@ import { createTestVault } from './testVault.js';
 export const at = (moment, durationMin = null, kind = 'task') =>
   scheduleFields({ kind, day: moment.slice(0, 10), time: moment.slice(11) || null, durationMin });
 
+/** The same vault, which adds each month that is opened to `opened`. */
+export const noticingBuckets = (vault, opened) => ({
+  ...vault,
+  list(type, bucket) {
+    if (bucket) opened.push(bucket);
+    return vault.list(type, bucket);
+  },
+});
+
 /** A test vault with the planner's commonest steps. */
 export async function createPlanner(overrides) {
   const phone = await createTestVault(overrides);

@@ -7,7 +7,7 @@ import { PlannerMapScreen } from './screens/PlannerMapScreen.jsx';
 import { PlannerScreen } from './screens/PlannerScreen.jsx';
 import { ProjectScreen } from './screens/ProjectScreen.jsx';
 import { ProjectsScreen } from './screens/ProjectsScreen.jsx';
-import { searchItems } from './services/history.js';
+import { findTaggedItems, searchItems } from './services/hits.js';
 
 export default {
   tab: { order: 10, name: 'Planner', icon: TabIcon, labelKey: 'common.tabs.planner', getScreen: () => PlannerScreen },
@@ -19,5 +19,7 @@ export default {
   },
   drawerItems: [{ order: 10, screen: 'Projects', icon: FolderKanban, labelKey: 'projects.title' }],
   settings: [{ order: 40, getSection: () => WakingHoursSection }],
-  search: [{ order: 10, labelKey: 'common.tabs.planner', icon: TabIcon, find: searchItems }],
+  search: [
+    { order: 10, labelKey: 'common.tabs.planner', icon: TabIcon, find: searchItems, findTagged: findTaggedItems },
+  ],
 };

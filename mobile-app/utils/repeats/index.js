@@ -1,4 +1,4 @@
-export { fallsOn, nextOccurrences, occurrencesBetween } from './occurrences.js';
+export { fallsOn, lastDayOfRule, nextOccurrences, occurrencesBetween } from './occurrences.js';
 export { ruleAsOf, ruleEndingBefore, ruleMovedTo, ruleRewoundTo } from './reshape.js';
 export { describeRule } from './ruleWords.js';
 export { BLANK_RULE, LAST, nthWeekdayOf, readRule, ruleSchema, UNITS, writeRule } from './ruleText.js';

@@ -86,7 +86,8 @@ export function patternDays(rule, firstDay, { from, to, limit = Infinity }) {
   return days;
 }
 
-function lastDayOfRule(rule, rrule, start) {
+/** The day after which a rule gives nothing more, or undefined if it never ends. */
+export function lastDayOfRule(rrule, start, rule = readRule(rrule)) {
   if (rule.until) {
     const endsEarlierThatDay = rule.until.includes('T') && rule.until.slice(10) < start.slice(10);
     return addDays(dayOf(rule.until), endsEarlierThatDay ? -1 : 0);
@@ -101,7 +102,7 @@ function lastDayOfRule(rule, rrule, start) {
 function occurrences(rrule, start, { from, to, limit }) {
   const rule = readRule(rrule);
   const firstDay = dayOf(start);
-  const lastDay = lastDayOfRule(rule, rrule, start);
+  const lastDay = lastDayOfRule(rrule, start, rule);
   const bounds = { from: from > firstDay ? from : firstDay, to: !to || lastDay < to ? lastDay : to, limit };
   return patternDays(rule, firstDay, bounds).map((day) => day + start.slice(10));
 }

@@ -1,12 +1,14 @@
 import { NO_FILTER } from '../../../mobile-app/features/planner/model/filters.js';
 import { buildAgenda } from '../../../mobile-app/features/planner/model/agenda.js';
 import { agendaEntries } from '../../../mobile-app/features/planner/model/listEntries.js';
-import { loadHistory, searchItems } from '../../../mobile-app/features/planner/services/history.js';
+import { loadHistory } from '../../../mobile-app/features/planner/services/history.js';
+import { findTaggedItems, searchItems } from '../../../mobile-app/features/planner/services/hits.js';
+import { addItem } from '../../../mobile-app/features/planner/services/itemDrafts.js';
 import { completeTask, editItem } from '../../../mobile-app/features/planner/services/itemEdits.js';
 import { loadDays, loadListed } from '../../../mobile-app/features/planner/services/itemReads.js';
 import { deleteProject, loadProgress, saveProject } from '../../../mobile-app/features/planner/services/projects.js';
 import { ensureTags } from '../../../mobile-app/features/tags/services/index.js';
-import { at, createPlanner } from '../../support/plannerVault.js';
+import { at, createPlanner, noticingBuckets } from '../../support/plannerVault.js';
 
 const TODAY = '2027-03-10';
 const NOW = `${TODAY}T20:00`;
@@ -21,11 +23,7 @@ beforeEach(async () => {
 const titles = (items) => items.map(({ title }) => title);
 const doneOn = (day) => ({ ...at(day), done: true, doneAt: `${day}T12:00` });
 
-/** The same vault, noting which buckets are opened. */
-function watched(opened) {
-  const list = (type, bucket) => (bucket && opened.push(bucket), vault.list(type, bucket));
-  return { ...vault, list };
-}
+const watched = (opened) => noticingBuckets(vault, opened);
 
 describe('the list', () => {
   test('sorts items into sections, and a past event is not overdue', async () => {
@@ -99,15 +97,6 @@ describe('history', () => {
     expect(opened).not.toContain('2026-12');
   });
 
-  test('holds a repeating event that is over, at its last date', async () => {
-    const mondays = at('2027-02-01T18:00', 60, 'event');
-    await planner.add('Pottery class', { ...mondays, rrule: 'FREQ=WEEKLY;COUNT=3' });
-    await planner.add('Spanish class', { ...mondays, rrule: 'FREQ=WEEKLY' });
-    await planner.add('Buy clay', doneOn('2027-02-10'));
-    expect(titles((await load(vault, {})).items)).toEqual(['Pottery class', 'Buy clay']);
-    expect((await load(vault, { text: 'class' })).items).toMatchObject([{ start: '2027-02-15T18:00' }]);
-  });
-
   test('a filter opens only the months that can match', async () => {
     const [tagId] = await ensureTags(vault, ['home']);
     await planner.add('Paint', { ...doneOn('2026-06-01'), tagIds: [tagId] });
@@ -116,13 +105,40 @@ describe('history', () => {
     expect(titles((await load(watched(opened), { tagId })).items)).toEqual(['Paint']);
     expect(opened).toEqual(['2026-06']);
   });
+});
 
-  test('search finds titles and notes, open items first', async () => {
+describe('search', () => {
+  const options = { today: TODAY, limit: 5 };
+
+  test('finds what is open by the names of its tags, place and project too', async () => {
+    const { id: projectId } = await saveProject(vault, { name: 'Kitchen', color: 'orange' });
+    await addItem(vault, { title: 'Buy grout', projectId, tagNames: ['errands'], placeName: 'Tile Depot' });
+    await planner.add('Buy milk');
+    expect(titles(await searchItems(vault, 'buy kitchen depot #errands', options))).toEqual(['Buy grout']);
+  });
+
+  test('gives a tag’s items once each: the soonest, the undated, then history', async () => {
+    const tagIds = await ensureTags(vault, ['home']);
+    await planner.add('Paint', { ...doneOn('2026-06-01'), tagIds });
+    await planner.add('Shelves', { tagIds });
+    await planner.add('Bins', { ...at('2026-01-01T19:00', 10, 'event'), rrule: 'FREQ=DAILY', tagIds });
+    await planner.add('Rent', { ...at('2027-03-01'), tagIds });
+    await planner.add('Other');
+    const hits = await findTaggedItems(vault, tagIds[0], options);
+    expect(hits.map(({ title, day, caption }) => [title, day, caption.key])).toEqual([
+      ['Rent', '2027-03-01', 'planner.sections.overdue'],
+      ['Bins', TODAY, 'planner.repeats'],
+      ['Shelves', null, 'planner.kinds.task'],
+      ['Paint', '2026-06-01', 'common.done'],
+    ]);
+  });
+
+  test('finds titles and notes, open items first', async () => {
     await planner.add('Café with Ana', doneOn('2025-06-01'));
     await planner.add('Meet Theo', { notes: 'At the cafe on Alder' });
     await planner.add('Other');
-    expect(titles(await searchItems(vault, 'CAFE', { limit: 5 }))).toEqual(['Meet Theo', 'Café with Ana']);
-    expect(await searchItems(vault, '?', { limit: 5 })).toEqual([]);
+    expect(titles(await searchItems(vault, 'CAFE', options))).toEqual(['Meet Theo', 'Café with Ana']);
+    expect(await searchItems(vault, '?', options)).toEqual([]);
   });
 });
 

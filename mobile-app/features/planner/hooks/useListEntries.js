@@ -2,12 +2,13 @@ import { useMemo, useState } from 'react';
 
 import { useNow, useToday, useVaultQuery } from '../../../hooks/index.js';
 import { useHolidays } from '../../holidays/index.js';
+import { usePlaces } from '../../places/index.js';
 import { useTags } from '../../tags/index.js';
 import { buildAgenda } from '../model/agenda.js';
 import { createItemFilter, isFiltering } from '../model/filters.js';
 import { agendaEntries, itemSection } from '../model/listEntries.js';
 import { loadHistory } from '../services/history.js';
-import { OCCURRENCE_QUERY, useListedQuery } from './usePlannerData.js';
+import { OCCURRENCE_QUERY, useListedQuery, useProjects } from './usePlannerData.js';
 
 const PAGE = 60;
 const NONE = [];
@@ -16,13 +17,15 @@ function useOpenEntries(filter) {
   const now = useNow();
   const today = useToday();
   const tags = useTags();
+  const places = usePlaces();
+  const projects = useProjects();
   const holidaysOn = useHolidays();
   const query = useListedQuery();
   const entries = useMemo(() => {
-    const items = query.data?.filter(createItemFilter(filter, tags).passes);
+    const items = query.data?.filter(createItemFilter(filter, { tags, places, projects }).passes);
     if (!items?.length) return items;
     return agendaEntries(buildAgenda(items, now), { today, holidaysOn, isWhole: !isFiltering(filter) });
-  }, [query.data, filter, tags, now, today, holidaysOn]);
+  }, [query.data, filter, tags, places, projects, now, today, holidaysOn]);
   return { query, entries };
 }
 

@@ -25,6 +25,9 @@ export function listedOccurrences(item, today) {
   return soon.length > 0 ? soon : upcomingOccurrences(item, today, 1);
 }
 
+/** The first of these occurrences for each item. */
+export const onceEach = (occurrences) => [...groupBy(occurrences, ({ id }) => id).values()].map(([first]) => first);
+
 function sectionOf(item, now) {
   if (!momentOf(item)) return 'undated';
   if (isOverdue(item, now)) return 'overdue';

@@ -4,16 +4,20 @@ export const NO_FILTER = { text: '', projectId: null, tagId: null, priority: nul
 
 export const isFiltering = ({ text, ...labels }) => Boolean(text.trim()) || Object.values(labels).some(Boolean);
 
-/** @param tags The tag directory, since a tag can stand for several ids. */
-export function createItemFilter({ text, projectId, tagId, priority }, tags) {
+/** The names of an item's tags, place and project count among its words. */
+export function createItemFilter({ text, projectId, tagId, priority }, { tags, places, projects }) {
   const matcher = createMatcher(text);
+  const namesOf = (item) =>
+    [...tags.of(item.tagIds), places.get(item.placeId), projects.find(({ id }) => id === item.projectId)].map(
+      (named) => named?.name,
+    );
   return {
     matcher,
     passes: (item) =>
       (!projectId || item.projectId === projectId) &&
       (!priority || item.priority === priority) &&
       (!tagId || tags.has(item.tagIds, tagId)) &&
-      (matcher.isEmpty || matcher.matchesText(item.title, item.notes)),
+      (matcher.isEmpty || matcher.matchesText(item.title, item.notes, ...namesOf(item))),
     /** Whether a bucket with these `labels` can hold anything that passes. */
     mayPassIn: (labels) =>
       (!projectId || projectId in labels.projects) &&

@@ -7,6 +7,7 @@ import { range } from '../../../utils/collections.js';
 import { addMonths, daySchema, monthOf, monthsBetween, wallClockSchema } from '../../../utils/dates/index.js';
 import { ruleSchema } from '../../../utils/repeats/index.js';
 import { lastDayOfItem, momentOf } from './schedule.js';
+import { finalDayOf } from './series.js';
 
 /** 1 is the highest. An item with none has 0. */
 export const PRIORITIES = [1, 2, 3];
@@ -43,9 +44,11 @@ export const blankItem = z.object({ ...itemFields, title: z.string() }).parse({ 
 /** The moment that an item takes in history: when it was done, or when it happened. */
 export const historyMomentOf = (item) => item.doneAt ?? momentOf(item);
 
+/** Open tasks and endless repeats are always needed. A repeating event with an end goes by the month of that. */
 function bucketOf(item) {
-  const isSettled = item.done || (item.kind === 'event' && !item.rrule);
-  return isSettled && historyMomentOf(item) ? monthOf(historyMomentOf(item)) : LIVE;
+  if (item.kind === 'task' && !item.done) return LIVE;
+  const moment = item.rrule && momentOf(item) && !item.done ? finalDayOf(item) : historyMomentOf(item);
+  return moment ? monthOf(moment) : LIVE;
 }
 
 function monthsTouched(item) {
@@ -66,11 +69,19 @@ function countByProject(items) {
 
 const distinct = (values) => [...new Set(values.filter(Boolean))].sort();
 
+/** The first and the last month of each repeating event that ends. */
+function repeatMonthsOf(items) {
+  const ending = items.filter((item) => item.rrule && bucketOf(item) !== LIVE);
+  return ending.map((item) => [momentOf(item), finalDayOf(item)].map(monthOf)).sort();
+}
+
 /** Enough about a bucket to know whether it is worth opening. */
 function outline(items) {
   const open = items.filter(({ done }) => !done);
   return {
     eventMonths: distinct(open.filter(({ kind, rrule }) => kind === 'event' && !rrule).flatMap(monthsTouched)),
+    // Absent from outlines that were made while every repeat was live.
+    repeatMonths: repeatMonthsOf(open),
     doneMonths: distinct(items.filter(({ done }) => done).flatMap(monthsTouched)),
     seriesIds: distinct(open.map(({ seriesId }) => seriesId)),
   };
@@ -95,6 +106,7 @@ export const recordTypes = [
     fields: itemFields,
     describe: (item) => item.title,
     bucket: bucketOf,
+    bucketVersion: 2,
     summaries: { outline, labels },
     digests: { words: (item) => searchWords(item.title, item.notes) },
     incidentalFields: ['doneAt'],

@@ -1,7 +1,7 @@
 // A repeating item is one record. Its own times are those of its first remaining occurrence, its
 // rule counts from there, and `skipped` holds the later days that were done, deleted or edited apart.
 import { addDays, dayOf, daysBetween } from '../../../utils/dates/index.js';
-import { fallsOn, nextOccurrences, occurrencesBetween, ruleAsOf } from '../../../utils/repeats/index.js';
+import { fallsOn, lastDayOfRule, nextOccurrences, occurrencesBetween, ruleAsOf } from '../../../utils/repeats/index.js';
 import { dayOfItem, isOverdue, lastDayOfItem, timesOn } from './schedule.js';
 
 /**
@@ -18,6 +18,13 @@ export const firstOccurrence = (item) =>
   item.rrule ? occurrenceOn(item, dayOfItem(item)) : { ...item, key: item.id, occurrence: null };
 
 export const occursOn = (item, day) => !item.skipped.includes(day) && fallsOn(item.rrule, dayOfItem(item), day);
+
+/** The last day that an item or any of its repeats can touch, or undefined if it repeats for ever. */
+export function finalDayOf(item) {
+  if (!item.rrule) return lastDayOfItem(item);
+  const lastStart = lastDayOfRule(item.rrule, dayOfItem(item));
+  return lastStart && lastDayOfItem(timesOn(item, lastStart));
+}
 
 const standing = (item, days) =>
   days.filter((day) => !item.skipped.includes(day)).map((day) => occurrenceOn(item, day));
@@ -38,6 +45,13 @@ export function upcomingOccurrences(item, from, count) {
   return standing(item, nextOccurrences(item.rrule, dayOfItem(item), count + skips, from)).slice(0, count);
 }
 
+/** The one that stands for an item: an event's next, or its last once it is over, and the first that is left of a task. */
+export function currentOccurrence(item, today) {
+  if (!item.rrule || item.kind === 'task') return firstOccurrence(item);
+  const [coming] = upcomingOccurrences(item, today, 1);
+  return coming ?? occurrencesOf(item, dayOfItem(item), today).at(-1) ?? firstOccurrence(item);
+}
+
 /** The fields that make the occurrence on `day` the series' first. */
 export const restartedOn = (item, day) => ({
   ...timesOn(item, day),
@@ -48,8 +62,8 @@ export const restartedOn = (item, day) => ({
 /** What an editor opens: the occurrence on `day` or else the one now in turn, with the rule counting from it. */
 export function editableOccurrence(item, day, today) {
   if (!item.rrule) return firstOccurrence(item);
-  const [coming] = day || item.kind === 'event' ? upcomingOccurrences(item, day ?? today, 1) : [];
-  const shown = coming ?? firstOccurrence(item);
+  const [asked] = day ? upcomingOccurrences(item, day, 1) : [];
+  const shown = asked ?? currentOccurrence(item, day ?? today);
   return { ...shown, ...restartedOn(item, shown.occurrence) };
 }
 

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { BlankSlate, Chip, ChipRow, Ghosts, Loaded, Page, PageList } from '../../../components/index.js';
 import { PinMap } from '../../../components/map/index.js';
 import { makeStyles, useScreens } from '../../../hooks/index.js';
-import { groupBy } from '../../../utils/collections.js';
 import { isPinned, usePlaces } from '../../places/index.js';
 import { ListEntry } from '../components/list/ListEntry.jsx';
 import { useItemActions } from '../hooks/useItemActions.js';
 import { useItemLabels, useListedQuery } from '../hooks/usePlannerData.js';
+import { onceEach } from '../model/agenda.js';
 import { itemSection } from '../model/listEntries.js';
 
 export function PlannerMapScreen() {
@@ -28,9 +28,9 @@ export function PlannerMapScreen() {
 function usePlacedItems(listed) {
   const places = usePlaces();
   return useMemo(() => {
-    const placed = [...groupBy(listed, ({ id }) => id).values()]
-      .filter(([item]) => places.get(item.placeId))
-      .map(([item]) => ({ ...places.get(item.placeId), item }));
+    const placed = onceEach(listed)
+      .filter((item) => places.get(item.placeId))
+      .map((item) => ({ ...places.get(item.placeId), item }));
     return { pins: placed.filter(isPinned), unpinned: placed.filter((pin) => !isPinned(pin)) };
   }, [listed, places]);
 }

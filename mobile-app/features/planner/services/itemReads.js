@@ -36,12 +36,20 @@ export async function loadItemsWhere(vault, name, isWanted) {
   return (await Promise.all([vault.list('item'), loadHistory()])).flat(2);
 }
 
-export const isOpen = (item, today) =>
-  !item.done && (item.kind === 'task' || Boolean(item.rrule) || lastDayOfItem(item) >= today);
+/** Whether a bucket with this outline has an event on the day `from` or later, and not after `to` if that is given. */
+function hasEventsIn({ eventMonths, repeatMonths = [] }, from, to) {
+  const reaches = (first, last) => last >= monthOf(from) && (!to || first <= monthOf(to));
+  return eventMonths.some((month) => reaches(month, month)) || repeatMonths.some((months) => reaches(...months));
+}
 
-/** Every open task, every repeat, and the events that are not over before `today`, as they are stored. */
+export function isOpen(item, today) {
+  if (item.done || item.kind === 'task') return !item.done;
+  return item.rrule ? listedOnce(item, today).length > 0 : lastDayOfItem(item) >= today;
+}
+
+/** Every open task, and the events that are not over before `today`, as they are stored. */
 export async function loadOpenItems(vault, today) {
-  const items = await loadItemsWhere(vault, 'outline', ({ eventMonths }) => eventMonths.at(-1) >= monthOf(today));
+  const items = await loadItemsWhere(vault, 'outline', (outline) => hasEventsIn(outline, today));
   return items.filter((item) => isOpen(item, today));
 }
 
@@ -50,19 +58,13 @@ export async function loadListed(vault, today) {
   return inDayOrder((await loadOpenItems(vault, today)).flatMap((item) => listedOnce(item, today)));
 }
 
-/** The last occurrence of each repeating event that is over. */
-export async function loadEndedRepeats(vault, today) {
-  const ended = (await vault.list('item')).filter((item) => item.rrule && listedOnce(item, today).length === 0);
-  return ended.flatMap((item) => expandedOnce(item, dayOfItem(item), today).slice(-1));
-}
-
 /** @returns {Promise<import('../model/series.js').Occurrence[]>} What touches these days, in order. */
 export async function loadOccurrences(vault, from, to, { withDone = false } = {}) {
   const isInRange = (month) => month >= monthOf(from) && month <= monthOf(to);
   const items = await loadItemsWhere(
     vault,
     'outline',
-    ({ eventMonths, doneMonths }) => eventMonths.some(isInRange) || (withDone && doneMonths.some(isInRange)),
+    (outline) => hasEventsIn(outline, from, to) || (withDone && outline.doneMonths.some(isInRange)),
   );
   return inDayOrder(items.filter(({ done }) => withDone || !done).flatMap((item) => expandedOnce(item, from, to)));
 }

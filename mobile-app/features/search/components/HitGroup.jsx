@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, AppText, Column, IconDisc, RowGroup, Tappable } from '../../../components/index.js';
-import { MatchedText } from '../../../components/search/index.js';
+import { ActionButton, AppText, Column, IconDisc, MatchedText, RowGroup, Tappable } from '../../../components/index.js';
 import { makeStyles, useFormats, useLook, useScreens, useToday } from '../../../hooks/index.js';
 import { createMatcher } from '../../../services/search/index.js';
 
@@ -34,7 +33,7 @@ export function HitGroup({ labelKey, icon, hits, hasMore, query, onMore }) {
           </Column>
         </Tappable>
       ))}
-      {hasMore && <ActionButton variant="plain" compact label={t('search.more')} onPress={onMore} />}
+      {hasMore && <ActionButton variant="plain" compact label={t('common.showMore')} onPress={onMore} />}
     </RowGroup>
   );
 }

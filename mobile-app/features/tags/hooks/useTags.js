@@ -4,7 +4,7 @@ import { loadTags } from '../services/index.js';
 
 const NO_TAGS = createTagDirectory([]);
 
-export const useTagsQuery = () => useVaultQuery(['tags'], loadTags);
+export const useTagsQuery = (options) => useVaultQuery(['tags'], loadTags, options);
 
 /** The tag directory, which is empty until it has loaded. */
 export const useTags = () => useTagsQuery().data ?? NO_TAGS;

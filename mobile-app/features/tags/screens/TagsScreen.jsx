@@ -1,25 +1,19 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Hash from 'lucide-react-native/icons/hash';
-import Merge from 'lucide-react-native/icons/merge';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { BlankSlate, Glyph, IconButton, ListRow, Loaded, Page, RowList } from '../../../components/index.js';
-import { useAction, useDialogs, useVault } from '../../../hooks/index.js';
+import { BlankSlate, IconButton, ListRow, Loaded, Page, RowList } from '../../../components/index.js';
+import { useScreens } from '../../../hooks/index.js';
+import { useTagActions } from '../hooks/useTagActions.js';
 import { useTagsQuery } from '../hooks/useTags.js';
-import { tagName } from '../model/index.js';
-import { deleteTag, ensureTags, mergeTag, renameTag } from '../services/index.js';
 
 export function TagsScreen() {
   const { t } = useTranslation();
+  const screens = useScreens();
   const query = useTagsQuery();
-  const { create, openMenu } = useTagActions(query.data);
+  const { create } = useTagActions();
 
-  const renderTag = (tag) => (
-    <ListRow icon={Hash} title={tag.name} trailing={<Glyph icon={Ellipsis} />} onPress={() => openMenu(tag)} />
-  );
+  const renderTag = ({ id, name }) => <ListRow icon={Hash} title={name} onPress={() => screens.open('Tag', { id })} />;
   const blank = (
     <BlankSlate
       icon={Hash}
@@ -34,50 +28,4 @@ export function TagsScreen() {
       <Loaded query={query}>{({ all }) => <RowList rows={all} renderRow={renderTag} blank={blank} />}</Loaded>
     </Page>
   );
-}
-
-function useTagActions(tags) {
-  const { t } = useTranslation();
-  const vault = useVault();
-  const act = useAction();
-  const dialogs = useDialogs();
-
-  const askName = (title, tag, submit) =>
-    dialogs.askText({
-      title,
-      label: t('common.name'),
-      value: tag?.name,
-      autoCapitalize: 'none',
-      submit,
-      validate(text) {
-        if (!tagName(text)) return t('common.errors.required');
-        const twin = tags.named(text);
-        return twin && twin.id !== tag?.id && t('tags.taken', { name: twin.name });
-      },
-    });
-
-  async function merge(tag) {
-    const others = tags.all.filter(({ id }) => id !== tag.id);
-    const intoId = await dialogs.choose({
-      title: t('tags.mergeTitle', { name: tag.name }),
-      options: others.map(({ id, name }) => ({ value: id, label: name, icon: Hash })),
-    });
-    if (intoId) act(() => mergeTag(vault, tag.id, intoId), t('tags.merged', { name: tags.get(intoId).name }));
-  }
-
-  const rename = (tag) => askName(t('common.rename'), tag, (name) => renameTag(vault, tag.id, name));
-  const remove = (tag) => act(() => deleteTag(vault, tag.id), t('tags.deleted'));
-
-  return {
-    create: () => askName(t('tags.new'), null, (name) => ensureTags(vault, [name])),
-    openMenu: (tag) =>
-      dialogs.menu({
-        title: tag.name,
-        actions: [
-          { label: t('common.rename'), icon: Pencil, onPress: () => rename(tag) },
-          tags.all.length > 1 && { label: t('tags.merge'), icon: Merge, onPress: () => merge(tag) },
-          { label: t('common.delete'), icon: Trash, danger: true, onPress: () => remove(tag) },
-        ],
-      }),
-  };
 }
