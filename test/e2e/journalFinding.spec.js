@@ -11,7 +11,7 @@ test('search ignores accents and reads Japanese, and filters carry over to the c
   await search.fill('芳寺');
   await expect(button(page, /^Homework for Kyoto/)).toBeVisible();
   await search.fill('zeppelin');
-  await tap(page, 'Show all entries');
+  await tap(page, 'Show everything');
 
   await tap(page, 'Filters');
   await tap(sheet(page), 'With memos');

@@ -35,7 +35,7 @@ async function tourFinding(page, scene) {
   await scene('filters');
   await tap(page, 'Done');
   await scene('no-matches');
-  await tap(page, 'Show all entries');
+  await tap(page, 'Show everything');
   await tap(page, /^On this day/);
   await button(page, /^My name on a door/).waitFor();
   await scene('on-this-day');

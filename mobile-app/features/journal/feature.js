@@ -6,7 +6,7 @@ import { EntryEditorScreen } from './screens/EntryEditorScreen.jsx';
 import { JournalMonthScreen } from './screens/JournalMonthScreen.jsx';
 import { JournalScreen } from './screens/JournalScreen.jsx';
 import { OnThisDayScreen } from './screens/OnThisDayScreen.jsx';
-import { journalReminders, searchEntries } from './services/index.js';
+import { findTaggedEntries, journalReminders, searchEntries } from './services/index.js';
 
 const named = { icon: BookOpen, labelKey: 'common.tabs.journal' };
 
@@ -22,6 +22,6 @@ export default {
   },
   settings: [{ order: 60, getSection: () => JournalSettings }],
   reminders: [journalReminders],
-  search: [{ order: 20, ...named, find: searchEntries }],
+  search: [{ order: 20, ...named, find: searchEntries, findTagged: findTaggedEntries }],
   trash: [{ type: 'entry', ...named, titleOf, excerptOf: ({ preview }) => preview.excerpt }],
 };

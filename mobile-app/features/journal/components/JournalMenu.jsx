@@ -13,7 +13,6 @@ import { IconButton, Sheet } from '../../../components/index.js';
 import { useDialogs, useScreens } from '../../../hooks/index.js';
 import { AiReviewSheet } from '../../ai/index.js';
 import { useSummaries } from '../../journalAi/index.js';
-import { useJournalTransfer } from '../../journalTransfer/index.js';
 import { ReminderRows } from './ReminderRows.jsx';
 
 /** The tab's "More" button, with the sheets that it leads to. */
@@ -22,7 +21,6 @@ export function JournalMenu() {
   const dialogs = useDialogs();
   const { open } = useScreens();
   const summaries = useSummaries();
-  const transfer = useJournalTransfer();
   const [isReminderOpen, setIsReminderOpen] = useState(false);
 
   const openMenu = () =>
@@ -33,8 +31,8 @@ export function JournalMenu() {
         { label: t('yearReview.title'), icon: PartyPopper, onPress: () => open('YearReview') },
         { label: t('journalAi.summarise'), icon: Sparkles, onPress: summaries.openMenu },
         { label: t('journal.reminder.setting'), icon: Bell, onPress: () => setIsReminderOpen(true) },
-        { label: t('journalTransfer.import.title'), icon: Download, onPress: transfer.importFromDayOne },
-        { label: t('journalTransfer.export.title'), icon: Share, onPress: transfer.exportJournal },
+        { label: t('journalTransfer.import.title'), icon: Download, onPress: () => open('DayOneImport') },
+        { label: t('journalTransfer.export.title'), icon: Share, onPress: () => open('JournalExport') },
         { label: t('trash.title'), icon: Trash, onPress: () => open('Trash', { type: 'entry' }) },
       ],
     });

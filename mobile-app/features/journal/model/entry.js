@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { searchWords } from '../../../services/search/index.js';
 import { defineRecordType } from '../../../services/vault/index.js';
 import { sortBy } from '../../../utils/collections.js';
-import { dayOf, daySchema, localWallClock, monthOf, timeOf, timeSchema } from '../../../utils/dates/index.js';
+import {
+  dayOf,
+  daySchema,
+  localWallClock,
+  monthOf,
+  timeOf,
+  timeSchema,
+  utcOffsetOf,
+} from '../../../utils/dates/index.js';
 import { docSchema, EMPTY_DOC, plainTextOf } from '../../../utils/richText/index.js';
 import { memoMediaIds, memoSchema } from '../../memos/model/index.js';
 import { photoDigest, photoMediaIds, photoSchema } from '../../photos/model/index.js';
@@ -53,8 +61,6 @@ export const entryType = defineRecordType(
     mediaIds: ({ photos, memos }) => [...photoMediaIds(photos), ...memoMediaIds(memos)],
   }),
 );
-
-export const utcOffsetOf = (date) => 0 - date.getTimezoneOffset();
 
 /** An entry begun at `now`, for today or an earlier `day`. */
 export function blankEntry({ id, now, day }) {

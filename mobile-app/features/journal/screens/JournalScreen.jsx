@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton, BlankSlate, Ghosts, IconButton, Loaded, Page, PageScroll } from '../../../components/index.js';
 import { useScreens } from '../../../hooks/index.js';
-import { useJournalTransfer } from '../../journalTransfer/index.js';
 import { OtherStarts } from '../components/home/OtherStarts.jsx';
 import { JournalMenu } from '../components/JournalMenu.jsx';
 import { JournalViews } from '../components/views/JournalViews.jsx';
@@ -34,7 +33,7 @@ export function JournalScreen() {
 
 function FirstPage({ onWrite }) {
   const { t } = useTranslation();
-  const { importFromDayOne } = useJournalTransfer();
+  const screens = useScreens();
   return (
     <PageScroll gap="sm">
       <BlankSlate
@@ -49,7 +48,7 @@ function FirstPage({ onWrite }) {
         compact
         icon={Download}
         label={t('journalTransfer.import.title')}
-        onPress={importFromDayOne}
+        onPress={() => screens.open('DayOneImport')}
       />
     </PageScroll>
   );

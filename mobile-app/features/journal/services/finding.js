@@ -121,11 +121,9 @@ export function entrySnippet(entry, matcher) {
 export const soughtIn = ({ body }, matcher) =>
   matcher.ranges(plainTextOf(body)).length > 0 ? matcher.query : undefined;
 
-/** For the search in the drawer. */
-export async function searchEntries(vault, query, { limit }) {
-  const matcher = createMatcher(query);
-  if (matcher.isEmpty) return [];
-  const { entries } = await loadFound(vault, { ...NO_FILTERS, query }, limit);
+async function hitsOf(vault, filters, limit) {
+  const matcher = createMatcher(filters.query);
+  const { entries } = await loadFound(vault, filters, limit);
   return entries.map((entry) => ({
     id: entry.id,
     title: firstLineOf(entry),
@@ -134,3 +132,9 @@ export async function searchEntries(vault, query, { limit }) {
     open: { screen: 'EntryEditor', params: { id: entry.id, sought: soughtIn(entry, matcher) } },
   }));
 }
+
+/** For the search in the drawer. */
+export const searchEntries = async (vault, query, { limit }) =>
+  createMatcher(query).isEmpty ? [] : hitsOf(vault, { ...NO_FILTERS, query }, limit);
+
+export const findTaggedEntries = (vault, tagId, { limit }) => hitsOf(vault, { ...NO_FILTERS, tagIds: [tagId] }, limit);

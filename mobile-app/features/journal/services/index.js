@@ -11,6 +11,7 @@ export {
 export {
   entrySnippet,
   findRows,
+  findTaggedEntries,
   loadCalendarMonth,
   loadEntryList,
   loadFilterChoices,

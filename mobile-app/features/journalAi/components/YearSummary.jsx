@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, AppText, Panel } from '../../../components/index.js';
+import { ActionButton, AppText, Heading, Panel } from '../../../components/index.js';
 import { AiAllowance, AiReviewSheet } from '../../ai/index.js';
 import { useSummaries } from '../hooks/useSummaries.js';
 
@@ -12,9 +12,7 @@ export function YearSummary({ year }) {
   const title = t('journalAi.year.title', { year });
   return (
     <Panel>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {title}
-      </AppText>
+      <Heading>{title}</Heading>
       <AppText variant="small" tone="secondary">
         {t('journalAi.year.message')}
       </AppText>

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { AppText, Column, IconButton, Row } from '../../../components/index.js';
+import { AppText, Column, IconButton, OpeningHeading, Row } from '../../../components/index.js';
 import { makeStyles, useBackButton } from '../../../hooks/index.js';
 
 /** The entries of a spot or an area, over the foot of the map. */
@@ -14,9 +14,9 @@ export function SpotEntries({ title, entries, renderEntry, onClose }) {
     <View style={styles.panel}>
       <Row style={styles.heading}>
         <Column gap="none" grow>
-          <AppText role="heading" aria-level={2} variant="strong" numberOfLines={1}>
+          <OpeningHeading variant="strong" numberOfLines={1}>
             {title}
-          </AppText>
+          </OpeningHeading>
           <AppText variant="caption" tone="faint">
             {t('journal.count', { count: entries.length })}
           </AppText>

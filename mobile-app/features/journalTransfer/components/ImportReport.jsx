@@ -12,10 +12,9 @@ import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Glyph, ListRow, Notice, RowGroup } from '../../../components/index.js';
+import { Glyph, HeroMessage, ListRow, Notice, RowGroup } from '../../../components/index.js';
 import { useErrorText, useFormats, useLook } from '../../../hooks/index.js';
 import { groupBy } from '../../../utils/collections.js';
-import { TransferHero } from './TransferHero.jsx';
 
 const ICONS = {
   video: Video,
@@ -31,38 +30,35 @@ export function ImportReport({ report: { entries, photos, memos, alreadyHere, le
   const { t } = useTranslation();
   const errorText = useErrorText();
   const formats = useFormats();
-  const counted = (key, count) => t(key, { count, number: formats.number(count) });
+
   const isAllOld = entries === 0 && alreadyHere > 0 && !stoppedBy;
   const dayText = (day) => formats.day(day, 'shortWithYear');
   const sentences = [
     span?.from < span?.to && t('journalTransfer.report.span', { from: dayText(span.from), to: dayText(span.to) }),
-    alreadyHere > 0 && counted('journalTransfer.report.alreadyHere', alreadyHere),
+    alreadyHere > 0 && t('journalTransfer.report.alreadyHere', { count: alreadyHere }),
     stoppedBy && t('journalTransfer.report.stopped'),
   ];
 
   return (
     <>
-      <TransferHero
+      <HeroMessage
         icon={stoppedBy ? CirclePause : CircleCheck}
-        title={isAllOld ? t('journalTransfer.report.nothingNew') : counted('journalTransfer.report.entries', entries)}
+        title={
+          isAllOld ? t('journalTransfer.report.nothingNew') : t('journalTransfer.report.entries', { count: entries })
+        }
         message={sentences.filter(Boolean).join(' ')}
       />
       {stoppedBy?.messageKey && <Notice tone="danger" message={errorText(stoppedBy)} />}
       {photos + memos > 0 && (
         <RowGroup title={t('journalTransfer.report.brought')}>
-          {photos > 0 && <ListRow icon={Images} title={counted('journalTransfer.photos', photos)} />}
-          {memos > 0 && <ListRow icon={Mic} title={counted('journalTransfer.memos', memos)} />}
+          {photos > 0 && <ListRow icon={Images} title={t('photos.count', { count: photos })} />}
+          {memos > 0 && <ListRow icon={Mic} title={t('journal.memoCount', { count: memos })} />}
         </RowGroup>
       )}
       {leftBehind.length > 0 && (
         <RowGroup title={t('journalTransfer.report.notBrought')} note={t('journalTransfer.report.keepExport')}>
           {[...groupBy(leftBehind, ({ reason }) => reason)].map(([reason, items]) => (
-            <LeftBehindRow
-              key={reason}
-              reason={reason}
-              items={items}
-              title={counted(`journalTransfer.leftBehind.${reason}.count`, items.length)}
-            />
+            <LeftBehindRow key={reason} reason={reason} items={items} />
           ))}
         </RowGroup>
       )}
@@ -70,7 +66,7 @@ export function ImportReport({ report: { entries, photos, memos, alreadyHere, le
   );
 }
 
-function LeftBehindRow({ reason, items, title }) {
+function LeftBehindRow({ reason, items }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { colors } = useLook();
@@ -88,7 +84,7 @@ function LeftBehindRow({ reason, items, title }) {
       icon={ICONS[reason]}
       color={colors.warning}
       {...(more > 0 && { trailing: <Glyph icon={ChevronDown} />, onPress: () => setNamed(names.length) })}
-      title={title}
+      title={t(`journalTransfer.leftBehind.${reason}.count`, { count: items.length })}
       detail={`${t(`journalTransfer.leftBehind.${reason}.why`)}\n${where}`.trim()}
     />
   );

@@ -6,7 +6,16 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, JobProgress, Notice, Page, PageScroll, Panel, Points } from '../../../components/index.js';
+import {
+  ActionButton,
+  HeroMessage,
+  JobProgress,
+  Notice,
+  Page,
+  PageScroll,
+  Panel,
+  Points,
+} from '../../../components/index.js';
 import {
   useAction,
   useDevice,
@@ -19,7 +28,6 @@ import {
 } from '../../../hooks/index.js';
 import { AppError } from '../../../utils/errors.js';
 import { ImportReport } from '../components/ImportReport.jsx';
-import { TransferHero } from '../components/TransferHero.jsx';
 import { loadServices } from '../loadServices.js';
 
 const STEPS = { make: Settings, keep: FolderDown, choose: ShieldCheck };
@@ -47,7 +55,7 @@ export function DayOneImportScreen() {
         {report && <ImportReport report={report} />}
         {job.isRunning && (
           <>
-            <TransferHero
+            <HeroMessage
               icon={BookHeart}
               title={t('journalTransfer.import.running')}
               message={t('journalTransfer.import.stay')}
@@ -72,7 +80,7 @@ function Directions() {
   }));
   return (
     <>
-      <TransferHero
+      <HeroMessage
         icon={BookHeart}
         title={t('journalTransfer.import.headline')}
         message={t('journalTransfer.import.promise')}

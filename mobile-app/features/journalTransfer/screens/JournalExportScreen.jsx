@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   BlankSlate,
+  HeroMessage,
   JobSheet,
   Loaded,
   Notice,
@@ -31,7 +32,6 @@ import {
 } from '../../../hooks/index.js';
 import { loadWrittenDays } from '../../journal/services/index.js';
 import { useConfirmIdentity } from '../../lock/index.js';
-import { TransferHero } from '../components/TransferHero.jsx';
 import { loadServices } from '../loadServices.js';
 
 const CONTENTS = { text: FileText, media: Images };
@@ -80,13 +80,13 @@ function Description({ made }) {
   return (
     <PageScroll gap="lg" tabIndex={0}>
       {made ? (
-        <TransferHero
+        <HeroMessage
           icon={CircleCheck}
-          title={t('journalTransfer.export.ready', { count: made.entries, number: formats.number(made.entries) })}
+          title={t('journalTransfer.export.ready', { count: made.entries })}
           message={t('journalTransfer.export.size', { size: formats.fileSize(made.file.size) })}
         />
       ) : (
-        <TransferHero
+        <HeroMessage
           icon={BookOpen}
           title={t('journalTransfer.export.headline')}
           message={t('journalTransfer.export.promise')}

@@ -3,7 +3,7 @@ import TableOfContents from 'lucide-react-native/icons/table-of-contents';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { useTranslation } from 'react-i18next';
 
-import { useDialogs, useFormats, useScreens } from '../../../hooks/index.js';
+import { useDialogs, useScreens } from '../../../hooks/index.js';
 import { findNodes, plainTextOf, wordCount } from '../../../utils/richText/index.js';
 import { withCurrentTitles } from '../model/index.js';
 import { useNoteActions } from './useNoteActions.js';
@@ -13,7 +13,6 @@ const HEADINGS_FOR_CONTENTS = 3;
 /** Gives the function that shows the open note's menu. */
 export function useNoteMenu({ editor, draft, help, titleOf }) {
   const { t } = useTranslation();
-  const formats = useFormats();
   const screens = useScreens();
   const { choose, menu } = useDialogs();
   const actionsFor = useNoteActions();
@@ -42,7 +41,7 @@ export function useNoteMenu({ editor, draft, help, titleOf }) {
     const { share, duplicate, remove } = actionsFor(draft);
     await menu({
       title: draft.title || t('notes.untitled'),
-      message: [t('notes.words', { count, number: formats.number(count) }), help.allowance].filter(Boolean).join(' · '),
+      message: [t('notes.words', { count }), help.allowance].filter(Boolean).join(' · '),
       actions: [
         ...help.actionsFor(selection),
         { label: t('notes.find'), icon: TextSearch, onPress: () => editor.current.find() },

@@ -1,5 +1,6 @@
 export { deleteFolder, loadFolders, moveFolder, saveFolder } from './folders.js';
-export { findNotes, loadLibrary, sortOrderSetting, warmNoteSearch } from './library.js';
+export { findNotes, findTaggedNotes, searchNotes, warmNoteSearch } from './finding.js';
+export { loadLibrary, sortOrderSetting } from './library.js';
 export { markdownOfNote } from './markdown.js';
 export {
   createNote,

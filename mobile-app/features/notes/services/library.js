@@ -1,13 +1,8 @@
-import { createMatcher, warmSearch } from '../../../services/search/index.js';
 import { defineSetting } from '../../../services/settings/index.js';
-import { sortBy, sumBy } from '../../../utils/collections.js';
-import { foldText } from '../../../utils/foldText.js';
-import { plainTextOf } from '../../../utils/richText/index.js';
+import { sumBy } from '../../../utils/collections.js';
 import { loadTags } from '../../tags/services/index.js';
-import { arrange, excerptOf, withCurrentTitles, withDistinctTitles } from '../model/index.js';
+import { arrange, excerptOf, withDistinctTitles } from '../model/index.js';
 import { loadDirectory, loadTree } from './notes.js';
-
-const STRETCHES = /[^]{1,3000}\S*/g;
 
 export const sortOrderSetting = defineSetting('noteOrder', 'edited');
 
@@ -40,7 +35,8 @@ async function latestNotes(vault, limit) {
   return { total, notes: notes.map((note) => ({ ...note, excerpt: excerptOf(note.preview, (id) => titles.get(id)) })) };
 }
 
-async function loadScope(vault, { folderId = null, tagId }) {
+/** The directory, and a test of whether a note is in this folder and has this tag. */
+export async function loadScope(vault, { folderId = null, tagId }) {
   const [directory, tags] = await Promise.all([loadDirectory(vault), loadTags(vault)]);
   const isInside = directory.tree.reachOf(folderId);
   return { directory, isWanted: (note) => isInside(note.folderId) && (!tagId || tags.has(note.tagIds, tagId)) };
@@ -60,63 +56,4 @@ export async function loadLibrary(vault, { order, limit, ...scope }) {
     return preview ? { ...note, preview, excerpt: excerptOf(preview, directory.titleOf) } : [];
   });
   return { notes, total: wanted.length };
-}
-
-/** A snippet weighs every word that it is given, which for a very long note would hold up the whole list. */
-function firstMatchingStretch(text, matcher) {
-  const stretches = text.match(STRETCHES) ?? [];
-  return stretches.length > 1
-    ? (stretches.find((stretch) => matcher.ranges(stretch).length > 0) ?? stretches[0])
-    : text;
-}
-
-/** Opens what a search reads, ahead of the first letter. A failure is left for the search to report. */
-export function warmNoteSearch(vault) {
-  warmSearch(vault, 'note');
-  loadDirectory(vault)
-    .then(({ all, linkedWordsOf }) => all.forEach(linkedWordsOf))
-    .catch(() => {});
-}
-
-/**
- * Matches in the title come first. Each note has a `snippet` and `titleRanges`, and the query as `sought` if its text has it.
- * @returns {Promise<NotePage>}
- */
-export async function findNotes(vault, query, { limit, ...scope }) {
-  const matcher = createMatcher(query);
-  const [digests, { directory, isWanted }] = await Promise.all([
-    vault.digest('note', 'words'),
-    loadScope(vault, scope),
-  ]);
-  const isFound = (note) =>
-    matcher.matchesAcross([digests.get(note.bucket)?.[note.id] ?? '', ...directory.linkedWordsOf(note)]);
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  const matches = directory.all
-    .filter((note) => isWanted(note) && isFound(note))
-    .map(({ id, folded, editedAt }) => ({
-      id,
-      editedAt,
-      inTitle: words.filter((word) => folded.includes(word)).length,
-    }));
-  const best = sortBy(
-    matches,
-    ({ inTitle }) => -inTitle,
-    ({ editedAt }) => -editedAt,
-  ).slice(0, limit);
-
-  const opened = await vault.getMany(
-    'note',
-    best.map(({ id }) => id),
-  );
-  const notes = withDistinctTitles(opened, directory.tree).map(({ body, ...note }) => {
-    const text = plainTextOf(note.links.length > 0 ? withCurrentTitles(body, directory.titleOf) : body);
-    const snippet = matcher.snippet(firstMatchingStretch(text, matcher));
-    return {
-      ...note,
-      snippet,
-      titleRanges: matcher.ranges(note.title),
-      sought: snippet.ranges.length > 0 ? query : undefined,
-    };
-  });
-  return { notes, total: matches.length };
 }

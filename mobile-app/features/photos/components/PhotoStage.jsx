@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Column } from '../../../components/index.js';
+import { AppText, Column, OpeningHeading } from '../../../components/index.js';
 import { withAlpha } from '../../../constants/theme.js';
 import { makeStyles, useFrame, useIsOnScreen, useLook, useScreens } from '../../../hooks/index.js';
 import { useStageGestures } from '../hooks/useStageGestures.js';
@@ -58,9 +58,9 @@ export function PhotoStage({ photos, index = 0, onTurn, title, subtitle, actions
         <LinearGradient colors={shade} style={[styles.bar, styles.header, { paddingTop: insets.top + space.sm }]}>
           <StageButton icon={ArrowLeft} label={t('common.back')} onPress={close} />
           <Column gap="none" grow>
-            <AppText role="heading" aria-level={1} variant="strong" tone="onPrimary" numberOfLines={2}>
+            <OpeningHeading level={1} variant="strong" tone="onPrimary" numberOfLines={2}>
               {title}
-            </AppText>
+            </OpeningHeading>
             {Boolean(subtitle) && (
               <AppText variant="caption" tone="onPrimary" tabular>
                 {subtitle}

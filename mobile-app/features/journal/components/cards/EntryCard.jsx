@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Column, Panel, Row } from '../../../../components/index.js';
-import { MatchedText } from '../../../../components/search/index.js';
+import { AppText, Column, MatchedText, Panel, Row } from '../../../../components/index.js';
 import { withAlpha } from '../../../../constants/theme.js';
 import { makeStyles, useFormats, useLook, useScreens } from '../../../../hooks/index.js';
 import { dayParts, weekdayOf } from '../../../../utils/dates/index.js';
@@ -54,7 +53,7 @@ function useSpokenEntry(entry, place) {
     entry.mood && t('journal.feeling', { mood: t(`journal.moods.${entry.mood}`) }),
     place,
     entry.starred && t('journal.filters.starred'),
-    entry.photos.length > 0 && t('journal.photoCount', { count: entry.photos.length }),
+    entry.photos.length > 0 && t('photos.count', { count: entry.photos.length }),
     entry.memos.length > 0 && t('journal.memoCount', { count: entry.memos.length }),
   ]
     .filter(Boolean)
@@ -103,7 +102,7 @@ function EntryWords({ entry, matcher }) {
 }
 
 function wordlessText({ photos, memos, mood }, t) {
-  if (photos.length > 0) return coverOf(photos).caption || t('journal.photoCount', { count: photos.length });
+  if (photos.length > 0) return coverOf(photos).caption || t('photos.count', { count: photos.length });
   if (memos.length > 0) return memos[0].title || t('journal.memoCount', { count: memos.length });
   return mood ? t('journal.feeling', { mood: t(`journal.moods.${mood}`) }) : t('journal.noWords');
 }

@@ -37,7 +37,7 @@ export function EntryPage({ writing, onFind, children }) {
     </>
   );
   return (
-    <Page title={title} subtitle={hasFailed ? t('journal.editor.notSaved') : state} actions={actions}>
+    <Page title={title} subtitle={hasFailed ? t('common.notSavedYet') : state} actions={actions}>
       {children}
     </Page>
   );

@@ -9,8 +9,8 @@ import { View } from 'react-native';
 import { AppText, Column, Glyph, HeroPanel, IconDisc, Row, Tappable } from '../../../../components/index.js';
 import { withAlpha } from '../../../../constants/theme.js';
 import { makeStyles, useFormats, useLook, useNow, useScreens } from '../../../../hooks/index.js';
-import { addDays, dayOf, eachDay, instantOf, weekdayOf } from '../../../../utils/dates/index.js';
-import { streaksOf, utcOffsetOf } from '../../model/index.js';
+import { addDays, dayOf, eachDay, instantOf, utcOffsetOf, weekdayOf } from '../../../../utils/dates/index.js';
+import { streaksOf } from '../../model/index.js';
 import { MoodFace } from '../MoodFace.jsx';
 
 const DOT = 30;

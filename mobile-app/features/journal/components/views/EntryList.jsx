@@ -2,17 +2,16 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Column, Ghosts, Loaded } from '../../../../components/index.js';
+import { AppText, Column, Ghosts, Loaded, NoMatches } from '../../../../components/index.js';
 import { space } from '../../../../constants/theme.js';
 import { useFormats } from '../../../../hooks/index.js';
 import { createMatcher } from '../../../../services/search/index.js';
 import { monthOf } from '../../../../utils/dates/index.js';
 import { AdSpot } from '../../../premium/index.js';
 import { useJournalQuery } from '../../hooks/useJournalQuery.js';
-import { isNarrowed } from '../../model/index.js';
+import { filterCount, isNarrowed } from '../../model/index.js';
 import { loadEntryList } from '../../services/index.js';
 import { EntryFeed } from '../cards/EntryFeed.jsx';
-import { NoMatches } from '../filters/NoMatches.jsx';
 
 const FIRST_PAGE = 12;
 
@@ -53,7 +52,7 @@ export function EntryList({ filters, filterBar, welcome, onClearFilters }) {
               {isNarrowed(answered) ? <FoundCount count={total} /> : welcome}
             </Column>
           }
-          ListEmptyComponent={<NoMatches kind="entries" onClear={onClearFilters} />}
+          ListEmptyComponent={<NoMatches filtered={filterCount(answered) > 0} onClear={onClearFilters} />}
           ListFooterComponent={total > 0 && entries.length === total ? <AdSpot list="journal" /> : null}
         />
       )}

@@ -25,7 +25,7 @@ export function Backlinks({ noteId, directory }) {
         />
       ))}
       {notes.length > limit && (
-        <ListRow title={t('notes.showMore')} trailing={null} onPress={() => setLimit(limit * 3)} />
+        <ListRow title={t('common.showMore')} trailing={null} onPress={() => setLimit(limit * 3)} />
       )}
     </RowGroup>
   );

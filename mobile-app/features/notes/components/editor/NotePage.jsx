@@ -44,7 +44,7 @@ export function NotePage({ editor, draft, isNew, sought }) {
   return (
     <Page
       title={t('notes.note')}
-      subtitle={draft.status === 'failed' ? t('notes.notSaved') : edited}
+      subtitle={draft.status === 'failed' ? t('common.notSavedYet') : edited}
       actions={
         <>
           <IconButton

@@ -38,7 +38,7 @@ function FolderFields({ folder, folders, onSaved }) {
         returnKeyType="done"
         onSubmitEditing={save}
       />
-      <Field form={form} name="color" as={HueField} label={t('notes.folders.color')} />
+      <Field form={form} name="color" as={HueField} label={t('common.colour')} />
       <ActionButton label={t('common.save')} onPress={save} />
     </>
   );

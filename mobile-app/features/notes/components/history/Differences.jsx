@@ -37,7 +37,7 @@ export function Differences({ before, after, addedLabel, removedLabel, sameLabel
           pieces ? <Line key={index} pieces={pieces} labels={labels} /> : <Gap key={index} count={skipped} />,
         )}
       {lines.length > limit && (
-        <ActionButton variant="soft" label={t('notes.showMore')} onPress={() => setLimit(limit + LINES_AT_ONCE)} />
+        <ActionButton variant="soft" label={t('common.showMore')} onPress={() => setLimit(limit + LINES_AT_ONCE)} />
       )}
     </Column>
   );

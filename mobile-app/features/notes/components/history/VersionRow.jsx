@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components/index.js';
-import { useFormats, useLook } from '../../../../hooks/index.js';
+import { useLook } from '../../../../hooks/index.js';
 import { useMomentWords } from '../../hooks/useMomentWords.js';
 
 const LOOKS = {
@@ -17,14 +17,11 @@ const LOOKS = {
 export function VersionRow({ version, onPress }) {
   const { t } = useTranslation();
   const { colors } = useLook();
-  const formats = useFormats();
   const moments = useMomentWords();
   const { icon, hue } = LOOKS[version.reason];
   const amounts = ['added', 'removed']
     .filter((change) => version[change] > 0)
-    .map((change) =>
-      t(`notes.history.amounts.${change}`, { count: version[change], number: formats.number(version[change]) }),
-    );
+    .map((change) => t(`notes.history.amounts.${change}`, { count: version[change] }));
   const reason = version.reason !== 'edit' && t(`notes.history.reasons.${version.reason}`);
 
   return (

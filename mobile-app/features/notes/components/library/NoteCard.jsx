@@ -7,8 +7,16 @@ import Table from 'lucide-react-native/icons/table';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Column, Glyph, ProgressTrack, Row, SwipeRow, Tappable } from '../../../../components/index.js';
-import { MatchedText } from '../../../../components/search/index.js';
+import {
+  AppText,
+  Column,
+  Glyph,
+  MatchedText,
+  ProgressTrack,
+  Row,
+  SwipeRow,
+  Tappable,
+} from '../../../../components/index.js';
 import { makeStyles, useDialogs, useLook, useScreens } from '../../../../hooks/index.js';
 import { useMomentWords } from '../../hooks/useMomentWords.js';
 

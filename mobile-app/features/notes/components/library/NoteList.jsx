@@ -1,11 +1,10 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BlankSlate, Column, GroupedRow, PageList, SectionTitle } from '../../../../components/index.js';
+import { BlankSlate, Column, GroupedRow, NoMatches, PageList, SectionTitle } from '../../../../components/index.js';
 import { makeStyles, useFormats, useLatest, useToday } from '../../../../hooks/index.js';
 import { AdSpot } from '../../../premium/index.js';
 import { useNoteActions } from '../../hooks/useNoteActions.js';
@@ -93,7 +92,7 @@ export const NoteList = memo(function NoteList({
 
 function NoNotes({ search, isInFolder, onNewNote }) {
   const { t } = useTranslation();
-  if (search) return <BlankSlate icon={SearchX} title={t('common.noMatches')} message={t('notes.noMatches')} />;
+  if (search) return <NoMatches />;
   const place = isInFolder ? 'folder' : 'all';
   return (
     <BlankSlate

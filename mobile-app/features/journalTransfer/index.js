@@ -1,1 +1,0 @@
-export { useJournalTransfer } from './hooks/useJournalTransfer.js';

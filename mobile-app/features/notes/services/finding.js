@@ -1,0 +1,98 @@
+import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
+import { inBatches, sortBy } from '../../../utils/collections.js';
+import { localDay } from '../../../utils/dates/index.js';
+import { foldText } from '../../../utils/foldText.js';
+import { plainTextOf } from '../../../utils/richText/index.js';
+import { loadTags } from '../../tags/services/index.js';
+import { withCurrentTitles, withDistinctTitles } from '../model/index.js';
+import { loadLibrary, loadScope } from './library.js';
+import { loadDirectory } from './notes.js';
+
+const STRETCHES = /[^]{1,3000}\S*/g;
+const OPENED_AT_ONCE = 200;
+
+const textOf = ({ body, links }, titleOf) => plainTextOf(links.length > 0 ? withCurrentTitles(body, titleOf) : body);
+
+/** A snippet weighs every word that it is given, which for a very long note would hold up the whole list. */
+function firstMatchingStretch(text, matcher) {
+  const stretches = text.match(STRETCHES) ?? [];
+  return stretches.length > 1
+    ? (stretches.find((stretch) => matcher.ranges(stretch).length > 0) ?? stretches[0])
+    : text;
+}
+
+/** Opens what a search reads, ahead of the first letter. A failure is left for the search to report. */
+export function warmNoteSearch(vault) {
+  warmSearch(vault, 'note');
+  loadDirectory(vault)
+    .then(({ all, linkedWordsOf }) => all.forEach(linkedWordsOf))
+    .catch(() => {});
+}
+
+/** The ids of the notes that have a query's words in their text, links or tags. Matches in the title come first. */
+async function rankedIds(vault, matcher, { directory, isWanted }) {
+  const [digests, tags] = await Promise.all([vault.digest('note', 'words'), loadTags(vault)]);
+  const tagWords = new Map(tags.all.map((tag) => [tag, searchWords(tag.name)]));
+  const isFound = (note) =>
+    matcher.matchesAcross([
+      digests.get(note.bucket)?.[note.id] ?? '',
+      ...directory.linkedWordsOf(note),
+      ...note.tagIds.map((id) => tagWords.get(tags.get(id)) ?? ''),
+    ]);
+  const words = foldText(matcher.query).match(/[^\s"“”„]+/g) ?? [];
+  const matches = directory.all
+    .filter((note) => isWanted(note) && isFound(note))
+    .map(({ id, folded, editedAt }) => ({
+      id,
+      editedAt,
+      inTitle: words.filter((word) => folded.includes(word)).length,
+    }));
+  return sortBy(
+    matches,
+    ({ inTitle }) => -inTitle,
+    ({ editedAt }) => -editedAt,
+  ).map(({ id }) => id);
+}
+
+async function withPhrases(vault, ids, matcher, titleOf) {
+  if (!matcher.hasPhrases) return ids;
+  const kept = [];
+  for (const batch of inBatches(ids, OPENED_AT_ONCE)) {
+    for (const note of await vault.getMany('note', batch))
+      if (matcher.matchesPhrases(`${note.title}\n${textOf(note, titleOf)}`)) kept.push(note.id);
+  }
+  return kept;
+}
+
+/**
+ * Each note has a `snippet` and `titleRanges`, and the query as `sought` if its text has it.
+ * @returns {Promise<import('./library.js').NotePage>}
+ */
+export async function findNotes(vault, query, { limit, ...place }) {
+  const matcher = createMatcher(query);
+  const scope = await loadScope(vault, place);
+  const { titleOf, tree } = scope.directory;
+  const ids = await withPhrases(vault, await rankedIds(vault, matcher, scope), matcher, titleOf);
+  const opened = await vault.getMany('note', ids.slice(0, limit));
+  const notes = withDistinctTitles(opened, tree).map((note) => {
+    const snippet = matcher.snippet(firstMatchingStretch(textOf(note, titleOf), matcher));
+    const sought = snippet.ranges.length > 0 ? query : undefined;
+    return { ...note, body: undefined, snippet, titleRanges: matcher.ranges(note.title), sought };
+  });
+  return { notes, total: ids.length };
+}
+
+const hitOf = ({ id, title, excerpt, snippet = { text: excerpt, ranges: [] }, sought, editedAt }) => ({
+  id,
+  title: title || snippet.text,
+  snippet,
+  day: localDay(new Date(editedAt)),
+  open: { screen: 'NoteEditor', params: { id, sought } },
+});
+
+/** For the search in the drawer. */
+export const searchNotes = async (vault, query, { limit }) =>
+  (await findNotes(vault, query, { limit })).notes.map(hitOf);
+
+export const findTaggedNotes = async (vault, tagId, { limit }) =>
+  (await loadLibrary(vault, { tagId, order: 'edited', limit })).notes.map(hitOf);
