@@ -41,6 +41,11 @@ const ITEMS = [
     durationMin: 60,
     project: 'garden',
     notes: 'Keep the swale clear of the maple’s roots. Sedges and camas at the low end.',
+    steps: [
+      { text: 'Trace the survey', done: true },
+      { text: 'Size the basin', done: false },
+      { text: 'Pick five plants', done: false },
+    ],
   }),
   task(0, 'Book the ryokan', { durationMin: 30, project: 'kyoto', tags: ['travel'] }),
   done(0, 'Water the seedlings'),

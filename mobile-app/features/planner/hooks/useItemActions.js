@@ -1,5 +1,6 @@
 import CalendarOne from 'lucide-react-native/icons/calendar-1';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -33,8 +34,11 @@ const MOVES = [
 
 const SCOPE_ICONS = { this: CalendarOne, following: ChevronsRight, all: Repeat };
 
-/** What a person can do to an occurrence, wherever it is shown. The object keeps its identity. */
-export function useItemActions() {
+/**
+ * What a person can do to an occurrence, wherever it is shown. The object keeps its identity.
+ * @param {(item: object) => void} [pickDayFor] Opens a calendar, for those who use `showMenu`.
+ */
+export function useItemActions(pickDayFor) {
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
@@ -43,12 +47,13 @@ export function useItemActions() {
   const formats = useFormats();
   const { clock } = useDevice();
   return useMemo(
-    () => createActions({ t, vault, act, dialogs, screens, formats, now: () => localWallClock(clock.now()) }),
-    [t, vault, act, dialogs, screens, formats, clock],
+    () =>
+      createActions({ t, vault, act, dialogs, screens, formats, pickDayFor, now: () => localWallClock(clock.now()) }),
+    [t, vault, act, dialogs, screens, formats, pickDayFor, clock],
   );
 }
 
-function createActions({ t, vault, act, dialogs, screens, formats, now }) {
+function createActions({ t, vault, act, dialogs, screens, formats, pickDayFor, now }) {
   const dayWords = (day) => formats.relativeDay(day, dayOf(now()));
 
   async function askScope(item, title, scopes = SCOPES) {
@@ -72,35 +77,34 @@ function createActions({ t, vault, act, dialogs, screens, formats, now }) {
       cancelLabel: t('planner.missed.keep', { count }),
     });
 
-  async function complete(task) {
+  async function complete(task, steps) {
     const series = task.occurrence && (await vault.get('item', task.id));
-    if (!series?.rrule) return completeTask(vault, task, now());
+    if (!series?.rrule) return completeTask(vault, task, now(), { steps });
     const missed = missedOccurrences(series, now()).filter(({ key }) => key !== task.key);
     const skipsMissed = missed.length > 0 && (await askToSkip(task, missed.length));
     const lastSettled = [task.occurrence, skipsMissed ? missed.at(-1).occurrence : ''].sort().at(-1);
     const [next] = upcomingOccurrences(series, addDays(lastSettled, 1), 1);
-    return { ...(await completeTask(vault, task, now(), { skipsMissed })), next };
+    return { ...(await completeTask(vault, task, now(), { skipsMissed, steps })), next };
   }
 
   const completedMessage = ({ next }) =>
     next ? t('planner.completedWithNext', { day: dayWords(next.occurrence) }) : t('planner.completed');
 
-  const moveChoices = (item) =>
-    MOVES.map((move) => ({ ...move, day: addDays(dayOf(now()), move.days) }))
-      .filter(({ day }) => !item.done && day !== dayOfItem(item))
-      .map(({ labelKey, icon, day }) => ({
-        label: t(labelKey),
-        icon,
-        onPress: () => act(() => moveToDay(vault, item, day, now()), t('planner.movedTo', { when: dayWords(day) })),
-      }));
+  const moveChoices = (item) => [
+    ...MOVES.map((move) => ({ ...move, day: addDays(dayOf(now()), move.days) }))
+      .filter(({ day }) => day !== dayOfItem(item))
+      .map(({ labelKey, icon, day }) => ({ label: t(labelKey), icon, onPress: () => actions.move(item, day) })),
+    { label: t('planner.moveTo.chosen'), icon: CalendarDays, onPress: () => pickDayFor(item) },
+  ];
 
   const actions = {
     open: ({ id, occurrence }) => screens.open('ItemEditor', { id, occurrence }),
 
-    toggleDone: (task) =>
+    /** `steps` are its checklist, where that was ticked in the editor. */
+    toggleDone: (task, steps) =>
       task.done
-        ? act(() => reopenTask(vault, task), t('planner.reopened'))
-        : act(() => complete(task), completedMessage),
+        ? act(() => reopenTask(vault, task, steps), t('planner.reopened'))
+        : act(() => complete(task, steps), completedMessage),
 
     /** Asks how much of a repeat to change. It throws, so run it inside `act` or a form's Save. */
     edit: async (item, fields, scopes) =>
@@ -114,6 +118,8 @@ function createActions({ t, vault, act, dialogs, screens, formats, now }) {
 
     duplicate: (item) => act(() => duplicateItem(vault, item), t('planner.duplicated')),
 
+    move: (item, day) => act(() => moveToDay(vault, item, day, now()), t('planner.movedTo', { when: dayWords(day) })),
+
     moveToToday: (tasks) =>
       act(() => moveOverdueToToday(vault, tasks, now()), t('planner.movedToToday', { count: tasks.length })),
 
@@ -121,7 +127,7 @@ function createActions({ t, vault, act, dialogs, screens, formats, now }) {
       dialogs.menu({
         title: item.title,
         actions: [
-          ...moveChoices(item),
+          ...(item.done ? [] : moveChoices(item)),
           { label: t('common.duplicate'), icon: Copy, onPress: () => actions.duplicate(item) },
           { label: t('common.delete'), icon: Trash, danger: true, onPress: () => actions.remove(item) },
         ],

@@ -1,4 +1,5 @@
 import { createMatcher } from '../../../services/search/index.js';
+import { writingOf } from './steps.js';
 
 export const NO_FILTER = { text: '', projectId: null, tagId: null, priority: null };
 
@@ -17,7 +18,7 @@ export function createItemFilter({ text, projectId, tagId, priority }, { tags, p
       (!projectId || item.projectId === projectId) &&
       (!priority || item.priority === priority) &&
       (!tagId || tags.has(item.tagIds, tagId)) &&
-      (matcher.isEmpty || matcher.matchesText(item.title, item.notes, ...namesOf(item))),
+      (matcher.isEmpty || matcher.matchesText(item.title, writingOf(item), ...namesOf(item))),
     /** Whether a bucket with these `labels` can hold anything that passes. */
     mayPassIn: (labels) =>
       (!projectId || projectId in labels.projects) &&

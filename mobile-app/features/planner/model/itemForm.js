@@ -16,8 +16,9 @@ import { tidyName } from '../../../utils/names.js';
 import { nextOccurrences, ruleMovedTo } from '../../../utils/repeats/index.js';
 import { itemFields } from './itemTypes.js';
 import { scheduleFields, scheduleOf, USUAL_EVENT_MIN } from './schedule.js';
+import { tidySteps } from './steps.js';
 
-const DETAILS = ['title', 'notes', 'rrule', 'projectId', 'priority', 'tagIds', 'placeId', 'reminderMin'];
+const DETAILS = ['title', 'notes', 'steps', 'rrule', 'projectId', 'priority', 'tagIds', 'placeId', 'reminderMin'];
 const LAST_HOUR = 23;
 
 const detailsOf = (source) => Object.fromEntries(DETAILS.map((name) => [name, source[name]]));
@@ -30,6 +31,7 @@ export const itemFormSchema = z
   .object({
     ...detailsOf(itemFields),
     title: itemFields.title.overwrite(tidyName),
+    steps: itemFields.steps.transform(tidySteps),
     kind: itemFields.kind,
     allDay: itemFields.allDay,
     durationMin: itemFields.durationMin,

@@ -8,6 +8,7 @@ import { addMonths, daySchema, monthOf, monthsBetween, wallClockSchema } from '.
 import { ruleSchema } from '../../../utils/repeats/index.js';
 import { lastDayOfItem, momentOf } from './schedule.js';
 import { finalDayOf } from './series.js';
+import { writingOf } from './steps.js';
 
 /** 1 is the highest. An item with none has 0. */
 export const PRIORITIES = [1, 2, 3];
@@ -18,6 +19,7 @@ export const itemFields = {
   kind: z.enum(['task', 'event']).default('task'),
   title: z.string().trim().min(1, 'planner.errors.title'),
   notes: z.string().default(''),
+  steps: z.array(z.looseObject({ text: z.string(), done: z.boolean() })).default([]),
   start: optional(wallClockSchema),
   end: optional(wallClockSchema),
   due: optional(wallClockSchema),
@@ -108,7 +110,7 @@ export const recordTypes = [
     bucket: bucketOf,
     bucketVersion: 2,
     summaries: { outline, labels },
-    digests: { words: (item) => searchWords(item.title, item.notes) },
+    digests: { words: (item) => searchWords(item.title, writingOf(item)) },
     incidentalFields: ['doneAt'],
   }),
   defineRecordType({

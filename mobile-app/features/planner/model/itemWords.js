@@ -1,5 +1,6 @@
 import { dayOf, MINUTES_PER_DAY, minutesBetween, timeFromMinutes, timeOf } from '../../../utils/dates/index.js';
 import { dayOfItem, endOf, isTimed, lastDayOfItem, momentOf } from './schedule.js';
+import { stepProgress } from './steps.js';
 
 export const DOT = ' · ';
 
@@ -51,6 +52,7 @@ export function createItemWords({ t, formats, today }) {
     /** "9 AM" where there is a half of the day, and otherwise "09:00". */
     hour: (minute) => formats.time(timeAt(minute)).replace(/[:.]00(?=\D)/, ''),
     figures: (minute) => formats.time(timeAt(minute)).replace(/^\D*(\d.*\d)\D*$/, '$1'),
+    progress: ({ steps }) => steps.length > 0 && t('planner.steps.progress', stepProgress(steps)),
     doneAt: ({ doneAt }) => t('planner.doneAt', { day: formats.relativeDay(dayOf(doneAt), today) }),
   };
 }

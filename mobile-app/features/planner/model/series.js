@@ -3,6 +3,7 @@
 import { addDays, dayOf, daysBetween } from '../../../utils/dates/index.js';
 import { fallsOn, lastDayOfRule, nextOccurrences, occurrencesBetween, ruleAsOf } from '../../../utils/repeats/index.js';
 import { dayOfItem, isOverdue, lastDayOfItem, timesOn } from './schedule.js';
+import { unticked } from './steps.js';
 
 /**
  * An item as it stands on one day: all of its fields, with that day's times.
@@ -11,7 +12,12 @@ import { dayOfItem, isOverdue, lastDayOfItem, timesOn } from './schedule.js';
  * @property {string | null} occurrence Its day in the series, or null if the item does not repeat.
  */
 
-const occurrenceOn = (item, day) => ({ ...item, ...timesOn(item, day), key: `${item.id}/${day}`, occurrence: day });
+const fieldsOn = (item, day) => ({
+  ...timesOn(item, day),
+  steps: day === dayOfItem(item) ? item.steps : unticked(item.steps),
+});
+
+const occurrenceOn = (item, day) => ({ ...item, ...fieldsOn(item, day), key: `${item.id}/${day}`, occurrence: day });
 
 /** @returns {Occurrence} */
 export const firstOccurrence = (item) =>
@@ -54,7 +60,7 @@ export function currentOccurrence(item, today) {
 
 /** The fields that make the occurrence on `day` the series' first. */
 export const restartedOn = (item, day) => ({
-  ...timesOn(item, day),
+  ...fieldsOn(item, day),
   rrule: ruleAsOf(item.rrule, dayOfItem(item), day),
   skipped: item.skipped.filter((skipped) => skipped > day),
 });

@@ -2,6 +2,7 @@ import { addDays, daysBetween } from '../../../utils/dates/index.js';
 import { fallsOn, ruleEndingBefore, ruleMovedTo, ruleRewoundTo } from '../../../utils/repeats/index.js';
 import { dayOfItem, scheduleFields, scheduleOf, timesOn } from './schedule.js';
 import { alignedToRule, restartedOn } from './series.js';
+import { keepingTicks } from './steps.js';
 
 /** What an edit or a deletion of one occurrence can apply to. */
 export const SCOPES = ['this', 'following', 'all'];
@@ -47,16 +48,18 @@ export function editedThroughout(series, day, changes) {
     distance === 0 && !changes.rrule
       ? { rrule: series.rrule, firstDay }
       : ruleRewoundTo(rest.rrule, dayOfItem(rest), addDays(firstDay, distance));
-  return withSkipsMoved(
-    { ...rest, ...timesOn(rest, beginning.firstDay), rrule: beginning.rrule, skipped: series.skipped },
-    distance,
-  );
+  const own = { skipped: series.skipped, steps: keepingTicks(rest.steps, series.steps) };
+  return withSkipsMoved({ ...rest, ...timesOn(rest, beginning.firstDay), rrule: beginning.rrule, ...own }, distance);
 }
 
-/** What an item that was split from a series takes from an edit to it. Times of its own stay. */
+/** What an item that was split from a series takes from an edit to it. Times and ticks of its own stay. */
 export function changesForRelative(relative, edited, changes) {
-  const { kind, start, end, due, allDay, durationMin, rrule, ...details } = changes;
+  const { kind, start, end, due, allDay, durationMin, rrule, steps, ...details } = changes;
   const [own, before, after] = [relative, edited, { ...edited, ...changes }].map(scheduleOf);
   const hadSameTimes = own.day && ['kind', 'time', 'durationMin'].every((name) => own[name] === before[name]);
-  return { ...details, ...(hadSameTimes && scheduleFields({ ...after, day: own.day })) };
+  return {
+    ...details,
+    ...(steps && { steps: keepingTicks(steps, relative.steps) }),
+    ...(hadSameTimes && scheduleFields({ ...after, day: own.day })),
+  };
 }

@@ -3,12 +3,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BlankSlate, Chip, ChipRow, Ghosts, Loaded, Page, PageList } from '../../../components/index.js';
+import { BlankSlate, Chip, ChipRow, Ghosts, Loaded, Page } from '../../../components/index.js';
 import { PinMap } from '../../../components/map/index.js';
 import { makeStyles, useScreens } from '../../../hooks/index.js';
 import { isPinned, usePlaces } from '../../places/index.js';
-import { ListEntry } from '../components/list/ListEntry.jsx';
-import { useItemActions } from '../hooks/useItemActions.js';
+import { EntryList } from '../components/list/EntryList.jsx';
 import { useItemLabels, useListedQuery } from '../hooks/usePlannerData.js';
 import { onceEach } from '../model/agenda.js';
 import { itemSection } from '../model/listEntries.js';
@@ -40,7 +39,6 @@ function PlacedItems({ listed }) {
   const { t } = useTranslation();
   const screens = useScreens();
   const labels = useItemLabels();
-  const actions = useItemActions();
   const { pins, unpinned } = usePlacedItems(listed);
   const [placeIds, setPlaceIds] = useState([]);
   const chosen = pins.filter(({ id }) => placeIds.includes(id));
@@ -66,11 +64,9 @@ function PlacedItems({ listed }) {
         style={styles.map}
       />
       <View style={styles.list}>
-        <PageList
-          data={Object.entries(sections).flatMap(([name, placed]) => itemSection(name, placed.map(itemOf)))}
-          keyExtractor={({ key }) => key}
-          getItemType={({ type }) => type}
-          renderItem={({ item, index }) => <ListEntry entry={item} isFirst={index === 0} {...{ labels, actions }} />}
+        <EntryList
+          entries={Object.entries(sections).flatMap(([name, placed]) => itemSection(name, placed.map(itemOf)))}
+          labels={labels}
           ListHeaderComponent={
             <ChipRow>
               {chosen.length > 0 && (

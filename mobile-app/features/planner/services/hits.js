@@ -3,6 +3,7 @@ import { sortBy } from '../../../utils/collections.js';
 import { onceEach } from '../model/agenda.js';
 import { NO_FILTER } from '../model/filters.js';
 import { dayOfItem, momentOf } from '../model/schedule.js';
+import { writingOf } from '../model/steps.js';
 import { loadHistory, loadItemFilter } from './history.js';
 import { loadListed } from './itemReads.js';
 
@@ -15,7 +16,7 @@ function captionKeyOf(item, today) {
 const hitOf = (item, matcher, today) => ({
   id: item.id,
   title: item.title,
-  snippet: item.notes ? matcher.snippet(item.notes) : undefined,
+  snippet: matcher.snippet(writingOf(item)),
   day: dayOfItem(item),
   caption: { key: captionKeyOf(item, today) },
   open: { screen: 'ItemEditor', params: { id: item.id, occurrence: item.occurrence } },

@@ -20,6 +20,7 @@ import {
   endedBefore,
   familyOf,
 } from '../model/seriesEdits.js';
+import { onlyTicks, unticked } from '../model/steps.js';
 import { loadRelatives } from './itemReads.js';
 
 /** Saves a new item, whose times come from `scheduleFields`. A repeat starts on its rule's first day. */
@@ -48,8 +49,15 @@ async function splitOff(transaction, item, changes) {
   return transaction.save('item', (await transaction.get('item', id)) ? fields : { ...fields, id });
 }
 
+/** A series holds the ticks of its first occurrence, which therefore need not leave it. */
+async function changeOccurrence(transaction, item, changes) {
+  const series = onlyTicks(changes, item) && (await seriesOf(transaction, item));
+  const isFirst = series && dayOfItem(series) === item.occurrence;
+  return isFirst ? transaction.update('item', series.id, changes) : splitOff(transaction, item, changes);
+}
+
 function changeOne(transaction, item, changes) {
-  if (item.occurrence) return splitOff(transaction, item, changes);
+  if (item.occurrence) return changeOccurrence(transaction, item, changes);
   const base = copyOf(item);
   return transaction.update('item', item.id, alignedToRule({ ...base, ...changes }), { base });
 }
@@ -105,20 +113,22 @@ export async function deleteItem(vault, item, scope = 'this') {
   });
 }
 
-export const completeTask = (vault, task, now, { skipsMissed = false } = {}) =>
+export const completeTask = (vault, task, now, { skipsMissed = false, steps = task.steps } = {}) =>
   vault.write(async (transaction) => {
-    await changeOne(transaction, task, { done: true, doneAt: now });
+    await changeOne(transaction, task, { done: true, doneAt: now, steps });
     if (skipsMissed) await skipMissed(transaction, task.id, now);
   });
 
-export const reopenTask = (vault, task) => editItem(vault, task, { done: false, doneAt: null });
+export const reopenTask = (vault, task, steps = task.steps) =>
+  editItem(vault, task, { done: false, doneAt: null, steps });
 
 /** The copy of a repeat starts at the occurrence that was copied. */
 export const duplicateItem = (vault, item) =>
   vault.write(async (transaction) => {
     const series = item.occurrence && (await seriesOf(transaction, item));
     const original = series ? editableOccurrence(series, item.occurrence) : item;
-    return createItem(transaction, { ...copyOf(original), done: false, doneAt: null, seriesId: null, skipped: [] });
+    const afresh = { done: false, doneAt: null, steps: unticked(original.steps), seriesId: null, skipped: [] };
+    return createItem(transaction, { ...copyOf(original), ...afresh });
   });
 
 /** The same time on another day, unless that is already past: then it is due by the end of the day. */

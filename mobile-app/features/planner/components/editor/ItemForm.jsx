@@ -12,6 +12,7 @@ import { Keyboard } from 'react-native';
 import { Field, FormPage, Segments, TextField } from '../../../../components/index.js';
 import { RepeatField } from '../../../../components/repeats/index.js';
 import { useCheckedForm, useNow, useVault } from '../../../../hooks/index.js';
+import { differingFields } from '../../../../services/vault/transaction.js';
 import { PlaceField } from '../../../places/index.js';
 import { useReminderConsent } from '../../../reminders/index.js';
 import { TagField } from '../../../tags/index.js';
@@ -19,10 +20,12 @@ import { useItemActions } from '../../hooks/useItemActions.js';
 import { useTimelyReminder } from '../../hooks/useTimelyReminder.js';
 import { formValuesOf, itemFieldsOf, itemFormSchema, withScheduleChange } from '../../model/itemForm.js';
 import { SCOPES } from '../../model/seriesEdits.js';
+import { onlyTicks } from '../../model/steps.js';
 import { addItem } from '../../services/itemDrafts.js';
 import { ProjectField } from '../projects/ProjectField.jsx';
 import { PriorityField } from './PriorityField.jsx';
 import { ReminderField } from './ReminderField.jsx';
+import { StepsField } from './StepsField.jsx';
 import { EventTimes, TaskTimes } from './TimeFields.jsx';
 
 const KINDS = { task: CircleCheck, event: Calendar };
@@ -40,6 +43,7 @@ export function ItemForm({ item }) {
   const { errors, isDirty } = form.formState;
   const [hasNewRule, setHasNewRule] = useState(false);
   const isNew = !item.id;
+  const isOnlyTicked = onlyTicks(differingFields(values, formValuesOf(item)), item);
   const Times = values.kind === 'event' ? EventTimes : TaskTimes;
   const errorOf = (name) => errors[name] && t(errors[name].message);
   const setValue = (name, value) => form.setValue(name, value, { shouldDirty: true });
@@ -67,8 +71,8 @@ export function ItemForm({ item }) {
     const fields = itemFieldsOf(checked);
     if (isNew) return create({ ...fields, tagNames, placeName });
     if (!isDirty) return null;
-    // One occurrence has no rule of its own to change.
-    const scopes = SCOPES.filter((scope) => scope !== 'this' || !hasNewRule);
+    // Ticks belong to one occurrence, which has no rule of its own to change.
+    const scopes = isOnlyTicked ? ['this'] : SCOPES.filter((scope) => scope !== 'this' || !hasNewRule);
     return actions.edit(item, item.done ? fields : await withTimelyReminder(fields, item), scopes);
   }
 
@@ -79,7 +83,7 @@ export function ItemForm({ item }) {
       onSave={save}
       savedMessage={(isNew || isDirty) && t(`planner.editor.saved.${values.kind}`)}
       startsUnsaved={isNew && item.title !== ''}
-      closingActions={isNew ? [] : closingActionsFor(item, { t, actions, isDirty })}
+      closingActions={isNew ? [] : closingActionsFor(item, { t, actions, steps: values.steps, isDirty, isOnlyTicked })}
     >
       <Field
         form={form}
@@ -94,6 +98,7 @@ export function ItemForm({ item }) {
         onSubmitEditing={Keyboard.dismiss}
       />
       <Field form={form} name="notes" as={TextField} multiline label={t('planner.editor.notes')} />
+      <Field form={form} name="steps" as={StepsField} />
       {!item.done && (
         <Segments
           label={t('planner.editor.kind')}
@@ -135,13 +140,13 @@ export function ItemForm({ item }) {
   );
 }
 
-/** Completing and duplicating act on what is saved, so they wait until the changes are. */
-const closingActionsFor = (item, { t, actions, isDirty }) => [
+/** Completing and duplicating act on what is saved, so they wait until the changes are. Ticks go along with completing. */
+const closingActionsFor = (item, { t, actions, steps, isDirty, isOnlyTicked }) => [
   item.kind === 'task' && {
     label: t(item.done ? 'planner.editor.markOpen' : 'planner.editor.markDone'),
     icon: item.done ? Undo : CircleCheck,
-    disabled: isDirty,
-    onPress: () => actions.toggleDone(item),
+    disabled: isDirty && !isOnlyTicked,
+    onPress: () => actions.toggleDone(item, steps),
   },
   { label: t('common.duplicate'), icon: Copy, disabled: isDirty, onPress: () => actions.duplicate(item) },
   { label: t('common.delete'), icon: Trash, danger: true, onPress: () => actions.remove(item) },

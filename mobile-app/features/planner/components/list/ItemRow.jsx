@@ -18,6 +18,7 @@ function factsOf(item, { withDay, isLate, labels, colors }) {
   const project = labels.projectOf(item);
   return [
     { text: item.doneAt ? labels.doneAt(item) : labels.when(item, { withDay }), color: isLate && colors.danger },
+    { text: !item.done && labels.progress(item) },
     { text: labels.placeOf(item) },
     { text: project?.name, color: colors.hues[project?.color] },
     { text: labels.tagsOf(item).join(' ') },

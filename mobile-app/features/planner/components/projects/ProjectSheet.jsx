@@ -61,7 +61,7 @@ function ProjectForm({ ref, project, others, onSaved }) {
         returnKeyType="done"
         onSubmitEditing={save}
       />
-      <Field form={form} name="color" as={HueField} label={t('projects.colour')} />
+      <Field form={form} name="color" as={HueField} label={t('common.colour')} />
       <ActionButton label={t('common.save')} onPress={save} />
     </>
   );

@@ -60,7 +60,7 @@ export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, r
             look={look}
             height={place.height}
             title={item.title}
-            details={[joinFacts(hours, countdown), where]}
+            details={[joinFacts(hours, countdown), joinFacts(labels.progress(item), where)]}
             style={hasCheckbox && styles.afterCheckbox}
           />
         </Tappable>
