@@ -42,7 +42,17 @@ module.exports = {
   },
   extra: Object.assign({}, ...fromAreas('extra')),
   plugins: [
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // The oldest that Health Connect and Gemini Nano's libraries accept.
+        android: { minSdkVersion: 26 },
+        // Without scenes, an app built with Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    // The app is in English, so its layout is not mirrored on a phone that is set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {
