@@ -10,6 +10,8 @@ module.exports = {
         microphonePermission,
       },
     ],
+    // On Android 8 and 9, the image picker will not open the camera without this.
+    ['./plugins/withPermissionUntil.cjs', { name: 'android.permission.WRITE_EXTERNAL_STORAGE', lastApiLevel: 28 }],
     // A recording goes on behind the lock screen. Playback stops there, since the app is locked too.
     ['expo-audio', { microphonePermission, enableBackgroundRecording: true, enableBackgroundPlayback: false }],
   ],

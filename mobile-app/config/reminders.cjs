@@ -5,14 +5,15 @@ module.exports = {
     // A plugin's changes are made after those of the plugins below it.
     './plugins/withoutPush.cjs',
     ['expo-notifications', { icon: './assets/notificationIcon.png', color: palettes.light.primary }],
+    // Android 12's name for USE_EXACT_ALARM, below.
+    ['./plugins/withPermissionUntil.cjs', { name: 'android.permission.SCHEDULE_EXACT_ALARM', lastApiLevel: 32 }],
     './plugins/withWidgetColors.cjs',
     '@bacons/apple-targets',
   ],
   // The app leaves the widgets' sealed snapshot in this group's folder, and its key in the group's keychain.
   entitlements: { 'com.apple.security.application-groups': ['group.app.morrowleaf'] },
-  // Without these, Android may deliver a reminder up to an hour late. The first is for Android 12,
-  // and the second, which stores allow for calendars, for 13 and later.
-  androidPermissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
+  // Without this, Android may deliver a reminder up to an hour late. Google Play allows it for calendars.
+  androidPermissions: ['android.permission.USE_EXACT_ALARM'],
   // What expo-notifications brings along for push, install tracking and launchers' badges.
   blockedPermissions: [
     'com.google.android.c2dm.permission.RECEIVE',
