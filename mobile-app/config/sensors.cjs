@@ -21,8 +21,8 @@ module.exports = {
         background: false,
       },
     ],
-    'react-native-health-connect',
   ],
+  // modules/health-policy takes the place of react-native-health-connect's plugin.
   androidPermissions: ['android.permission.health.READ_STEPS', 'android.permission.health.READ_SLEEP'],
   // expo-network needs this only for the phone's IP address.
   blockedPermissions: ['android.permission.ACCESS_WIFI_STATE'],

@@ -13,8 +13,10 @@ const { readAndroidManifestAsync } = require('expo/config-plugins').AndroidConfi
 const APP = projectPath('mobile-app');
 const NOT_SOURCE = ['.expo', 'android', 'dist', 'ios', 'node_modules'];
 const APP_GROUPS = 'com.apple.security.application-groups';
+const HEALTH_POLICY = 'app.morrowleaf.healthpolicy.HealthPolicyActivity';
 
 const readText = (...path) => readFileSync(join(...path), 'utf8');
+const readPlist = (...path) => plist.parse(readText(...path));
 const nameOf = ({ $ }) => $['android:name'];
 
 /** Generates both native projects in a copy of the app, since prebuild writes beside its sources. */
@@ -27,6 +29,8 @@ export async function checkNativeProjects(workspace) {
   linkedModules('apple');
   const manifests = await androidManifests(join(copy, 'android/app'));
   checkWidgets(copy, manifests);
+  checkHealthPolicy(manifests);
+  assert(readPlist(copy, 'ios/Morrowleaf/Info.plist').UIApplicationSceneManifest, 'Xcode 27 needs the app in a scene');
   checkPermissions([...iosPermissions(join(copy, 'ios/Morrowleaf')), ...androidPermissions(manifests)]);
   console.log('Both projects link our modules, hold both widgets, and ask only for what docs/phones.md lists.');
 }
@@ -56,12 +60,14 @@ async function androidManifests(appFolder) {
   ];
   const files = [appFolder, ...libraries.map(({ sourceDir }) => sourceDir)]
     .map((folder) => join(folder, 'src/main/AndroidManifest.xml'))
-    .filter((file) => existsSync(file) && /<(uses-permission|receiver)/.test(readText(file)));
+    .filter((file) => existsSync(file) && /<(uses-permission|receiver|activity)/.test(readText(file)));
   return (await Promise.all(files.map((file) => readAndroidManifestAsync(file)))).map(({ manifest }) => manifest);
 }
 
+const componentsIn = (manifests, tag) => manifests.flatMap(({ application }) => application?.[0][tag] ?? []);
+
 function checkWidgets(copy, manifests) {
-  const receivers = manifests.flatMap(({ application }) => application?.[0].receiver ?? []).map(nameOf);
+  const receivers = componentsIn(manifests, 'receiver').map(nameOf);
   for (const widget of ['TodayWidget', 'NextEventWidget']) {
     assert(receivers.includes(`app.morrowleaf.widgets.${widget}`), `Android lacks ${widget}`);
     assert(readText(copy, 'targets/widgets/MorrowleafWidgets.swift').includes(`${widget}()`), `iOS lacks ${widget}`);
@@ -70,15 +76,27 @@ function checkWidgets(copy, manifests) {
   const project = readText(copy, 'ios/Morrowleaf.xcodeproj/project.pbxproj');
   assert(project.includes('MorrowleafWidgets.appex in Embed'), 'The iOS app does not embed its widgets');
   const files = new Set([...project.matchAll(/CODE_SIGN_ENTITLEMENTS = "?([^";]+)/g)].map(([, file]) => file));
-  const groups = [...files].map((file) => plist.parse(readText(copy, 'ios', file))[APP_GROUPS]);
+  const groups = [...files].map((file) => readPlist(copy, 'ios', file)[APP_GROUPS]);
   assert.deepEqual(groups, [['group.app.morrowleaf'], ['group.app.morrowleaf']]);
 }
 
+/** Health Connect grants nothing to an app that does not answer its link to a privacy policy. */
+function checkHealthPolicy(manifests) {
+  const answering = (tag, link) =>
+    componentsIn(manifests, tag).filter((component) =>
+      component['intent-filter']?.some(({ action }) => action.map(nameOf).includes(link)),
+    );
+  const activities = answering('activity', 'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE');
+  const aliases = answering('activity-alias', 'android.intent.action.VIEW_PERMISSION_USAGE');
+  const opened = [...activities.map(nameOf), ...aliases.map(({ $ }) => $['android:targetActivity'])];
+  assert.deepEqual(opened, [HEALTH_POLICY, HEALTH_POLICY]);
+}
+
 function iosPermissions(folder) {
-  const info = plist.parse(readText(folder, 'Info.plist'));
+  const info = readPlist(folder, 'Info.plist');
   const purposes = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
   for (const key of purposes) assert.match(info[key], /^Morrowleaf .+\.$/, `${key} is not in our own words`);
-  const entitlements = plist.parse(readText(folder, 'Morrowleaf.entitlements'));
+  const entitlements = readPlist(folder, 'Morrowleaf.entitlements');
   return [...purposes, ...(info.UIBackgroundModes ?? []), ...Object.keys(entitlements)];
 }
 
