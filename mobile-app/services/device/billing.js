@@ -4,9 +4,13 @@ import { whileAway } from './excursions.js';
 
 const PRODUCT_ID = 'app.morrowleaf.premium';
 
-const callStore = async (method) => requireNativeModule('StorePurchase')[method](PRODUCT_ID);
+const store = () => requireNativeModule('StorePurchase');
+
+const callStore = async (method) => store()[method](PRODUCT_ID);
 
 const answerTo = (method) => callStore(method).catch(() => 'failed');
+
+let checkout = null;
 
 /**
  * The one purchase, through the App Store or Google Play. No call throws.
@@ -17,14 +21,17 @@ const answerTo = (method) => callStore(method).catch(() => 'failed');
  * @property {() => Promise<StoreAnswer>} purchasePremium
  * @property {() => Promise<StoreAnswer>} restore May ask the person to sign in to the store.
  * @property {() => Promise<StoreAnswer>} status Asks the person nothing.
+ * @property {(listener: () => void) => () => void} subscribe Hears when `status` may have changed with the app open.
  */
 export const billing = {
-  price: () =>
-    callStore('price').then(
-      (price) => price ?? null,
-      () => null,
-    ),
-  purchasePremium: () => whileAway(() => answerTo('purchase')),
+  price: async () => (await callStore('price').catch(() => null)) ?? null,
+  purchasePremium: () => (checkout ??= whileAway(() => answerTo('purchase')).finally(() => (checkout = null))),
   restore: () => whileAway(() => answerTo('restore')),
-  status: () => answerTo('status'),
+  // Asked during a purchase, the store could answer "none" just after it, which would look like a refund.
+  status: () => checkout ?? answerTo('status'),
+
+  subscribe(listener) {
+    const subscription = store().addListener('onChange', listener);
+    return () => subscription.remove();
+  },
 };
