@@ -7,6 +7,7 @@ const mockModel = { check: jest.fn(), answer: jest.fn() };
 jest.mock('expo', () => ({
   requireNativeModule: () => ({ isSupported: mockModel.check, generate: mockModel.answer }),
 }));
+jest.mock('../../../mobile-app/utils/pause.js', () => ({ pause: async () => {} }));
 jest.mock('@react-native-ai/apple', () => ({
   AppleFoundationModels: {
     isAvailable: mockModel.check,
@@ -33,4 +34,23 @@ it('puts the model’s failures into words', async () => {
   });
   mockModel.answer.mockRejectedValue(Object.assign(new Error(), { code }));
   await expect(aiEngine.run('today')).rejects.toMatchObject({ messageKey });
+});
+
+describe('a busy model', () => {
+  const failure = (code) => Object.assign(new Error(), { code });
+  beforeEach(() => mockModel.answer.mockReset());
+
+  it('is asked again', async () => {
+    mockModel.answer.mockRejectedValueOnce(failure('BUSY')).mockResolvedValue('At last');
+    expect(await aiEngine.run('today')).toBe('At last');
+  });
+
+  it.each([
+    ['BUSY', 4],
+    ['OVERUSED', 1],
+  ])('that keeps answering %s is left alone after %i tries', async (code, tries) => {
+    mockModel.answer.mockRejectedValue(failure(code));
+    await expect(aiEngine.run('today')).rejects.toMatchObject({ messageKey: 'ai.errors.busy' });
+    expect(mockModel.answer).toHaveBeenCalledTimes(tries);
+  });
 });
