@@ -51,8 +51,7 @@ module.exports = {
         ios: { enableSceneSupport: true },
       },
     ],
-    // The app is in English, so its layout is not mirrored on a phone that is set to Arabic or Hebrew.
-    ['expo-localization', { supportsRTL: false }],
+    './plugins/withLeftToRight.cjs',
     [
       'expo-splash-screen',
       {

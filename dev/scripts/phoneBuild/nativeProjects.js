@@ -18,6 +18,7 @@ const HEALTH_POLICY = 'app.morrowleaf.healthpolicy.HealthPolicyActivity';
 const readText = (...path) => readFileSync(join(...path), 'utf8');
 const readPlist = (...path) => plist.parse(readText(...path));
 const nameOf = ({ $ }) => $['android:name'];
+const includes = (modules, name) => modules.some(({ packageName }) => packageName === name);
 
 /** Generates both native projects in a copy of the app, since prebuild writes beside its sources. */
 export async function checkNativeProjects(workspace) {
@@ -27,7 +28,9 @@ export async function checkNativeProjects(workspace) {
   await runExpo(workspace, ['prebuild', '--no-install']);
 
   linkedModules('apple');
-  const manifests = await androidManifests(join(copy, 'android/app'));
+  const onAndroid = linkedModules('android');
+  assert(includes(onAndroid, '@expo/dom-webview'), 'Android has no WebView for the editor and PDFs');
+  const manifests = await androidManifests(join(copy, 'android/app'), onAndroid);
   checkWidgets(copy, manifests);
   checkHealthPolicy(manifests);
   assert(readPlist(copy, 'ios/Morrowleaf/Info.plist').UIApplicationSceneManifest, 'Xcode 27 needs the app in a scene');
@@ -45,17 +48,17 @@ function linkedModules(platform) {
   const { modules } = autolinking('resolve', platform);
   for (const name of readdirSync(join(APP, 'modules'))) {
     const { platforms } = JSON.parse(readText(APP, 'modules', name, 'expo-module.config.json'));
-    const isLinked = modules.some(({ packageName }) => packageName === name);
+    const isLinked = includes(modules, name);
     assert.equal(isLinked, platforms.includes(platform), `modules/${name} is wrongly linked on ${platform}`);
   }
   return modules;
 }
 
 /** Those that Gradle merges, apart from the ones that it would download. */
-async function androidManifests(appFolder) {
+async function androidManifests(appFolder, expoModules) {
   const { dependencies } = autolinking('react-native-config', 'android');
   const libraries = [
-    ...linkedModules('android').flatMap(({ projects = [] }) => projects),
+    ...expoModules.flatMap(({ projects = [] }) => projects),
     ...Object.values(dependencies).map(({ platforms }) => platforms.android),
   ];
   const files = [appFolder, ...libraries.map(({ sourceDir }) => sourceDir)]
