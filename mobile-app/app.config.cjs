@@ -30,6 +30,8 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    // Google Play takes an upload only if this has grown: 1.2.3 gives 10203.
+    versionCode: version.split('.').reduce((code, part) => code * 100 + Number(part), 0),
     // The phone's own backup would hold the vault without the key that opens it.
     allowBackup: false,
     adaptiveIcon: {
