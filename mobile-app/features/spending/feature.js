@@ -21,6 +21,7 @@ import { ReportsScreen } from './screens/ReportsScreen.jsx';
 import { ReviewScreen } from './screens/ReviewScreen.jsx';
 import { SourceAppsScreen } from './screens/SourceAppsScreen.jsx';
 import { SpendingScreen } from './screens/SpendingScreen.jsx';
+import { StatementImportScreen } from './screens/StatementImportScreen.jsx';
 import { TransactionEditorScreen } from './screens/TransactionEditorScreen.jsx';
 import { TransactionsScreen } from './screens/TransactionsScreen.jsx';
 import { billReminders, findTransactions } from './services/index.js';
@@ -32,6 +33,7 @@ export default {
     AccountEditor: () => AccountEditorScreen,
     Transactions: () => TransactionsScreen,
     TransactionEditor: () => TransactionEditorScreen,
+    StatementImport: () => StatementImportScreen,
     Categories: () => CategoriesScreen,
     CategoryEditor: () => CategoryEditorScreen,
     Budgets: () => BudgetsScreen,

@@ -58,6 +58,12 @@ export function parseAmount(text, { currency, locale = 'en' } = {}) {
   return signed.length === 1 ? { minor: signed[0] } : { choices: signed };
 }
 
+/** In minor units, or nothing. A bank writes all of a currency's decimals or none, which settles "4.750". */
+export function parseBankAmount(text, context) {
+  const { minor, choices } = parseAmount(text, context);
+  return minor ?? choices?.[exponentOf(context.currency) === 3 ? 1 : 0];
+}
+
 function readDigits(digits, exponent, localMark) {
   const toMinor = (whole, fraction = '') =>
     Number(whole.replace(/\D/g, '') + fraction.padEnd(exponent, '0').slice(0, exponent));

@@ -16,4 +16,8 @@ export * from './records.js';
 export * from './review.js';
 export * from './safeToSpend.js';
 export * from './settings.js';
+export { guessLayout } from './statements/guessLayout.js';
+export { readEntries } from './statements/readEntries.js';
+export { readTable } from './statements/readTable.js';
+export * from './statements/reconcile.js';
 export * from './transactionForm.js';

@@ -19,6 +19,9 @@ export const everydaySpending = (currency, transactions) =>
     transactions.filter(({ billId }) => !billId),
   );
 
+export const incomeIn = (currency, transactions) =>
+  sumBy(transactions, (each) => (each.kind === 'income' && each.currency === currency ? each.amountMinor : 0));
+
 export const newestFirst = (transactions) =>
   sortBy(
     transactions,

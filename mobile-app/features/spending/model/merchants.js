@@ -6,6 +6,8 @@ import { totalOf, visitsOf } from './breakdown.js';
 
 const SUGGESTIONS = 8;
 const TREND_MONTHS = 3;
+const BANK_CODES =
+  /^((pos|(debit )?card (purchase|payment( to)?)|purchase( authorized on [\d/]+)?|neft|imps|upi|ach|ref)[ /-]+)+(?=\p{L})/iu;
 
 /**
  * Everyone who has been paid or has paid, with the category that they last had. Those in the
@@ -41,6 +43,9 @@ export function createMerchantDirectory(recent, history) {
     },
   };
 }
+
+/** A bank starts with how something was paid: "POS PURCHASE CORNER LARDER", "NEFT/ACME". */
+export const withoutBankCodes = (name) => name.replace(BANK_CODES, '');
 
 /** Tills and banks shout: "O'DWYER'S GARDEN" is stored as "O'Dwyer's Garden". */
 export function calmName(name) {

@@ -34,6 +34,8 @@ const transactionType = defineRecordType({
     source: z.enum(['manual', 'receipt', 'notification']).default('manual'),
     status: z.enum(['confirmed', 'review', 'dismissed']).default('confirmed'),
     receiptMediaId: reference,
+    // From a statement, so its date is the bank's.
+    isImported: z.boolean().optional(),
     // A transfer's other side is a goal, or an account, which gets `receivedMinor` of its own currency.
     goalId: reference,
     toAccountId: reference,

@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Download from 'lucide-react-native/icons/download';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -50,6 +51,11 @@ function Balances({ accounts, currency, balanceMinor }) {
           label: t('spending.transactions.see'),
           icon: ReceiptText,
           onPress: () => screens.open('Transactions', { filter: { accountId: account.id } }),
+        },
+        {
+          label: t('spending.statement.title'),
+          icon: Download,
+          onPress: () => screens.open('StatementImport', { accountId: account.id }),
         },
         { label: t('spending.accounts.correct'), icon: Scale, onPress: () => setCorrecting(account) },
         accounts.length > 1 && {

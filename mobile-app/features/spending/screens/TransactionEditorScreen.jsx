@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DayField, Field, FormPage, LoadedPage, Segments, TextField } from '../../../components/index.js';
+import { DayField, Field, FormPage, LoadedPage, Segments, SwitchRow, TextField } from '../../../components/index.js';
 import { useCheckedForm, useDevice, useToday, useVault } from '../../../hooks/index.js';
 import { LargeAmountField } from '../components/amounts/LargeAmountField.jsx';
 import { SettlesSwitch } from '../components/bills/SettlesSwitch.jsx';
@@ -12,6 +12,7 @@ import { ReceiptCard, ScanButtons } from '../components/editor/ReceiptCard.jsx';
 import { NoAccounts } from '../components/NoAccounts.jsx';
 import { useBillMatch } from '../hooks/useBillMatch.js';
 import { useDeletion } from '../hooks/useDeletion.js';
+import { useFellows } from '../hooks/useFellows.js';
 import { useMerchantMemory } from '../hooks/useMerchantMemory.js';
 import { useMoney } from '../hooks/useMoney.js';
 import { useReceiptScan } from '../hooks/useReceiptScan.js';
@@ -55,16 +56,17 @@ function TransactionEditor({ start, draft, bill, catalogue }) {
   const money = useMoney(currency);
   const match = useBillMatch(values, { currency, isLinked: Boolean(bill) });
 
-  const save = (checked) =>
-    saveTransaction(
-      vault,
-      { ...transactionFields(checked, { catalogue, start }), ...match.fields },
-      {
-        start,
-        receipt: checked.receipt,
-        now: clock.now(),
-      },
-    );
+  const fellows = useFellows(start, values, catalogue);
+
+  function save(checked) {
+    const fields = { ...transactionFields(checked, { catalogue, start }), ...match.fields };
+    return saveTransaction(vault, fields, {
+      start,
+      receipt: checked.receipt,
+      fellowIds: fellows.ids,
+      now: clock.now(),
+    });
+  }
   const deletion = useDeletion(
     isConfirmed(start),
     () => deleteTransaction(vault, start.id),
@@ -107,6 +109,15 @@ function TransactionEditor({ start, draft, bill, catalogue }) {
       <ReceiptCard scan={scan} receipt={values.receipt} />
       {hasMerchant(values) && (
         <MerchantFields form={form} memory={memory} catalogue={catalogue} isIncome={values.kind === 'income'} />
+      )}
+      {fellows.count > 0 && (
+        <SwitchRow
+          bare
+          label={t('spending.editor.fellows', { count: fellows.count, name: start.merchant })}
+          detail={t('spending.editor.fellowsDetail')}
+          value={fellows.isOn}
+          onChange={fellows.setIsOn}
+        />
       )}
       <AccountFields form={form} values={values} catalogue={catalogue} onlyIn={isKindFixed ? currency : null}>
         <Field

@@ -1,4 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
@@ -23,13 +24,14 @@ import { FigureTiles } from '../components/Figure.jsx';
 import { FilterChips } from '../components/transactions/FilterChips.jsx';
 import { TransactionList } from '../components/transactions/TransactionList.jsx';
 import { useMoney } from '../hooks/useMoney.js';
-import { countedBy, spendingIn } from '../model/index.js';
+import { countedBy, incomeIn, spendingIn } from '../model/index.js';
 import { exportTransactions, loadTransactions } from '../services/index.js';
 
 /** Params: the `filter` to start with, and `isSearching` to start in the search field. */
 export function TransactionsScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const vault = useVault();
+  const screens = useScreens();
   const [view, setView] = useState({ filter: params.filter ?? {}, pages: 1 });
   const { filter, pages } = useDeferredValue(view);
   const query = useVaultQuery(
@@ -49,7 +51,16 @@ export function TransactionsScreen({ route: { params = {} } }) {
   return (
     <Page
       title={t('spending.transactions.title')}
-      actions={<IconButton icon={Share} label={t('spending.csv.export')} disabled={!canExport} onPress={csv.start} />}
+      actions={
+        <>
+          <IconButton
+            icon={Download}
+            label={t('spending.statement.title')}
+            onPress={() => screens.open('StatementImport', { accountId: filter.accountId })}
+          />
+          <IconButton icon={Share} label={t('spending.csv.export')} disabled={!canExport} onPress={csv.start} />
+        </>
+      }
     >
       <Column gap="xs" style={styles.controls}>
         <SearchField
@@ -103,14 +114,16 @@ function Tally({ transactions, currency }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const money = useMoney(currency);
+  const counted = countedBy(useToday(), transactions);
+  const sums = [
+    { label: t('spending.reports.spent'), minor: spendingIn(currency, counted) },
+    { label: t('spending.transactions.received'), minor: incomeIn(currency, counted), tone: 'success' },
+  ];
   const figures = [
-    {
-      label: t('spending.reports.spent'),
-      value: money.exact(spendingIn(currency, countedBy(useToday(), transactions))),
-    },
+    ...sums.filter(({ minor }) => minor !== 0).map(({ minor, ...sum }) => ({ ...sum, value: money.exact(minor) })),
     { label: t('spending.transactions.title'), value: formats.number(transactions.length) },
   ];
-  return <FigureTiles figures={figures} />;
+  return <FigureTiles figures={figures.slice(0, 2)} />;
 }
 
 function NothingFound({ isFiltered, onClear }) {

@@ -9,4 +9,5 @@ export * from './goals.js';
 export * from './listing.js';
 export * from './receipts.js';
 export * from './reports.js';
+export * from './statements.js';
 export * from './transactions.js';

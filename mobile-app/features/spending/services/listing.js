@@ -4,7 +4,14 @@ import { LIVE } from '../../../services/vault/index.js';
 import { stopIfCancelled } from '../../../utils/errors.js';
 import { createMoneyFormats } from '../../../utils/money/index.js';
 import { nameKey } from '../../../utils/names.js';
-import { categoryKeyOf, newestFirst, passesFilter, transactionsCsv, unpackRows } from '../model/index.js';
+import {
+  categoryKeyOf,
+  newestFirst,
+  passesFilter,
+  transactionsCsv,
+  UNCATEGORISED,
+  unpackRows,
+} from '../model/index.js';
 import { loadCatalogue } from './books.js';
 
 const PAGE = { rows: 60, months: 12 };
@@ -61,6 +68,12 @@ export async function loadTransactions(vault, filter, pages = 1) {
     monthsShown += 1;
   }
   return { catalogue, transactions, hasMore: false };
+}
+
+/** The ids of a merchant's spends and refunds that have no category. */
+export async function findUncategorised(vault, merchant) {
+  const { months, read } = await openListing(vault, { merchant, categoryId: UNCATEGORISED });
+  return (await Promise.all(months.map(read))).flat().map(({ id }) => id);
 }
 
 /** Shares everything that passes a filter as a CSV file, and deletes the plain copy. */

@@ -16,9 +16,12 @@ export async function loadToEdit(vault, type, id) {
 export const saveEdit = (write, type, start, fields) =>
   start?.id ? write.update(type, start.id, fields, { base: start }) : write.save(type, fields);
 
-/** @param {object} [receipt] A picture that `vault.media.store` has just stored. */
-export const saveTransaction = (vault, fields, { start, receipt, now }) =>
+/** `receipt` is a picture that `vault.media.store` has just stored, and `fellowIds` get the same category. */
+export const saveTransaction = (vault, fields, { start, receipt, fellowIds = [], now }) =>
   vault.write(async (write) => {
+    for (const { id } of await write.getMany('transaction', fellowIds)) {
+      await write.update('transaction', id, { categoryId: fields.categoryId });
+    }
     if (receipt?.id) await write.save('media', receipt);
     return saveEdit(write, 'transaction', start, { createdAt: start?.createdAt ?? now.getTime(), ...fields });
   });

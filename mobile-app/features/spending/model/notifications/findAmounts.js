@@ -3,9 +3,8 @@ import {
   CURRENCIES,
   CURRENCY_SIGNS,
   currencyForSign,
-  exponentOf,
   nationalCurrency,
-  parseAmount,
+  parseBankAmount,
 } from '../../../../utils/money/index.js';
 import { lazyPattern, says, startsWithWord, wordsFor } from './vocabulary.js';
 
@@ -38,7 +37,7 @@ export function findAmounts(sentence, home) {
     const marked =
       markedAround(before, figure, sentence.slice(index + figure.length)) ?? unmarked(before, figure, home);
     const currency = marked && currencyForSign(marked.symbol, home);
-    const minor = currency && readFigure(figure, { ...home, currency });
+    const minor = currency && parseBankAmount(figure, { ...home, currency });
     if (!minor) continue;
 
     const [start, end] = [index - marked.before, index + figure.length + marked.after];
@@ -79,10 +78,4 @@ function markedAround(before, figure, after) {
 function unmarked(before, figure, { currency, locale }) {
   const symbol = /\.\d\d?$/.test(figure) && unsignedBefore().test(before) && (currency ?? nationalCurrency(locale));
   return symbol ? { symbol, sign: '', before: 0, after: 0 } : null;
-}
-
-function readFigure(figure, context) {
-  const { minor, choices } = parseAmount(figure, context);
-  // A bank writes all of a currency's decimals or none, which settles "4.750".
-  return minor ?? choices?.[exponentOf(context.currency) === 3 ? 1 : 0];
 }

@@ -1,10 +1,10 @@
+import { withoutBankCodes } from '../merchants.js';
 import {
   isOtherParty,
   isPlainName,
   isTerminalName,
   leadingName,
   NAME_BREAK,
-  withoutBankCodes,
   withoutEnding,
   withoutFullStop,
 } from './names.js';

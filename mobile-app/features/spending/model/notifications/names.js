@@ -9,9 +9,6 @@ const CARD_NAME = / (debit|visa|mastercard)\b/i;
 const looksProper = (word) => /^[\p{Lu}\p{Lo}\d&*#+]|\p{Ll}['.@]?\p{Lu}|\w[.@]\w/u.test(word);
 export const withoutFullStop = (name) => name.trim().replace(/[.!\s]+$/, '');
 
-/** A statement's line starts with how it was paid: "POS PURCHASE CORNER LARDER", "NEFT/ACME LTD". */
-export const withoutBankCodes = (name) => name.replace(/^((pos|purchase|neft|imps|upi|ach|ref)[ /-]+)+(?=\p{L})/iu, '');
-
 export const withoutEnding = (name) => name.replace(/ (\S+)$/, (end, word) => (isWord('ending', word) ? '' : end));
 
 /** The name at the start of some text: its capitalised words, and the small ones between them. */

@@ -1,0 +1,41 @@
+import Papa from 'papaparse';
+
+import { bytesToText } from '../../../../utils/bytes.js';
+import { groupBy, range, sortBy } from '../../../../utils/collections.js';
+import { dayIn, isFigure } from './cells.js';
+
+const DELIMITERS = [',', ';', '\t'];
+const ROWS_TO_JUDGE_BY = 60;
+
+/** Banks write UTF-8, Excel's UTF-16, or Latin-1. Hermes decodes only the first. */
+function textOf(bytes) {
+  const fromCodes = (codes) => Array.from(codes, (code) => String.fromCharCode(code)).join('');
+  if (bytes[0] === 0xff && bytes[1] === 0xfe) {
+    return fromCodes(range((bytes.length >> 1) - 1).map((index) => bytes[2 * index + 2] | (bytes[2 * index + 3] << 8)));
+  }
+  const text = bytesToText(bytes);
+  return text.includes('\ufffd') ? fromCodes(bytes).replaceAll('\x80', '€') : text;
+}
+
+const split = (text, delimiter, preview) =>
+  Papa.parse(text, { delimiter, preview, skipEmptyLines: 'greedy' }).data.map((row) => row.map((cell) => cell.trim()));
+
+const isEntry = (row) => row.some(isFigure) && row.some((cell) => dayIn(cell));
+
+/**
+ * A CSV statement's `rows` and the `headings` over them, which are blank if it has none. The account's
+ * details above the table, and the totals below it, are left out.
+ */
+export function readTable(bytes) {
+  const text = textOf(bytes);
+  const entriesWith = (delimiter) => split(text, delimiter, ROWS_TO_JUDGE_BY).filter(isEntry);
+  const [delimiter] = sortBy(DELIMITERS, (each) => -entriesWith(each).flat().length);
+  const lines = split(text, delimiter);
+  const entries = lines.filter(isEntry);
+  const [usual = []] = sortBy([...groupBy(entries, ({ length }) => length).values()], ({ length }) => -length);
+  const width = usual[0]?.length ?? 0;
+  // Some banks end a line with a spare delimiter, and others leave off an empty last cell.
+  const rows = entries.filter(({ length }) => length >= width - 1);
+  const above = lines[lines.indexOf(rows[0]) - 1] ?? [];
+  return { rows, headings: range(width).map((column) => (above.length >= width - 1 && above[column]) || '') };
+}
