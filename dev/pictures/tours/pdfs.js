@@ -32,6 +32,15 @@ async function viewer(page, scene) {
   await tap(page, /^Alder Street/);
   await drawnPage(page, 3);
   await scene('viewer');
+  await tap(page, /^Page 3 of/);
+  await scene('go-to');
+  await tap(page, 'Close');
+  await tap(page, 'More');
+  await scene('viewer-menu');
+  await tap(page, 'Dark pages');
+  await scene('dark-pages');
+  await tap(page, 'More');
+  await tap(page, 'Light pages');
   await tap(page, 'Annotate');
   await tap(page, 'Pen');
   await tap(page, 'Colour');
@@ -45,6 +54,9 @@ async function viewer(page, scene) {
   await tap(page, /^Order the camas/);
   await tap(page, 'Move or resize');
   await scene('selected');
+  await tap(page, 'Edit text');
+  await scene('text-box');
+  await tap(page, 'Close');
   await tap(page, 'Done');
   await tap(page, 'Share');
   await scene('share');
@@ -67,6 +79,9 @@ async function scanning(page, scene) {
   await chooseFiles(page, () => tap(page, 'Scan'), pictures);
   await button(page, 'Page 2').waitFor();
   await scene('scan');
+  await tap(page, 'Page 2');
+  await scene('scan-menu');
+  await tap(page, 'Close');
   await tap(page, 'Save PDF');
   const stranger = { name: 'Holiday photo.pdf', mimeType: 'application/pdf', buffer: pictures[0].buffer };
   await chooseFiles(page, () => tap(page, 'Import PDF'), [stranger]);

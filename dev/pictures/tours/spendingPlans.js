@@ -7,6 +7,15 @@ export default async function tour(page, scene) {
 
   await tap(page, 'Bills');
   await scene('bills');
+  await tap(page, /^Internet/);
+  await scene('due-menu');
+  await tap(page, /^Link a transaction/);
+  await scene('link');
+  await tap(page, 'Close');
+  await tap(page, /^Internet/);
+  await tap(page, 'Pay a different amount');
+  await scene('other-amount');
+  await tap(page, 'Close');
   await option(page, 'All bills').click();
   await scene('bill-list');
   await tap(page, /^Internet/);
@@ -30,6 +39,13 @@ export default async function tour(page, scene) {
   await scene('debts');
   await page.getByRole('slider').evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
   await scene('debt-chart');
+  await tap(page, /^Credit card/);
+  await tap(page, 'Record a payment');
+  await scene('debt-payment');
+  await tap(page, 'Close');
+  await tap(page, /^Extra each month/);
+  await scene('extra');
+  await tap(page, 'Close');
   await back();
 
   await tap(page, 'Forecast');

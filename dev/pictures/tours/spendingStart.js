@@ -11,9 +11,14 @@ export default async function tour(page, scene) {
   await tap(page, 'Save');
   await scene('account');
   await tap(page, '$1,250.00');
+  await tap(page, /^Currency/);
+  await scene('currencies');
+  await tap(page, 'Close');
   await tap(page, 'Save');
+  await page.getByRole('heading', { name: 'Recent' }).scrollIntoViewIfNeeded();
+  await scene('bare-home');
 
-  for (const screen of ['History', 'Budgets', 'Bills', 'Forecast', 'Reports']) {
+  for (const screen of ['History', 'Budgets', 'Bills', 'Goals', 'Debts', 'Forecast', 'Reports']) {
     await tap(page, screen);
     await scene(`no-${screen.toLowerCase()}`);
     await tap(page, 'Back');
@@ -51,4 +56,8 @@ export default async function tour(page, scene) {
   await tap(page, 'Continue');
   await page.getByRole('switch', { name: 'Cascade Credit Union' }).click();
   await scene('source-apps');
+  await tap(page, 'Done');
+  await scene('detecting');
+  await tap(page, 'Review');
+  await scene('no-review');
 }

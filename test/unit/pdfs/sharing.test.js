@@ -18,6 +18,13 @@ const copyOf = async ({ id }) => (await exportCopy(tools, id)).bytes;
 const linesOf = (document) => Promise.all(range(document.numPages).map(createLineReader(document)));
 const textsOf = async (document) => (await linesOf(document)).map(textOf);
 
+it('shares just the pages that were chosen, in their present order', async () => {
+  const pdf = await tools.add(await textPdf(['One', 'Two', 'Three']));
+  await editPages(tools.vault, pdf.id, (last) => movePages(last, [2], 0));
+  const { bytes } = await exportCopy(tools, pdf.id, { pages: [0, 2] });
+  expect(await textsOf(await openBytes(bytes))).toEqual(['Three', 'One']);
+});
+
 /** Every object in a file, unpacked, whether or not a page uses it. */
 async function everythingIn(bytes) {
   const { context } = await PDFDocument.load(bytes);

@@ -12,7 +12,7 @@ import { renamePdf } from '../services/documents.js';
 import { exportCopy, exportOriginal } from '../services/sharing.js';
 import { usePdfTools } from './usePdfTools.js';
 
-/** What the library and the viewer both offer, each as a menu's action. Show `job` in a JobSheet. */
+/** What the library, the viewer and the pages offer, each as a menu's action. Show `job` in a JobSheet. */
 export function usePdfActions({ onDeleted } = {}) {
   const { t } = useTranslation();
   const tools = usePdfTools();
@@ -22,8 +22,8 @@ export function usePdfActions({ onDeleted } = {}) {
   const screens = useScreens();
   const trash = useMoveToTrash();
 
-  async function send(pdf, prepare) {
-    const { ok, value: file } = await job.run((options) => prepare(tools, pdf.id, options));
+  async function send(pdf, prepare, pages) {
+    const { ok, value: file } = await job.run((options) => prepare(tools, pdf.id, { ...options, pages }));
     if (ok) await act(() => tools.files.share(file).finally(file.release));
   }
 
@@ -56,12 +56,16 @@ export function usePdfActions({ onDeleted } = {}) {
 
   const remove = async ({ id }) => (await trash('pdf', id)).ok && onDeleted?.();
 
-  const actionsFor = (pdf) => ({
-    pages: { label: t('pdfs.pages.title'), icon: LayoutGrid, onPress: () => screens.open('PdfPages', { id: pdf.id }) },
+  const actionsFor = (pdf, page) => ({
+    pages: {
+      label: t('pdfs.pages.title'),
+      icon: LayoutGrid,
+      onPress: () => screens.open('PdfPages', { id: pdf.id, page }),
+    },
     share: { label: t('pdfs.share.title'), icon: Share, onPress: () => share(pdf) },
     rename: { label: t('common.rename'), icon: Pencil, onPress: () => rename(pdf) },
     remove: { label: t('common.delete'), icon: Trash, danger: true, onPress: () => remove(pdf) },
   });
 
-  return { actionsFor, job };
+  return { actionsFor, sharePages: (pdf, pages) => send(pdf, exportCopy, pages), job };
 }

@@ -5,19 +5,21 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DragGrid } from '../../../components/dragGrid/index.js';
-import { AppText, Chip, ChipRow, IconButton, Notice, Page } from '../../../components/index.js';
-import { useAction, useVault } from '../../../hooks/index.js';
+import { AppText, Chip, ChipRow, IconButton, JobSheet, Notice, Page } from '../../../components/index.js';
+import { useAction, useDialogs, useVault } from '../../../hooks/index.js';
 import { groupBy, inBatches, toggled } from '../../../utils/collections.js';
 import { ActionBar } from '../components/ActionBar.jsx';
 import { MarksPreview } from '../components/MarksPreview.jsx';
 import { PageTile } from '../components/PageTile.jsx';
 import { WithPdf } from '../components/WithPdf.jsx';
 import { usePageQuestion } from '../hooks/usePageQuestion.js';
+import { usePdfActions } from '../hooks/usePdfActions.js';
 import { useMarks } from '../hooks/usePdfs.js';
 import { usePdfTools } from '../hooks/usePdfTools.js';
 import { shownSize } from '../model/geometry.js';
@@ -27,21 +29,25 @@ import { drawThumbnail, editPages } from '../services/documents.js';
 // A grid that can be dragged mounts every tile, so a long PDF is shown a stretch at a time.
 const PAGES_AT_ONCE = 48;
 
-/** Params: `id`. */
+/** Params: `id`, and a `page` whose stretch shows first. */
 export function PdfPagesScreen({ navigation, route: { params } }) {
   // Back to the viewer if it lies beneath, and otherwise in this screen's place.
   const read = (page) => navigation.dispatch(StackActions.popTo('PdfViewer', { id: params.id, page }));
-  return <WithPdf id={params.id}>{(pdf) => <Organiser pdf={pdf} onRead={read} />}</WithPdf>;
+  return <WithPdf id={params.id}>{(pdf) => <Organiser pdf={pdf} firstPage={params.page} onRead={read} />}</WithPdf>;
 }
 
-function Organiser({ pdf, onRead }) {
+function Organiser({ pdf, firstPage, onRead }) {
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
   const askPage = usePageQuestion();
+  const { confirm } = useDialogs();
+  const { sharePages, job } = usePdfActions();
   const marksByPage = groupBy(useMarks(pdf.id), ({ page }) => page);
   const [picked, setPicked] = useState([]);
-  const [wantedStretch, setStretch] = useState(0);
+  const [wantedStretch, setStretch] = useState(
+    Math.floor(Math.max(0, pdf.pageOrder.indexOf(firstPage)) / PAGES_AT_ONCE),
+  );
 
   const total = pdf.pageOrder.length;
   const deletedCount = pdf.sourcePages.length - total;
@@ -63,10 +69,18 @@ function Organiser({ pdf, onRead }) {
     if (ok) setPicked([]);
   }
 
+  async function share() {
+    const title = t('pdfs.share.title');
+    const isAgreed =
+      !pdf.password || (await confirm({ title, message: t('pdfs.share.unprotected'), confirmLabel: title }));
+    if (isAgreed) await sharePages(pdf, selected);
+  }
+
   const actions = [
     { label: t('pdfs.pages.open'), icon: BookOpen, onPress: () => onRead(selected[0]) },
     { label: t('pdfs.pages.rotate'), icon: RotateCw, onPress: () => edit((last) => rotatePages(last, selected)) },
     { label: t('pdfs.pages.move'), icon: ArrowLeftRight, onPress: move },
+    { label: t('pdfs.share.title'), icon: Share, onPress: share },
     { label: t('common.delete'), icon: Trash, danger: true, onPress: remove },
   ];
 
@@ -117,6 +131,7 @@ function Organiser({ pdf, onRead }) {
         </AppText>
         {stretches.length > 1 && <Stretches stretches={stretches} current={stretch} onChoose={setStretch} />}
       </DragGrid>
+      <JobSheet job={job} title={t('pdfs.share.preparing')} />
     </Page>
   );
 }

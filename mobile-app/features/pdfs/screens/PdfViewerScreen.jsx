@@ -1,9 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Hash from 'lucide-react-native/icons/hash';
+import Moon from 'lucide-react-native/icons/moon';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Search from 'lucide-react-native/icons/search';
+import Sun from 'lucide-react-native/icons/sun';
 import TableOfContents from 'lucide-react-native/icons/table-of-contents';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
@@ -12,12 +14,13 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, IconButton, JobSheet, Page } from '../../../components/index.js';
-import { useBackButton, useDialogs, useScreens } from '../../../hooks/index.js';
+import { IconButton, JobSheet, Page } from '../../../components/index.js';
+import { useBackButton, useDialogs, useScreens, useSetting } from '../../../hooks/index.js';
 import { ActionBar } from '../components/ActionBar.jsx';
 import { AnnotationTools } from '../components/reader/AnnotationTools.jsx';
 import { ContentsSheet } from '../components/reader/ContentsSheet.jsx';
 import { FindBar, FindCount } from '../components/reader/FindBar.jsx';
+import { Pill } from '../components/reader/Pill.jsx';
 import { Stage } from '../components/reader/Stage.jsx';
 import { WithPdf } from '../components/WithPdf.jsx';
 import { useAnnotating } from '../hooks/useAnnotating.js';
@@ -26,6 +29,7 @@ import { usePageQuestion } from '../hooks/usePageQuestion.js';
 import { usePdfActions } from '../hooks/usePdfActions.js';
 import { useReadings } from '../hooks/usePdfs.js';
 import { useReadingPlace } from '../hooks/useReadingPlace.js';
+import { nightSetting } from '../services/documents.js';
 
 const ZOOM_STEP = 1.6;
 
@@ -49,8 +53,9 @@ function Viewer({ pdf, params }) {
   const annotating = useAnnotating(pdf);
   const { actionsFor, job } = usePdfActions({ onDeleted: screens.close });
   const [showsContents, setShowsContents] = useState(false);
+  const [isNight, setIsNight] = useSetting(nightSetting);
   const pagesLeft = useReadings().find((each) => each.pdf.id === pdf.id)?.left ?? 0;
-  const { pages, share, rename, remove } = actionsFor(pdf);
+  const { pages, share, rename, remove } = actionsFor(pdf, reading.page);
   const total = pdf.pageOrder.length;
   const number = pdf.pageOrder.indexOf(reading.page) + 1;
 
@@ -83,6 +88,11 @@ function Viewer({ pdf, params }) {
         { label: t('pdfs.goTo.title'), icon: Hash, onPress: askWhereTo },
         { label: t('pdfs.zoomIn'), icon: ZoomIn, onPress: () => zoomBy(ZOOM_STEP) },
         { label: t('pdfs.zoomOut'), icon: ZoomOut, onPress: () => zoomBy(1 / ZOOM_STEP) },
+        {
+          label: t(isNight ? 'pdfs.lightPages' : 'pdfs.darkPages'),
+          icon: isNight ? Sun : Moon,
+          onPress: () => setIsNight(!isNight),
+        },
         rename,
         remove,
       ],
@@ -121,12 +131,12 @@ function Viewer({ pdf, params }) {
 
   return (
     <Page {...whileReading} {...whileFinding} {...whileAnnotating}>
-      <Stage ref={scroller} {...{ pdf, pagesLeft, reading, finding, annotating }}>
+      <Stage ref={scroller} {...{ pdf, pagesLeft, isNight, reading, finding, annotating }}>
         <FindCount finding={finding} isPartial={pagesLeft > 0} />
         {number > 0 && !annotating.tool && (
-          <Chip
-            label={t('pdfs.position', { number, total })}
-            spokenLabel={t('pdfs.pageOf', { number, total })}
+          <Pill
+            text={t(finding.isOpen ? 'pdfs.page' : 'pdfs.position', { number, total })}
+            label={t('pdfs.pageOf', { number, total })}
             onPress={askWhereTo}
           />
         )}
@@ -135,6 +145,7 @@ function Viewer({ pdf, params }) {
         open={showsContents}
         onClose={() => setShowsContents(false)}
         pdf={pdf}
+        number={number}
         marks={annotating.marks}
         onChoose={visit}
       />

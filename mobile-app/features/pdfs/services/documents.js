@@ -14,6 +14,8 @@ const THUMBNAIL_PIXELS = 400;
 
 export const sortSetting = defineSetting('pdfSort', 'added');
 
+export const nightSetting = defineSetting('pdfDarkPages', false, { local: true });
+
 // A PDF has one of each, whichever phone makes it.
 const coverId = (pdfId) => derivedId('pdfCover', pdfId);
 const placeId = (pdfId) => derivedId('pdfPlace', pdfId);

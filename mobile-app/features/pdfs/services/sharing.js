@@ -21,14 +21,15 @@ async function fileFor({ vault, files }, pdfId, fill) {
   }
 }
 
-/** A standard PDF with the present pages, the annotations and a text layer for scans. It has no password. */
-export const exportCopy = (tools, pdfId, options) =>
+/** A standard PDF of the present pages, or just some `pages`, with their annotations and text. It has no password. */
+export const exportCopy = (tools, pdfId, { pages, ...options } = {}) =>
   fileFor(tools, pdfId, (pdf, write) => {
     const readPage = async (page) => ({
       marks: await loadPageMarks(tools.vault, pdfId, page),
       lines: await loadRecognisedLines(tools.vault, pdfId, page),
     });
-    const details = { title: pdf.title, pageCount: pdf.sourcePages.length, sheets: sheetsOf(pdf) };
+    const sheets = sheetsOf(pdf).filter(({ page }) => !pages || pages.includes(page));
+    const details = { title: pdf.title, pageCount: pdf.sourcePages.length, sheets };
     return runOn(tools, pdf, 'writeCopy', details, { ...options, write, readPage }).catch((cause) => {
       // pdf.js shows some faulty files that pdf-lib cannot rewrite.
       throw cause.messageKey === 'pdfs.errors.damaged' ? new AppError('pdfs.errors.noCopy', {}, { cause }) : cause;

@@ -24,7 +24,7 @@ const DOUBLE_TAP_MS = 300;
  * onSelect, onWrite and onFail. The ref has goTo(page) and zoomBy(factor).
  */
 export default function PageScroller({ ref, ...props }) {
-  const { file, revisions, labels, colors, query, match, tool, pen, selection } = props;
+  const { file, revisions, labels, colors, isNight, query, match, tool, pen, selection } = props;
   const ports = usePorts(props);
   const scroller = useRef(null);
   const lastTap = useRef(-Infinity);
@@ -74,6 +74,7 @@ export default function PageScroller({ ref, ...props }) {
       aria-label={labels.document}
       tabIndex={0}
       data-tool={tool ?? undefined}
+      data-night={isNight || undefined}
       style={variables}
       onClick={handleTap}
     >

@@ -10,6 +10,9 @@
   background: var(--ground);
   -webkit-tap-highlight-color: transparent;
 }
+.pdf-scroller[data-night] {
+  filter: invert(0.92) hue-rotate(180deg);
+}
 .pdf-pages {
   position: relative;
   transform-origin: 0 0;

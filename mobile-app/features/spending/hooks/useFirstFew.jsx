@@ -12,7 +12,7 @@ export function useFirstFew(items) {
   return {
     shown: items.slice(0, count),
     moreRow: items.length > count && (
-      <ActionButton variant="plain" label={t('spending.showMore')} onPress={() => setCount(count * 2)} />
+      <ActionButton variant="plain" label={t('common.showMore')} onPress={() => setCount(count * 2)} />
     ),
   };
 }

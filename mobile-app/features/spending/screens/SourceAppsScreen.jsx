@@ -8,6 +8,7 @@ import {
   AppText,
   Column,
   Loaded,
+  NoMatches,
   Page,
   RowList,
   SearchField,
@@ -41,11 +42,6 @@ export function SourceAppsScreen() {
       onChange={(isRead) => act(() => chooseSourceApp(vault, app, isRead))}
     />
   );
-  const nothing = (
-    <AppText tone="secondary" centered>
-      {t('common.noMatches')}
-    </AppText>
-  );
 
   return (
     <Page
@@ -58,7 +54,7 @@ export function SourceAppsScreen() {
         </AppText>
         <SearchField label={t('spending.detection.searchApps')} value={search} onChange={setSearch} />
       </Column>
-      <Loaded query={query}>{() => <RowList rows={apps} renderRow={renderApp} blank={nothing} />}</Loaded>
+      <Loaded query={query}>{() => <RowList rows={apps} renderRow={renderApp} blank={<NoMatches />} />}</Loaded>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import SearchX from 'lucide-react-native/icons/search-x';
+
 import Share from 'lucide-react-native/icons/share';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import {
   IconButton,
   JobSheet,
   Loaded,
+  NoMatches,
   Page,
   SearchField,
 } from '../../../components/index.js';
@@ -87,7 +88,11 @@ export function TransactionsScreen({ route: { params = {} } }) {
               ) : null
             }
             ListEmptyComponent={
-              <NothingFound isFiltered={Object.values(filter).some(Boolean)} onClear={() => setFilter({})} />
+              Object.values(filter).some(Boolean) ? (
+                <NoMatches filtered onClear={() => setFilter({})} />
+              ) : (
+                <NoTransactions />
+              )
             }
           />
         )}
@@ -126,17 +131,10 @@ function Tally({ transactions, currency }) {
   return <FigureTiles figures={figures.slice(0, 2)} />;
 }
 
-function NothingFound({ isFiltered, onClear }) {
+function NoTransactions() {
   const { t } = useTranslation();
   const screens = useScreens();
-  return isFiltered ? (
-    <BlankSlate
-      icon={SearchX}
-      title={t('common.noMatches')}
-      message={t('spending.transactions.noMatches')}
-      action={{ label: t('spending.transactions.showAll'), onPress: onClear }}
-    />
-  ) : (
+  return (
     <BlankSlate
       icon={ReceiptText}
       title={t('spending.transactions.none')}

@@ -1,13 +1,15 @@
 import { readSetting, writeSetting } from '../../../services/settings/index.js';
 import { sortByName } from '../../../utils/collections.js';
+import { nameKey } from '../../../utils/names.js';
 import { debtPlanSetting, monthlyInterest } from '../model/index.js';
 import { loadCatalogue } from './books.js';
 import { enteredAt, loadToEdit } from './transactions.js';
 
-/** The debts, and the currency to plan in: the home one, unless nothing is owed in it. */
+/** The debts, each saying if it `hasBill` of its name, and the currency to plan in: the home one, unless nothing is owed in it. */
 export async function loadDebts(vault) {
-  const [stored, catalogue] = await Promise.all([vault.list('debt'), loadCatalogue(vault)]);
-  const debts = sortByName(stored);
+  const [stored, bills, catalogue] = await Promise.all([vault.list('debt'), vault.list('bill'), loadCatalogue(vault)]);
+  const billNames = bills.map(({ name }) => nameKey(name));
+  const debts = sortByName(stored).map((debt) => ({ ...debt, hasBill: billNames.includes(nameKey(debt.name)) }));
   const { currency } = debts.find((debt) => debt.currency === catalogue.currency) ?? debts[0] ?? {};
   return { debts, currency, catalogue };
 }

@@ -9,7 +9,7 @@ import { FlatList } from 'react-native';
 
 import { BlankSlate, ListRow, Loaded, Segments, Sheet } from '../../../../components/index.js';
 import { space } from '../../../../constants/theme.js';
-import { useLook } from '../../../../hooks/index.js';
+import { makeStyles, useLook } from '../../../../hooks/index.js';
 import { sortBy } from '../../../../utils/collections.js';
 import { usePdfTools } from '../../hooks/usePdfTools.js';
 import { loadContents } from '../../services/documents.js';
@@ -19,7 +19,10 @@ const LONGEST_QUOTE = 140;
 
 const shortened = (text) => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE).trimEnd()}…` : text);
 
-/** Ways into a PDF: its own chapters, and the person's annotations. `onChoose` gets `{ page, markId? }`. */
+/**
+ * Ways into a PDF: its own chapters, and the person's annotations. `number` is that of the page
+ * being read, and `onChoose` gets `{ page, markId? }`.
+ */
 export function ContentsSheet({ open, onClose, ...props }) {
   const { t } = useTranslation();
   return (
@@ -29,7 +32,8 @@ export function ContentsSheet({ open, onClose, ...props }) {
   );
 }
 
-function Contents({ pdf, marks, onChoose }) {
+function Contents({ pdf, number, marks, onChoose }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useLook();
   const tools = usePdfTools();
@@ -44,15 +48,22 @@ function Contents({ pdf, marks, onChoose }) {
     icon: ICONS[shape.kind],
     color: colors.hues[shape.color] ?? colors.text,
   }));
-  const chapterRow = ({ title, page, depth }) => ({ place: { page }, title, indent: depth * space.md });
+  const current = sortBy(query.data ?? [], numberOf).findLast((chapter) => numberOf(chapter) <= number);
+  const chapterRow = (chapter) => ({
+    place: { page: chapter.page },
+    title: chapter.title,
+    depth: chapter.depth,
+    isCurrent: chapter === current,
+  });
 
-  const renderRow = ({ item: { place, indent = 0, ...row } }) => (
+  const renderRow = ({ item: { place, depth = 0, isCurrent, ...row } }) => (
     <ListRow
       {...row}
       value={t('pdfs.page', { number: numberOf(place) })}
       trailing={null}
       onPress={() => onChoose(place)}
-      style={{ paddingHorizontal: 0, marginLeft: indent }}
+      aria-current={isCurrent}
+      style={[styles.row, { marginLeft: depth * space.md }, isCurrent && styles.current]}
     />
   );
 
@@ -82,3 +93,8 @@ function Contents({ pdf, marks, onChoose }) {
     </>
   );
 }
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  row: { paddingHorizontal: 12, borderRadius: radius.md },
+  current: { backgroundColor: colors.tint },
+}));

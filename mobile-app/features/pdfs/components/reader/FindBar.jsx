@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, IconButton, Row, SearchField } from '../../../../components/index.js';
+import { IconButton, Row, SearchField } from '../../../../components/index.js';
+import { Pill } from './Pill.jsx';
 
 /** The field for searching one PDF, with its next and previous. `finding` is from `useFinding`. */
 export function FindBar({ finding: { text, setText, count, step } }) {
@@ -16,6 +17,9 @@ export function FindBar({ finding: { text, setText, count, step } }) {
         label={t('pdfs.find.label')}
         value={text}
         onChange={setText}
+        onSubmitEditing={() => count > 1 && step(1)}
+
+        blurOnSubmit={false}
         autoFocus={startedEmpty}
         style={styles.field}
       />
@@ -32,7 +36,7 @@ export function FindCount({ finding: { query, index, count }, isPartial }) {
   const nothing = t(isPartial ? 'pdfs.find.noneYet' : 'pdfs.find.none');
   return (
     <View role="status" style={styles.count}>
-      <Chip selected label={count > 0 ? t('pdfs.find.position', { number: index + 1, total: count }) : nothing} />
+      <Pill text={count > 0 ? t('pdfs.find.position', { number: index + 1, total: count }) : nothing} />
     </View>
   );
 }

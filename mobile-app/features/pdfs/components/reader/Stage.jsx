@@ -41,10 +41,12 @@ function createRangeReader(vault) {
 }
 
 /** Joins the pages, which live in a WebView on a phone, to the vault. `children` float over them. */
-export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, children }) {
+export function Stage({ ref, pdf, pagesLeft, isNight, reading, finding, annotating, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors, scheme } = useLook();
+  const look = useLook();
+  // Dark pages are light ones, inverted.
+  const { colors, scheme } = isNight ? { colors: palettes.light, scheme: 'light' } : look;
   const vault = useVault();
   const { data: PageScroller, error: loadFailure, refetch } = usePageScroller();
   const marksRevision = useMarksRevision();
@@ -77,6 +79,7 @@ export function Stage({ ref, pdf, pagesLeft, reading, finding, annotating, child
             match: withAlpha(colors.brand, 0.3),
             current: withAlpha(palettes.dark.hues.amber, 0.6),
           }}
+          isNight={isNight}
           query={finding.query}
           match={finding.match}
           tool={annotating.tool}

@@ -9,7 +9,7 @@ export function LookFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
-      <Field form={form} name="hue" as={HueField} label={t('spending.categories.colour')} />
+      <Field form={form} name="hue" as={HueField} label={t('common.colour')} />
       <Field form={form} name="icon" as={IconChoice} label={t('spending.categories.icon')} />
     </>
   );

@@ -22,7 +22,7 @@ export function DebtPayment({ debt, accounts, onDone }) {
       label={t('spending.editor.amount')}
       rules={{ currency: debt.currency }}
       startMinor={Math.min(debt.minPaymentMinor, debt.balanceMinor + interestMinor)}
-      values={{ accountId: sources[0].value, withInterest: true }}
+      values={{ accountId: debt.hasBill ? null : sources[0].value, withInterest: true }}
       confirmLabel={t('spending.debts.payment.action')}
       onSave={({ amount, ...payment }) =>
         payDebt(vault, debt.id, { ...payment, amountMinor: amount, now: clock.now() })

@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton, AppText, HeroPanel, Panel, Points, Rise } from '../../../../components/index.js';
+import { ActionButton, AppText, Heading, HeroPanel, Panel, Points, Rise } from '../../../../components/index.js';
 import { useScreens } from '../../../../hooks/index.js';
 
 const STEPS = [
@@ -21,9 +21,9 @@ export function FirstSteps() {
     <>
       <Rise>
         <HeroPanel>
-          <AppText role="heading" aria-level={2} variant="display" tone="onPrimary">
+          <Heading variant="display" tone="onPrimary">
             {t('spending.welcome.title')}
-          </AppText>
+          </Heading>
           <AppText tone="onPrimary">{t('spending.welcome.message')}</AppText>
           <ActionButton
             variant="outline"

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, GroupedRow, PageList, Row, SwipeRow } from '../../../../components/index.js';
+import { AppText, GroupedRow, Heading, PageList, Row, SwipeRow } from '../../../../components/index.js';
 import { useAction, useFormats, useToday, useVault } from '../../../../hooks/index.js';
 import { groupBy } from '../../../../utils/collections.js';
 import { useMoney } from '../../hooks/useMoney.js';
@@ -53,9 +53,9 @@ function DayHeading({ day, transactions, currency }) {
   const spentMinor = spendingIn(currency, transactions);
   return (
     <Row wrap spread gap="xs" style={styles.heading}>
-      <AppText role="heading" aria-level={2} variant="label" tone="secondary">
+      <Heading variant="label" tone="secondary">
         {formats.relativeDay(day, today)}
-      </AppText>
+      </Heading>
       <AppText variant="small" tone="faint" tabular>
         {day > today && t('spending.transactions.notCountedYet')}
         {day <= today && spentMinor > 0 && t('spending.transactions.spent', { amount: money.exact(spentMinor) })}
