@@ -11,4 +11,4 @@ export async function week({ vault, today }) {
   await vault.save('chat', { day: addDays(today, -2), messages: LINES.map(([role, text]) => ({ role, text })) });
 }
 
-export const decade = week;
+export const seeded = week;

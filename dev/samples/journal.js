@@ -13,7 +13,7 @@ import { sampleMemo } from './sounds.js';
 
 export const LONG_ENTRY_TITLE = 'Everything about the crossing';
 
-const DECADE = { days: 3650, entries: 10_000, longEntry: 9800, photos: 2000, spotsPerCity: 40 };
+const LONG_ENTRY_FROM_END = 200;
 const CITIES = {
   Portland: [45.52, -122.68],
   Seattle: [47.61, -122.33],
@@ -65,10 +65,10 @@ export async function week({ vault, today }) {
   await vault.save('template', { name: 'Running log', icon: 'footprints', body: { type: 'doc', content: withRoom } });
 }
 
-function spotsRoundTheWorld(random) {
+function spotsRoundTheWorld(count, random) {
   const near = (degrees) => degrees + (random.fraction() - 0.5) / 10;
   return Object.entries(CITIES).flatMap(([name, [lat, lng]]) =>
-    range(DECADE.spotsPerCity).map(() => ({ name, lat: near(lat), lng: near(lng) })),
+    range(count / Object.keys(CITIES).length).map(() => ({ name, lat: near(lat), lng: near(lng) })),
   );
 }
 
@@ -86,25 +86,25 @@ function randomBody(random) {
 const longBody = (random) =>
   docFromText([LONG_ENTRY_TITLE, ...range(200).map(() => randomSentence(random, 50))].join('\n'));
 
-/** 10,000 entries: one in five at home, one in five with no place, and one in five with a photo. */
-export async function decade({ vault, today, random }) {
+/** One entry in five is at home, and one in five has no place. */
+export async function seeded({ vault, today, random, sizes }) {
   const homeId = await ensurePlace(vault, PLACES.home);
-  const spots = await saveAll(vault, 'place', spotsRoundTheWorld(random));
+  const spots = await saveAll(vault, 'place', spotsRoundTheWorld(sizes.places, random));
   const tagIds = await ensureTags(vault, ['family', 'running', 'travel', 'work']);
-  const photos = await samplePhotos(vault, DECADE.photos);
+  const photos = await samplePhotos(vault, sizes.photos);
   const memos = await Promise.all(range(20).map(() => sampleMemo(vault, { durationSec: 12 })));
   const every = (step, index, items) => (index % step === step - 1 ? [items[Math.floor(index / step)]] : []);
 
-  const entries = range(DECADE.entries).map((index) => ({
-    ...bodyFields(index === DECADE.longEntry ? longBody(random) : randomBody(random)),
-    day: addDays(today, Math.floor((index * DECADE.days) / DECADE.entries) + 1 - DECADE.days),
+  const entries = range(sizes.entries).map((index) => ({
+    ...bodyFields(index === sizes.entries - LONG_ENTRY_FROM_END ? longBody(random) : randomBody(random)),
+    day: addDays(today, Math.floor((index * sizes.days) / sizes.entries) + 1 - sizes.days),
     time: timeFromMinutes(random.integer(6 * 60, 23 * 60)),
     mood: random.pick([null, 1, 2, 3, 3, 4, 4, 4, 5, 5]),
     starred: random.chance(0.04),
     tagIds: tagIds.filter(() => random.chance(0.12)),
     placeId: [homeId, null, ...range(3).map(() => random.pick(spots).id)][Math.floor(index / 4) % 5],
-    photos: every(DECADE.entries / photos.length, index, photos),
-    memos: every(DECADE.entries / memos.length, index, memos),
+    photos: every(sizes.entries / photos.length, index, photos),
+    memos: every(sizes.entries / memos.length, index, memos),
   }));
   await saveAll(vault, 'entry', entries);
 }

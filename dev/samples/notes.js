@@ -6,12 +6,10 @@ import { docFromMarkdown, EMPTY_DOC, mapNodes, wordCount } from '../../mobile-ap
 import { gardenSketch } from './notes/gardenSketch.js';
 import { longBody, randomBody } from './notes/randomBodies.js';
 import { FOLDERS, NOTES } from './notes/weekNotes.js';
-import { randomSentence, randomWord } from './prose.js';
+import { randomSentence, tagNames } from './prose.js';
 import { saveAll } from './saveAll.js';
 
 const HOUR_MS = 3_600_000;
-const DECADE_MS = 3652 * 24 * HOUR_MS;
-const DECADE_NOTES = 5000;
 
 export const LONG_NOTE = 'Field guide';
 
@@ -57,9 +55,9 @@ export async function week({ vault, now }) {
   });
 }
 
-async function saveRandomFolders(vault, random) {
+async function saveRandomFolders(vault, count, random) {
   const folders = [...(await vault.list('folder'))];
-  for (const index of range(32)) {
+  for (const index of range(count)) {
     const parentId = index < 3 ? null : random.pick(folders).id;
     folders.push({
       id: vault.newId(),
@@ -71,18 +69,16 @@ async function saveRandomFolders(vault, random) {
   return saveAll(vault, 'folder', folders);
 }
 
-/** 5,000 notes: the week's, one of 100 KB, and ten years of others that link to earlier ones. */
-export async function decade({ vault, now, random }) {
+/** The week's notes, one of 100 KB, and many that link to earlier ones. */
+export async function seeded({ vault, now, random, sizes }) {
   await week({ vault, now });
-  const folders = await saveRandomFolders(vault, random);
-  const tagIds = await ensureTags(
-    vault,
-    range(8).map(() => randomWord(random)),
-  );
-  const count = DECADE_NOTES - NOTES.length;
+  const folders = await saveRandomFolders(vault, sizes.folders, random);
+  const tagIds = await ensureTags(vault, tagNames(sizes.tags));
+  const count = sizes.notes - NOTES.length;
   const notes = [];
   for (const index of range(count)) {
-    const editedAt = now.getTime() - 200 * HOUR_MS - Math.round((DECADE_MS * (count - 1 - index)) / count);
+    const editedAt =
+      now.getTime() - 200 * HOUR_MS - Math.round((sizes.days * 24 * HOUR_MS * (count - 1 - index)) / count);
     const isLong = index === count - 1;
     notes.push({
       id: vault.newId(),

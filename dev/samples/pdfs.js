@@ -71,12 +71,19 @@ export async function week({ vault, now, random }) {
   await saveCover(vault, { pdfId, subject: 'none', width: WIDTH, height: HEIGHT }, new Uint8Array(1));
 }
 
-/** 200 documents and 5,000 pages. */
-export async function decade({ vault, now, random }) {
+/** Documents of 25 pages each. */
+export async function seeded({ vault, now, random, sizes }) {
   const documents = [];
-  for (const index of range(200)) {
+  for (const index of range(sizes.pdfs)) {
     const title = randomSentence(random, 4).slice(0, -1);
-    documents.push(await preparePdf(vault, title, prosePages(25, random), now.getTime() - index * 18 * DAY_MS));
+    documents.push(
+      await preparePdf(
+        vault,
+        title,
+        prosePages(25, random),
+        now.getTime() - Math.round((index * sizes.days * DAY_MS) / sizes.pdfs),
+      ),
+    );
   }
   await saveLibrary(vault, documents);
 }

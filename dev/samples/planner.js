@@ -1,2 +1,2 @@
-export { decade } from './plannerDecade.js';
+export { seeded } from './plannerSeeded.js';
 export { week } from './plannerWeek.js';

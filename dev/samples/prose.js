@@ -21,3 +21,8 @@ export function randomSentence(random, wordCount = random.integer(6, 16)) {
     .join(' ');
   return `${words[0].toUpperCase()}${words.slice(1)}.`;
 }
+
+const TAGS = ['work', 'home', 'family', 'errands', 'travel', 'health', 'reading', 'ideas'];
+
+export const tagNames = (count) =>
+  range(count).map((index) => TAGS[index] ?? `${TAGS[index % TAGS.length]}-${Math.floor(index / TAGS.length)}`);

@@ -5,7 +5,6 @@ import { occurrencesBetween } from '../../mobile-app/utils/repeats/index.js';
 import { BILLS, BUDGETS, DEBTS, GOALS, HAUNTS, SHOP_WORDS } from './household.js';
 import { saveAll } from './saveAll.js';
 
-const DECADE_TRANSACTIONS = 30_000;
 const HOUR_MS = 3_600_000;
 const currency = 'USD';
 
@@ -49,14 +48,14 @@ export async function week({ vault, now, today, random }) {
   await saveHistory(vault, everyday, [...standing, ...visits, ...thisWeek]);
 }
 
-export async function decade({ vault, today, random }) {
-  const from = firstDayOf(addMonths(monthOf(today), -119));
-  const { everyday, standing } = await setUpHousehold(vault, from, today);
+export async function seeded({ vault, today, random, sizes }) {
+  const from = firstDayOf(monthOf(addDays(today, -sizes.days)));
+  const { everyday, standing } = await setUpHousehold(vault, from, today, sizes.households);
   const days = eachDay(from, today);
   const shops = SHOP_WORDS.flatMap((word) =>
     HAUNTS.map((haunt) => ({ ...haunt, merchant: haunt.merchant.replace(/^\S+/, word), least: 100, most: 1100 })),
   );
-  const count = DECADE_TRANSACTIONS - standing.length;
+  const count = sizes.transactions - standing.length;
   const visits = range(count).map((index) =>
     visit(random.pick(shops), days[Math.floor((index * days.length) / count)], random),
   );
@@ -75,14 +74,20 @@ const visit = ({ merchant, category, least, most }, date, random) => ({
 const nameFromKey = (key) =>
   key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`).replace(/^.*\.(.)/, (_, first) => first.toUpperCase());
 
+const repeated = (things, count) =>
+  range(count).flatMap((copy) =>
+    things.map((thing) => (copy ? { ...thing, name: `${thing.name} ${copy + 1}` } : thing)),
+  );
+
 /** Saves everything but transactions, and returns those that bills and goals have made since `from`. */
-async function setUpHousehold(vault, from, today) {
+async function setUpHousehold(vault, from, today, copies = 1) {
   const opened = { openingMinor: 0, openedOn: from, currency };
   const { result: everyday } = await addAccount(vault, { ...opened, name: 'Everyday' }, nameFromKey);
-  const [, euros] = await saveAll(vault, 'account', [
+  const purses = [
     { ...opened, name: 'Wallet', kind: 'cash', openingMinor: 6400 },
     { ...opened, name: 'Euros from Lisbon', kind: 'cash', currency: 'EUR', openingMinor: 3550 },
-  ]);
+  ];
+  const [, euros] = await saveAll(vault, 'account', repeated(purses, copies));
   const budgets = Object.entries(BUDGETS).map(([key, limitMinor]) => ({
     categoryId: starterCategoryId(key),
     currency,
@@ -94,17 +99,15 @@ async function setUpHousehold(vault, from, today) {
   await saveAll(
     vault,
     'debt',
-    DEBTS.map((debt) => ({ ...debt, currency })),
+    repeated(DEBTS, copies).map((debt) => ({ ...debt, currency })),
   );
-  return {
-    everyday,
-    euros,
-    standing: [...(await addBills(vault, everyday, from, today)), ...(await addGoals(vault, today))],
-  };
+  const payments = await addBills(vault, repeated(BILLS, copies), { account: everyday, from, today });
+  const savings = await addGoals(vault, repeated(GOALS, copies), today);
+  return { everyday, euros, standing: [...payments, ...savings] };
 }
 
-async function addBills(vault, account, from, today) {
-  const bills = BILLS.map(({ category, dayOfMonth, ...bill }) => ({
+async function addBills(vault, samples, { account, from, today }) {
+  const bills = samples.map(({ category, dayOfMonth, ...bill }) => ({
     rrule: 'FREQ=MONTHLY',
     ...bill,
     currency,
@@ -128,15 +131,15 @@ async function addBills(vault, account, from, today) {
   );
 }
 
-async function addGoals(vault, today) {
+async function addGoals(vault, samples, today) {
   const monthStart = (offset) => firstDayOf(addMonths(monthOf(today), offset));
-  const fields = GOALS.map(({ monthsAway, putIn, ...goal }) => ({
+  const fields = samples.map(({ monthsAway, putIn, ...goal }) => ({
     ...goal,
     currency,
     deadline: monthsAway ? monthStart(monthsAway) : null,
   }));
   return (await saveAll(vault, 'goal', fields)).flatMap(({ id }, index) =>
-    GOALS[index].putIn.map(([monthsAgo, minor]) => ({
+    samples[index].putIn.map(([monthsAgo, minor]) => ({
       kind: 'transfer',
       goalId: id,
       amountMinor: -minor,
