@@ -14,6 +14,7 @@ export const backButton = {
     backListeners.add(listener);
     return () => void backListeners.delete(listener);
   },
+  leaveApp() {},
   press: () => [...backListeners].reverse().some((listener) => listener()),
 };
 document.addEventListener('keydown', ({ key }) => key === 'Escape' && backButton.press(), { capture: true });

@@ -29,6 +29,7 @@ export const billing = {
   nextAnswer,
   status,
   restore: status,
+  subscribe: purchase.subscribe,
   grant: () => purchase.set('owned'),
   price: async () => (nextAnswer.get() === 'offline' ? null : '$19.99'),
   async purchasePremium() {

@@ -22,6 +22,13 @@ export function LookProvider({ children }) {
   return <Look value={theme}>{children}</Look>;
 }
 
+/** Draws its children in the dark colours, whatever the theme. */
+export function DarkLook({ children }) {
+  const { textScale } = useLook();
+  const theme = useMemo(() => buildTheme('dark', textScale), [textScale]);
+  return <Look value={theme}>{children}</Look>;
+}
+
 /** The theme in force: colours, spacing, and type at the person's text size. */
 export const useLook = () => useContext(Look);
 

@@ -5,7 +5,8 @@ import { createInstance } from 'i18next';
 
 import { en } from './en/index.js';
 
-export function createTranslator() {
+/** The words are English. Their figures, such as `{{count, number}}`, follow the phone's `localeTag`. */
+export function createTranslator(localeTag = 'en') {
   const i18n = createInstance();
   i18n.init({
     lng: 'en',
@@ -13,7 +14,7 @@ export function createTranslator() {
     initAsync: false,
     showSupportNotice: false,
     // Strings are only ever drawn as text, where escaping would show.
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, defaultVariables: { locale: localeTag } },
   });
   return i18n;
 }

@@ -5,7 +5,7 @@ import { HeroPanel } from './HeroPanel.jsx';
 import { IconDisc } from './IconDisc.jsx';
 import { Column } from './Stack.jsx';
 
-/** A hero card that says where things stand: an icon, a `title` under an optional `lead`, and a `message`. */
+/** A hero card that says where things stand: an icon, a `title`, and an optional `lead` above it and `message` below. */
 export function HeroMessage({ icon, lead, title, message }) {
   const { colors, largeText } = useLook();
   return (
@@ -20,9 +20,11 @@ export function HeroMessage({ icon, lead, title, message }) {
         <Heading variant="title" tone="onPrimary">
           {title}
         </Heading>
-        <AppText variant="small" tone="onPrimary">
-          {message}
-        </AppText>
+        {Boolean(message) && (
+          <AppText variant="small" tone="onPrimary">
+            {message}
+          </AppText>
+        )}
       </Column>
     </HeroPanel>
   );

@@ -1,7 +1,9 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { makeStyles, useLook } from '../../context/LookProvider.jsx';
+
+const IS_BROWSER = Platform.OS === 'web';
 
 /** A text input with no box, in one of the theme's text styles. */
 export function BareInput({ ref, label, variant = 'body', onChange, autoFocus, style, ...props }) {
@@ -11,14 +13,15 @@ export function BareInput({ ref, label, variant = 'body', onChange, autoFocus, s
   useImperativeHandle(ref, () => input.current);
 
   useEffect(() => {
-    // A browser would scroll to a field whose sheet or screen is still sliding in.
-    if (autoFocus) input.current.focus({ preventScroll: true });
+    // Left to itself, a browser would scroll to a field whose sheet or screen is still sliding in.
+    if (autoFocus && IS_BROWSER) input.current.focus({ preventScroll: true });
   }, [autoFocus]);
 
   return (
     <TextInput
       ref={input}
       aria-label={label}
+      autoFocus={autoFocus && !IS_BROWSER}
       allowFontScaling={false}
       keyboardAppearance={scheme}
       placeholderTextColor={colors.faint}

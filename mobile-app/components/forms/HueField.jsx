@@ -10,24 +10,24 @@ import { Tappable } from '../basics/Tappable.jsx';
 import { Labelled } from './Labelled.jsx';
 
 /** Picks the name of one of the theme's hues. */
-export function HueField({ label, hideLabel, value, onChange, hues = HUES }) {
+export function HueField({ label, value, onChange }) {
   const styles = useStyles();
   const { colors } = useLook();
   const { t } = useTranslation();
   return (
-    <Labelled label={!hideLabel && label}>
+    <Labelled label={label}>
       <Row role="radiogroup" aria-label={label} wrap gap="none" style={styles.swatches}>
-        {hues.map((hue) => (
+        {HUES.map((hue) => (
           <Tappable
             key={hue}
             role="radio"
             aria-checked={hue === value}
             label={t(`common.hues.${hue}`)}
             onPress={() => onChange(hue)}
-            style={styles.target}
+            style={[styles.target, hue === value && { borderColor: colors.hues[hue] }]}
           >
-            <View style={[styles.swatch, { backgroundColor: colors.hues[hue] }]}>
-              {hue === value && <Glyph icon={Check} size={18} tone="surface" />}
+            <View style={[styles.swatch, { backgroundColor: colors.fills[hue] }]}>
+              {hue === value && <Glyph icon={Check} size={18} tone="onPrimary" />}
             </View>
           </Tappable>
         ))}
@@ -38,6 +38,6 @@ export function HueField({ label, hideLabel, value, onChange, hues = HUES }) {
 
 const useStyles = makeStyles(({ radius }) => ({
   swatches: { marginHorizontal: -6 },
-  target: { padding: 6 },
+  target: { padding: 4, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.full },
   swatch: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
 }));
