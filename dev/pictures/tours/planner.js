@@ -27,6 +27,28 @@ export default async function tour(page, scene) {
   await scene('completed');
   await tap(page, 'Show completed');
 
+  await tap(page, /^Sketch the rain garden/);
+  await field(page, 'Title').waitFor();
+  await scene('checklist');
+  await tap(page, /^Tags:/);
+  await tap(sheet(page), 'work');
+  await scene('tags');
+  await tap(sheet(page), 'Done');
+  await tap(page, /^Reminder:/);
+  await scene('reminder');
+  await option(page, 'On the day').click();
+  await tap(page, 'Keep them private');
+  await tap(page, 'Save');
+  await button(page, 'Save without a reminder').waitFor();
+  await scene('reminder-late');
+  await tap(page, 'Save without a reminder');
+
+  await button(page, /^Book the ryokan/).click({ delay: 900 });
+  await tap(page, 'Move to another day');
+  await button(page, 'In a week').waitFor();
+  await scene('move');
+  await tap(page, 'In a week');
+
   await tap(page, /^Site walk/);
   await field(page, 'Title').waitFor();
   await scene('event');

@@ -19,6 +19,10 @@ export default async function tour(page, scene) {
   await scene('delete');
   await tap(sheet(page), 'Close');
   await tap(page, 'Back');
+  await tap(page, /^Lisbon/);
+  await button(page, /^Book the flat/).waitFor();
+  await scene('archived');
+  await tap(page, 'Back');
   await tap(page, 'New project');
   await field(page, 'Name').fill('A pollinator corridor along the whole of Southeast Ankeny Street');
   await scene('new');

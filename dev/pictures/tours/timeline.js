@@ -17,6 +17,9 @@ export default async function tour(page, scene) {
   await tap(sheet(page), 'Leave it out');
   await scene('plan-left-out');
   await tap(page, 'Accept');
-  await tap(page, /^Saturday, March 13/);
+  await scene('planned');
+  await tap(page, 'Go to a day');
+  await scene('go-to');
+  await tap(sheet(page), /^Saturday, March 13/);
   await scene('all-day');
 }
