@@ -1,20 +1,19 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { withAlpha } from '../../constants/theme.js';
-import { makeStyles } from '../../context/LookProvider.jsx';
+import { space } from '../../constants/theme.js';
+import { useLook } from '../../context/LookProvider.jsx';
 import { ActionButton } from '../basics/ActionButton.jsx';
 import { AppText } from '../basics/AppText.jsx';
-import { Glyph } from '../basics/Glyph.jsx';
 import { Heading } from '../basics/Heading.jsx';
+import { IconDisc } from '../basics/IconDisc.jsx';
+import { SlatePicture } from './SlatePicture.jsx';
 
 /** What stands where there is nothing yet: why, in one sentence, and one `action` to take. */
 export function BlankSlate({ icon, title, message, action, children }) {
-  const styles = useStyles();
+  const { largeText } = useLook();
   return (
     <View style={styles.slate}>
-      <View style={styles.disc}>
-        <Glyph icon={icon} size={32} tone="accent" />
-      </View>
+      {largeText ? <IconDisc icon={icon} size={56} /> : <SlatePicture icon={icon} />}
       <Heading centered style={styles.words}>
         {title}
       </Heading>
@@ -27,24 +26,15 @@ export function BlankSlate({ icon, title, message, action, children }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, scheme, space }) => ({
+const styles = StyleSheet.create({
   slate: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.xl + space.md,
-  },
-  disc: {
-    width: 80,
-    height: 80,
-    marginBottom: space.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-    backgroundColor: withAlpha(colors.brand, scheme === 'dark' ? 0.16 : 0.06),
+    paddingVertical: space.lg,
   },
   words: { width: '100%', maxWidth: 320 },
   action: { marginTop: space.md },
-}));
+});

@@ -61,25 +61,28 @@ export function Snack({ snack, onDismiss }) {
 
 const useStyles = makeStyles(({ colors, largeText, radius, shadow, space }) => ({
   snack: {
+    alignSelf: 'center',
+    maxWidth: '100%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // Large text needs the whole line, so the action moves beneath it.
+    flexWrap: largeText ? 'wrap' : 'nowrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    marginHorizontal: space.md,
+
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.tintStrong,
     backgroundColor: colors.tint,
     ...shadow.lg,
   },
-  // Large text needs the whole line, so the action moves beneath it.
   words: {
+    flexShrink: 1,
     flexGrow: 1,
-    flexBasis: largeText ? '100%' : '50%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    padding: space.md,
+    gap: 10,
+    paddingHorizontal: space.md,
+    paddingVertical: 13,
   },
-  action: largeText ? { marginTop: -space.md, marginBottom: space.sm } : { marginRight: space.xs },
+  action: { marginLeft: -space.sm, marginRight: space.xs, marginVertical: largeText ? space.xs : 0 },
 }));

@@ -20,7 +20,7 @@ export function SnackbarHost() {
   return (
     <AboveKeyboard role="status" style={styles.host}>
       {snack && (
-        <Rise key={snack.key} style={[styles.passThrough, place]}>
+        <Rise key={snack.key} style={[styles.line, place]}>
           <DarkLook>
             <Snack snack={snack} onDismiss={() => show(null)} />
           </DarkLook>
@@ -32,5 +32,5 @@ export function SnackbarHost() {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
-  passThrough: { pointerEvents: 'box-none' },
+  line: { marginHorizontal: space.md, pointerEvents: 'box-none' },
 });
