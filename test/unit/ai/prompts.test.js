@@ -36,6 +36,13 @@ it('answers the last message of a long conversation as it was written', async ()
   expect(prompt).toContain('A long day.\nShould I go?');
 });
 
+it('sends no piece that a model with a known limit could not write back', async () => {
+  const lengths = [];
+  const run = async (prompt) => String(lengths.push(prompt.split('\n')[3].length));
+  await createConversation({ run, mostAnswerTokens: 256 }).askEachOf('Proofread.', ['And then. '.repeat(500)]);
+  expect(Math.max(...lengths) / 3).toBeLessThan(256);
+});
+
 it('reworks a whole text on a model that can write only a little at a time', async () => {
   async function shout(prompt) {
     const text = prompt.split('\n').slice(3, -1).join('\n');

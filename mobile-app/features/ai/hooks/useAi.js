@@ -35,7 +35,7 @@ export function useAiStatus() {
 /**
  * On-device AI, through the one quota. `work` receives `{ ask, askEachOf }`.
  * - `run(work)` gives `{ ok, value }`.
- * - `review({ title, work, onKeep, keepLabel?, canKeep?, render? })` runs it in `<AiReviewSheet ai />`, where
+ * - `review({ title, work, onKeep, keepLabel, canKeep?, render? })` runs it in `<AiReviewSheet ai />`, where
  *   the person keeps or discards the result.
  * - `menu({ title, actions })` offers AI actions under the number left.
  * - `offer(action)` marks one action of another menu with the same.

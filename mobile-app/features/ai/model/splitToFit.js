@@ -1,6 +1,7 @@
 // Phone models hold about 4,000 tokens. This leaves room for the instruction and a longer answer.
 const TOKENS_PER_PIECE = 1400;
 const SHORTEST_PIECE = 60;
+const SHARE_OF_ANSWER = 0.8;
 
 // From the best place to split to the last resort: lines, sentences, words, characters.
 const UNITS = [/[^\n]*\n+|[^\n]+/g, /[^.!?。！？]+[.!?。！？]*\s*|[.!?。！？]+\s*/g, /\S+\s*|\s+/g, /[^]/gu];
@@ -31,6 +32,10 @@ function splitWithin(text, mostTokens) {
 
 /** Pieces that each fit the model, and that join up to the whole text again. */
 export const splitToFit = (text) => splitWithin(text, TOKENS_PER_PIECE);
+
+/** The same for a text that comes back about as long, from a model that may write far less than it reads. */
+export const splitToRework = (text, mostAnswerTokens = Infinity) =>
+  splitWithin(text, Math.min(TOKENS_PER_PIECE, mostAnswerTokens * SHARE_OF_ANSWER));
 
 /** The same, in pieces of at most half the text. A sentence or so is left whole. */
 export const splitSmaller = (text) => splitWithin(text, Math.max(SHORTEST_PIECE, tokensIn(text) / 2));

@@ -1,7 +1,7 @@
 import { AppError, Cancelled, stopIfCancelled } from '../../../utils/errors.js';
-import { buildPrompt, fitsModel, splitSmaller, splitToFit } from '../model/index.js';
+import { buildPrompt, fitsModel, splitSmaller, splitToFit, splitToRework } from '../model/index.js';
 
-const SHORTEN = 'Summarise this in at most 120 words, in its own language. Keep dates, names, events and feelings.';
+const SHORTEN = 'Summarise this in at most 80 words, in its own language. Keep dates, names, events and feelings.';
 
 const untilCancelled = (signal) =>
   new Promise((_, reject) => signal?.addEventListener('abort', () => reject(new Cancelled()), { once: true }));
@@ -21,7 +21,7 @@ export function createConversation(aiEngine, { signal, onProgress } = {}) {
       const answer = words && (await askOnce(instruction, words));
       return piece.replace(words, () => answer);
     } catch (error) {
-      // Some models write far less than they can read, so those get the piece in smaller parts.
+      // An answer can run far longer than its piece, as in some translations.
       const parts = splitSmaller(piece);
       if (error.messageKey !== 'ai.errors.cutShort' || parts.length === 1) throw error;
       let answer = '';
@@ -30,8 +30,7 @@ export function createConversation(aiEngine, { signal, onProgress } = {}) {
     }
   }
 
-  async function askEachOf(instruction, texts) {
-    const piecesOfTexts = texts.map(splitToFit);
+  async function reworkEach(instruction, piecesOfTexts) {
     const total = piecesOfTexts.flat().length;
     const answers = [];
     let done = 0;
@@ -50,7 +49,7 @@ export function createConversation(aiEngine, { signal, onProgress } = {}) {
     if (fitsModel(text + ending)) return askOnce(instruction, text + ending);
     // An ending that takes over half of the room leaves too little for the rest.
     if (!fitsModel(ending.repeat(2))) return ask(instruction, text + ending);
-    const [shorter] = await askEachOf(SHORTEN, [text]);
+    const [shorter] = await reworkEach(SHORTEN, [splitToFit(text)]);
     if (shorter.length >= text.length) throw new AppError('ai.errors.noAnswer');
     return ask(instruction, shorter, ending);
   }
@@ -59,6 +58,10 @@ export function createConversation(aiEngine, { signal, onProgress } = {}) {
     /** One answer about a whole text. A long one is first summarised, piece by piece, except for a short `ending`. */
     ask,
     /** Reworks each of several texts, piece by piece, and keeps the space around the pieces. */
-    askEachOf,
+    askEachOf: (instruction, texts) =>
+      reworkEach(
+        instruction,
+        texts.map((text) => splitToRework(text, aiEngine.mostAnswerTokens)),
+      ),
   };
 }
