@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, PageScroll } from '../../../components/index.js';
-import { makeStyles } from '../../../hooks/index.js';
+import { AppText, Column, LeafMark, PageScroll } from '../../../components/index.js';
+import { makeStyles, useLook } from '../../../hooks/index.js';
 
 export function ChatMessages({ messages, isThinking, children }) {
   const { t } = useTranslation();
@@ -16,6 +16,7 @@ export function ChatMessages({ messages, isThinking, children }) {
       tabIndex={0}
       onContentSizeChange={() => scroller.current.scrollToEnd({ animated: false })}
     >
+      <Listener />
       <Bubble text={t('journalAi.chat.greeting')} />
       {messages.map(({ role, text }, index) => (
         <Bubble key={index} isMine={role === 'user'} text={text} />
@@ -23,6 +24,21 @@ export function ChatMessages({ messages, isThinking, children }) {
       {isThinking && <Bubble tone="faint" text={t('ai.thinking')} />}
       {children}
     </PageScroll>
+  );
+}
+
+function Listener() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm" style={styles.listener}>
+      <View style={styles.face}>
+        <LeafMark size={36} color={useLook().colors.accent} />
+      </View>
+      <AppText variant="caption" tone="faint" centered>
+        {t('journalAi.chat.private')}
+      </AppText>
+    </Column>
   );
 }
 
@@ -38,6 +54,8 @@ function Bubble({ isMine, text, tone = isMine ? 'onPrimary' : 'text' }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
+  listener: { alignItems: 'center', paddingVertical: space.sm },
+  face: { padding: 12, borderRadius: radius.full, backgroundColor: colors.tint },
   bubble: { maxWidth: '85%', paddingHorizontal: space.md, paddingVertical: 12, borderRadius: radius.lg, ...shadow.sm },
   mine: { alignSelf: 'flex-end', borderBottomRightRadius: space.sm, backgroundColor: colors.primary },
   theirs: {

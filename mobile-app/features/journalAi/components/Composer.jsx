@@ -1,29 +1,15 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GrowingInput, IconButton, Row, useInputStyles } from '../../../components/index.js';
-import { makeStyles, useDiscardQuestion, useLeaveGuard } from '../../../hooks/index.js';
+import { makeStyles } from '../../../hooks/index.js';
 
-/** The field under a chat. It empties only once `onSend(text)` gives true. */
-export function Composer({ disabled, onSend }) {
+/** The field under a chat. */
+export function Composer({ value, onChange, disabled, onSend }) {
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { t } = useTranslation();
-  const askToDiscard = useDiscardQuestion();
-  const [draft, setDraft] = useState('');
-  const isSending = useRef(false);
-  const text = draft.trim();
-  useLeaveGuard(() => !text || askToDiscard());
-
-  async function send() {
-    if (!text || disabled || isSending.current) return;
-    isSending.current = true;
-    if (await onSend(text)) setDraft((latest) => latest.replace(draft, ''));
-    isSending.current = false;
-  }
-
   return (
     <Row style={styles.row}>
       <View style={[inputStyles.box, styles.field]}>
@@ -31,8 +17,8 @@ export function Composer({ disabled, onSend }) {
           scrollEnabled
           label={t('journalAi.chat.message')}
           placeholder={t('journalAi.chat.placeholder')}
-          value={draft}
-          onChange={setDraft}
+          value={value}
+          onChange={onChange}
           style={styles.input}
         />
       </View>
@@ -40,17 +26,17 @@ export function Composer({ disabled, onSend }) {
         variant="filled"
         icon={ArrowUp}
         label={t('journalAi.chat.send')}
-        disabled={!text || disabled}
-        onPress={send}
+        disabled={disabled}
+        onPress={onSend}
         style={styles.send}
       />
     </Row>
   );
 }
 
-const useStyles = makeStyles(({ sizes }) => ({
+const useStyles = makeStyles(({ largeText, sizes, type }) => ({
   row: { alignItems: 'flex-end' },
   field: { flex: 1 },
-  input: { flex: 1, maxHeight: 134, overflow: 'hidden' },
+  input: { flex: 1, maxHeight: (largeText ? 3 : 5) * type.body.lineHeight + 24, overflow: 'hidden' },
   send: { width: sizes.control, height: sizes.control },
 }));

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { useAction, useDevice, useScreens, useVault, useVaultQuery } from '../../../hooks/index.js';
+import { useAction, useDevice, useJob, useScreens, useVault, useVaultQuery } from '../../../hooks/index.js';
 import { stopIfCancelled } from '../../../utils/errors.js';
 import { useAi } from '../../ai/index.js';
 import { INSTRUCTIONS, ownWordsOf, transcriptOf } from '../model/index.js';
@@ -13,6 +13,7 @@ export function useChat({ id, day }) {
   const act = useAction();
   const screens = useScreens();
   const ai = useAi();
+  const making = useJob();
   const knowsQuotaIsSpent = useRef(false);
   const query = useVaultQuery(['journalAi', 'chat', id], (store) => loadChat(store, { id, day }));
 
@@ -22,14 +23,16 @@ export function useChat({ id, day }) {
     if (ok) await act(() => addMessage(vault, { id, day }, 'ai', value));
   }
 
-  /** True once the message is stored. The reply follows in its own time. */
+  const add = (text) => act(() => addMessage(vault, { id, day }, 'user', text));
+
+  /** Gives `{ ok }` once the message is stored. The reply follows in its own time. */
   async function send(text) {
     // With the quota spent, a person who writes on is told so only once.
     const wasTold = ai.left === 0 && knowsQuotaIsSpent.current;
     knowsQuotaIsSpent.current = ai.left === 0;
-    const { ok, value } = await act(() => addMessage(vault, { id, day }, 'user', text));
+    const { ok, value } = await add(text);
     if (ok && ai.isAvailable && !wasTold) reply(value.result);
-    return ok;
+    return { ok };
   }
 
   async function makeEntry({ signal }) {
@@ -45,5 +48,14 @@ export function useChat({ id, day }) {
     if (ok) screens.replace('EntryEditor', { id: entryId });
   }
 
-  return { query, ai, send, reply: () => reply(query.data), makeEntry };
+  return {
+    query,
+    ai,
+    add,
+    send,
+    reply: () => reply(query.data),
+    makeEntry: () => making.run(makeEntry),
+    isMakingEntry: making.isRunning,
+    isBusy: making.isRunning || ai.job.isRunning,
+  };
 }

@@ -16,7 +16,7 @@ const quoted = (text) => ({
   content: [{ type: 'blockquote', content: docFromText(text).content }, { type: 'paragraph' }],
 });
 
-/** AI for the entry in an editor. Call `openMenu`, and render `<AiReviewSheet ai={ai} />`. */
+/** AI for the entry in an editor. Call `openMenu`, or `askMore` where there is AI, and render `<AiReviewSheet ai={ai} />`. */
 export function useEntryAi(editor) {
   const { t } = useTranslation();
   const show = useSnackbar();
@@ -41,5 +41,6 @@ export function useEntryAi(editor) {
     label: t(`journalAi.actions.${kind}`),
     onPress: () => start(kind),
   }));
-  return { ai, openMenu: () => ai.menu({ title: t('journalAi.title'), actions }) };
+  const askMore = ai.isAvailable && (() => start('question'));
+  return { ai, askMore, openMenu: () => ai.menu({ title: t('journalAi.title'), actions }) };
 }

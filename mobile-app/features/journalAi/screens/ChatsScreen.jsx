@@ -1,4 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -17,13 +18,15 @@ export function ChatsScreen() {
   const query = useVaultQuery(['journalAi', 'chats'], loadChatRows);
   const startChat = { label: t('journalAi.chat.today'), onPress: () => screens.replace('DailyChat') };
 
-  const renderChat = ({ id, day, opening }) => (
+  const renderChat = ({ id, day, opening, hasEntry }) => (
     <Row gap="none">
       <Column grow>
         <ListRow
-          icon={MessageCircle}
-          title={formats.relativeDay(day, today)}
-          detail={opening}
+          icon={hasEntry ? NotebookPen : MessageCircle}
+          title={opening}
+          detail={[formats.relativeDay(day, today), hasEntry && t('journalAi.chat.hasEntry')]
+            .filter(Boolean)
+            .join(' · ')}
           trailing={null}
           onPress={() => screens.replace('DailyChat', { id })}
         />

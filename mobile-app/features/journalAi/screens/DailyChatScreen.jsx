@@ -1,12 +1,10 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, IconButton, Loaded, LoadedPage, Page } from '../../../components/index.js';
-import { useFormats, useJob, useScreens, useToday, useVaultSnapshot } from '../../../hooks/index.js';
-import { AiAllowance } from '../../ai/index.js';
+import { useFormats, useScreens, useToday, useVaultSnapshot } from '../../../hooks/index.js';
+import { ChatFoot } from '../components/ChatFoot.jsx';
 import { ChatMessages } from '../components/ChatMessages.jsx';
-import { Composer } from '../components/Composer.jsx';
 import { useChat } from '../hooks/useChat.js';
 import { loadChatRows } from '../services/index.js';
 
@@ -30,12 +28,8 @@ function Chat({ id, day }) {
   const formats = useFormats();
   const screens = useScreens();
   const today = useToday();
-  const making = useJob();
-  const { query, ai, send, reply, makeEntry } = useChat({ id, day });
-  const last = query.data?.messages.at(-1);
-  const hasNewWords = query.data?.unused.some(({ role }) => role === 'user');
-  const openEntry = () => screens.replace('EntryEditor', { id: query.data.entryId });
-  const isBusy = ai.job.isRunning || making.isRunning;
+  const chat = useChat({ id, day });
+  const { query, ai, isBusy } = chat;
   return (
     <Page
       title={t('journalAi.chat.title')}
@@ -43,31 +37,15 @@ function Chat({ id, day }) {
       actions={
         <IconButton icon={MessagesSquare} label={t('journalAi.chat.all')} onPress={() => screens.replace('Chats')} />
       }
-      footer={
-        <>
-          {last && (
-            <ActionButton
-              variant="soft"
-              compact
-              icon={NotebookPen}
-              label={t(hasNewWords ? 'journalAi.chat.makeEntry' : 'journalAi.chat.openEntry')}
-              busy={making.isRunning}
-              disabled={isBusy}
-              onPress={hasNewWords ? () => making.run(makeEntry) : openEntry}
-            />
-          )}
-          <Composer disabled={isBusy} onSend={send} />
-          <AiAllowance />
-        </>
-      }
+      footer={<ChatFoot chat={chat} />}
     >
       <Loaded query={query}>
         {({ messages }) => (
           <ChatMessages messages={messages} isThinking={isBusy}>
-            {last?.role === 'user' && ai.isAvailable && !isBusy && (
-              <ActionButton variant="plain" compact label={t('journalAi.chat.askAgain')} onPress={reply} />
+            {messages.at(-1)?.role === 'user' && ai.isAvailable && !isBusy && (
+              <ActionButton variant="plain" compact label={t('journalAi.chat.askAgain')} onPress={chat.reply} />
             )}
-            {ai.job.isRunning && !making.isRunning && (
+            {isBusy && !chat.isMakingEntry && (
               <ActionButton variant="plain" compact label={t('common.cancel')} onPress={ai.job.cancel} />
             )}
           </ChatMessages>
