@@ -24,4 +24,9 @@ export default async function tour(page, scene) {
   await tap(page, 'Close');
   await shown(page, 'Start the day with').evaluate((title) => title.scrollIntoView());
   await scene('weekdays');
+  await tap(page, 'New template');
+  await field(page, 'Template text').waitFor();
+  await scene('new');
+  await tap(page, 'Icon');
+  await scene('icons');
 }

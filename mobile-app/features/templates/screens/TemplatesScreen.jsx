@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { DragGrid } from '../../../components/dragGrid/index.js';
 import { ActionButton, IconButton, Loaded, Page } from '../../../components/index.js';
 import { space } from '../../../constants/theme.js';
-import { useAction, useScreens, useVault } from '../../../hooks/index.js';
+import { useAction, useScreens, useVault, useVaultQuery } from '../../../hooks/index.js';
 import { NoTemplates } from '../components/NoTemplates.jsx';
 import { TemplateCard } from '../components/TemplateCard.jsx';
 import { WeekdayDefaults } from '../components/WeekdayDefaults.jsx';
 import { useTemplateMenu } from '../hooks/useTemplateMenu.js';
 import { useTemplatesQuery } from '../hooks/useTemplates.js';
-import { orderTemplates, restoreBuiltIns } from '../services/index.js';
+import { hasChangedBuiltIns, orderTemplates, restoreBuiltIns } from '../services/index.js';
 
 export function TemplatesScreen() {
   const { t } = useTranslation();
@@ -29,11 +29,14 @@ function Library({ templates, onCreate }) {
   const vault = useVault();
   const act = useAction();
   const openMenu = useTemplateMenu(templates);
+  const canRestore = useVaultQuery(['templates', 'changed'], (store) => hasChangedBuiltIns(store, t)).data;
   const restore = () => act(() => restoreBuiltIns(vault, t), t('templates.restored'));
   const footer = (
     <>
       {templates.length > 0 ? <WeekdayDefaults templates={templates} /> : <NoTemplates onCreate={onCreate} />}
-      <ActionButton variant="plain" compact icon={RotateCcw} label={t('templates.restore')} onPress={restore} />
+      {canRestore && (
+        <ActionButton variant="plain" compact icon={RotateCcw} label={t('templates.restore')} onPress={restore} />
+      )}
     </>
   );
   return (

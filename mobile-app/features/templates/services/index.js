@@ -1,6 +1,7 @@
 export {
   deleteTemplate,
   duplicateTemplate,
+  hasChangedBuiltIns,
   loadDefaultTemplate,
   loadTemplates,
   orderTemplates,

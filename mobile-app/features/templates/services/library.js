@@ -54,6 +54,11 @@ export const deleteTemplate = (vault, t, template) =>
       : transaction.remove('template', template.id),
   );
 
+export async function hasChangedBuiltIns(vault, t) {
+  const storedIds = (await vault.list('template')).map(({ id }) => id);
+  return builtInTemplates(t).some(({ id }) => storedIds.includes(id));
+}
+
 /** Brings the built-in templates back as they came. The person's own are untouched. */
 export const restoreBuiltIns = (vault, t) =>
   vault.write(async (transaction) => {
