@@ -26,7 +26,7 @@ export function PenTools({ pen, onChange, colors, tools = Object.keys(TOOL_ICONS
   const setNib = (change) => onChange({ ...pen, tool, [tool]: { ...pen[tool], ...change } });
 
   return (
-    <Row wrap spread gap="xs">
+    <Row wrap spread gap="xs" style={tools.length === 0 && styles.centered}>
       <Choices
         label={t('ink.tool')}
         options={tools}
@@ -50,7 +50,13 @@ export function PenTools({ pen, onChange, colors, tools = Object.keys(TOOL_ICONS
         labelOf={(color) => t(color === 'ink' ? 'ink.plain' : `common.hues.${color}`)}
         onChange={(color) => setNib({ color })}
         draw={(color) => (
-          <View style={[styles.swatch, { backgroundColor: paintOf({ tool, color }, colors ?? look.colors).fill }]} />
+          <View
+            style={[
+              styles.swatch,
+              color === 'ink' && styles.ringed,
+              { backgroundColor: paintOf({ tool, color }, colors ?? look.colors).fill },
+            ]}
+          />
         )}
         style={styles.colors}
       />
@@ -88,7 +94,10 @@ const useStyles = makeStyles(({ colors, radius, sizes }) => ({
     borderRadius: radius.md,
   },
   chosen: { backgroundColor: colors.tint, borderWidth: 1, borderColor: colors.brand },
+  centered: { justifyContent: 'center' },
   colors: { flexGrow: 1 },
+  // On white paper the plain ink stays black in the dark theme too.
+  ringed: { borderColor: colors.secondary },
   sample: { width: 22, borderRadius: radius.full, backgroundColor: colors.secondary },
-  swatch: { width: 26, height: 26, borderRadius: radius.full, borderWidth: 1, borderColor: colors.outline },
+  swatch: { width: 26, height: 26, borderRadius: radius.full, borderWidth: 1.5, borderColor: colors.outline },
 }));
