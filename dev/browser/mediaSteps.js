@@ -1,6 +1,6 @@
 // Steps for photos, voice memos and the Day One import.
 import { withExif } from '../samples/exif.js';
-import { chooseFiles, field, openTab, tap } from './driver.js';
+import { button, chooseFiles, field, openTab, sheet, tap } from './driver.js';
 
 /** Runs in the page. */
 function paintQuarters({ colors, size: [width, height] }) {
@@ -28,6 +28,14 @@ export async function openEntry(page, card = 'New entry') {
   await openTab(page, 'Journal');
   await page.getByRole('button', { name: card, exact: true }).first().click();
   await field(page, 'Entry text').waitFor();
+}
+
+/** Presses and holds a card until its menu opens. */
+export async function holdForMenu(page, name) {
+  await button(page, name).hover();
+  await page.mouse.down();
+  await sheet(page).waitFor();
+  await page.mouse.up();
 }
 
 export async function addPhotos(page, files) {

@@ -31,8 +31,9 @@ test('check 6: a free user’s eleventh AI action shows the quota message and ru
 
   await say(page, 'Or two');
   await expect(page.getByRole('log')).toContainText('Or two');
+  await field(page, 'Message').fill('Never sent');
   await tap(page, 'Make entry');
-  await expect(field(page, 'Entry text')).toContainText(/Thought number 1.*And a last one.*Or two/);
+  await expect(field(page, 'Entry text')).toContainText(/Thought number 1.*And a last one.*Or two.*Never sent/);
   await tap(page, 'Made from a chat');
   await expect(button(page, 'Open its entry')).toBeVisible();
   expect(await promptsSent(page)).toBe(10);
@@ -53,7 +54,7 @@ test('a chat is saved as it goes, encrypted, and resumes after a reload', async 
 test('the writer keeps a question and discards a reflection, and a cancelled action is free', async ({ page }) => {
   await tap(page, 'New entry');
   await field(page, 'Entry text').fill('Walked to the weir.');
-  await askAboutEntry(page, 'Ask me more');
+  await tap(page, 'Ask me more about this');
   await button(page, 'Add to entry').evaluate((keep) => [keep.click(), keep.click()]);
   await expect(field(page, 'Entry text').locator('blockquote')).toHaveText(
     'What part of that has stayed with you most?',

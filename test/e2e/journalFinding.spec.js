@@ -1,3 +1,4 @@
+import { holdForMenu } from '../../dev/browser/mediaSteps.js';
 import { button, expect, field, openFromDrawer, option, sheet, shown, tap, test } from './support/index.js';
 import { entryText, openJournal } from './support/journal.js';
 
@@ -58,6 +59,29 @@ test('the list scrolls back to the first entry, and an entry leads to the next',
   await oldest.click();
   await tap(page, 'Later entry');
   await expect(entryText(page)).toContainText('Juniper came home');
+});
+
+test('all that a search found is tagged, starred, deleted and restored together', async ({ page }) => {
+  async function selectFound() {
+    await holdForMenu(page, /^The tiles came/);
+    for (const step of ['Select', 'More', 'Select all']) await tap(page, step);
+    await expect(shown(page, '4 selected')).toBeVisible();
+  }
+  await field(page, 'Search your journal').fill('theo');
+  await expect(shown(page, '4 entries found')).toBeVisible();
+  await selectFound();
+  await tap(page, 'More');
+  await tap(sheet(page), 'Tags');
+  await field(page, 'Find or add a tag').fill('twosome');
+  for (const step of ['Done', 'More', 'Star']) await tap(page, step);
+  await expect(button(page, /^The tiles came.*Starred/)).toBeVisible();
+
+  await field(page, 'Search your journal').fill('twosome');
+  await selectFound();
+  await tap(page, 'Delete');
+  await expect(shown(page, 'Nothing matches')).toBeVisible();
+  for (const step of ['More', 'Recently deleted', 'Restore all', 'Back']) await tap(page, step);
+  await expect(shown(page, '4 entries found')).toBeVisible();
 });
 
 test('On this day gathers earlier years', async ({ page }) => {

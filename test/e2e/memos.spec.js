@@ -2,7 +2,7 @@ import { openEntry, recordMemo, recordUntil } from '../../dev/browser/mediaSteps
 import { m4aOf } from '../../mobile-app/utils/audio/index.js';
 import { sourceOfBytes } from '../../mobile-app/utils/bytes.js';
 import { adtsOf, SILENT_FRAME } from '../support/adts.js';
-import { button, expect, expectNothingInTheClear, field, openApp, shown, tap, test } from './support/index.js';
+import { button, expect, expectNothingInTheClear, field, openApp, openTab, shown, tap, test } from './support/index.js';
 
 const slider = (page, title) => page.getByRole('slider', { name: `Position in ${title}` });
 const secondsOf = (page, title, which) => async () =>
@@ -11,8 +11,8 @@ const setCall = (page, isOn) => page.evaluate((value) => window.standIns.recorde
 
 test('a memo goes on through a pause, a call and writing, and plays after a reload, encrypted', async ({ page }) => {
   await openApp(page);
-  await openEntry(page);
-  await tap(page, 'Record a memo');
+  await openTab(page, 'Journal');
+  await tap(page, 'Voice');
   await recordUntil(page, 2);
   await tap(page, 'Pause');
   await tap(page, 'Resume');

@@ -1,5 +1,6 @@
 import { text as readText } from 'node:stream/consumers';
 
+import { holdForMenu } from '../../dev/browser/mediaSteps.js';
 import { editInTwoPlaces } from '../../dev/browser/noteConflict.js';
 import {
   button,
@@ -175,7 +176,7 @@ test('folders are made, moved and renamed, and deleting one says what it holds a
   await expect(page.getByRole('radio')).toHaveText(['Top level', 'Home', 'Recipes', 'Studio', 'Travel', 'New folder']);
   await option(page, 'Studio').click();
   await expect(button(page, /^Studio/)).toContainText('3 notes');
-  await choose('Studio', 'Rename');
+  await choose('Studio', 'Edit folder');
   await field(page, 'Name').fill('Practice zq4');
   await tap(page, 'Save');
 
@@ -192,10 +193,7 @@ test('folders are made, moved and renamed, and deleting one says what it holds a
 
 test('selected notes move together into a new folder, and are deleted together', async ({ page }) => {
   async function selectBoth() {
-    await button(page, 'Groceries').hover();
-    await page.mouse.down();
-    await expect(sheet(page)).toBeVisible();
-    await page.mouse.up();
+    await holdForMenu(page, 'Groceries');
     await tap(page, 'Select');
     await page.getByRole('checkbox', { name: 'Kyoto in spring' }).click();
     await expect(shown(page, '2 selected')).toBeVisible();

@@ -132,7 +132,7 @@ test('a refused camera or microphone leads to settings, and the library still wo
   for (const steps of [['Add photos', 'Take a photo'], ['Record a memo']]) {
     for (const step of steps) await tap(page, step);
     await tap(sheet(page), 'Open settings');
-    await tap(sheet(page), 'Close');
+    await expect(sheet(page)).toBeHidden();
   }
   expect(await page.evaluate(() => window.standIns.permissions.timesSettingsOpened)).toBe(2);
   await addPhotos(page, [await photoFile(page, 'plain.jpg')]);

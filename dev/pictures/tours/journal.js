@@ -1,3 +1,4 @@
+import { holdForMenu } from '../../browser/mediaSteps.js';
 import { button, field, openApp, openFromDrawer, openTab, option, sheet, shown, tap } from '../../browser/driver.js';
 
 const NOW = '2027-03-10T20:15';
@@ -18,6 +19,27 @@ async function tourEmpty(page, scene) {
   await tap(page, 'New entry');
   await field(page, 'Entry text').waitFor();
   await scene('new-entry');
+  await tap(page, /^Date:/);
+  await scene('date');
+  await tap(page, 'Close');
+  await tap(page, 'Weather');
+  await button(page, 'Use my location').waitFor();
+  await scene('weather');
+  await tap(page, 'Done');
+  await option(page, 'Good').click();
+  await tap(page, 'Back');
+  await shown(page, '1 day in a row').waitFor();
+  await scene('first-entry');
+  await option(page, 'Photos').click();
+  await shown(page, 'No photos yet').waitFor();
+  await scene('photos-empty');
+  await option(page, 'Map').click();
+  await button(page, 'Zoom in').waitFor();
+  await scene('map-empty');
+  await tap(page, 'More');
+  await tap(page, 'On this day');
+  await shown(page, 'Nothing from this date yet').waitFor();
+  await scene('on-this-day-empty');
 }
 
 async function tourFinding(page, scene) {
@@ -29,6 +51,17 @@ async function tourFinding(page, scene) {
   await field(page, 'Search your journal').fill('theo');
   await shown(page, /entries found/).waitFor();
   await scene('search');
+  await holdForMenu(page, /^The tiles came/);
+  await scene('card-menu');
+  await tap(page, 'Select');
+  await scene('selecting');
+  await tap(page, 'More');
+  await scene('selection-menu');
+  await tap(page, 'Close');
+  await tap(page, 'Stop selecting');
+  await holdForMenu(page, /^Small good things/);
+  await tap(page, 'Delete entry');
+  await page.clock.fastForward('00:20');
   await tap(page, 'Filters');
   await tap(sheet(page), 'Starred');
   await tap(sheet(page), 'Rough');
@@ -56,7 +89,11 @@ async function tourEntry(page, scene) {
   await scene('entry-menu');
   await tap(page, 'Delete entry');
   await openFromDrawer(page, 'Recently deleted');
+  await page.clock.fastForward('00:20');
   await scene('trash');
+  await tap(page, /^The tiles came/);
+  await scene('trash-menu');
+  await tap(page, 'Close');
   await tap(page, 'Back');
 }
 
@@ -86,6 +123,11 @@ async function tourYear(page, scene) {
     await shown(page, heading).evaluate((title) => title.scrollIntoView());
     await scene(name);
   }
+  await tap(page, /^December:/);
+  await button(page, /^Ferns taller/).waitFor();
+  await scene('month');
+  await tap(page, 'Back');
+  await button(page, /^December:/).waitFor();
   await tap(page, 'Back');
 }
 

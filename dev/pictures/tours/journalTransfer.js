@@ -5,6 +5,11 @@ import { smallExport } from '../../samples/dayOneExport.js';
 export default async function tour(page, scene) {
   await openApp(page);
   await openTab(page, 'Journal');
+  await tap(page, 'More');
+  await tap(page, 'Export journal');
+  await shown(page, 'Nothing to export yet').waitFor();
+  await scene('export-empty');
+  await tap(page, 'Back');
   await tap(page, 'Import from Day One');
   await scene('directions');
   await chooseExport(page, Buffer.from('Flour, eggs, milk'), 'Shopping for the long weekend at the coast.txt');

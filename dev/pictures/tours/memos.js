@@ -16,12 +16,18 @@ export default async function tour(page, scene) {
   await scene('tucked-away');
 
   await tap(page, 'Voice memo: Recording');
+  await tap(page, 'Discard recording');
+  await scene('discard');
+  await tap(page, 'Keep it');
   await tap(page, 'Done');
   await button(page, 'Play Voice memo 2').waitFor();
   await shown(page, 'Voice memo saved').waitFor({ state: 'hidden' });
   await page.getByRole('slider').first().click();
   await button(page, 'Play Voice memo 2').scrollIntoViewIfNeeded();
   await scene('playback');
+  await tap(page, /^More for Theo/);
+  await scene('menu');
+  await tap(page, 'Close');
 
   await page.evaluate(() => window.standIns.permissions.knobs.microphone.set('denied'));
   await tap(page, 'Record a memo');

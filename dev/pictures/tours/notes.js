@@ -1,4 +1,5 @@
 import { button, field, openApp, openTab, option, sheet, shown, tap } from '../../browser/driver.js';
+import { holdForMenu } from '../../browser/mediaSteps.js';
 import { editInTwoPlaces } from '../../browser/noteConflict.js';
 
 const LONG_TITLE = 'Everything to ask the nursery about bare-root fruit trees before the end of winter';
@@ -6,10 +7,7 @@ const LONG_TITLE = 'Everything to ask the nursery about bare-root fruit trees be
 async function library(page, scene) {
   await button(page, 'Groceries').waitFor();
   await scene('list');
-  await button(page, 'Kitchen renovation').hover();
-  await page.mouse.down();
-  await sheet(page).waitFor();
-  await page.mouse.up();
+  await holdForMenu(page, 'Kitchen renovation');
   await tap(page, 'Select');
   await scene('selecting');
   await tap(page, 'Move to folder');
@@ -28,6 +26,15 @@ async function library(page, scene) {
   await tap(page, 'Folders');
   await button(page, 'More for Work').waitFor();
   await scene('folders');
+  await tap(page, /^Work/);
+  await button(page, 'Irrigation sums').waitFor();
+  await scene('folder');
+  await tap(page, 'More for Work');
+  await tap(page, 'Delete');
+  await button(page, 'Delete folder').waitFor();
+  await scene('folder-delete');
+  await tap(page, 'Cancel');
+  await tap(page, 'Back');
   await tap(page, 'New folder');
   await field(page, 'Name').fill('Allotment committee minutes and plans');
   await scene('folder-sheet');
@@ -52,6 +59,11 @@ async function writing(page, scene) {
   await button(page, 'Accept').waitFor();
   await scene('proofread');
   await tap(page, 'Accept');
+  await tap(page, 'More');
+  await tap(page, 'Translate');
+  await button(page, 'French').waitFor();
+  await scene('languages');
+  await tap(page, 'Close');
   for (const next of ['New note', 'New folder', 'Folders']) {
     await tap(page, 'Back');
     await button(page, next).waitFor();
@@ -88,6 +100,7 @@ async function blocks(page, scene) {
 
 async function conflict(page, scene) {
   await editInTwoPlaces(page);
+  await page.clock.fastForward('00:20');
   await button(page, 'Review').scrollIntoViewIfNeeded();
   await scene('conflict-notice');
   await tap(page, 'Review');
@@ -123,6 +136,9 @@ export default async function tour(page, scene) {
   await openTab(page, 'Notes');
   await button(page, 'Write your first note').waitFor();
   await scene('empty');
+  await tap(page, 'Folders');
+  await button(page, 'Make a folder').waitFor();
+  await scene('folders-empty');
   await openApp(page, { sample: 'week', only: 'notes' });
   await openTab(page, 'Notes');
   for (const part of [library, writing, blocks, conflict, history]) await part(page, scene);

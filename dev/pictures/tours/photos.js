@@ -13,6 +13,7 @@ export default async function tour(page, scene) {
   await tap(page, /Wildwood/);
   await tap(page, 'From the top of the Wildwood Trail');
   await field(page, 'Caption').fill(LONG_CAPTION);
+  await scene('caption');
   await tap(page, 'Save');
   await button(page, LONG_CAPTION).waitFor();
   await scene('viewer');
@@ -20,6 +21,9 @@ export default async function tour(page, scene) {
   await tap(page, 'Open entry');
   await button(page, 'Arrange photos').waitFor();
   await scene('mosaic');
+  await tap(page, 'Add photos');
+  await scene('sources');
+  await tap(page, 'Close');
   const photo = await photoFile(page, 'IMG_2041.jpg', {
     takenAt: '2026:10:12 18:40:00',
     position: { lat: 38.71, lng: -9.13 },

@@ -36,6 +36,7 @@ export const NOTES = [
   },
   {
     title: 'Kyoto in spring',
+    photos: { blossom: 'If the timing is right', forest: 'The cedars at Kurama', mountain: '' },
     folder: 'Travel',
     tags: ['travel'],
     pinned: true,
@@ -119,6 +120,7 @@ print("Back bed", minutes(180, 1, 90))
   },
   {
     title: 'Paint and tile',
+    photos: { kitchen: 'The showroom’s wall' },
     folder: 'Home',
     tags: ['home', 'ideas'],
     hoursAgo: 88.3,

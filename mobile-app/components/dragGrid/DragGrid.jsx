@@ -5,6 +5,8 @@ import Sortable from 'react-native-sortables';
 
 import { space } from '../../constants/theme.js';
 import { useDevice } from '../../context/DeviceProvider.jsx';
+import { useFrame } from '../../context/FrameProvider.jsx';
+import { useLook } from '../../context/LookProvider.jsx';
 import { PressesHeld } from '../basics/Tappable.jsx';
 import { useBottomRoom } from '../navigation/useTabBarMetrics.js';
 
@@ -16,6 +18,8 @@ export function DragGrid({ children, footer, gap = space.xs, ...grid }) {
   const { haptics } = useDevice();
   const scroller = useAnimatedRef();
   const [isDragging, setIsDragging] = useState(false);
+  // The grid is slow to notice that its tiles changed size.
+  const layoutKey = `${useFrame().width} ${useLook().textScale}`;
 
   function pickUp() {
     haptics.light();
@@ -31,6 +35,7 @@ export function DragGrid({ children, footer, gap = space.xs, ...grid }) {
       {children}
       <PressesHeld value={isDragging}>
         <Sortable.Grid
+          key={layoutKey}
           rowGap={gap}
           columnGap={gap}
           scrollableRef={scroller}

@@ -1,7 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 
 import { JournalSettings } from './components/ReminderRows.jsx';
-import { firstLineOf } from './model/index.js';
 import { EntryEditorScreen } from './screens/EntryEditorScreen.jsx';
 import { JournalMonthScreen } from './screens/JournalMonthScreen.jsx';
 import { JournalScreen } from './screens/JournalScreen.jsx';
@@ -9,9 +8,6 @@ import { OnThisDayScreen } from './screens/OnThisDayScreen.jsx';
 import { findTaggedEntries, journalReminders, searchEntries } from './services/index.js';
 
 const named = { icon: BookOpen, labelKey: 'common.tabs.journal' };
-
-const titleOf = (entry, { formats }) =>
-  [formats.day(entry.day, 'shortWithYear'), firstLineOf(entry)].filter(Boolean).join(' · ');
 
 export default {
   tab: { order: 20, name: 'Journal', ...named, getScreen: () => JournalScreen },
@@ -23,5 +19,5 @@ export default {
   settings: [{ order: 60, getSection: () => JournalSettings }],
   reminders: [journalReminders],
   search: [{ order: 20, ...named, find: searchEntries, findTagged: findTaggedEntries }],
-  trash: [{ type: 'entry', ...named, titleOf, excerptOf: ({ preview }) => preview.excerpt }],
+  trash: [{ type: 'entry', ...named, dayOf: ({ day }) => day, excerptOf: ({ preview }) => preview.excerpt }],
 };

@@ -7,7 +7,7 @@ import { HistoryScreen } from './screens/HistoryScreen.jsx';
 import { NoteScreen } from './screens/NoteScreen.jsx';
 import { NotesScreen } from './screens/NotesScreen.jsx';
 import { VersionScreen } from './screens/VersionScreen.jsx';
-import { eraseVersions, findTaggedNotes, restoredFields, searchNotes } from './services/index.js';
+import { eraseBelongings, findTaggedNotes, restoredFields, searchNotes } from './services/index.js';
 
 const labelled = { icon: NoteIcon, labelKey: 'common.tabs.notes' };
 
@@ -25,10 +25,10 @@ export default {
     {
       ...labelled,
       type: 'note',
-      titleOf: (note, { t }) => note.title || excerptOf(note.preview) || t('notes.untitled'),
+      titleOf: (note) => note.title || excerptOf(note.preview),
       excerptOf: (note) => excerptOf(note.preview),
       restoredFields,
-      onErase: eraseVersions,
+      onErase: eraseBelongings,
     },
   ],
 };

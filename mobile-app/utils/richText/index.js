@@ -2,5 +2,5 @@ export { docFromText, EMPTY_DOC, findNodes, isBlankDoc, mapNodes } from './docum
 export { docFromMarkdown } from './fromMarkdown.js';
 export { plainTextOf, wordCount, wordsOf } from './plainText.js';
 export { docSchema } from './schema.js';
-export { markdownOf } from './toMarkdown.js';
+export { markdownLink, markdownOf } from './toMarkdown.js';
 export { safeAddress } from './addresses.js';

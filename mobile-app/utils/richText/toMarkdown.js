@@ -14,6 +14,8 @@ const escapedLineStart = (line) =>
     .replace(/^[#>+-]|^=(?==*$)/, '\\$&')
     .replace(/^(\d+)([.)])/, '$1\\$2');
 
+export const markdownLink = (words, address) => `[${escaped(words.replace(/\s+/g, ' '))}](${address})`;
+
 /** Backticks that outnumber any run of them in the code. */
 const fenceFor = (code, fewest) =>
   '`'.repeat(Math.max(fewest, ...(code.match(/`+/g) ?? []).map((run) => run.length + 1)));

@@ -73,6 +73,32 @@ test('text from another phone that is typed over is kept as a copy, and its othe
   expect(await vault.list('entry', CONFLICTS)).toMatchObject([{ preview: { excerpt: 'Theirs.' } }]);
 });
 
+test('an edit from another phone is offered to a reader, but never over something unsaved', async () => {
+  const { id } = await write(vault);
+  const draft = await open({ id });
+  draft.setBody(docFromText('Mine.'));
+  await draft.save();
+  await vault.update('entry', id, { photos: [PHOTO] });
+  expect(await draft.loadNewer()).toBeNull();
+
+  await write(vault, { id, text: 'Theirs.' });
+  draft.setFields({ mood: 4 });
+  expect(await draft.loadNewer()).toBeNull();
+  draft.setFields({ mood: null });
+  expect(await draft.loadNewer()).toMatchObject({ preview: { excerpt: 'Theirs.' } });
+});
+
+test('an entry that another phone deleted comes back with new words, but not for being left', async () => {
+  const { id } = await write(vault);
+  const draft = await open({ id });
+  await vault.update('entry', id, { trashedAt: 1 });
+  await draft.close();
+  expect((await draft.stored()).trashedAt).toBe(1);
+  draft.setBody(docFromText('Still writing'));
+  await draft.save();
+  expect(await draft.stored()).toMatchObject({ trashedAt: null, preview: { excerpt: 'Still writing' } });
+});
+
 test.each([
   ['# Title\n\nThe text.', 'Title', 'The text.'],
   ['A short line\n\nThen more.', 'A short line', 'Then more.'],

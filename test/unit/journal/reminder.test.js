@@ -16,6 +16,8 @@ test('the reminder is off at first, comes at the chosen time, skips a written da
   await writeSetting(vault, reminderTimeSetting, '21:15');
   expect((await reminders())[0]).toMatchObject({ at: '2027-03-10T21:15', open: { screen: 'EntryEditor' } });
 
+  expect(new Set((await reminders()).map(({ body }) => body)).size).toBe(15);
+
   await write(vault, { text: 'A secret.' });
   expect((await reminders())[0].at).toBe('2027-03-11T21:15');
   expect(JSON.stringify(await reminders())).not.toContain('secret');

@@ -33,7 +33,7 @@ test('a deleted entry leaves the list, the streak and the map, and comes back wh
   expect(await everywhere()).toEqual([]);
   expect(await openEntry(vault, { id: entry.id }, { now: clock.now(), t })).toBeNull();
 
-  await restoreFromTrash(vault, (await loadTrash(vault, KINDS))[0]);
+  await restoreFromTrash(vault, await loadTrash(vault, KINDS));
   expect(await everywhere()).toHaveLength(3);
   expect(await vault.get('entry', entry.id)).toMatchObject({ body: entry.body, photos: entry.photos });
 });
@@ -53,7 +53,7 @@ test('it waits a full 30 days, and then goes with what belongs to it', async () 
 
 test('emptying spares what was restored since the list was shown', async () => {
   const items = await loadTrash(vault, KINDS);
-  await restoreFromTrash(vault, items[0]);
+  await restoreFromTrash(vault, [items[0]]);
   await eraseFromTrash(vault, items);
   expect(await vault.get('entry', entry.id)).not.toBeNull();
 });

@@ -1,4 +1,5 @@
-import { loadYearReview } from '../../../mobile-app/features/yearReview/services/index.js';
+import { ensureTags } from '../../../mobile-app/features/tags/services/index.js';
+import { loadYearHabits, loadYearReview } from '../../../mobile-app/features/yearReview/services/index.js';
 import { range } from '../../../mobile-app/utils/collections.js';
 import { makeDay } from '../../../mobile-app/utils/dates/index.js';
 import { createTestVault } from '../../support/testVault.js';
@@ -45,6 +46,23 @@ test('the photos are spread over the year, and a starred one stands for its mont
   await write(vault, { day: '2027-03-20', starred: true, photos: [PHOTO] });
   const days = (await review()).covers.map(({ day }) => day.slice(5));
   expect(days).toEqual(['01-01', '03-20', '05-01', '07-01', '09-01', '11-01']);
+});
+
+test('habits need five entries and a clear favourite, and the night runs past midnight', async () => {
+  const tagIds = await ensureTags(vault, ['garden', 'work']);
+  for (const time of ['23:30', '00:10', '04:59', '09:00']) await write(vault, { time, tagIds: tagIds.slice(1) });
+  expect(await loadYearHabits(vault, 2027)).toMatchObject({ partOfDay: null, weekday: null });
+
+  for (const time of ['10:00', '13:00', '14:00', '18:00']) await write(vault, { day: '2027-03-14', time, tagIds });
+  await write(vault, { day: '2026-03-15', tagIds });
+  expect(await loadYearHabits(vault, 2027)).toMatchObject({
+    partOfDay: 'night',
+    weekday: null,
+    themes: [
+      { name: 'work', count: 8 },
+      { name: 'garden', count: 4 },
+    ],
+  });
 });
 
 test('in January it opens on the year that has just ended', async () => {

@@ -70,6 +70,12 @@ test.each([
   expect(await zip.file(ALFAMA).async('string')).not.toContain('.jpg');
 });
 
+test('chosen entries leave by themselves', async () => {
+  const { id } = await saveEntry(device.vault, { day: '2027-01-05', time: '09:00', body: docFromText('Only this') });
+  await exportMarkdown(device.vault, file, { ids: [id] });
+  expect(Object.keys((await JSZip.loadAsync(file.bytes())).files)).toEqual(['2027/2027-01-05-0900 Only this.md']);
+});
+
 test('Cancel stops it', async () => {
   await expect(exportMarkdown(device.vault, file, { signal: AbortSignal.abort() })).rejects.toThrow(Cancelled);
 });

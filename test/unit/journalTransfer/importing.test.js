@@ -137,7 +137,7 @@ test('a fuller export fills in missing photos, and leaves edits and removals alo
   );
   expect(reasonsOf(partial)).toEqual(['missing', 'unreadable']);
   const [{ id, photos }] = await entries();
-  await removePhoto(device.vault, { entryId: id, ...photos[0] });
+  await removePhoto(device.vault, { owner: { type: 'entry', id }, ...photos[0] });
   await device.vault.update('entry', id, { day: '2020-01-01' });
 
   const full = await zipOf({

@@ -7,6 +7,7 @@ import { docFromText } from '../../../mobile-app/utils/richText/index.js';
 import { createMediaDevice, fillDisk, jpegOf } from '../../support/mediaDevice.js';
 
 const ENTRY = { id: 'walk', day: '2027-03-10', time: '09:30' };
+const OWNER = { type: 'entry', id: ENTRY.id };
 let device;
 let vault;
 
@@ -16,20 +17,20 @@ beforeEach(async () => {
 });
 
 const picture = (name) => device.plainFile(name, jpegOf(name));
-const add = (names, options) => photos.addPhotos(device, ENTRY, names.map(picture), options);
-const stored = () => photos.loadEntryPhotos(vault, ENTRY.id);
+const add = (names, options) => photos.addPhotos(device, { ...OWNER, seed: ENTRY }, names.map(picture), options);
+const stored = () => photos.loadPhotosOf(vault, OWNER);
 const idsOf = (list) => list.map(({ mediaId }) => mediaId);
 
 test('thirty photos begin an entry that is not stored yet, in order, and leave no plaintext', async () => {
   const { added } = await add(range(30).map(String));
   expect(added).toHaveLength(30);
-  expect(idsOf(await photos.loadAllPhotos(await device.restart()))).toEqual(idsOf(added));
+  expect(idsOf(await photos.loadJournalPhotos(await device.restart()))).toEqual(idsOf(added));
   expect(device.plaintext.size).toBe(0);
 });
 
 test('a photo’s date and place are kept with it, and never applied to the entry', async () => {
   const exif = { DateTimeOriginal: '2020:01:02 03:04:05', GPSLatitude: 1, GPSLongitude: 2 };
-  await photos.addPhotos(device, ENTRY, [{ ...picture('old'), exif }]);
+  await photos.addPhotos(device, { ...OWNER, seed: ENTRY }, [{ ...picture('old'), exif }]);
   expect(await vault.get('entry', ENTRY.id)).toMatchObject({
     ...ENTRY,
     placeId: null,
@@ -40,7 +41,7 @@ test('a photo’s date and place are kept with it, and never applied to the entr
 test('a broken file and a full disk are named, and cost neither the text nor the other photos', async () => {
   const { body } = await vault.save('entry', { ...ENTRY, body: docFromText('Words') });
   fillDisk(device.chunks, 'write', 3);
-  const { failures } = await photos.addPhotos(device, ENTRY, [
+  const { failures } = await photos.addPhotos(device, { ...OWNER, seed: ENTRY }, [
     device.plainFile('broken.jpg', 'text'),
     picture('fits.jpg'),
     picture('late.jpg'),
@@ -72,7 +73,7 @@ test('the cover is the first photo until one is chosen, and then survives reorde
   const [first, second, third] = await stored();
   expect(coverOf(await stored())).toEqual(first);
   await photos.chooseCover(vault, second);
-  await photos.orderPhotos(vault, ENTRY.id, [third.mediaId]);
+  await photos.orderPhotos(vault, OWNER, [third.mediaId]);
   expect(idsOf(await stored())).toEqual(idsOf([third, first, second]));
   expect(coverOf(await stored()).mediaId).toBe(second.mediaId);
 });

@@ -1,6 +1,6 @@
 import { compareDocs } from '../../../mobile-app/features/notes/model/index.js';
 import {
-  eraseVersions,
+  eraseBelongings,
   keepAsNewNote,
   loadConflicts,
   loadVersion,
@@ -91,7 +91,7 @@ describe('versions', () => {
     }
     expect(await historyOf(id)).toEqual(range(50).map((index) => `draft ${52 - index}`));
     await moveToTrash(book.vault, 'note', id, book.clock.now());
-    await eraseFromTrash(book.vault, [{ kind: { type: 'note', onErase: eraseVersions }, record: { id } }]);
+    await eraseFromTrash(book.vault, [{ kind: { type: 'note', onErase: eraseBelongings }, record: { id } }]);
     expect(await historyOf(id)).toEqual([]);
   });
 });

@@ -13,9 +13,9 @@ import {
   pinNote,
   restoredFields,
   saveFolder,
-  trashNotes,
 } from '../../../mobile-app/features/notes/services/index.js';
 import { ensureTags } from '../../../mobile-app/features/tags/services/index.js';
+import { moveToTrash } from '../../../mobile-app/features/trash/services/index.js';
 import { range } from '../../../mobile-app/utils/collections.js';
 import { FIRST_PEN, strokeOf } from '../../../mobile-app/utils/ink/index.js';
 import { createNotebook } from './support.js';
@@ -99,7 +99,7 @@ describe('titles', () => {
 
   test('that were taken while a note was deleted stay with the note that took them', async () => {
     const id = await book.add('Ideas');
-    await trashNotes(vault, [id], book.clock.now());
+    await moveToTrash(vault, 'note', id, book.clock.now());
     await book.add('Ideas');
     expect(await restoredFields(vault, await vault.get('note', id))).toEqual({ folderId: null, title: 'Ideas (2)' });
   });

@@ -1,10 +1,10 @@
 import { createNote, createNoteSession } from '../../../mobile-app/features/notes/services/index.js';
 import { docFromMarkdown, markdownOf } from '../../../mobile-app/utils/richText/index.js';
-import { createTestVault } from '../../support/testVault.js';
+import { createMediaDevice } from '../../support/mediaDevice.js';
 
 /** A real vault, with notes written and read as Markdown. */
 export async function createNotebook(overrides) {
-  const context = await createTestVault(overrides);
+  const context = await createMediaDevice(overrides);
   const { vault, clock } = context;
   const ids = new Map();
   const docOf = (markdown) => docFromMarkdown(markdown, { linkedId: (title) => ids.get(title) });

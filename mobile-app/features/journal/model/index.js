@@ -5,6 +5,8 @@ export { blankEntry, hasMarks, newestFirst, searchableTextOf, seedOf } from './e
 export { filterCount, isNarrowed, NO_FILTERS, passesFilters } from './filters.js';
 export { MOODS, overallMood } from './moods.js';
 export { bodyFields, firstLineOf } from './preview.js';
+export { questionOf } from './questions.js';
 export { runsOf, streaksOf } from './streaks.js';
+export { mostVisited } from './summaries.js';
 
 export const recordTypes = [entryType];

@@ -52,6 +52,16 @@ export const figuresOf = (entries) => ({
   covers: bestCovers(entries),
 });
 
+/** The `{ id, count }` of each place in some months' figures, the most written at first. */
+export function mostVisited(months) {
+  const visits = groupBy(
+    months.flatMap(({ places }) => places),
+    ({ id }) => id,
+  );
+  const places = [...visits].map(([id, counts]) => ({ id, count: sumBy(counts, ({ count }) => count) }));
+  return sortBy(places, ({ count }) => -count);
+}
+
 /**
  * The little that filters and the map need to know of every entry.
  * @typedef {ReturnType<typeof rowOf> & { id: string }} EntryRow

@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlankSlate, Ghosts, LoadedPage } from '../../../components/index.js';
@@ -6,12 +7,17 @@ import { useDevice, useScreens, useVaultSnapshot } from '../../../hooks/index.js
 import { EntryEditor } from '../components/editor/EntryEditor.jsx';
 import { openEntry } from '../services/index.js';
 
-/** Opens the entry with `id` at any words that were `sought`, or a new one, which may be given a `day` and a `templateId`. */
-export function EntryEditorScreen({ route }) {
+/**
+ * Opens the entry with `id` at any words that were `sought`, or a new one. That may be given a `day`,
+ * and a `templateId` or a `tool` to begin with: "photos" or "memo".
+ */
+export function EntryEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const { clock } = useDevice();
   const screens = useScreens();
-  const query = useVaultSnapshot((vault) => openEntry(vault, route.params ?? {}, { now: clock.now(), t }));
+  const query = useVaultSnapshot((vault) => openEntry(vault, params, { now: clock.now(), t }));
+  const [newer, setNewer] = useState(null);
+  if (newer) return <EntryEditor key={newer.editId} opened={{ entry: newer, isNew: false }} onNewer={setNewer} />;
   const missing = (
     <BlankSlate
       icon={Trash}
@@ -27,7 +33,7 @@ export function EntryEditorScreen({ route }) {
       ghost={<Ghosts count={2} cardHeight={44} />}
       missing={missing}
     >
-      {(opened) => <EntryEditor opened={opened} sought={route.params?.sought} />}
+      {(opened) => <EntryEditor opened={opened} sought={params.sought} firstTool={params.tool} onNewer={setNewer} />}
     </LoadedPage>
   );
 }

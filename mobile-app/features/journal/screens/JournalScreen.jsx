@@ -1,55 +1,49 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Download from 'lucide-react-native/icons/download';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, BlankSlate, Ghosts, IconButton, Loaded, Page, PageScroll } from '../../../components/index.js';
+import { Ghosts, IconButton, Loaded, Page } from '../../../components/index.js';
+import { useSelection } from '../../../components/selection/index.js';
 import { useScreens } from '../../../hooks/index.js';
-import { OtherStarts } from '../components/home/OtherStarts.jsx';
+import { FirstPage } from '../components/home/FirstPage.jsx';
 import { JournalMenu } from '../components/JournalMenu.jsx';
+import { SelectedEntries } from '../components/SelectedEntries.jsx';
 import { JournalViews } from '../components/views/JournalViews.jsx';
 import { useJournalQuery } from '../hooks/useJournalQuery.js';
+import { NO_FILTERS } from '../model/index.js';
 import { loadWrittenDays } from '../services/index.js';
 
 export function JournalScreen() {
   const { t } = useTranslation();
-  const screens = useScreens();
   const query = useJournalQuery(['days'], loadWrittenDays);
-  const write = () => screens.open('EntryEditor');
-  const actions = (
-    <>
-      <JournalMenu />
-      <IconButton icon={SquarePen} label={t('journal.new')} onPress={write} />
-    </>
-  );
+  const selection = useSelection();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const actions = selection.ids ? <SelectedEntries selection={selection} filters={filters} /> : USUAL_ACTIONS;
   return (
-    <Page title={t('common.tabs.journal')} actions={actions}>
+    <Page title={t('common.tabs.journal')} subtitle={selection.words} actions={actions}>
       <Loaded query={query} ghost={<Ghosts count={4} cardHeight={128} />}>
-        {(days) => (days.length > 0 ? <JournalViews writtenDays={days} /> : <FirstPage onWrite={write} />)}
+        {(days) =>
+          days.length > 0 ? (
+            <JournalViews writtenDays={days} filters={filters} onFilter={setFilters} selection={selection} />
+          ) : (
+            <FirstPage />
+          )
+        }
       </Loaded>
     </Page>
   );
 }
 
-function FirstPage({ onWrite }) {
+function UsualActions() {
   const { t } = useTranslation();
   const screens = useScreens();
   return (
-    <PageScroll gap="sm">
-      <BlankSlate
-        icon={BookOpen}
-        title={t('journal.empty.title')}
-        message={t('journal.empty.message')}
-        action={{ label: t('journal.empty.action'), onPress: onWrite }}
-      />
-      <OtherStarts />
-      <ActionButton
-        variant="soft"
-        compact
-        icon={Download}
-        label={t('journalTransfer.import.title')}
-        onPress={() => screens.open('DayOneImport')}
-      />
-    </PageScroll>
+    <>
+      <JournalMenu />
+      <IconButton icon={SquarePen} label={t('journal.new')} onPress={() => screens.open('EntryEditor')} />
+    </>
   );
 }
+
+// One element for good, so that each letter of a search does not render it again.
+const USUAL_ACTIONS = <UsualActions />;

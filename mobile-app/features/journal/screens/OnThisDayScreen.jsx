@@ -39,6 +39,7 @@ export function OnThisDayScreen() {
         {(entries) => (
           <EntryFeed
             key={entries[0]?.day}
+            roomy
             entries={entries}
             sectionOf={dayOfEntry}
             headingOf={headingOf}

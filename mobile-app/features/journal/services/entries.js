@@ -1,6 +1,5 @@
-import { groupBy, sortBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
-import { bodyFields, isAnniversary, newestFirst } from '../model/index.js';
+import { bodyFields, isAnniversary, mostVisited, newestFirst } from '../model/index.js';
 
 const USUAL = { months: 3, places: 4 };
 
@@ -35,13 +34,9 @@ export const loadOnThisDay = (vault, today) => loadDays(vault, (day) => isAnnive
 /** The places most written at in the journal's latest months. */
 export async function loadUsualPlaceIds(vault) {
   const months = [...(await vault.summary('entry', 'figures')).values()].slice(-USUAL.months);
-  const visits = groupBy(
-    months.flatMap(({ places }) => places),
-    ({ id }) => id,
-  );
-  return sortBy(visits, ([, counts]) => -sumBy(counts, ({ count }) => count))
+  return mostVisited(months)
     .slice(0, USUAL.places)
-    .map(([id]) => id);
+    .map(({ id }) => id);
 }
 
 /** The entries on either side of this one, for leafing through. */

@@ -20,3 +20,4 @@ export {
   warmFinding,
 } from './finding.js';
 export { journalReminders, reminderOnSetting, reminderTimeSetting } from './reminder.js';
+export { loadShared, retagEntries, starEntries } from './together.js';

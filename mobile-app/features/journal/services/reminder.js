@@ -1,5 +1,6 @@
 import { defineSetting, readSetting } from '../../../services/settings/index.js';
-import { addDays, dayOf, eachDay, wallClock, weekdayOf } from '../../../utils/dates/index.js';
+import { addDays, dayOf, eachDay, wallClock } from '../../../utils/dates/index.js';
+import { questionOf } from '../model/index.js';
 import { loadWrittenDays } from './entries.js';
 
 // Each day is scheduled by itself, so that a written one can be skipped. iOS keeps 64 for the whole app.
@@ -21,7 +22,7 @@ export async function journalReminders({ vault, now, t }) {
       key: `journal/${day}`,
       at: wallClock(day, time),
       title: t('journal.reminder.title'),
-      body: t(`journal.questions.${weekdayOf(day)}`),
+      body: questionOf(day, t),
       open: { screen: 'EntryEditor', params: {} },
     }));
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, Notice } from '../../../components/index.js';
 import { MapPin, PinMap } from '../../../components/map/index.js';
 import { useTabBarMetrics } from '../../../components/navigation/useTabBarMetrics.js';
+import { space } from '../../../constants/theme.js';
 import { makeStyles } from '../../../hooks/index.js';
 import { sumBy } from '../../../utils/collections.js';
 import { Thumbnail } from '../../photos/index.js';
@@ -53,7 +54,7 @@ export function EntriesMap({ entries, renderEntry }) {
   );
 
   return (
-    <View style={[styles.page, { paddingBottom: plusBottom }]}>
+    <View style={[styles.page, { paddingBottom: plusBottom - space.xs }]}>
       <ChipRow scroll>
         <YearRange years={years} value={range} onChange={setRange} />
         {unplaced > 0 && (
@@ -111,7 +112,7 @@ function InView({ groups, onList }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
+const useStyles = makeStyles(({ colors, radius, sizes }) => ({
   page: { flex: 1, paddingHorizontal: space.md },
   map: { flex: 1, borderWidth: 1, borderColor: colors.border },
   inView: { alignSelf: 'flex-start', maxWidth: '100%' },

@@ -1,6 +1,6 @@
 import { wallClock } from '../../../utils/dates/index.js';
 import { safeFileName } from '../../../utils/fileNames.js';
-import { markdownOf } from '../../../utils/richText/index.js';
+import { markdownLink, markdownOf } from '../../../utils/richText/index.js';
 import { firstLineOf } from '../../journal/model/index.js';
 
 /** Names each entry's file and media so that they sort by date, and no two are alike. */
@@ -26,8 +26,6 @@ const frontMatterOf = (facts) =>
     .map(([name, value]) => `${name}: ${JSON.stringify(value)}\n`)
     .join('');
 
-const linkTo = (words, path) => `[${words.replace(/\s+/g, ' ').replace(/[\\[\]*_`<]/g, '\\$&')}](${path})`;
-
 /**
  * One entry as a Markdown file: its details as front matter, its text, then links to its media.
  * @param {{ tagNames: string[], place?: object, mediaPaths: Map<string, string> }} context
@@ -50,8 +48,8 @@ export function markdownFileOf(entry, { tagNames, place, mediaPaths }) {
   const blocks = [
     `---\ndate: ${wallClock(entry.day, entry.time)}\n${facts}---`,
     markdownOf(entry.body),
-    ...exported(entry.photos).map(({ caption, path }) => `!${linkTo(caption, path)}`),
-    ...exported(entry.memos).map(({ title, path }) => linkTo(title || path.split('/').at(-1), path)),
+    ...exported(entry.photos).map(({ caption, path }) => `!${markdownLink(caption, path)}`),
+    ...exported(entry.memos).map(({ title, path }) => markdownLink(title || path.split('/').at(-1), path)),
   ];
   return `${blocks.filter(Boolean).join('\n\n')}\n`;
 }

@@ -36,9 +36,11 @@ import { loadServices } from '../loadServices.js';
 
 const CONTENTS = { text: FileText, media: Images };
 
-export function JournalExportScreen() {
+/** Exports the whole journal, or the entries with `ids`. */
+export function JournalExportScreen({ route }) {
+  const ids = route.params?.ids;
   const { t } = useTranslation();
-  const { job, made, make } = useExport();
+  const { job, made, make } = useExport(ids);
   const hasEntries = useVaultQuery(
     ['journalTransfer', 'hasEntries'],
     async (vault) => (await loadWrittenDays(vault)).length > 0,
@@ -54,7 +56,7 @@ export function JournalExportScreen() {
       <Loaded query={hasEntries}>
         {(isWorthIt) =>
           isWorthIt ? (
-            <Description made={made} />
+            <Description made={made} count={ids?.length} />
           ) : (
             <BlankSlate
               icon={BookOpen}
@@ -69,7 +71,7 @@ export function JournalExportScreen() {
   );
 }
 
-function Description({ made }) {
+function Description({ made, count }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const points = Object.entries(CONTENTS).map(([part, icon]) => ({
@@ -89,7 +91,7 @@ function Description({ made }) {
         <HeroMessage
           icon={BookOpen}
           title={t('journalTransfer.export.headline')}
-          message={t('journalTransfer.export.promise')}
+          message={count ? t('journalTransfer.export.chosen', { count }) : t('journalTransfer.export.promise')}
         />
       )}
       <Notice
@@ -124,7 +126,7 @@ function HandOver({ file }) {
 }
 
 /** Makes the zip, which is deleted when the screen closes. */
-function useExport() {
+function useExport(ids) {
   const { t } = useTranslation();
   const { files } = useDevice();
   const vault = useVault();
@@ -139,7 +141,7 @@ function useExport() {
     const { exportMarkdown } = await loadServices();
     const file = await files.create(`${t('journalTransfer.export.fileName', { day: today })}.zip`, 'application/zip');
     try {
-      setMade({ file, ...(await exportMarkdown(vault, file, controls)) });
+      setMade({ file, ...(await exportMarkdown(vault, file, { ...controls, ids })) });
     } catch (error) {
       await file.release();
       throw error;

@@ -1,12 +1,15 @@
-import { sumBy } from '../../../utils/collections.js';
+import { inBatches } from '../../../utils/collections.js';
 import { instantOf, wallClock } from '../../../utils/dates/index.js';
 import { AppError, stopIfCancelled } from '../../../utils/errors.js';
 import { extensionOf } from '../../../utils/mediaTypes.js';
+import { NO_FILTERS } from '../../journal/model/index.js';
+import { findRows } from '../../journal/services/index.js';
 import { loadPlaces } from '../../places/services/index.js';
 import { loadTags } from '../../tags/services/index.js';
 import { createPathMaker, markdownFileOf } from '../model/index.js';
 import { writeZip } from './zip.js';
 
+const OPENED_AT_ONCE = 100;
 const NOT_READABLE = ['common.errors.fileMissing', 'common.errors.fileDamaged'];
 
 /** Adds an entry's photos and memos, and gives their paths by id, without those that are not on this phone. */
@@ -27,13 +30,21 @@ async function addMedia(vault, zip, entry, { folder, mediaPath, date }) {
   return paths;
 }
 
+async function* eachEntry(vault, ids) {
+  for (const batch of inBatches(ids, OPENED_AT_ONCE)) yield* await vault.getMany('entry', batch);
+}
+
 /**
- * Writes the journal into `file` as a zip of Markdown files and their media, in the clear.
+ * Writes the journal, or the entries with some `ids`, into `file` as a zip of Markdown files and their media, in the clear.
  * @returns {Promise<{ entries: number, missingFiles: number }>}
  */
-export async function exportMarkdown(vault, file, { signal, onProgress } = {}) {
-  const [tags, places, buckets] = await Promise.all([loadTags(vault), loadPlaces(vault), vault.buckets('entry')]);
-  const total = sumBy([...buckets.values()], (count) => count);
+export async function exportMarkdown(vault, file, { ids, signal, onProgress } = {}) {
+  const [tags, places, rows] = await Promise.all([loadTags(vault), loadPlaces(vault), findRows(vault, NO_FILTERS)]);
+  const wanted = ids && new Set(ids);
+  const oldestFirst = rows
+    .map(({ id }) => id)
+    .filter((id) => wanted?.has(id) ?? true)
+    .reverse();
   const pathsOf = createPathMaker();
   const summary = { entries: 0, missingFiles: 0 };
   const zip = writeZip(async (bytes) => {
@@ -41,9 +52,8 @@ export async function exportMarkdown(vault, file, { signal, onProgress } = {}) {
     await file.append(bytes).catch((cause) => Promise.reject(new AppError('common.errors.notSaved', {}, { cause })));
   });
 
-  for await (const entry of vault.scan('entry')) {
+  for await (const entry of eachEntry(vault, oldestFirst)) {
     stopIfCancelled(signal);
-    if (entry.trashedAt) continue;
     const paths = { ...pathsOf(entry), date: instantOf(wallClock(entry.day, entry.time)) };
     const mediaPaths = await addMedia(vault, zip, entry, paths);
     const tagNames = tags.of(entry.tagIds).map(({ name }) => name);
@@ -53,8 +63,8 @@ export async function exportMarkdown(vault, file, { signal, onProgress } = {}) {
       paths.date,
     );
     summary.missingFiles += entry.photos.length + entry.memos.length - mediaPaths.size;
-    onProgress?.((summary.entries + 1) / total);
     summary.entries += 1;
+    onProgress?.(summary.entries / oldestFirst.length);
   }
   await zip.close();
   return summary;

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useAction, useDevice, usePermission, useVault } from '../../../hooks/index.js';
 import { usePlayback, useRecordingSession } from './useAudio.js';
 
-/** `start()` records a memo for an entry, which need not be stored yet. Give the result to `<EntryMemos>`. */
+/** `start()` records a memo for an entry, which need not be stored yet. */
 export function useMemoRecorder(entry) {
   const vault = useVault();
   const { haptics } = useDevice();
@@ -12,7 +12,6 @@ export function useMemoRecorder(entry) {
   const session = useRecordingSession();
   const playback = usePlayback();
   const microphone = usePermission('microphone');
-  const [wasRefused, setWasRefused] = useState(false);
   const [hasStarted, setHasStarted] = useState(false);
 
   // The recording can outlast the editor, and its entry's date or place may have changed since it began.
@@ -20,19 +19,12 @@ export function useMemoRecorder(entry) {
 
   async function record() {
     Keyboard.dismiss();
-    const isAllowed = await microphone.ensure();
-    setWasRefused(!isAllowed);
-    if (!isAllowed) return;
+    if (!(await microphone.ensureOrExplain())) return;
     haptics.light();
     await playback.close();
     await session.start(vault, entry);
     setHasStarted(true);
   }
 
-  return {
-    start: () => act(record),
-    hasStarted,
-    isRefused: wasRefused && microphone.isDenied,
-    dismissRefusal: () => setWasRefused(false),
-  };
+  return { start: () => act(record), hasStarted };
 }

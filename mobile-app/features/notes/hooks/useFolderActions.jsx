@@ -51,7 +51,7 @@ export function useFolderActions(folders, { onDeleted } = {}) {
       title: folder.name,
       actions: [
         { label: t('notes.folders.newInside'), icon: FolderPlus, onPress: () => create(folder.id) },
-        { label: t('common.rename'), icon: Pencil, onPress: () => setEdited(folder) },
+        { label: t('notes.folders.edit'), icon: Pencil, onPress: () => setEdited(folder) },
         { label: t('notes.move'), icon: FolderInput, onPress: () => move(folder) },
         { label: t('common.delete'), icon: Trash, danger: true, onPress: () => remove(folder) },
       ],

@@ -61,6 +61,13 @@ export function useNoteDraft(opened, editor) {
     pause,
     isStored: session.isStored,
 
+    whileAttaching: (attach) =>
+      session.whileAttaching(() => {
+        // A folder or tags that were chosen while the note was blank are not stored yet.
+        touch();
+        return attach();
+      }),
+
     /** The text stays out of state, so that a keystroke renders nothing. */
     setBody(body) {
       session.edit({ body });

@@ -1,7 +1,9 @@
+import { albumType } from './album.js';
 import { folderType } from './folder.js';
 import { noteType } from './note.js';
 import { versionType } from './version.js';
 
+export { albumOf } from './album.js';
 export { arrange, inSections, SORT_ORDERS } from './arrange.js';
 export { compareDocs, wordChanges } from './changes.js';
 export { createNoteDirectory } from './directory.js';
@@ -12,4 +14,4 @@ export { excerptOf } from './preview.js';
 export { freeName, withDistinctTitles } from './titles.js';
 export { isSnapshotDue, missedSnapshotAt, VERSIONS_KEPT } from './version.js';
 
-export const recordTypes = [noteType, versionType, folderType];
+export const recordTypes = [noteType, versionType, folderType, albumType];

@@ -5,6 +5,7 @@ import { foldText } from '../../../utils/foldText.js';
 import { plainTextOf } from '../../../utils/richText/index.js';
 import { loadTags } from '../../tags/services/index.js';
 import { withCurrentTitles, withDistinctTitles } from '../model/index.js';
+import { loadGlances } from './albums.js';
 import { loadLibrary, loadScope } from './library.js';
 import { loadDirectory } from './notes.js';
 
@@ -29,13 +30,14 @@ export function warmNoteSearch(vault) {
     .catch(() => {});
 }
 
-/** The ids of the notes that have a query's words in their text, links or tags. Matches in the title come first. */
-async function rankedIds(vault, matcher, { directory, isWanted }) {
+/** The ids of the notes that have a query's words in their text, links, tags or captions. Matches in the title come first. */
+async function rankedIds(vault, matcher, { directory, isWanted }, glances) {
   const [digests, tags] = await Promise.all([vault.digest('note', 'words'), loadTags(vault)]);
   const tagWords = new Map(tags.all.map((tag) => [tag, searchWords(tag.name)]));
   const isFound = (note) =>
     matcher.matchesAcross([
       digests.get(note.bucket)?.[note.id] ?? '',
+      glances.get(note.id)?.words ?? '',
       ...directory.linkedWordsOf(note),
       ...note.tagIds.map((id) => tagWords.get(tags.get(id)) ?? ''),
     ]);
@@ -70,14 +72,15 @@ async function withPhrases(vault, ids, matcher, titleOf) {
  */
 export async function findNotes(vault, query, { limit, ...place }) {
   const matcher = createMatcher(query);
-  const scope = await loadScope(vault, place);
+  const [scope, glances] = await Promise.all([loadScope(vault, place), loadGlances(vault)]);
   const { titleOf, tree } = scope.directory;
-  const ids = await withPhrases(vault, await rankedIds(vault, matcher, scope), matcher, titleOf);
+  const ids = await withPhrases(vault, await rankedIds(vault, matcher, scope, glances), matcher, titleOf);
   const opened = await vault.getMany('note', ids.slice(0, limit));
   const notes = withDistinctTitles(opened, tree).map((note) => {
     const snippet = matcher.snippet(firstMatchingStretch(textOf(note, titleOf), matcher));
     const sought = snippet.ranges.length > 0 ? query : undefined;
-    return { ...note, body: undefined, snippet, titleRanges: matcher.ranges(note.title), sought };
+    const thumbnailId = glances.get(note.id)?.thumbnailId;
+    return { ...note, body: undefined, thumbnailId, snippet, titleRanges: matcher.ranges(note.title), sought };
   });
   return { notes, total: ids.length };
 }

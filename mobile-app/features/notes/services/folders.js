@@ -1,8 +1,9 @@
 import { HUES } from '../../../constants/theme.js';
 import { groupBy, sumBy } from '../../../utils/collections.js';
 import { AppError } from '../../../utils/errors.js';
+import { trashEach } from '../../trash/services/index.js';
 import { freeName } from '../model/index.js';
-import { loadDirectory, loadTree, trashEach } from './notes.js';
+import { loadDirectory, loadTree } from './notes.js';
 
 /** The folder tree, with how many notes and which tags each folder holds, those beneath it included. */
 export async function loadFolders(vault) {
@@ -49,7 +50,7 @@ export async function deleteFolder(vault, id, now) {
   const isInside = tree.reachOf(id);
   const noteIds = all.filter(({ folderId }) => isInside(folderId)).map((note) => note.id);
   return vault.write(async (transaction) => {
-    await trashEach(transaction, noteIds, now);
+    await trashEach(transaction, 'note', noteIds, now);
     for (const folder of [{ id }, ...tree.within(id)]) await transaction.remove('folder', folder.id);
   });
 }

@@ -2,12 +2,13 @@ import { defineSetting } from '../../../services/settings/index.js';
 import { sumBy } from '../../../utils/collections.js';
 import { loadTags } from '../../tags/services/index.js';
 import { arrange, excerptOf, withDistinctTitles } from '../model/index.js';
+import { loadGlances } from './albums.js';
 import { loadDirectory, loadTree } from './notes.js';
 
 export const sortOrderSetting = defineSetting('noteOrder', 'edited');
 
 /**
- * The first notes of a list, each with the `excerpt` that its card shows, and how many there are in all.
+ * The first notes of a list, each with the `excerpt` and any `thumbnailId` that its card shows, and how many there are in all.
  * @typedef {{ notes: object[], total: number }} NotePage
  */
 
@@ -42,9 +43,7 @@ export async function loadScope(vault, { folderId = null, tagId }) {
   return { directory, isWanted: (note) => isInside(note.folderId) && (!tagId || tags.has(note.tagIds, tagId)) };
 }
 
-/** @returns {Promise<NotePage>} A folder's notes include those of the folders beneath it. */
-export async function loadLibrary(vault, { order, limit, ...scope }) {
-  if (order === 'edited' && !scope.folderId && !scope.tagId) return latestNotes(vault, limit);
+async function narrowedNotes(vault, { order, limit, ...scope }) {
   const [{ directory, isWanted }, previews] = await Promise.all([
     loadScope(vault, scope),
     vault.digest('note', 'preview'),
@@ -56,4 +55,14 @@ export async function loadLibrary(vault, { order, limit, ...scope }) {
     return preview ? { ...note, preview, excerpt: excerptOf(preview, directory.titleOf) } : [];
   });
   return { notes, total: wanted.length };
+}
+
+/** @returns {Promise<NotePage>} A folder's notes include those of the folders beneath it. */
+export async function loadLibrary(vault, view) {
+  const isAsItOpens = view.order === 'edited' && !view.folderId && !view.tagId;
+  const [{ notes, total }, glances] = await Promise.all([
+    isAsItOpens ? latestNotes(vault, view.limit) : narrowedNotes(vault, view),
+    loadGlances(vault),
+  ]);
+  return { total, notes: notes.map((note) => ({ ...note, thumbnailId: glances.get(note.id)?.thumbnailId })) };
 }

@@ -1,16 +1,25 @@
 import { palettes } from '../../../constants/theme.js';
 import { textToBytes, toBase64 } from '../../../utils/bytes.js';
 import { soundStrokes, svgOf } from '../../../utils/ink/index.js';
-import { markdownOf } from '../../../utils/richText/index.js';
+import { markdownLink, markdownOf } from '../../../utils/richText/index.js';
 import { withCurrentTitles } from '../model/index.js';
+import { loadNotePhotos } from './albums.js';
 import { loadDirectory } from './notes.js';
 
-/** A note as one Markdown file. Its drawings are inside it, as SVG pictures described by `drawingLabel`. */
-export async function markdownOfNote(vault, { title, body }, drawingLabel) {
+const embedded = (words, mimeType, bytes) => `!${markdownLink(words, `data:${mimeType};base64,${toBase64(bytes)}`)}`;
+
+async function embeddedPhoto(vault, { thumbnailId, caption }) {
+  const source = await vault.media.open(thumbnailId);
+  return embedded(caption, source.mimeType, await source.read(0, source.size));
+}
+
+/** A note as one Markdown file. Inside it are small copies of its photos, and its drawings, described by `drawingLabel`. */
+export async function markdownOfNote(vault, { id, title, body }, drawingLabel) {
   const { titleOf } = await loadDirectory(vault);
   const heading = title ? [{ type: 'heading', attrs: { level: 1 }, content: [{ type: 'text', text: title }] }] : [];
   const doc = { type: 'doc', content: [...heading, withCurrentTitles(body, titleOf)] };
   const inkOf = ({ strokes }) =>
-    `![${drawingLabel}](data:image/svg+xml;base64,${toBase64(textToBytes(svgOf(soundStrokes(strokes), palettes.light)))})`;
-  return `${markdownOf(doc, { inkOf })}\n`;
+    embedded(drawingLabel, 'image/svg+xml', textToBytes(svgOf(soundStrokes(strokes), palettes.light)));
+  const photos = await Promise.all((await loadNotePhotos(vault, id)).map((photo) => embeddedPhoto(vault, photo)));
+  return `${[markdownOf(doc, { inkOf }), ...photos].filter(Boolean).join('\n\n')}\n`;
 }

@@ -3,6 +3,7 @@ import { AppError } from '../../../utils/errors.js';
 import { nameKey } from '../../../utils/names.js';
 import { EMPTY_DOC } from '../../../utils/richText/index.js';
 import { bodyFields, createFolderTree, createNoteDirectory } from '../model/index.js';
+import { loadNotePhotos, saveNotePhotos } from './albums.js';
 
 /** @param store The vault, or a transaction. */
 export const loadTree = async (store) => createFolderTree(await store.list('folder', LIVE));
@@ -29,7 +30,15 @@ export async function newNoteFields(vault, { title, folderId = null, tagIds, bod
 export const createNote = async (vault, fields, now, id) =>
   vault.save('note', { ...(await newNoteFields(vault, fields, now)), id });
 
-export const duplicateNote = async (vault, id, now) => createNote(vault, await loadNote(vault, id), now);
+export async function duplicateNote(vault, id, now) {
+  const fields = await newNoteFields(vault, await loadNote(vault, id), now);
+  const { result } = await vault.write(async (transaction) => {
+    const copy = await transaction.save('note', fields);
+    await saveNotePhotos(transaction, copy.id, await loadNotePhotos(transaction, id));
+    return copy;
+  });
+  return result;
+}
 
 export const pinNote = (vault, id, pinned) => vault.write((transaction) => transaction.update('note', id, { pinned }));
 
@@ -48,14 +57,6 @@ export async function moveNotes(vault, ids, folderId) {
     return newTitles;
   });
 }
-
-export async function trashEach(transaction, ids, now) {
-  for (const { id } of await transaction.getMany('note', ids)) {
-    await transaction.update('note', id, { trashedAt: now.getTime() });
-  }
-}
-
-export const trashNotes = (vault, ids, now) => vault.write((transaction) => trashEach(transaction, ids, now));
 
 /** A deleted note comes back under a free title, and to the top if its folder has gone. */
 export async function restoredFields(vault, note) {

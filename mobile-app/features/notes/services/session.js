@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { EMPTY_DOC } from '../../../utils/richText/index.js';
 import { bodyFields, isBlankNote } from '../model/index.js';
+import { loadNotePhotos, removeAlbum } from './albums.js';
 import { loadDirectory } from './notes.js';
 import { snapshot, snapshotIfMissed } from './versions.js';
 
@@ -25,6 +26,7 @@ export function createNoteSession({ vault, clock }, opened) {
   let savedDraft = draft;
   let isStored = Boolean(opened.id);
   let isWriting = false;
+  let attachings = 0;
 
   async function changesIn(wanted) {
     const changes = Object.fromEntries(
@@ -52,6 +54,13 @@ export function createNoteSession({ vault, clock }, opened) {
     const editedAt = changes.body || (changes.title ?? base.title) !== base.title ? now : stored.editedAt;
     const fields = { ...changes, ...(changes.body && bodyFields(changes.body)), editedAt, trashedAt: null };
     return transaction.update('note', id, fields, { base: { ...stored, ...base } });
+  }
+
+  async function isEmptied(transaction) {
+    const note = await transaction.get('note', id);
+    if (!note || !isBlankNote(note)) return false;
+    const belongings = await Promise.all([transaction.list('noteVersion', id), loadNotePhotos(transaction, id)]);
+    return belongings.flat().length === 0;
   }
 
   return {
@@ -85,13 +94,28 @@ export function createNoteSession({ vault, clock }, opened) {
       isWriting = false;
     },
 
-    /** A new note that ends up blank leaves nothing behind, unless its history holds something. */
+    /** Adding photos counts as an edit, and stores even a note with no words. It may go on after the editor has closed. */
+    async whileAttaching(attach) {
+      attachings += 1;
+      try {
+        await vault.write(async (transaction) => {
+          await store(transaction, {});
+          await transaction.update('note', id, { editedAt: clock.now().getTime() });
+        });
+        isStored = true;
+        await attach();
+      } finally {
+        attachings -= 1;
+      }
+    },
+
+    /** A new note that ends up blank leaves nothing behind, unless it has photos or its history holds something. */
     async discardIfBlank() {
-      if (opened.id || !isStored || !isBlankNote(draft)) return;
+      if (opened.id || !isStored || attachings > 0 || !isBlankNote(draft)) return;
       await vault.write(async (transaction) => {
-        const note = await transaction.get('note', id);
-        if (note && isBlankNote(note) && (await transaction.list('noteVersion', id)).length === 0)
-          await transaction.remove('note', id);
+        if (!(await isEmptied(transaction))) return;
+        await removeAlbum(transaction, id);
+        await transaction.remove('note', id);
       });
     },
 

@@ -13,6 +13,7 @@ import {
   withCurrentTitles,
   wordChanges,
 } from '../model/index.js';
+import { removeAlbum } from './albums.js';
 import { loadDirectory, loadNote, newNoteFields } from './notes.js';
 
 const newestFirst = (versions) => sortBy(versions, ({ savedAt }) => -savedAt);
@@ -112,7 +113,9 @@ export async function keepAsNewNote(vault, id, now) {
 
 export const discardVersion = (vault, id) => vault.remove('noteVersion', id);
 
-export async function eraseVersions(transaction, note) {
+/** What goes with a note when it is erased: its photos and its versions. */
+export async function eraseBelongings(transaction, note) {
+  await removeAlbum(transaction, note.id);
   const versions = [
     ...(await transaction.list('noteVersion', note.id)),
     ...(await transaction.list('noteVersion', LIVE)),

@@ -3,20 +3,19 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, BlankSlate, Ghosts, Loaded, PageList, SectionTitle, Tappable } from '../../../components/index.js';
-import { withAlpha } from '../../../constants/theme.js';
+import { BlankSlate, Ghosts, Loaded, PageList, SectionTitle, Tappable } from '../../../components/index.js';
 import { makeStyles, useFormats, useScreens } from '../../../hooks/index.js';
 import { range } from '../../../utils/collections.js';
 import { dayParts } from '../../../utils/dates/index.js';
 import { usePhotos } from '../hooks/usePhotos.js';
 import { gridRowsOf } from '../model/index.js';
+import { PhotoBadge } from './PhotoBadge.jsx';
 import { Thumbnail } from './Thumbnail.jsx';
 
 const COLUMNS = 3;
 
 /** Every photo in the journal, or in some `entryIds`, by month. `header` scrolls away above them. */
 export function PhotoGrid({ header, entryIds, blank }) {
-  const { t } = useTranslation();
   const screens = useScreens();
   const query = usePhotos({ entryIds });
   const rows = useMemo(() => gridRowsOf(query.data ?? [], COLUMNS), [query.data]);
@@ -36,11 +35,22 @@ export function PhotoGrid({ header, entryIds, blank }) {
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Loaded query={query} ghost={<Ghosts count={4} cardHeight={110} />}>
-          {() =>
-            blank ?? <BlankSlate icon={Images} title={t('photos.empty.title')} message={t('photos.empty.message')} />
-          }
+          {() => blank ?? <NoPhotos />}
         </Loaded>
       }
+    />
+  );
+}
+
+function NoPhotos() {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  return (
+    <BlankSlate
+      icon={Images}
+      title={t('photos.empty.title')}
+      message={t('photos.empty.message')}
+      action={{ label: t('photos.empty.action'), onPress: () => screens.open('EntryEditor', { tool: 'photos' }) }}
     />
   );
 }
@@ -77,30 +87,15 @@ function GridTile({ photo: { mediaId, thumbnailId, caption, day, startsDay }, on
       onPress={() => onOpen(mediaId)}
     >
       <Thumbnail mediaId={thumbnailId} style={styles.tile} />
-      {startsDay && (
-        <View style={styles.day}>
-          <AppText variant="badge" tone="onPrimary" tabular centered>
-            {dayParts(day).dayOfMonth}
-          </AppText>
-        </View>
-      )}
+      {startsDay && <PhotoBadge text={dayParts(day).dayOfMonth} style={styles.day} />}
     </Tappable>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ radius, space }) => ({
   month: { paddingTop: space.md, paddingBottom: space.sm },
   row: { flexDirection: 'row', gap: space.xs, paddingBottom: space.xs },
   cell: { flex: 1 },
-  tile: { aspectRatio: 1, borderRadius: radius.md },
-  day: {
-    position: 'absolute',
-    left: 6,
-    top: 6,
-    minWidth: 24,
-    paddingHorizontal: 6,
-    paddingVertical: space.xs,
-    borderRadius: radius.sm,
-    backgroundColor: withAlpha(colors.stage, 0.6),
-  },
+  tile: { aspectRatio: 1, borderRadius: radius.sm },
+  day: { left: 6, top: 6 },
 }));

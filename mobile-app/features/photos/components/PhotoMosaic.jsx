@@ -15,7 +15,7 @@ import { Bitmap, Thumbnail } from './Thumbnail.jsx';
 
 const GAP = 3;
 
-export const PhotoMosaic = memo(function PhotoMosaic({ entryId, photos }) {
+export const PhotoMosaic = memo(function PhotoMosaic({ owner, photos }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { space } = useLook();
@@ -31,7 +31,7 @@ export const PhotoMosaic = memo(function PhotoMosaic({ entryId, photos }) {
           key={photo.mediaId}
           wide
           label={labelOf(photo, index, photos.length)}
-          onPress={() => screens.open('PhotoViewer', { entryId, mediaId: photo.mediaId })}
+          onPress={() => screens.open('PhotoViewer', { owner, mediaId: photo.mediaId })}
           style={[styles.tile, frame]}
         >
           <TileFace photo={photo} isAlone={tiles.length === 1} more={index === tiles.length - 1 ? hidden : 0} />
@@ -41,7 +41,7 @@ export const PhotoMosaic = memo(function PhotoMosaic({ entryId, photos }) {
         <StageButton
           icon={LayoutGrid}
           label={t('photos.arrange.title')}
-          onPress={() => screens.open('ArrangePhotos', { entryId })}
+          onPress={() => screens.open('ArrangePhotos', { owner })}
           style={styles.arrange}
         />
       )}

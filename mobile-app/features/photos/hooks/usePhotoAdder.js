@@ -9,25 +9,26 @@ import { addPhotos } from '../services/index.js';
 const MOST_AT_ONCE = 30;
 
 /**
- * Adds photos to an entry while its writer types on, or even leaves. `add()` asks where from,
- * and `<EntryPhotos adder>` shows the rest.
+ * Adds photos while the writer types on, or even leaves. `add()` asks where from, and `<PhotoAdding adder>` shows the rest.
+ * @param {import('../model/photo.js').PhotoOwner} owner
+ * @param {object} seed The fields that the owner begins with, if it is not stored yet.
+ * @param {(adding: () => Promise) => Promise} [around] Runs the adding of each pick.
  */
-export function usePhotoAdder(entry) {
+export function usePhotoAdder(owner, seed, around = (adding) => adding()) {
   const { t } = useTranslation();
   const { imagePicker } = useDevice();
   const dialogs = useDialogs();
   const act = useAction();
   const camera = usePermission('camera');
-  const [wasCameraRefused, setWasCameraRefused] = useState(false);
-  const { store, ...batches } = useBatches(entry);
+  const { store, ...batches } = useBatches({ ...owner, seed });
 
-  async function takePhoto() {
-    const isAllowed = await camera.ensure();
-    setWasCameraRefused(!isAllowed);
-    return isAllowed ? imagePicker.fromCamera() : [];
-  }
+  const takePhoto = async () => ((await camera.ensureOrExplain()) ? imagePicker.fromCamera() : []);
 
-  const addFrom = (pick) => () => act(async () => store(await pick()));
+  const addFrom = (pick) => () =>
+    act(async () => {
+      const files = await pick();
+      if (files.length > 0) await around(() => store(files));
+    });
   const add = () =>
     dialogs.menu({
       title: t('photos.add.title'),
@@ -42,16 +43,11 @@ export function usePhotoAdder(entry) {
       ],
     });
 
-  return {
-    add,
-    isCameraRefused: wasCameraRefused && camera.isDenied,
-    dismissRefusal: () => setWasCameraRefused(false),
-    ...batches,
-  };
+  return { add, ...batches };
 }
 
 /** The picks that are being stored, and what came of them. Unlike a `useJob`, they outlive the screen. */
-function useBatches(entry) {
+function useBatches(owner) {
   const { t } = useTranslation();
   const vault = useVault();
   const device = useDevice();
@@ -68,11 +64,10 @@ function useBatches(entry) {
   }
 
   async function store(files) {
-    if (files.length === 0) return;
     const controller = new AbortController();
     const batch = { id: vault.newId(), done: 0, total: files.length, cancel: () => controller.abort() };
     setRunning((all) => [...all, batch]);
-    const outcome = await addPhotos({ ...device, vault }, entry, files, {
+    const outcome = await addPhotos({ ...device, vault }, owner, files, {
       signal: controller.signal,
       onProgress: (done) => setRunning((all) => all.map((each) => (each.id === batch.id ? { ...batch, done } : each))),
     }).finally(() => setRunning((all) => all.filter(({ id }) => id !== batch.id)));

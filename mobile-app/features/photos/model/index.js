@@ -1,4 +1,4 @@
 export { factsOfExif } from './exif.js';
 export { gridRowsOf } from './grid.js';
 export { mosaicOf } from './mosaic.js';
-export { coverOf, photoDigest, photoMediaIds, photoSchema, withCover } from './photo.js';
+export { coverOf, entryOwner, photoDigest, photoMediaIds, photoSchema, withCover } from './photo.js';

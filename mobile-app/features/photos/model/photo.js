@@ -2,7 +2,15 @@ import { z } from 'zod';
 
 import { wallClockSchema } from '../../../utils/dates/index.js';
 
-/** One of an entry's `photos`. It is known by its `mediaId`. */
+/**
+ * The record whose `photos` hold a photo: an entry, or a note's album.
+ * @typedef {{ type: string, id: string }} PhotoOwner
+ */
+
+/** @returns {PhotoOwner} */
+export const entryOwner = (id) => ({ type: 'entry', id });
+
+/** One of those `photos`. It is known by its `mediaId`. */
 export const photoSchema = z.looseObject({
   mediaId: z.string(),
   thumbnailId: z.string(),
@@ -16,14 +24,14 @@ export const photoSchema = z.looseObject({
 
 export const photoMediaIds = (photos) => photos.flatMap(({ mediaId, thumbnailId }) => [mediaId, thumbnailId]);
 
-/** The photo that stands for its entry: the chosen one, or else the first. */
+/** The photo that stands for the rest: the chosen one, or else the first. */
 export const coverOf = (photos) => photos.find(({ isCover }) => isCover) ?? photos[0];
 
 export const withCover = (photos, mediaId) => photos.map((photo) => ({ ...photo, isCover: photo.mediaId === mediaId }));
 
 /** What the grid of all photos needs of an entry. */
-export function photoDigest({ day, time, photos, trashedAt }) {
-  if (trashedAt || photos.length === 0) return undefined;
+export function photoDigest({ day, time, photos }) {
+  if (photos.length === 0) return undefined;
   return {
     day,
     time,

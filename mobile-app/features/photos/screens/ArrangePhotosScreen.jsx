@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DragGrid } from '../../../components/dragGrid/index.js';
 import { AppText, BlankSlate, Glyph, Loaded, Page, Panel, Row } from '../../../components/index.js';
-import { makeStyles, useAction, useFrame, useLook, useVault } from '../../../hooks/index.js';
+import { makeStyles, useAction, useLook, useVault } from '../../../hooks/index.js';
 import { Thumbnail } from '../components/Thumbnail.jsx';
 import { usePhotoActions } from '../hooks/usePhotoActions.js';
 import { usePhotoLabel, usePhotos } from '../hooks/usePhotos.js';
@@ -16,7 +16,7 @@ import { orderPhotos } from '../services/index.js';
 const GAP = 12;
 const idOf = ({ mediaId }) => mediaId;
 
-/** Params: `entryId`. */
+/** Params: `owner`. */
 export function ArrangePhotosScreen({ route: { params } }) {
   const { t } = useTranslation();
   return (
@@ -24,7 +24,7 @@ export function ArrangePhotosScreen({ route: { params } }) {
       <Loaded query={usePhotos(params)}>
         {(photos) =>
           photos.length > 0 ? (
-            <Board entryId={params.entryId} photos={photos} />
+            <Board owner={params.owner} photos={photos} />
           ) : (
             <BlankSlate icon={Images} title={t('photos.empty.title')} message={t('photos.arrange.empty')} />
           )
@@ -34,16 +34,14 @@ export function ArrangePhotosScreen({ route: { params } }) {
   );
 }
 
-function Board({ entryId, photos }) {
+function Board({ owner, photos }) {
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
   const labelOf = usePhotoLabel();
   const { openMenu } = usePhotoActions();
-  // The grid is slow to notice that its tiles changed size.
-  const layoutKey = `${useFrame().width} ${useLook().textScale}`;
 
-  const order = (ordered) => act(() => orderPhotos(vault, entryId, ordered.map(idOf)));
+  const order = (ordered) => act(() => orderPhotos(vault, owner, ordered.map(idOf)));
   const swapWithNext = (index) => order([...photos.slice(0, index), photos[index + 1], photos[index]]);
   const movesOf = (index) => [
     index > 0 && { label: t('photos.arrange.earlier'), icon: ArrowLeft, onPress: () => swapWithNext(index - 1) },
@@ -65,7 +63,6 @@ function Board({ entryId, photos }) {
 
   return (
     <DragGrid
-      key={layoutKey}
       data={photos}
       keyExtractor={idOf}
       renderItem={renderPhoto}
@@ -94,7 +91,12 @@ function PhotoCard({ photo, isCover, label, onPress }) {
           </AppText>
         </Row>
       )}
-      <AppText variant="small" tone={photo.caption ? 'text' : 'secondary'} numberOfLines={1} style={styles.caption}>
+      <AppText
+        variant="small"
+        tone={photo.caption ? 'text' : 'secondary'}
+        numberOfLines={useLook().largeText ? 2 : 1}
+        style={styles.caption}
+      >
         {photo.caption || t('photos.caption.none')}
       </AppText>
     </Panel>

@@ -16,7 +16,7 @@ import { StageButton } from '../components/StageButton.jsx';
 import { usePhotoActions } from '../hooks/usePhotoActions.js';
 import { usePhotos } from '../hooks/usePhotos.js';
 
-/** Params: the `mediaId` to start on, and any `entryId` or `entryIds` to stay within. */
+/** Params: the `mediaId` to start on, and any `owner` or `entryIds` to stay within. */
 export function PhotoViewerScreen({ route: { params } }) {
   const styles = useStyles();
   const { close } = useScreens();
@@ -43,7 +43,7 @@ function useShownIndex(photos, firstMediaId) {
   return [Math.min(shown.index, photos.length - 1), (index) => setShown({ mediaId: photos[index].mediaId, index })];
 }
 
-function Viewer({ photos, mediaId, entryId }) {
+function Viewer({ photos, mediaId, owner }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
@@ -66,7 +66,7 @@ function Viewer({ photos, mediaId, entryId }) {
           {photo.caption || t('photos.caption.add')}
         </AppText>
       </Tappable>
-      {(photos.length > 1 || !entryId) && (
+      {(photos.length > 1 || !owner) && (
         <Row spread>
           <StageButton
             icon={ChevronLeft}
@@ -74,14 +74,14 @@ function Viewer({ photos, mediaId, entryId }) {
             disabled={index === 0}
             onPress={() => turnTo(index - 1)}
           />
-          {entryId ? (
+          {owner ? (
             <Filmstrip photos={photos} index={index} onPick={turnTo} />
           ) : (
             <ActionButton
               compact
               icon={BookOpen}
               label={t('photos.openEntry')}
-              onPress={() => screens.open('EntryEditor', { id: photo.entryId })}
+              onPress={() => screens.open('EntryEditor', { id: photo.owner.id })}
               style={styles.open}
             />
           )}
@@ -101,7 +101,7 @@ function Viewer({ photos, mediaId, entryId }) {
       photos={photos}
       index={index}
       onTurn={turnTo}
-      title={formats.day(photo.day, 'shortWithYear')}
+      title={photo.day ? formats.day(photo.day, 'shortWithYear') : t('photos.photo')}
       subtitle={t('photos.position', { number: formats.number(index + 1), total: formats.number(photos.length) })}
       actions={actions}
       footer={footer}

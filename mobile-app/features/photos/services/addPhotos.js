@@ -3,26 +3,26 @@ import { factsOfExif } from '../model/index.js';
 import { photosOf } from './editPhotos.js';
 import { storePhoto } from './storePhoto.js';
 
-async function addPhoto(tools, entry, file) {
+async function addPhoto(tools, { seed, ...owner }, file) {
   const { photo, media } = await storePhoto(tools, file);
   const item = { ...photo, ...factsOfExif(file.exif) };
-  await addAttachment(tools.vault, photosOf(entry.id), { item, media, seed: entry });
+  await addAttachment(tools.vault, photosOf(owner), { item, media, seed });
   return item;
 }
 
 /**
- * Adds picked pictures to an entry, which need not be stored yet, and deletes the picker's copies.
- * Each is saved by itself, so one that fails costs only that one.
+ * Adds picked pictures, and deletes the picker's copies. Each is saved by itself, so one that fails costs only that one.
+ * @param {{ type: string, id: string, seed: object }} owner If it is not stored yet, it begins as its `seed`.
  * @returns {Promise<{ added: object[], failures: { name: string, error: Error }[] }>}
  */
-export async function addPhotos(tools, entry, files, { signal, onProgress } = {}) {
+export async function addPhotos(tools, owner, files, { signal, onProgress } = {}) {
   const added = [];
   const failures = [];
   for (const [index, file] of files.entries()) {
     try {
       if (signal?.aborted) continue;
       onProgress?.(index);
-      added.push(await addPhoto(tools, entry, file));
+      added.push(await addPhoto(tools, owner, file));
     } catch (error) {
       failures.push({ name: file.name, error });
     } finally {

@@ -2,18 +2,18 @@ import { editAttachments, removeAttachment, updateAttachment } from '../../../se
 import { sortBy } from '../../../utils/collections.js';
 import { withCover } from '../model/index.js';
 
-export const photosOf = (entryId) => ({ type: 'entry', id: entryId, field: 'photos' });
+export const photosOf = (owner) => ({ ...owner, field: 'photos' });
 
-export const captionPhoto = (vault, { entryId, mediaId }, caption) =>
-  updateAttachment(vault, photosOf(entryId), mediaId, { caption });
+export const captionPhoto = (vault, { owner, mediaId }, caption) =>
+  updateAttachment(vault, photosOf(owner), mediaId, { caption });
 
-export const chooseCover = (vault, { entryId, mediaId }) =>
-  editAttachments(vault, photosOf(entryId), (photos) => withCover(photos, mediaId));
+export const chooseCover = (vault, { owner, mediaId }) =>
+  editAttachments(vault, photosOf(owner), (photos) => withCover(photos, mediaId));
 
 /** Photos that arrived since `mediaIds` was read stay at the end. */
-export const orderPhotos = (vault, entryId, mediaIds) =>
-  editAttachments(vault, photosOf(entryId), (photos) =>
+export const orderPhotos = (vault, owner, mediaIds) =>
+  editAttachments(vault, photosOf(owner), (photos) =>
     sortBy(photos, ({ mediaId }) => (mediaIds.includes(mediaId) ? mediaIds.indexOf(mediaId) : Infinity)),
   );
 
-export const removePhoto = (vault, { entryId, mediaId }) => removeAttachment(vault, photosOf(entryId), mediaId);
+export const removePhoto = (vault, { owner, mediaId }) => removeAttachment(vault, photosOf(owner), mediaId);

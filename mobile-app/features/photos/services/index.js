@@ -1,5 +1,5 @@
 export { addPhotos } from './addPhotos.js';
 export { captionPhoto, chooseCover, orderPhotos, removePhoto } from './editPhotos.js';
-export { loadAllPhotos, loadEntryPhotos } from './loadPhotos.js';
+export { loadJournalPhotos, loadPhotosOf } from './loadPhotos.js';
 export { sharePicture } from './sharePicture.js';
 export { storePhoto } from './storePhoto.js';

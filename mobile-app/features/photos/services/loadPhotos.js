@@ -1,15 +1,16 @@
 import { sortBy } from '../../../utils/collections.js';
+import { entryOwner } from '../model/index.js';
 
-const placed = (entryId, { day, photos }) => photos.map((photo) => ({ ...photo, entryId, day }));
+const placed = (owner, { day, photos }) => photos.map((photo) => ({ ...photo, owner, day }));
 
-/** An entry's photos in order, each with its `entryId` and `day`. */
-export async function loadEntryPhotos(vault, entryId) {
-  const entry = await vault.get('entry', entryId);
-  return entry ? placed(entryId, entry) : [];
+/** A record's photos in order, each with its `owner`, and with the `day` of one that is an entry. */
+export async function loadPhotosOf(vault, owner) {
+  const record = await vault.get(owner.type, owner.id);
+  return record ? placed(owner, record) : [];
 }
 
 /** The same for the whole journal, newest entry first, without opening any entry. */
-export async function loadAllPhotos(vault) {
+export async function loadJournalPhotos(vault) {
   const entries = [...(await vault.digest('entry', 'photos')).values()].flatMap(Object.entries);
   return sortBy(
     entries,
@@ -17,5 +18,5 @@ export async function loadAllPhotos(vault) {
     ([id]) => id,
   )
     .reverse()
-    .flatMap(([entryId, digest]) => placed(entryId, digest));
+    .flatMap(([id, digest]) => placed(entryOwner(id), digest));
 }

@@ -41,11 +41,7 @@ export function HealthChips({ day, value, onChange }) {
   return (
     <>
       {value.steps != null && (
-        <Chip
-          icon={Footprints}
-          label={t('surroundings.health.steps', { count: value.steps, figure: formats.number(value.steps) })}
-          onPress={openMenu}
-        />
+        <Chip icon={Footprints} label={t('surroundings.health.steps', { count: value.steps })} onPress={openMenu} />
       )}
       {value.sleepMin != null && (
         <Chip

@@ -47,14 +47,15 @@ function useHere(isWanted) {
 
 /**
  * Fills a new entry's place, weather and health in the background. Place and weather are those of
- * here and now, so an entry that is backdated loses them. `awaitedSpot` is a place that it will get once it is begun.
+ * here and now, so an entry that is backdated loses them. `awaitedSpot` is a place that it will get once it is begun,
+ * and `needsLocation` says that both wait for a permission that was never asked for.
  */
 export function useSurroundings(entry, onChange, { isNew, isBegun }) {
   const { health, weather } = useDevice();
   const vault = useVault();
   const [isHealthOn] = useSetting(healthOnSetting);
   const [wantsPlace] = useSetting(autoPlaceSetting);
-  const { isGranted } = usePermission('location');
+  const { isGranted, isDenied } = usePermission('location');
   const [openedOn] = useState(useToday());
   const isNow = isNew && entry.day === openedOn;
   const here = useHere(isNow && wantsPlace && isGranted);
@@ -77,5 +78,8 @@ export function useSurroundings(entry, onChange, { isNew, isBegun }) {
     find: async () => joinHealth(null, await health.read(entry.day)),
   });
 
-  return { awaitedSpot: here && !here.isSaved && !entry.placeId && !isBegun ? here : undefined };
+  return {
+    awaitedSpot: here && !here.isSaved && !entry.placeId && !isBegun ? here : undefined,
+    needsLocation: isNow && wantsPlace && !isGranted && !isDenied,
+  };
 }

@@ -11,7 +11,7 @@ export function useTrashActions() {
   const act = useAction();
   const dialogs = useDialogs();
 
-  const restore = (item) => act(() => restoreFromTrash(vault, item), t('trash.restored'));
+  const restore = (items) => act(() => restoreFromTrash(vault, items), t('trash.restored'));
 
   async function erase(items) {
     const isSure = await dialogs.confirm({
@@ -28,10 +28,10 @@ export function useTrashActions() {
       title,
       message: item.kind.excerptOf?.(item.record),
       actions: [
-        { label: t('trash.restore'), icon: ArchiveRestore, onPress: () => restore(item) },
+        { label: t('trash.restore'), icon: ArchiveRestore, onPress: () => restore([item]) },
         { label: t('trash.eraseNow'), icon: Trash, danger: true, onPress: () => erase([item]) },
       ],
     });
 
-  return { erase, openMenu };
+  return { erase, restore, openMenu };
 }

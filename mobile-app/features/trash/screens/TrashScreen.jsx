@@ -4,16 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  ActionButton,
   AppText,
   BlankSlate,
   Chip,
   ChipRow,
   Column,
   Glyph,
-  IconButton,
   ListRow,
   Loaded,
   Page,
+  Row,
   RowList,
 } from '../../../components/index.js';
 import { makeStyles, useContributions, useFormats, useNow, useVault, useVaultQuery } from '../../../hooks/index.js';
@@ -28,7 +29,7 @@ export function TrashScreen({ route }) {
   const kinds = useContributions('trash');
   const [type, setType] = useState(route.params?.type ?? null);
   const query = useVaultQuery(['trash'], (vault) => loadTrash(vault, kinds), { structuralSharing: false });
-  const { erase, openMenu } = useTrashActions();
+  const { erase, restore, openMenu } = useTrashActions();
   const items = query.data?.filter(({ kind }) => !type || kind.type === type) ?? [];
   const promise = t('trash.promise', { count: DAYS_IN_TRASH });
 
@@ -45,23 +46,22 @@ export function TrashScreen({ route }) {
           />
         ))}
       </ChipRow>
-      {items.length > 0 && (
-        <AppText variant="small" tone="secondary">
-          {promise}
-        </AppText>
-      )}
     </Column>
+  );
+  const note = items.length > 0 && (
+    <AppText variant="caption" tone="faint" style={styles.note}>
+      {promise}
+    </AppText>
+  );
+  const footer = items.length > 1 && (
+    <Row wrap spread gap="none">
+      <ActionButton compact variant="plain" label={t('trash.restoreAll')} onPress={() => restore(items)} />
+      <ActionButton compact variant="plainDanger" label={t('trash.eraseAll')} onPress={() => erase(items)} />
+    </Row>
   );
 
   return (
-    <Page
-      title={t('trash.title')}
-      actions={
-        items.length > 0 && (
-          <IconButton icon={Trash} tone="danger" label={t('trash.eraseAll')} onPress={() => erase(items)} />
-        )
-      }
-    >
+    <Page title={t('trash.title')} footer={footer}>
       <Loaded query={query}>
         {() => (
           <RowList
@@ -69,6 +69,7 @@ export function TrashScreen({ route }) {
             keyExtractor={({ record }) => record.id}
             renderRow={(item) => <TrashRow item={item} onPress={openMenu} />}
             ListHeaderComponent={header || null}
+            ListFooterComponent={note || null}
             blank={<BlankSlate icon={Trash} title={t('trash.empty')} message={promise} />}
           />
         )}
@@ -83,16 +84,18 @@ function TrashRow({ item, onPress }) {
   const vault = useVault();
   const now = instantOf(useNow());
   const { kind, record } = item;
-  const title = (kind.titleOf ?? vault.typeNamed(kind.type).describe)(record, { t, formats }) || t('trash.untitled');
+  const title = (kind.titleOf ?? vault.typeNamed(kind.type).describe)(record) || t('trash.untitled');
+  const day = kind.dayOf && formats.day(kind.dayOf(record), 'shortWithYear');
+  const left = t('trash.daysLeft', { count: Math.max(1, daysLeft(record, now)) });
   return (
     <ListRow
       icon={kind.icon}
       title={title}
-      detail={t('trash.daysLeft', { count: Math.max(1, daysLeft(record, now)) })}
+      detail={[day, left].filter(Boolean).join(' · ')}
       trailing={<Glyph icon={Ellipsis} />}
       onPress={() => onPress(item, title)}
     />
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ header: { paddingBottom: space.md } }));
+const useStyles = makeStyles(({ space }) => ({ header: { paddingBottom: space.sm }, note: { padding: space.sm } }));

@@ -6,15 +6,21 @@ import { daysLeft, TRASH } from '../model/index.js';
  * @typedef {object} TrashKind
  * @property {string} type
  * @property {string} labelKey Names the kind in the plural, such as "Entries".
- * @property {(record, { t, formats }) => string} [titleOf] By default, the type's `describe`.
+ * @property {(record) => string} [titleOf] By default, the type's `describe`.
+ * @property {(record) => string} [dayOf] The day that it is known by.
  * @property {(record) => string} [excerptOf] A few lines, shown before it is restored or erased.
  * @property {(vault, record) => Promise<object>} [restoredFields] What must change as it comes back, to settle a clash.
  * @property {(transaction, record) => Promise} [onErase] Removes the records that belong to it.
  */
 
-/** Give its result to `act`, which offers Undo. */
-export const moveToTrash = (vault, type, id, now) =>
-  vault.write((transaction) => transaction.update(type, id, { trashedAt: now.getTime() }));
+export async function trashEach(transaction, type, ids, now) {
+  for (const { id } of await transaction.getMany(type, ids))
+    await transaction.update(type, id, { trashedAt: now.getTime() });
+}
+
+/** Takes one id or a list of them. Give its result to `act`, which offers Undo. */
+export const moveToTrash = (vault, type, ids, now) =>
+  vault.write((transaction) => trashEach(transaction, type, [ids].flat(), now));
 
 /** @returns {Promise<{ kind: TrashKind, record: object }[]>} The latest to be deleted comes first. */
 export async function loadTrash(vault, kinds) {
@@ -24,9 +30,13 @@ export async function loadTrash(vault, kinds) {
   return sortBy(lists.flat(), ({ record }) => -record.trashedAt);
 }
 
-export async function restoreFromTrash(vault, { kind, record }) {
-  const fields = await kind.restoredFields?.(vault, record);
-  return vault.write((transaction) => transaction.update(kind.type, record.id, { ...fields, trashedAt: null }));
+export async function restoreFromTrash(vault, items) {
+  const changes = [];
+  for (const { kind, record } of items)
+    changes.push([kind.type, record.id, { ...(await kind.restoredFields?.(vault, record)), trashedAt: null }]);
+  return vault.write(async (transaction) => {
+    for (const change of changes) await transaction.update(...change);
+  });
 }
 
 /** Deletes for good, with no Undo. Whatever another phone has restored meanwhile is spared. */

@@ -77,7 +77,7 @@ function SmallMonth({ month, written, plainInk }) {
   const corner = startOfWeek(firstDayOf(month), useDevice().locale.firstWeekday);
   const inks = new Map(written.map(({ day, mood }) => [day, mood ? colors.moods[mood - 1] : plainInk]));
   // One path for each colour: a view for each of 365 days would slow the screen's opening.
-  const daysByInk = groupBy(eachDay(firstDayOf(month), lastDayOf(month)), (day) => inks.get(day) ?? colors.border);
+  const daysByInk = groupBy(eachDay(firstDayOf(month), lastDayOf(month)), (day) => inks.get(day) ?? colors.tint);
   return (
     <Tappable
       label={t('yearReview.monthWritten', { month: formats.month(month, 'long'), count: written.length })}

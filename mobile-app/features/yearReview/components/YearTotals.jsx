@@ -21,12 +21,12 @@ export function YearTotals({ review }) {
         </AppText>
         <AppText tone="onPrimary">{t('yearReview.daysKept', { count: review.days.length })}</AppText>
       </HeroPanel>
-      <Row wrap style={styles.spaced}>
+      <Panel style={styles.totals}>
         <Total name="words" count={review.words} icon={PenLine} hue="violet" />
         <Total name="streak" count={review.longestStreak} icon={Flame} hue="orange" />
         <Total name="photos" count={review.photos} icon={Image} hue="blue" />
         <Total name="memoMinutes" count={review.memoMinutes} icon={Mic} hue="rose" />
-      </Row>
+      </Panel>
     </Column>
   );
 }
@@ -34,30 +34,30 @@ export function YearTotals({ review }) {
 function Total({ name, count, icon, hue }) {
   const styles = useStyles();
   const { t } = useTranslation();
-
   const { colors } = useLook();
   const [figure, words] = [t(`yearReview.totals.${name}.figure`, { count }), t(`yearReview.totals.${name}.label`)];
   return (
-    <Panel
+    <Row
       accessible
       role="group"
       aria-label={t('common.labelledValue', { label: words, value: figure })}
       style={styles.total}
     >
       <IconDisc icon={icon} color={colors.hues[hue]} />
-      <Column gap="none">
-        <AppText variant="title" tabular>
+      <Column gap="none" grow>
+        <AppText variant="heading" tabular>
           {figure}
         </AppText>
-        <AppText variant="small" tone="secondary">
+        <AppText variant="caption" tone="secondary">
           {words}
         </AppText>
       </Column>
-    </Panel>
+    </Row>
   );
 }
 
-const useStyles = makeStyles(({ largeText }) => ({
-  spaced: { gap: 12, alignItems: 'stretch' },
-  total: { flexGrow: 1, flexBasis: largeText ? '100%' : '40%' },
+const useStyles = makeStyles(({ largeText, space }) => ({
+  spaced: { gap: 12 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingVertical: space.sm, paddingRight: 0 },
+  total: { width: largeText ? '100%' : '50%', gap: 10, paddingVertical: space.sm },
 }));

@@ -1,6 +1,8 @@
-import { groupBy, range, sortBy, sumBy } from '../../../utils/collections.js';
+import { range, sortBy, sumBy } from '../../../utils/collections.js';
 import { addMonths } from '../../../utils/dates/index.js';
-import { MOODS, runsOf } from '../../journal/model/index.js';
+import { MOODS, mostVisited, runsOf } from '../../journal/model/index.js';
+
+export { habitsOf } from './habits.js';
 
 const PHOTOS_SHOWN = 6;
 
@@ -35,10 +37,6 @@ export function reviewYear(year, { writtenDays, figures }) {
   const written = months.flatMap((month) => figures.get(month) ?? []);
   const moods = months.map((month) => ({ month, average: averageMood(figures.get(month)?.moodCounts) }));
   const rated = moods.filter(({ average }) => average !== null);
-  const visits = groupBy(
-    written.flatMap(({ places }) => places),
-    ({ id }) => id,
-  );
   return {
     year,
     days,
@@ -51,10 +49,7 @@ export function reviewYear(year, { writtenDays, figures }) {
     hasMoods: rated.length > 0,
     brightestMonth:
       new Set(rated.map(({ average }) => average)).size > 1 ? greatest(rated, ({ average }) => average).month : null,
-    places: sortBy(
-      [...visits].map(([id, counts]) => ({ id, count: sumBy(counts, ({ count }) => count) })),
-      ({ count }) => -count,
-    ),
+    places: mostVisited(written),
     covers: pickCovers(written.map(({ covers }) => covers)),
   };
 }

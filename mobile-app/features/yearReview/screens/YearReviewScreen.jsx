@@ -17,6 +17,7 @@ import {
 import { useScreens, useToday, useVaultQuery } from '../../../hooks/index.js';
 import { YearSummary } from '../../journalAi/index.js';
 import { MoodByMonth } from '../components/MoodByMonth.jsx';
+import { YearHabits } from '../components/YearHabits.jsx';
 import { YearOfDays } from '../components/YearOfDays.jsx';
 import { YearPhotos } from '../components/YearPhotos.jsx';
 import { YearPlaces } from '../components/YearPlaces.jsx';
@@ -70,6 +71,7 @@ function Review({ review }) {
         <MoodByMonth review={review} />
         <YearOfDays review={review} />
         <YearPlaces review={review} />
+        <YearHabits year={review.year} />
         <YearSummary year={review.year} />
       </LazyPart>
     </Column>

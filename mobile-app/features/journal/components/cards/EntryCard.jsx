@@ -3,42 +3,51 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Column, MatchedText, Panel, Row } from '../../../../components/index.js';
-import { withAlpha } from '../../../../constants/theme.js';
+import { SelectionMark } from '../../../../components/selection/index.js';
 import { makeStyles, useFormats, useLook, useScreens } from '../../../../hooks/index.js';
 import { dayParts, weekdayOf } from '../../../../utils/dates/index.js';
-import { Thumbnail } from '../../../photos/index.js';
+import { PhotoBadge, Thumbnail } from '../../../photos/index.js';
 import { coverOf } from '../../../photos/model/index.js';
 import { usePlaces } from '../../../places/index.js';
-
 import { firstLineOf } from '../../model/index.js';
 import { entrySnippet, soughtIn } from '../../services/index.js';
 import { MoodFace } from '../MoodFace.jsx';
 import { EntryFacts } from './EntryFacts.jsx';
 
-/** An entry in a list. With a search's `matcher` it takes the whole entry, and shows what matched. */
-export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear, onMenu }) {
+/**
+ * An entry in a list. With a search's `matcher` it takes the whole entry, and shows what matched. A `roomy` one
+ * has its photo across the top. While entries are being selected it is a checkbox; otherwise `isSelected` is undefined.
+ */
+export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear, roomy, isSelected, onSelect, onMenu }) {
   const styles = useStyles();
   const { largeText } = useLook();
   const screens = useScreens();
 
   const place = usePlaces().labelOf(entry.placeId);
-  const cover = entry.photos.length > 0 && <Cover photos={entry.photos} />;
+  const hasBanner = roomy || largeText;
+  const cover = entry.photos.length > 0 && (
+    <Cover photos={entry.photos} style={hasBanner ? styles.banner : styles.cover} />
+  );
+  const presses =
+    isSelected === undefined
+      ? {
+          onPress: () => screens.open('EntryEditor', { id: entry.id, sought: matcher && soughtIn(entry, matcher) }),
+          onLongPress: onMenu && (() => onMenu(entry)),
+        }
+      : { role: 'checkbox', 'aria-checked': isSelected, onPress: () => onSelect(entry.id) };
   return (
-    <Panel
-      label={useSpokenEntry(entry, place)}
-      onPress={() => screens.open('EntryEditor', { id: entry.id, sought: matcher && soughtIn(entry, matcher) })}
-      onLongPress={onMenu && (() => onMenu(entry))}
-      style={styles.card}
-    >
-      <DateStamp entry={entry} />
-      <Column gap="sm" grow={!largeText}>
-        {largeText && cover}
-        <Row style={styles.beside}>
-          <EntryWords entry={entry} matcher={matcher} />
-          {!largeText && cover}
-        </Row>
-        <EntryFacts entry={entry} place={place} showsYear={showsYear} />
-      </Column>
+    <Panel flush label={useSpokenEntry(entry, place)} style={isSelected && styles.selected} {...presses}>
+      {hasBanner && cover}
+      <View style={styles.card}>
+        <DateStamp entry={entry} isSelected={isSelected} />
+        <Column gap="sm" grow={!largeText}>
+          <Row style={styles.beside}>
+            <EntryWords entry={entry} matcher={matcher} lines={roomy ? 6 : 4} />
+            {!hasBanner && cover}
+          </Row>
+          <EntryFacts entry={entry} place={place} showsYear={showsYear} />
+        </Column>
+      </View>
     </Panel>
   );
 });
@@ -60,9 +69,11 @@ function useSpokenEntry(entry, place) {
     .join(', ');
 }
 
-function DateStamp({ entry: { day, mood } }) {
+function DateStamp({ entry: { day, mood }, isSelected }) {
   const styles = useStyles();
   const formats = useFormats();
+  const face = mood !== null && <MoodFace mood={mood} size={26} />;
+  const sign = isSelected === undefined ? face : <SelectionMark isSelected={isSelected} />;
   return (
     <View style={styles.stamp}>
       <AppText variant="badge" tone="faint">
@@ -71,16 +82,12 @@ function DateStamp({ entry: { day, mood } }) {
       <AppText variant="title" tabular>
         {dayParts(day).dayOfMonth}
       </AppText>
-      {mood !== null && (
-        <View style={styles.mood}>
-          <MoodFace mood={mood} size={26} />
-        </View>
-      )}
+      {sign && <View style={styles.sign}>{sign}</View>}
     </View>
   );
 }
 
-function EntryWords({ entry, matcher }) {
+function EntryWords({ entry, matcher, lines }) {
   const { t } = useTranslation();
   const { title, excerpt } = entry.preview;
   const snippet = matcher ? entrySnippet(entry, matcher) : { text: excerpt, ranges: [] };
@@ -90,7 +97,12 @@ function EntryWords({ entry, matcher }) {
         <MatchedText variant="strong" numberOfLines={2} text={title} ranges={matcher?.ranges(title) ?? []} />
       )}
       {snippet.text !== '' && (
-        <MatchedText variant="small" tone={title ? 'secondary' : 'text'} numberOfLines={title ? 3 : 4} {...snippet} />
+        <MatchedText
+          variant="small"
+          tone={title ? 'secondary' : 'text'}
+          numberOfLines={title ? lines - 1 : lines}
+          {...snippet}
+        />
       )}
       {title + snippet.text === '' && (
         <AppText variant="small" tone="secondary">
@@ -107,15 +119,11 @@ function wordlessText({ photos, memos, mood }, t) {
   return mood ? t('journal.feeling', { mood: t(`journal.moods.${mood}`) }) : t('journal.noWords');
 }
 
-function Cover({ photos }) {
+function Cover({ photos, style }) {
   const styles = useStyles();
   return (
-    <Thumbnail mediaId={coverOf(photos).thumbnailId} style={styles.cover}>
-      {photos.length > 1 && (
-        <AppText variant="badge" tone="onPrimary" style={styles.more}>
-          +{photos.length - 1}
-        </AppText>
-      )}
+    <Thumbnail mediaId={coverOf(photos).thumbnailId} style={style}>
+      {photos.length > 1 && <PhotoBadge text={`+${photos.length - 1}`} style={styles.more} />}
     </Thumbnail>
   );
 }
@@ -125,19 +133,10 @@ const useStyles = makeStyles(({ colors, largeText, radius, space }) => ({
   stamp: largeText
     ? { flexDirection: 'row', alignItems: 'center', gap: space.sm }
     : { minWidth: 36, alignItems: 'center' },
-  mood: largeText ? { marginLeft: 'auto' } : { marginTop: space.xs },
+  selected: { borderColor: colors.accent },
+  sign: largeText ? { marginLeft: 'auto' } : { marginTop: space.xs },
   beside: { flexGrow: 1, alignItems: 'flex-start', gap: 12 },
-  cover: largeText
-    ? { height: 140, borderRadius: radius.md }
-    : { width: '30%', maxWidth: 88, aspectRatio: 1, borderRadius: radius.md },
-  more: {
-    position: 'absolute',
-    right: 5,
-    bottom: 5,
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-    overflow: 'hidden',
-    borderRadius: radius.sm,
-    backgroundColor: withAlpha(colors.stage, 0.62),
-  },
+  cover: { width: '30%', maxWidth: 88, aspectRatio: 1, borderRadius: radius.md },
+  banner: { aspectRatio: largeText ? 2.4 : 1.8 },
+  more: { right: 5, bottom: 5 },
 }));

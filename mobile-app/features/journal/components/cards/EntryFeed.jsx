@@ -11,11 +11,12 @@ const AT_ONCE = { minimumViewTime: 0 };
 
 /**
  * A long list of cards under headings. `sectionOf(entry)` gives the key of its section, and must
- * keep its identity; `headingOf(key)` gives SectionTitle's props. The rest are PageList's.
+ * keep its identity; `headingOf(key)` gives SectionTitle's props. With a `selection`,
+ * several can be picked. The rest are PageList's.
  */
-export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) {
+export function EntryFeed({ entries, sectionOf, headingOf, matcher, selection, roomy, ...props }) {
   const styles = useStyles();
-  const openMenu = useEntryMenu();
+  const openMenu = useEntryMenu(selection?.toggle);
   const sections = useMemo(() => groupBy(entries, sectionOf), [entries, sectionOf]);
   const items = useMemo(
     () => [...sections].flatMap(([section, inSection]) => [{ id: section, section }, ...inSection]),
@@ -31,7 +32,14 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, ...props }) 
       {item.section ? (
         <SectionTitle {...headingOf(item.section)} />
       ) : (
-        <EntryCard entry={item} matcher={matcher} onMenu={openMenu} />
+        <EntryCard
+          entry={item}
+          matcher={matcher}
+          roomy={roomy}
+          isSelected={selection?.ids?.includes(item.id)}
+          onSelect={selection?.toggle}
+          onMenu={openMenu}
+        />
       )}
     </View>
   );

@@ -9,16 +9,15 @@ import { PlaceChip } from './PlaceChip.jsx';
 
 /** When, where and how it felt, then the photos. It is kept short, to leave room above a keyboard. */
 export function AboveText({ entry, photoAdder, onChange }) {
-  const setPlace = (placeId) => onChange({ placeId });
   return (
     <Column gap="xs" style={styles.above}>
       <ChipRow scroll>
         <MomentChips entry={entry} onChange={onChange} />
-        <PlaceChip value={entry.placeId} onChange={setPlace} />
+        <PlaceChip value={entry.placeId} onChange={(placeId) => onChange({ placeId })} />
       </ChipRow>
       <Column style={styles.blocks}>
         <MoodPicker value={entry.mood} onChange={(mood) => onChange({ mood })} />
-        <EntryPhotos adder={photoAdder} entry={entry} onUseMoment={onChange} onUsePlace={setPlace} />
+        <EntryPhotos adder={photoAdder} entry={entry} onChange={onChange} />
       </Column>
     </Column>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Page } from '../../../../components/index.js';
 import { useFormats, useLook, useToday } from '../../../../hooks/index.js';
-import { daysBetween, weekdayOf } from '../../../../utils/dates/index.js';
+import { daysBetween } from '../../../../utils/dates/index.js';
 import { useEditorMenu } from '../../hooks/useEditorMenu.js';
 
 /** The editor's frame: the day, whether all is saved, the star and the menu. */
@@ -17,10 +17,7 @@ export function EntryPage({ writing, onFind, children }) {
   const { entry, change, hasFailed, isStored, wordCount } = writing;
   const { day, starred } = entry;
 
-  const isNear = Math.abs(daysBetween(day, today)) <= 1;
-  const title = isNear
-    ? formats.relativeDay(day, today)
-    : formats.weekday(weekdayOf(day), largeText ? 'short' : 'long');
+  const title = Math.abs(daysBetween(day, today)) <= 1 ? formats.relativeDay(day, today) : formats.day(day, 'short');
   const saved = t('journal.editor.saved', { count: largeText ? 0 : wordCount });
   const state = isStored ? saved : t('journal.new');
 

@@ -5,13 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, DayChooser, Sheet, TimeChooser } from '../../../../components/index.js';
 import { useFormats, useToday } from '../../../../hooks/index.js';
+import { daysBetween } from '../../../../utils/dates/index.js';
 
 /** The entry's date and time, each a tap away from being changed. */
 export function MomentChips({ entry: { day, time }, onChange }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
-  const date = formats.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'shortWithYear');
+  const thisYearsStyle = daysBetween(day, today) > 1 ? 'medium' : 'short';
+  const date = formats.day(day, day.slice(0, 4) === today.slice(0, 4) ? thisYearsStyle : 'mediumWithYear');
   return (
     <>
       <ChipWithSheet icon={Calendar} label={t('journal.editor.date')} text={date} onPick={(day) => onChange({ day })}>

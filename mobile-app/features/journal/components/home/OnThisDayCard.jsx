@@ -50,7 +50,7 @@ function Memory({ day, yearsAgo, total }) {
         <AppText variant="badge" tone="accent">
           {t('journal.onThisDay.lead', { ago: t('journal.onThisDay.yearsAgo', { count: yearsAgo }) })}
         </AppText>
-        <AppText variant="strong" numberOfLines={1}>
+        <AppText variant="strong" numberOfLines={largeText ? 2 : 1}>
           {(entry && firstLineOf(entry)) || t('journal.count', { count: total })}
         </AppText>
       </Column>

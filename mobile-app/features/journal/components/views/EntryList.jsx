@@ -27,7 +27,7 @@ function useGrowingList(filters) {
 }
 
 /** Every entry that passes the filters, by date. */
-export function EntryList({ filters, filterBar, welcome, onClearFilters }) {
+export function EntryList({ filters, filterBar, welcome, selection, onClearFilters }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { query, grow } = useGrowingList(filters);
@@ -39,6 +39,7 @@ export function EntryList({ filters, filterBar, welcome, onClearFilters }) {
         <EntryFeed
           entries={entries}
           matcher={matcher}
+          selection={selection}
           sectionOf={monthOfEntry}
           headingOf={(month) => ({
             title: formats.month(month),

@@ -17,17 +17,21 @@ import { FilteredPhotos } from './FilteredPhotos.jsx';
 const VIEWS = ['list', 'calendar', 'photos', 'map'];
 
 /** The four ways to look through a journal that has entries. */
-export function JournalViews({ writtenDays }) {
+export function JournalViews({ writtenDays, filters, onFilter, selection }) {
   const { t } = useTranslation();
   const [view, setView] = useState('list');
-  const [filters, setFilters] = useState(NO_FILTERS);
   const [calendarFocus, setCalendarFocus] = useState(null);
-  const filtering = { filters, filterBar: <FilterBar filters={filters} onChange={setFilters} /> };
+  const filtering = { filters, filterBar: <FilterBar filters={filters} onChange={onFilter} /> };
 
-  const clearFilters = () => setFilters(NO_FILTERS);
+  function show(chosen) {
+    selection.end();
+    setView(chosen);
+  }
+
+  const clearFilters = () => onFilter(NO_FILTERS);
   const showDay = useLatest((day) => {
     setCalendarFocus({ month: monthOf(day), day });
-    setView('calendar');
+    show('calendar');
   });
   const welcome = <Welcome writtenDays={writtenDays} onShowDay={showDay} />;
 
@@ -37,10 +41,12 @@ export function JournalViews({ writtenDays }) {
         label={t('journal.views.label')}
         options={VIEWS.map((value) => ({ value, label: t(`journal.views.${value}`) }))}
         value={view}
-        onChange={setView}
+        onChange={show}
         style={styles.views}
       />
-      {view === 'list' && <EntryList {...filtering} welcome={welcome} onClearFilters={clearFilters} />}
+      {view === 'list' && (
+        <EntryList {...filtering} welcome={welcome} selection={selection} onClearFilters={clearFilters} />
+      )}
       {view === 'calendar' && <EntryCalendar {...filtering} focus={calendarFocus} onFocus={setCalendarFocus} />}
       {view === 'photos' && <FilteredPhotos {...filtering} onClearFilters={clearFilters} />}
       {view === 'map' && <FilteredMap {...filtering} />}
@@ -48,4 +54,4 @@ export function JournalViews({ writtenDays }) {
   );
 }
 
-const styles = StyleSheet.create({ views: { marginHorizontal: space.md, marginVertical: 2 } });
+const styles = StyleSheet.create({ views: { marginHorizontal: space.md, marginTop: 2, marginBottom: space.xs } });

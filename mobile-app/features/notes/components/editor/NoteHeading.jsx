@@ -1,7 +1,4 @@
 import Folder from 'lucide-react-native/icons/folder';
-import Hash from 'lucide-react-native/icons/hash';
-import Tag from 'lucide-react-native/icons/tag';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,18 +6,16 @@ import { Chip, ChipRow, Column, GrowingInput, Notice } from '../../../../compone
 import { space } from '../../../../constants/theme.js';
 import { useLook } from '../../../../hooks/index.js';
 import { tidyName } from '../../../../utils/names.js';
-import { TagSheet, useTags } from '../../../tags/index.js';
+import { TagChips } from '../../../tags/index.js';
 import { useFolderQuestion } from '../../hooks/useFolderQuestion.js';
 import { LONGEST_TITLE } from '../../model/index.js';
 import { ConflictNotice } from '../history/ConflictNotice.jsx';
 
 /** What stands above a note's text: its title, folder and tags, and anything that needs saying. */
-export function NoteHeading({ draft, directory, isNew, onNext }) {
+export function NoteHeading({ draft, directory, isNew, onNext, children }) {
   const { t } = useTranslation();
   const { colors } = useLook();
   const askForFolder = useFolderQuestion();
-  const [isTagging, setIsTagging] = useState(false);
-  const tags = useTags().of(draft.tagIds);
   const folder = directory?.tree.get(draft.folderId);
   const folderName = folder?.name ?? t(directory || !draft.folderId ? 'notes.noFolder' : 'notes.folder');
   const freeTitle = directory?.freeTitle(draft);
@@ -60,18 +55,10 @@ export function NoteHeading({ draft, directory, isNew, onNext }) {
           spokenLabel={t('common.labelledValue', { label: t('notes.folder'), value: folderName })}
           onPress={move}
         />
-        {tags.map(({ id, name }) => (
-          <Chip key={id} icon={Hash} label={name} onPress={() => setIsTagging(true)} />
-        ))}
-        {tags.length === 0 && <Chip icon={Tag} label={t('notes.addTags')} onPress={() => setIsTagging(true)} />}
+        <TagChips value={draft.tagIds} onChange={(tagIds) => draft.set({ tagIds })} />
       </ChipRow>
       <ConflictNotice noteId={draft.id} />
-      <TagSheet
-        open={isTagging}
-        onClose={() => setIsTagging(false)}
-        value={draft.tagIds}
-        onChange={(tagIds) => draft.set({ tagIds })}
-      />
+      {children}
     </Column>
   );
 }

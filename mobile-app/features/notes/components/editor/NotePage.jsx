@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSymlink from 'lucide-react-native/icons/file-symlink';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pin from 'lucide-react-native/icons/pin';
 import Signature from 'lucide-react-native/icons/signature';
 import Table from 'lucide-react-native/icons/table';
@@ -7,10 +8,11 @@ import { useTranslation } from 'react-i18next';
 
 import { RichTextEditor } from '../../../../components/editor/index.js';
 import { IconButton, Page } from '../../../../components/index.js';
-import { useAction } from '../../../../hooks/index.js';
+import { useAction, useLook } from '../../../../hooks/index.js';
 import { useDrawing } from '../../hooks/useDrawing.jsx';
 import { useMomentWords } from '../../hooks/useMomentWords.js';
 import { useNoteMenu } from '../../hooks/useNoteMenu.js';
+import { useNotePhotos } from '../../hooks/useNotePhotos.jsx';
 import { useDirectory } from '../../hooks/useNoteQueries.js';
 import { useWikilinks } from '../../hooks/useWikilinks.jsx';
 import { useWritingHelp } from '../../hooks/useWritingHelp.jsx';
@@ -20,10 +22,11 @@ import { NoteHeading } from './NoteHeading.jsx';
 export function NotePage({ editor, draft, isNew, sought }) {
   const { t } = useTranslation();
   const act = useAction();
-  const moments = useMomentWords();
+  const whenText = useMomentWords()[useLook().largeText ? 'brief' : 'full'];
   const directory = useDirectory();
   const { wikilinks, handlers } = useWikilinks({ editor, draft, directory });
   const drawing = useDrawing(editor);
+  const photos = useNotePhotos(draft);
   const titleOf = (id) => directory?.titleOf(id);
   const help = useWritingHelp(editor, titleOf);
   const showMenu = useNoteMenu({ editor, draft, help, titleOf });
@@ -34,12 +37,13 @@ export function NotePage({ editor, draft, isNew, sought }) {
   }
 
   const tools = [
+    { key: 'photos', icon: ImagePlus, label: t('photos.add.title'), onPress: photos.add },
     { key: 'link', icon: FileSymlink, label: t('notes.links.add'), onPress: () => insert('startWikilink') },
     { key: 'table', icon: Table, label: t('notes.table'), onPress: () => insert('insertTable') },
     { key: 'ink', icon: Signature, label: t('notes.drawing.title'), onPress: () => drawing.open() },
   ];
   const stored = directory?.get(draft.id);
-  const edited = stored ? moments.full(stored.editedAt) : t('notes.savedAsYouWrite');
+  const edited = stored ? whenText(stored.editedAt) : t('notes.savedAsYouWrite');
 
   return (
     <Page
@@ -69,7 +73,9 @@ export function NotePage({ editor, draft, isNew, sought }) {
         onChange={draft.setBody}
         onEvent={(event) => act(() => ({ ...handlers, inkPressed: drawing.open })[event.type](event))}
         header={
-          <NoteHeading draft={draft} directory={directory} isNew={isNew} onNext={() => editor.current.focus('start')} />
+          <NoteHeading draft={draft} directory={directory} isNew={isNew} onNext={() => editor.current.focus('start')}>
+            {photos.shelf}
+          </NoteHeading>
         }
         footer={directory && <Backlinks noteId={draft.id} directory={directory} />}
       />

@@ -19,14 +19,14 @@ export function FolderTiles({ folders, parentId }) {
   return (
     <ChipRow scroll>
       {children.map(({ id, name, color }) => {
-        const hue = colors.hues[color] ?? colors.accent;
+        const hue = colors.fills[color] ?? colors.brand;
         const count = folders.countIn(id);
         return (
           <Tappable
             key={id}
             label={t('common.labelledValue', { label: name, value: t('notes.count', { count }) })}
             onPress={() => screens.open('NoteFolder', { id })}
-            style={[styles.tile, { backgroundColor: withAlpha(hue, 0.1), borderColor: withAlpha(hue, 0.18) }]}
+            style={[styles.tile, { backgroundColor: withAlpha(hue, 0.13), borderColor: withAlpha(hue, 0.24) }]}
           >
             <Row spread>
               <Glyph icon={Folder} color={hue} size={22} filled />

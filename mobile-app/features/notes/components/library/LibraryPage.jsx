@@ -3,13 +3,13 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Ghosts, IconButton, Loaded, Page, Row, SearchField } from '../../../../components/index.js';
+import { useSelection } from '../../../../components/selection/index.js';
 import { makeStyles, useDialogs, useLatest, useScreens, useSetting, useVault } from '../../../../hooks/index.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
-import { useSelection } from '../../hooks/useSelection.js';
 import { SORT_ORDERS } from '../../model/index.js';
 import { sortOrderSetting, warmNoteSearch } from '../../services/index.js';
 import { NoteList } from './NoteList.jsx';
-import { SelectionActions } from './SelectionActions.jsx';
+import { SelectedNotes } from './SelectedNotes.jsx';
 
 /** The notes in a folder, or all of them when `folderId` is null. `action` goes beside "New note". */
 export function LibraryPage({ folderId, title, action }) {
@@ -29,10 +29,10 @@ export function LibraryPage({ folderId, title, action }) {
   return (
     <Page
       title={title}
-      subtitle={selection.ids ? t('notes.selection.count', { count: selection.ids.length }) : summary}
+      subtitle={selection.words ?? summary}
       actions={
         selection.ids ? (
-          <SelectionActions ids={selection.ids} onDone={selection.end} />
+          <SelectedNotes selection={selection} />
         ) : (
           <>
             {action}
@@ -74,6 +74,7 @@ export function LibraryPage({ folderId, title, action }) {
 }
 
 function SortButton() {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { choose } = useDialogs();
   const [order, setOrder] = useSetting(sortOrderSetting);
@@ -84,9 +85,10 @@ function SortButton() {
     if (answer) setOrder(answer);
   }
 
-  return <IconButton icon={ArrowDownUp} label={t('notes.sort')} onPress={ask} />;
+  return <IconButton icon={ArrowDownUp} label={t('notes.sort')} onPress={ask} style={styles.sort} />;
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ sizes, space }) => ({
+  sort: { width: sizes.control, height: sizes.control },
   finding: { paddingHorizontal: space.md, paddingVertical: space.xs },
 }));

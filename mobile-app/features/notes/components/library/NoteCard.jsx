@@ -1,4 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Folder from 'lucide-react-native/icons/folder';
 import Signature from 'lucide-react-native/icons/signature';
@@ -17,7 +16,9 @@ import {
   SwipeRow,
   Tappable,
 } from '../../../../components/index.js';
+import { SelectionMark } from '../../../../components/selection/index.js';
 import { makeStyles, useDialogs, useLook, useScreens } from '../../../../hooks/index.js';
+import { Thumbnail } from '../../../photos/index.js';
 import { useMomentWords } from '../../hooks/useMomentWords.js';
 
 const CONTENT_ICONS = { ink: Signature, table: Table, codeBlock: SquareCode };
@@ -33,13 +34,13 @@ export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames
   const { menu } = useDialogs();
   const when = useMomentWords().brief(shownAt);
   const actions = actionsFor(note);
-  const { tasks, ticked, holds } = note.preview;
+  const { tasks, ticked } = note.preview;
   const title = note.title || t('notes.untitled');
   const snippet = note.snippet ?? { text: note.excerpt, ranges: [] };
   const progress = tasks > 0 && t('notes.progress', { ticked, tasks });
 
   const isSelecting = isSelected !== undefined;
-  const select = { label: t('notes.selection.begin'), icon: CircleCheck, onPress: () => onSelect(note.id) };
+  const select = { label: t('common.selection.begin'), icon: CircleCheck, onPress: () => onSelect(note.id) };
   const presses = isSelecting
     ? { role: 'checkbox', 'aria-checked': isSelected, onPress: select.onPress }
     : {
@@ -59,21 +60,12 @@ export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames
         style={[styles.card, isSelected && styles.selected]}
         {...presses}
       >
-        <Row>
-          {isSelecting && <Glyph icon={isSelected ? CircleCheck : Circle} tone={isSelected ? 'accent' : 'faint'} />}
-          <MatchedText
-            variant="strong"
-            tone={note.title ? 'text' : 'secondary'}
-            numberOfLines={2}
-            text={title}
-            ranges={note.titleRanges ?? []}
-            style={styles.title}
-          />
-          {holds.map(
-            (type) => CONTENT_ICONS[type] && <Glyph key={type} icon={CONTENT_ICONS[type]} size={16} tone="faint" />,
-          )}
+        <Row style={styles.top}>
+          <NoteWords note={note} title={title} snippet={snippet}>
+            {isSelecting && <SelectionMark isSelected={isSelected} />}
+          </NoteWords>
+          {note.thumbnailId && <Thumbnail mediaId={note.thumbnailId} style={styles.photo} />}
         </Row>
-        {snippet.text !== '' && <MatchedText variant="small" tone="secondary" numberOfLines={2} {...snippet} />}
         {progress && (
           <Row style={styles.progress}>
             <Column grow>
@@ -90,6 +82,29 @@ export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames
   );
 });
 
+function NoteWords({ note, title, snippet, children }) {
+  const styles = useStyles();
+  return (
+    <Column grow style={styles.words}>
+      <Row>
+        {children}
+        <MatchedText
+          variant="strong"
+          tone={note.title ? 'text' : 'secondary'}
+          numberOfLines={2}
+          text={title}
+          ranges={note.titleRanges ?? []}
+          style={styles.title}
+        />
+        {note.preview.holds.map(
+          (type) => CONTENT_ICONS[type] && <Glyph key={type} icon={CONTENT_ICONS[type]} size={16} tone="faint" />,
+        )}
+      </Row>
+      {snippet.text !== '' && <MatchedText variant="small" tone="secondary" numberOfLines={2} {...snippet} />}
+    </Column>
+  );
+}
+
 function Facts({ when, folder, tagNames, tone }) {
   const styles = useStyles();
   const { colors } = useLook();
@@ -100,7 +115,7 @@ function Facts({ when, folder, tagNames, tone }) {
       </AppText>
       {folder && (
         <Row gap="xs" style={styles.fact}>
-          <Glyph icon={Folder} size={12} color={colors.hues[folder.color]} filled />
+          <Glyph icon={Folder} size={12} color={colors.fills[folder.color]} filled />
           <AppText variant="caption" tone={tone} numberOfLines={1}>
             {folder.name}
           </AppText>
@@ -115,9 +130,12 @@ function Facts({ when, folder, tagNames, tone }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   card: { gap: 2, paddingHorizontal: space.md, paddingVertical: 12 },
   selected: { backgroundColor: colors.tint },
+  top: { alignItems: 'flex-start', gap: 12 },
+  words: { gap: 2 },
+  photo: { width: 60, height: 60, marginVertical: 2, borderRadius: radius.md },
   title: { flex: 1 },
   progress: { marginTop: space.xs },
   facts: { columnGap: 12, marginTop: space.xs },

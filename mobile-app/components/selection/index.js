@@ -1,0 +1,3 @@
+export { SelectionActions } from './SelectionActions.jsx';
+export { SelectionMark } from './SelectionMark.jsx';
+export { useSelection } from './useSelection.js';
