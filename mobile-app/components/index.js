@@ -55,3 +55,4 @@ export { PageList, PageScroll } from './navigation/PageScroll.jsx';
 export { useBottomRoom } from './navigation/useTabBarMetrics.js';
 export { MatchedText } from './search/MatchedText.jsx';
 export { Sheet } from './sheets/Sheet.jsx';
+export { InWebView } from './webView/InWebView.jsx';

@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { RichTextEditor } from '../../mobile-app/components/editor/RichTextEditor.jsx';
@@ -11,28 +12,25 @@ import { LookProvider } from '../../mobile-app/context/LookProvider.jsx';
 import { PreferencesProvider } from '../../mobile-app/context/PreferencesProvider.jsx';
 import { PresenceProvider } from '../../mobile-app/context/PresenceProvider.jsx';
 import { createTranslator } from '../../mobile-app/i18n/index.js';
+import { WebViewHost } from '../../mobile-app/services/device/WebViewHost.jsx';
 import { docFromText } from '../../mobile-app/utils/richText/index.js';
-
-const mockWebView = { injectJavaScript: jest.fn(), requestFocus: jest.fn() };
+import { firstPropsOf, webView } from './native/webView.jsx';
 
 // Under Jest no bundler serves the page.
 jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
   default: () => ({ url: 'http://localhost/' }),
 }));
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => true }));
-jest.mock('react-native-webview', () => {
-  const { useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-  return {
-    WebView({ ref, ...props }) {
-      useImperativeHandle(ref, () => mockWebView);
-      return <View testID="web view" {...props} />;
-    },
-  };
-});
+jest.mock('react-native-webview', () => jest.requireActual('./native/webView.jsx').community);
+jest.mock('@expo/dom-webview', () => jest.requireActual('./native/webView.jsx').expos);
+jest.mock('expo', () => ({ requireNativeModule: () => jest.requireActual('./native/webView.jsx').WebViewControls }));
 
 const never = () => () => {};
-const device = { textScale: { subscribe: never, current: () => 2 }, preferences: { load: async () => ({}) } };
+const device = {
+  WebViewHost,
+  textScale: { subscribe: never, current: () => 2 },
+  preferences: { load: async () => ({}) },
+};
 const i18n = createTranslator();
 
 const Providers = ({ children }) => (
@@ -59,7 +57,7 @@ async function openEditor(props) {
   function CustomEvent(_, { detail }) {
     this.detail = detail;
   }
-  mockWebView.injectJavaScript.mockImplementation((script) =>
+  webView.injectJavaScript.mockImplementation((script) =>
     new Function('window', 'CustomEvent', script)(window, CustomEvent),
   );
 
@@ -78,16 +76,16 @@ async function openEditor(props) {
   render(element(), { wrapper: Providers });
   await screen.findByTestId('web view', {}, { timeout: 60_000 });
 
-  const post = (type, data) =>
+  page.post = (type, data) =>
     act(async () =>
       screen.getByTestId('web view').props.onMessage({ nativeEvent: { data: JSON.stringify({ type, data }) } }),
     );
   page.call = async (actionId, ...args) => {
-    await post('$$native_action', { uid: actionId, actionId, args });
+    await page.post('$$native_action', { uid: actionId, actionId, args });
     return page.messages.findLast(({ data }) => data.uid === actionId).data.result;
   };
   page.start = async () => {
-    await post('$$register_dom_imperative_handle_props', ['run']);
+    await page.post('$$register_dom_imperative_handle_props', ['run']);
     const doc = await page.call('loadDoc');
     await page.call('onStart');
     return doc;
@@ -97,11 +95,13 @@ async function openEditor(props) {
   return { editor, page, renderAgain: (presence) => screen.rerender(element(presence)) };
 }
 
-test('its props survive JSON, carry the theme and text size, and never hold the text', async () => {
-  await openEditor();
-  const { props, names } = screen.getByTestId('web view').props.injectedJavaScriptObject.initialProps;
-  expect(JSON.parse(JSON.stringify(props))).toStrictEqual(props);
-  expect(props).toMatchObject({ scheme: 'light', textScale: 2, linkTitles: { a: 'Kyoto', b: null } });
+test('its page starts with the theme, the text size and any title, and never with the text', async () => {
+  const linkTitles = { a: 'A 6" nail, `code`, ${sum}, C:\\new\nand 京都 🌿', b: null };
+  const { page } = await openEditor({ wikilinks: { titles: linkTitles } });
+  const { props, names } = firstPropsOf(screen.getByTestId('web view'));
+  expect(props).toMatchObject({ scheme: 'light', textScale: 2, linkTitles });
+  await page.post('$$dom_ready');
+  expect(page.messages.at(-1).data).toEqual({ props, names });
   expect(JSON.stringify(props)).not.toContain('second');
   expect(names).toEqual(['loadDoc', 'onStart', 'onReport']);
 });
@@ -122,7 +122,28 @@ test('a WebView that was killed starts again from the newest text', async () => 
   const { page } = await openEditor();
   await page.start();
   await page.type('quotes " \\ </script> \u2028 and 京都');
+  const killed = screen.getByTestId('web view');
+  act(() => killed.props[Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone']());
+  // Android's cannot be used again.
+  expect(screen.getByTestId('web view') === killed).toBe(Platform.OS === 'ios');
   expect(await page.start()).toEqual(docFromText('first\nquotes " \\ </script> \u2028 and 京都'));
+  fireEvent.press(screen.getByRole('button', { name: 'Bold' }));
+  expect(page.commands[0]).toMatchObject({ name: 'format' });
+});
+
+test('on Android it leaves scrolling to the screen, and the text size to the theme', async () => {
+  await openEditor();
+  const { injectedJavaScript, nestedScrollEnabled, onMessage } = screen.getByTestId('web view').props;
+  const ReactNativeWebView = { postMessage: (data) => onMessage({ nativeEvent: { data } }) };
+  const window = { ReactNativeWebView, addEventListener() {} };
+  new Function('window', 'document', 'ReactNativeWebView', injectedJavaScript)(
+    window,
+    { readyState: 'loading' },
+    ReactNativeWebView,
+  );
+  expect([nestedScrollEnabled, webView.resetTextZoom.mock.calls.length]).toEqual(
+    Platform.select({ ios: [undefined, 0], android: [false, 1] }),
+  );
 });
 
 test('a flush waits for the keystrokes that are still on their way', async () => {
@@ -148,5 +169,5 @@ test('the focus and the toolbar wait for the page, and then reach it in order', 
   expect(page.commands).toEqual([]);
   await page.start();
   expect(page.commands).toMatchObject([{ name: 'focus' }, { name: 'format', value: 'bold' }, { name: 'focus' }]);
-  expect(mockWebView.requestFocus).toHaveBeenCalled();
+  expect(webView.raiseKeyboard).toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Column, Dormant, LeafMark, ListRow, Row } from '../../components/index.js';
+import { AppText, Column, Dormant, LeafMark, ListRow, OpeningHeading, Row } from '../../components/index.js';
 import { makeStyles, useContributions, useLook, useScreens } from '../../hooks/index.js';
 
 export function DrawerMenu({ onLeave }) {
@@ -30,13 +30,13 @@ const MenuContent = memo(function MenuContent({ onLeave }) {
   }
 
   return (
-    <ScrollView role="navigation" contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}>
+    <ScrollView role="navigation" style={{ marginTop: top }} contentContainerStyle={{ paddingBottom: bottom }}>
       <Row wrap style={styles.brand}>
         <View style={styles.mark}>
           <LeafMark size={34} color={colors.onPrimary} />
         </View>
         <Column gap="none" style={styles.name}>
-          <AppText variant="title">{t('common.appName')}</AppText>
+          <OpeningHeading variant="title">{t('common.appName')}</OpeningHeading>
           <AppText variant="caption" tone="faint">
             {t('common.tagline')}
           </AppText>

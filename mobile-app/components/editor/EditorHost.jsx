@@ -5,25 +5,11 @@ import { View } from 'react-native';
 
 import { useLook } from '../../context/LookProvider.jsx';
 import { LazyPart } from '../feedback/LazyPart.jsx';
+import { InWebView } from '../webView/InWebView.jsx';
 
 const EditorPage = lazy(() => import('./web/EditorPage.jsx'));
 
 const SHORTEST = { minHeight: 132 };
-
-const WEB_VIEW = {
-  // Expo's own WebView can neither take the focus nor raise the keyboard without a tap.
-  useExpoDOMWebView: false,
-  keyboardDisplayRequiresUserAction: false,
-  hideKeyboardAccessoryView: true,
-  matchContents: true,
-  containerStyle: { ...SHORTEST, flex: 0, width: '100%' },
-  scrollEnabled: false,
-  overScrollMode: 'never',
-  contentInsetAdjustmentBehavior: 'never',
-  allowsLinkPreview: false,
-  // The theme has already applied the system's text size.
-  textZoom: 100,
-};
 
 /** Hands the page its props. A phone sends them all again on each render, so it renders only for a change. */
 export const EditorHost = memo(function EditorHost({
@@ -46,9 +32,10 @@ export const EditorHost = memo(function EditorHost({
   };
   return (
     <LazyPart placeholder={<View style={SHORTEST} />}>
-      <EditorPage
+      <InWebView
         ref={page}
-        dom={WEB_VIEW}
+        page={EditorPage}
+        growsWithText
         scheme={scheme}
         textScale={textScale}
         minHeight={SHORTEST.minHeight}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLook } from '../../context/LookProvider.jsx';
 import { AppText } from '../basics/AppText.jsx';
 import { Glyph } from '../basics/Glyph.jsx';
+import { OpeningHeading } from '../basics/Heading.jsx';
 import { LeafMark } from '../basics/LeafMark.jsx';
 import { Rise } from '../basics/Rise.jsx';
 import { Column } from '../basics/Stack.jsx';
@@ -18,7 +19,8 @@ export function CoverPage({ icon, title, message, footer, children }) {
     <View style={styles.cover}>
       <LinearGradient colors={[colors.tint, colors.background]} style={styles.glow} />
       <ScrollView
-        contentContainerStyle={[styles.content, { paddingTop: top + space.xl, paddingBottom: bottom + space.lg }]}
+        style={{ marginTop: top }}
+        contentContainerStyle={[styles.content, { paddingTop: space.xl, paddingBottom: bottom + space.lg }]}
       >
         <Column gap="xl" style={styles.middle}>
           <Rise style={styles.heading}>
@@ -34,9 +36,9 @@ export function CoverPage({ icon, title, message, footer, children }) {
                 <LeafMark size={60} color={colors.onPrimary} />
               )}
             </LinearGradient>
-            <AppText role="heading" aria-level={1} variant="display" centered>
+            <OpeningHeading level={1} variant="display" centered>
               {title}
-            </AppText>
+            </OpeningHeading>
             <AppText tone="secondary" centered>
               {message}
             </AppText>

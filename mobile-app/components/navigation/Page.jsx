@@ -2,22 +2,26 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../../constants/theme.js';
 import { makeStyles } from '../../context/LookProvider.jsx';
 import { useScreens } from '../../hooks/useScreens.js';
 import { AppText } from '../basics/AppText.jsx';
+import { OpeningHeading } from '../basics/Heading.jsx';
 import { IconButton } from '../basics/IconButton.jsx';
 import { Row } from '../basics/Stack.jsx';
+import { AboveKeyboard } from '../keyboard/AboveKeyboard.jsx';
+import { useHomeBarRoom } from '../keyboard/useKeyboardCover.js';
 import { useIsInTab } from './useTabBarMetrics.js';
 
 /**
  * Every screen's frame. The header has the drawer's button in a tab and Back elsewhere, then the
  * `title` and any `actions`. A `footer` stays at the foot of a pushed screen, above the keyboard.
+ * A `quiet` title is one small line, for a screen whose content needs the room.
  */
-export function Page({ title, subtitle, actions, footer, children }) {
+export function Page({ title, subtitle, quiet, actions, footer, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -25,7 +29,7 @@ export function Page({ title, subtitle, actions, footer, children }) {
   const screens = useScreens();
   const isInTab = useIsInTab();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+    <AboveKeyboard style={[styles.page, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         {isInTab ? (
           <IconButton
@@ -37,9 +41,9 @@ export function Page({ title, subtitle, actions, footer, children }) {
           <IconButton icon={ArrowLeft} label={t('common.back')} onPress={screens.close} />
         )}
         <View style={styles.titles}>
-          <AppText role="heading" aria-level={1} variant="title" numberOfLines={2}>
+          <OpeningHeading level={1} variant={quiet ? 'heading' : 'title'} numberOfLines={quiet ? 1 : 2}>
             {title}
-          </AppText>
+          </OpeningHeading>
           {Boolean(subtitle) && (
             <AppText variant="caption" tone="faint" numberOfLines={2}>
               {subtitle}
@@ -49,9 +53,14 @@ export function Page({ title, subtitle, actions, footer, children }) {
         {actions && <Row style={styles.actions}>{actions}</Row>}
       </View>
       <View style={styles.content}>{children}</View>
-      {footer && <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.md) }]}>{footer}</View>}
-    </KeyboardAvoidingView>
+      {footer && <PageFoot>{footer}</PageFoot>}
+    </AboveKeyboard>
   );
+}
+
+function PageFoot({ children }) {
+  const styles = useStyles();
+  return <View style={[styles.footer, { paddingBottom: Math.max(useHomeBarRoom(), space.md) }]}>{children}</View>;
 }
 
 const useStyles = makeStyles(({ colors, largeText }) => ({

@@ -1,11 +1,12 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DialogsProvider } from '../../context/DialogsProvider.jsx';
 import { SheetStackProvider, useIsAnySheetOpen } from '../../context/SheetStackProvider.jsx';
 import { SnackbarProvider } from '../../context/SnackbarProvider.jsx';
 import { Dormant } from '../basics/Dormant.jsx';
 import { SnackbarHost } from '../feedback/SnackbarHost.jsx';
+import { AboveKeyboard } from '../keyboard/AboveKeyboard.jsx';
 import { DialogHost } from './DialogHost.jsx';
 
 /** Gives its children sheets, dialogs and snackbars, which see every provider above this one. */
@@ -17,12 +18,11 @@ export function Overlays({ children }) {
           <PortalProvider shouldAddRootHost={false}>
             <UnderSheets>{children}</UnderSheets>
             <DialogHost />
-            {/* Sheets end at the keyboard. This stays mounted, since one that mounts later misses a keyboard that is up. */}
-            <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.room]}>
+            <AboveKeyboard style={[StyleSheet.absoluteFill, styles.room]}>
               <View style={styles.room}>
                 <PortalHost name="root" />
               </View>
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
             <SnackbarHost />
           </PortalProvider>
         </SheetStackProvider>

@@ -3,26 +3,26 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../../constants/theme.js';
 import { makeStyles } from '../../context/LookProvider.jsx';
-import { AppText } from '../basics/AppText.jsx';
+import { OpeningHeading } from '../basics/Heading.jsx';
 import { IconButton } from '../basics/IconButton.jsx';
 import { Row } from '../basics/Stack.jsx';
+import { useHomeBarRoom } from '../keyboard/useKeyboardCover.js';
 
 function Body({ title, actions, footer, onClose, full, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.lg);
+  const paddingBottom = Math.max(useHomeBarRoom(), space.lg);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const content = (
     <View style={[styles.content, full && styles.fill, { paddingBottom: footer ? footerHeight : paddingBottom }]}>
       <Row style={styles.heading}>
-        <AppText role="heading" aria-level={2} variant="heading" numberOfLines={3} style={styles.fill}>
+        <OpeningHeading numberOfLines={3} style={styles.fill}>
           {title}
-        </AppText>
+        </OpeningHeading>
         {actions}
         {onClose && (
           <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} style={styles.close} />

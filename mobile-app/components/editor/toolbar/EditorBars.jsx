@@ -1,15 +1,10 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { makeStyles } from '../../../context/LookProvider.jsx';
+import { useHomeBarRoom, useKeyboardCover } from '../../keyboard/useKeyboardCover.js';
 import { CaretActions } from './CaretActions.jsx';
 import { Toolbar } from './Toolbar.jsx';
-
-function watchKeyboard(listener) {
-  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((name) => Keyboard.addListener(name, listener));
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
 
 // In a browser, a press would take the focus from the text.
 const keepFocus = (event) => event.preventDefault();
@@ -17,13 +12,13 @@ const keepFocus = (event) => event.preventDefault();
 /** The toolbar, and above it whatever belongs to the place where the caret is. A `findBar` replaces both. */
 export function EditorBars({ bridge, tools = [], findBar, renderSuggestions }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const marginBottom = useHomeBarRoom();
   const status = useSyncExternalStore(bridge.subscribe, bridge.getStatus);
-  const hasKeyboard = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const hasKeyboard = useKeyboardCover() > 0;
   const suggestions = status.isFocused && status.linkQuery !== null && renderSuggestions?.(status.linkQuery);
 
   return (
-    <View onMouseDown={findBar ? undefined : keepFocus} style={[styles.bars, !hasKeyboard && { marginBottom: bottom }]}>
+    <View onMouseDown={findBar ? undefined : keepFocus} style={[styles.bars, { marginBottom }]}>
       {!findBar && (suggestions || <CaretActions bridge={bridge} status={status} />)}
       <View style={styles.bar}>
         {findBar || <Toolbar bridge={bridge} status={status} tools={tools} hasKeyboard={hasKeyboard} />}
