@@ -3,6 +3,7 @@ import { bodyFields, wordChanges } from '../../mobile-app/features/notes/model/i
 import { ensureTags } from '../../mobile-app/features/tags/services/index.js';
 import { range } from '../../mobile-app/utils/collections.js';
 import { docFromMarkdown, EMPTY_DOC, mapNodes, wordCount } from '../../mobile-app/utils/richText/index.js';
+import { saveAlbums } from './notes/albums.js';
 import { gardenSketch } from './notes/gardenSketch.js';
 import { longBody, randomBody } from './notes/randomBodies.js';
 import { FOLDERS, NOTES } from './notes/weekNotes.js';
@@ -53,6 +54,7 @@ export async function week({ vault, now }) {
       await saveHistory(transaction, note, [...(drafts ?? []).map(docOf), note.body]);
     }
   });
+  await saveAlbums(vault, ids);
 }
 
 async function saveRandomFolders(vault, count, random) {

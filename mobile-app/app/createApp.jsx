@@ -19,7 +19,7 @@ import { Launch } from './Launch.jsx';
 
 /** Builds the app on a set of device services: see `services/device/index.js`. */
 export function createApp(device) {
-  const i18n = createTranslator();
+  const i18n = createTranslator(device.locale.tag);
   return function Morrowleaf() {
     return (
       <GestureHandlerRootView>

@@ -15,7 +15,6 @@ export function PageScroll({ gap = 'md', contentContainerStyle, ...props }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
-        styles.tall,
         { gap: space[gap], paddingBottom: useBottomRoom() },
         contentContainerStyle,
       ]}
@@ -38,6 +37,5 @@ export function PageList(props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.md, paddingTop: space.sm },
-  tall: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: space.md, paddingTop: space.sm },
 });
