@@ -1,13 +1,15 @@
 import { defineSetting, readSetting, writeSetting } from '../settings/index.js';
 import { openSyncClient } from './client.js';
 import { createEnvelopes } from './envelopes.js';
+import { createSyncKey } from './syncKey.js';
 import { SyncTrouble } from './trouble.js';
 
 const SESSION_TOKEN = 'sessionToken';
 const SYNC_KEY = 'syncKey';
+const PROPOSED_KEY = 'proposedSyncKey';
 
 /** What sync keeps in the key store. */
-export const SYNC_SECRETS = [SESSION_TOKEN, SYNC_KEY];
+export const SYNC_SECRETS = [SESSION_TOKEN, SYNC_KEY, PROPOSED_KEY];
 
 /**
  * Where this phone stands with sync.
@@ -60,6 +62,7 @@ export function createSyncAccount(vault, { syncServer, keyStore, cipher, clock }
     }
     await keyStore.set(SYNC_KEY, syncKey);
     await changeLink({ stage: 'ready', isOn: true, phoneName, keyAccountId: (await readLink()).accountId });
+    await keyStore.remove(PROPOSED_KEY);
   }
 
   async function forgetSession() {
@@ -72,6 +75,18 @@ export function createSyncAccount(vault, { syncServer, keyStore, cipher, clock }
     requestCode: ({ address, email }) => syncServer.connect({ address }).requestCode(email),
     readKey: () => secret(SYNC_KEY),
     setOn: (isOn) => changeLink({ isOn }),
+
+    /** A key for a new account. It is the same until one is adopted, since it may be written down already. */
+    async proposeKey() {
+      const syncKey = (await keyStore.get(PROPOSED_KEY)) ?? createSyncKey(cipher);
+      await keyStore.set(PROPOSED_KEY, syncKey);
+      return syncKey;
+    },
+
+    async renamePhone(phoneName) {
+      await prove(await secret(SYNC_KEY), phoneName);
+      await changeLink({ phoneName });
+    },
 
     /** A phone that comes back to its own account is not asked for the key again. */
     async signIn({ address, email, code }) {

@@ -37,6 +37,23 @@ describe('signing in', () => {
     ]);
   });
 
+  it('proposes one key until it is adopted, and never that key for another account', async () => {
+    const { newcomer } = await setUp();
+    await newcomer.signIn(newPerson());
+    const syncKey = await newcomer.account().proposeKey();
+    await newcomer.restart();
+    expect(await newcomer.account().proposeKey()).toBe(syncKey);
+    await newcomer.account().adoptKey(syncKey, 'New');
+    expect(await newcomer.account().proposeKey()).not.toBe(syncKey);
+  });
+
+  it('lets a phone change the name that the others see', async () => {
+    const { person, phone, newcomer } = await setUp();
+    await phone.account().renamePhone('Studio phone');
+    const { phones } = await (await (await newcomer.join(person)).client()).describeAccount();
+    expect([phones[0].name, (await linkOf(phone)).phoneName]).toEqual(['Studio phone', 'Studio phone']);
+  });
+
   it('again after a 401 needs no key, and sends what was written meanwhile', async () => {
     const { server, person, phone, newcomer } = await setUp();
     server.faults.failWith = 'signedOut';

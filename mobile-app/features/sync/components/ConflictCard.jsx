@@ -6,7 +6,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, AppText, Column, IconDisc, Panel, Row, SideBySide } from '../../../components/index.js';
+import { ActionButton, AppText, Column, Heading, IconDisc, Panel, Row, SideBySide } from '../../../components/index.js';
 import { makeStyles, useAction, useLook, useScreens, useVault } from '../../../hooks/index.js';
 import { useMomentWords } from '../hooks/useMomentWords.js';
 import { useValueWords } from '../hooks/useValueWords.js';
@@ -29,9 +29,9 @@ export function ConflictCard({ conflict }) {
           <AppText variant="caption" tone="secondary">
             {t([`sync.conflicts.kinds.${type}`, 'sync.conflicts.kinds.other'])}
           </AppText>
-          <AppText role="heading" aria-level={2} variant="strong" numberOfLines={3}>
+          <Heading variant="strong" numberOfLines={3}>
             {title}
-          </AppText>
+          </Heading>
         </Column>
       </Row>
       {copy.conflictOf ? (

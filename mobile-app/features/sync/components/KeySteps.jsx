@@ -1,11 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Column, Field, Labelled, SwitchRow, TextField } from '../../../components/index.js';
-import { useDevice, useDialogs } from '../../../hooks/index.js';
-import { createSyncKey, isAnotherAccount } from '../../../services/sync/index.js';
+import { ActionButton, Column, Field, Labelled, LoadedPage, SwitchRow, TextField } from '../../../components/index.js';
+import { useDialogs, useVaultSnapshot } from '../../../hooks/index.js';
+import { isAnotherAccount } from '../../../services/sync/index.js';
 import { useConfirmIdentity } from '../../lock/index.js';
 import { useLeaving } from '../hooks/useLeaving.js';
 import { useServerForm } from '../hooks/useServerForm.js';
@@ -16,8 +15,16 @@ import { SyncKeyCard } from './SyncKeyCard.jsx';
 
 export function CreateKeyStep() {
   const { t } = useTranslation();
-  const { cipher } = useDevice();
-  const [syncKey] = useState(() => createSyncKey(cipher));
+  const query = useVaultSnapshot(useSyncLink().account.proposeKey);
+  return (
+    <LoadedPage title={t('sync.title')} query={query}>
+      {(syncKey) => <NewKeyForm syncKey={syncKey} />}
+    </LoadedPage>
+  );
+}
+
+function NewKeyForm({ syncKey }) {
+  const { t } = useTranslation();
   const keyForm = useKeyForm(newKeySchema, { syncKey, isWritten: false });
   return (
     <KeyPage {...keyForm} title={t('sync.key.yours')} message={t('sync.key.createMessage')}>

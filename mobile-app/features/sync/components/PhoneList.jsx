@@ -1,4 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
@@ -6,17 +7,27 @@ import { IconButton, ListRow, RowGroup } from '../../../components/index.js';
 import { useAction, useDialogs } from '../../../hooks/index.js';
 import { useMomentWords } from '../hooks/useMomentWords.js';
 import { useSyncLink } from '../hooks/useSyncLink.js';
+import { LONGEST_PHONE_NAME } from '../model/forms.js';
 
 /** This phone, and the others that `query` (the client's `describeAccount`) knows of. */
 export function PhoneList({ query }) {
   const { t } = useTranslation();
-  const { confirm } = useDialogs();
-  const { link, getClient } = useSyncLink();
+  const { askText, confirm } = useDialogs();
+  const { link, account, getClient } = useSyncLink();
   const momentWords = useMomentWords();
   const act = useAction();
   const others = (query.data?.phones ?? [])
     .filter(({ isThisPhone }) => !isThisPhone)
     .map((phone) => ({ ...phone, name: phone.name ?? t('sync.phones.unnamed') }));
+
+  const rename = () =>
+    askText({
+      title: t('sync.phones.rename'),
+      label: t('sync.key.phoneName'),
+      value: link.phoneName,
+      maxLength: LONGEST_PHONE_NAME,
+      submit: account.renamePhone,
+    });
 
   async function signOut({ id, name }) {
     const isSure = await confirm({
@@ -32,7 +43,12 @@ export function PhoneList({ query }) {
 
   return (
     <RowGroup title={t('sync.phones.title')} note={query.isError && !query.data && t('sync.phones.unavailable')}>
-      <ListRow icon={Smartphone} title={link.phoneName} detail={t('sync.phones.thisOne')} />
+      <ListRow
+        icon={Smartphone}
+        title={link.phoneName}
+        detail={t('sync.phones.thisOne')}
+        trailing={<IconButton variant="plain" icon={Pencil} label={t('sync.phones.rename')} onPress={rename} />}
+      />
       {others.map((phone) => (
         <ListRow
           key={phone.id}

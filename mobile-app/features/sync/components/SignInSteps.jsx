@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, Column, Field, TextField } from '../../../components/index.js';
-import { useAction, useDevice } from '../../../hooks/index.js';
+import { useAction, useDevice, useLeaveGuard } from '../../../hooks/index.js';
 import { CODE_INPUT } from '../hooks/useLeaving.js';
 import { useServerForm } from '../hooks/useServerForm.js';
 import { useSyncLink } from '../hooks/useSyncLink.js';
@@ -85,6 +85,8 @@ function CodeStep({ target, onChangeTarget }) {
       blame: { wrongCode: 'code', notInvited: 'code' },
     },
   );
+  // Back goes one step, to what was typed there.
+  useLeaveGuard(() => void onChangeTarget());
   const resend = () => act(() => account.requestCode(target), t('sync.signIn.resent'));
   return (
     <SetUpPage

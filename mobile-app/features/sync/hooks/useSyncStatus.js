@@ -19,6 +19,13 @@ async function loadOutbox(vault) {
   return { ...(await vault.replica.waiting()), lastSyncAt: await loadLastSync(vault) };
 }
 
+function stateOf({ isOn, trouble, isBusy, waiting }) {
+  if (!isOn) return 'off';
+  if (trouble) return 'paused';
+  if (isBusy) return 'syncing';
+  return waiting > 0 ? 'waiting' : 'done';
+}
+
 /** How sync is doing, in words. */
 export function useSyncStatus() {
   const { t } = useTranslation();
@@ -38,13 +45,8 @@ export function useSyncStatus() {
   const { changes = 0, files: fileCount = 0, lastSyncAt } = outbox.data ?? {};
   const trouble = link.isOn && (records.failureReason ?? records.error ?? files.failureReason ?? files.error);
 
-  const [state] = [
-    !link.isOn && 'off',
-    trouble && 'paused',
-    (isRunning || outbox.isPending || outbox.isPlaceholderData) && 'syncing',
-    changes + fileCount > 0 && 'waiting',
-    'done',
-  ].filter(Boolean);
+  const isBusy = isRunning || outbox.isPending || outbox.isPlaceholderData;
+  const state = stateOf({ isOn: link.isOn, trouble, isBusy, waiting: changes + fileCount });
 
   const counted = (count) => ({ count, number: formats.number(count) });
   return {

@@ -16,6 +16,8 @@ export function useValueWords() {
   const writers = {
     text: (text) => text,
     document: (text) => text || t('sync.conflicts.noOwnText'),
+    checklist: (steps) =>
+      steps.map(({ text, done }) => (done ? t('sync.conflicts.doneStep', { text }) : text)).join('\n'),
     money: (minor, { currency }) => createMoneyFormats({ currency, locale: locale.tag }).exact(minor),
     day: (day) => day && formats.relativeDay(day, today),
     moment: (moment, { allDay }) =>

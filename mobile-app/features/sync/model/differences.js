@@ -14,6 +14,7 @@ const FIELDS = {
   openingMinor: 'money',
   body: 'document',
   notes: 'text',
+  steps: 'checklist',
   day: 'day',
   date: 'day',
   firstDue: 'day',

@@ -4,15 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText, BlankSlate, Loaded, Page, PageList } from '../../../components/index.js';
 import { useVaultQuery } from '../../../hooks/index.js';
 import { ConflictCard } from '../components/ConflictCard.jsx';
-import { listConflicts, loadConflict } from '../services/conflicts.js';
-
-async function loadAll(vault) {
-  return (await Promise.all((await listConflicts(vault)).map((each) => loadConflict(vault, each)))).filter(Boolean);
-}
+import { loadConflicts } from '../services/conflicts.js';
 
 export function ConflictsScreen() {
   const { t } = useTranslation();
-  const query = useVaultQuery(['sync', 'conflicts', 'whole'], loadAll);
+  const query = useVaultQuery(['sync', 'conflicts', 'whole'], loadConflicts);
   const intro = (
     <AppText variant="small" tone="secondary">
       {t('sync.conflicts.intro')}

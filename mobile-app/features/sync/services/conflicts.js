@@ -42,6 +42,11 @@ export async function loadConflict(vault, { type, id }) {
   };
 }
 
+export async function loadConflicts(vault) {
+  const conflicts = await Promise.all((await listConflicts(vault)).map((each) => loadConflict(vault, each)));
+  return conflicts.filter(Boolean);
+}
+
 /** Puts the copy in the record's place, under the record's id, so that whatever points to it still does. */
 export const preferCopy = (vault, type, id) =>
   vault.write(async (transaction) => {
