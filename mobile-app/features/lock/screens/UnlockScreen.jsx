@@ -10,7 +10,7 @@ import { FAILURES_BEFORE_WAIT } from '../model/index.js';
 
 export function UnlockScreen() {
   const { t } = useTranslation();
-  const { appState } = useDevice();
+  const { appState, backButton } = useDevice();
   const { unlock, failures, waitSeconds } = useLock();
   const ask = () => unlock(t('lock.unlockReason'));
 
@@ -28,7 +28,7 @@ export function UnlockScreen() {
   }, [appState, askOnceInFront]);
 
   // Otherwise Android's button would close the screens that wait behind the lock.
-  useBackButton(true, ask);
+  useBackButton(true, backButton.leaveApp);
 
   return (
     <CoverPage

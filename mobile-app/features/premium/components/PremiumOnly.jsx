@@ -1,8 +1,8 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Gem from 'lucide-react-native/icons/gem';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton, AppText, Glyph, HeroPanel, PageScroll, Rise, Row } from '../../../components/index.js';
+import { ActionButton, AppText, Glyph, Heading, HeroPanel, PageScroll, Rise, Row } from '../../../components/index.js';
 import { makeStyles, usePerk, useScreens } from '../../../hooks/index.js';
 
 /** A page's content for those who have the perk. Others see what it offers, over a still `preview` of it. */
@@ -16,14 +16,14 @@ export function PremiumOnly({ perk, preview, children }) {
       <Rise>
         <HeroPanel>
           <Row>
-            <Glyph icon={Sparkles} size={16} tone="onPrimary" />
+            <Glyph icon={Gem} size={16} tone="onPrimary" />
             <AppText variant="label" tone="onPrimary">
               {t('premium.title')}
             </AppText>
           </Row>
-          <AppText role="heading" aria-level={2} variant="title" tone="onPrimary">
+          <Heading variant="title" tone="onPrimary">
             {t(`premium.perks.${perk}.title`)}
-          </AppText>
+          </Heading>
           <AppText tone="onPrimary">{t(`premium.perks.${perk}.message`)}</AppText>
           <ActionButton
             variant="outline"

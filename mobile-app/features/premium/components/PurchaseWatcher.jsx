@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useDevice, useVault } from '../../../hooks/index.js';
 import { noteStoreAnswer } from '../services/index.js';
 
-/** Learns of approvals and refunds, which happen while the app is closed. */
+/** Learns of approvals and refunds, whether they happen while the app is open or closed. */
 export function PurchaseWatcher() {
   const { appState, billing } = useDevice();
   const vault = useVault();
@@ -15,7 +15,8 @@ export function PurchaseWatcher() {
         .then((answer) => noteStoreAnswer(vault, answer))
         .catch(() => {});
     check();
-    return appState.subscribe((state) => state === 'active' && check());
+    const stops = [billing.subscribe(check), appState.subscribe((state) => state === 'active' && check())];
+    return () => stops.forEach((stop) => stop());
   }, [appState, billing, vault]);
   return null;
 }

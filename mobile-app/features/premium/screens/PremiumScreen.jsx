@@ -3,6 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import Gem from 'lucide-react-native/icons/gem';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
@@ -50,7 +51,7 @@ export function PremiumScreen() {
           <Notice tone={TROUBLES.includes(outcome) ? 'warning' : 'accent'} message={t(`premium.outcomes.${outcome}`)} />
         )}
         <HeroMessage
-          icon={isPremium ? BadgeCheck : Sparkles}
+          icon={isPremium ? BadgeCheck : Gem}
           title={t(isPremium ? 'premium.ownedTitle' : 'premium.offerTitle')}
           message={t(isPremium ? 'premium.ownedMessage' : 'premium.offerMessage')}
         />
