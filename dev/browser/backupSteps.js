@@ -2,7 +2,18 @@
 import { readFile } from 'node:fs/promises';
 
 import { PASSPHRASE } from '../../test/support/backups.js';
-import { chooseFiles, field, tap } from './driver.js';
+import { button, chooseFiles, field, tap } from './driver.js';
+
+export const damageTags = (page) =>
+  page.evaluate(() =>
+    window.standIns.database.run("UPDATE records SET head = 'AAAAAAAA' || substr(head, 9) WHERE type = 'tag'", []),
+  );
+
+export async function loseKey(page) {
+  await page.evaluate(() => window.standIns.keyStore.health.set('wiped'));
+  await page.reload();
+  await button(page, 'Start fresh').waitFor();
+}
 
 export async function typeNewPassphrase(page, again = PASSPHRASE) {
   await field(page, 'Passphrase').fill(PASSPHRASE);

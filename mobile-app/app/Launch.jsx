@@ -4,15 +4,17 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { Overlays } from '../components/sheets/Overlays.jsx';
 import { EraseProvider } from '../context/EraseProvider.jsx';
 import { BehindLock, LockProvider } from '../features/lock/index.js';
-import { LostKeyScreen, WelcomeScreen } from '../features/onboarding/index.js';
+import { LockOfferScreen, Onboarding } from '../features/onboarding/index.js';
 import { useDevice } from '../hooks/index.js';
-import { withCutOff } from '../services/vault/erase.js';
-import { createVault, inspectVault, openVault } from '../services/vault/index.js';
+import { createVault, draftVault, inspectVault, openVault, withCutOff } from '../services/vault/index.js';
 import { OpenApp } from './OpenApp.jsx';
 import { recordTypes } from './recordTypes.js';
-import { eraseEverything, startUp } from './startUp.js';
+import { eraseEverything, eraseTraces, startUp } from './startUp.js';
 
-/** Decides what comes first: onboarding, the way back from a lost key, or the lock and then the app. */
+/**
+ * Decides what comes first: onboarding, the way back from a lost key, or the lock and then the app.
+ * The first two end in an `arrival`, at which the lock is offered.
+ */
 export function Launch() {
   const device = useDevice();
   const { showBoundary } = useErrorBoundary();
@@ -22,15 +24,29 @@ export function Launch() {
   useEffect(() => void lookAgain(), [lookAgain]);
   if (!found) return null;
 
-  async function start({ restoring }) {
-    await createVault(platform);
-    setFound({ ...found, status: 'ready', firstScreen: restoring && 'ImportBackup' });
+  const { status, lock, arrival, firstScreen } = found;
+  const arrive = async (details) => setFound({ ...(await startUp(platform)), arrival: details });
+
+  async function enter() {
+    if (status === 'new') await createVault(platform);
+    setFound({ status: 'ready', lock, firstScreen: arrival.firstScreen });
   }
 
-  async function startOver(intent) {
-    if ((await inspectVault(platform)) === 'ready') return lookAgain();
+  async function lookForKey() {
+    const isBack = (await inspectVault(platform)) === 'ready';
+    if (isBack) await lookAgain();
+    return isBack;
+  }
+
+  async function startOver() {
+    if (await lookForKey()) return;
     await eraseEverything(platform);
-    return setFound({ ...(await startUp(platform)), intent });
+    await arrive({});
+  }
+
+  async function finishRestore(restored) {
+    await Promise.allSettled(eraseTraces(platform));
+    await arrive({ restored }).catch(showBoundary);
   }
 
   function erase(cutOff) {
@@ -41,17 +57,24 @@ export function Launch() {
   }
 
   return (
-    <LockProvider lock={found.lock}>
-      {found.status === 'ready' ? (
+    <LockProvider lock={lock}>
+      {status === 'ready' && !arrival ? (
         <BehindLock>
-          <VaultOpener platform={platform} firstScreen={found.firstScreen} onErase={erase} />
+          <VaultOpener platform={platform} firstScreen={firstScreen} onErase={erase} />
         </BehindLock>
       ) : (
         <Overlays>
-          {found.status === 'new' ? (
-            <WelcomeScreen knownIntent={found.intent} onStart={start} />
+          {arrival ? (
+            <LockOfferScreen restored={arrival.restored} onBack={lookAgain} onDone={enter} />
           ) : (
-            <LostKeyScreen onRetry={lookAgain} onStartOver={startOver} />
+            <Onboarding
+              phone={status}
+              getDraftVault={() => draftVault(platform)}
+              onStart={(details) => setFound({ ...found, arrival: details })}
+              onLookForKey={lookForKey}
+              onStartOver={startOver}
+              onRestored={finishRestore}
+            />
           )}
         </Overlays>
       )}

@@ -1,15 +1,14 @@
 import { LOCK, openLock } from '../features/lock/services/index.js';
 import { recordingSessionOf } from '../features/memos/services/index.js';
 import { SYNC_SECRETS } from '../services/sync/index.js';
-import { eraseVault } from '../services/vault/erase.js';
-import { inspectVault } from '../services/vault/index.js';
+import { eraseVault, inspectVault } from '../services/vault/index.js';
 import { pause } from '../utils/pause.js';
 
 // A key store can be busy for a moment, most of all just after the phone starts.
 const RETRY_AFTER_MS = [200, 600, 1500];
 
 /** Whatever the app keeps outside its vault. One failure does not spare the rest. */
-function eraseTraces(platform) {
+export function eraseTraces(platform) {
   const { keyStore, notifications, widgets, bankNotifications, leftovers } = platform;
   return [
     recordingSessionOf(platform).erase(),

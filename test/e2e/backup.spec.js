@@ -1,4 +1,11 @@
-import { chooseBackup, createBackup, typeNewPassphrase, unlockBackup } from '../../dev/browser/backupSteps.js';
+import {
+  chooseBackup,
+  createBackup,
+  damageTags,
+  loseKey,
+  typeNewPassphrase,
+  unlockBackup,
+} from '../../dev/browser/backupSteps.js';
 import { PASSPHRASE, restore } from '../support/backups.js';
 import { createTestVault } from '../support/testVault.js';
 import { contentsOf } from '../support/vaultContents.js';
@@ -63,7 +70,6 @@ test('check 12: after a reinstall, the right passphrase brings back every record
   const reinstalled = await browser.newPage();
   await openApp(reinstalled, { sample: null, now });
   await tap(reinstalled, 'Restore from a backup');
-  await tap(reinstalled, 'Not now');
   await chooseBackup(reinstalled, file);
   await unlockBackup(reinstalled, 'not the passphrase');
   await expect(shown(reinstalled, /isn’t this backup’s passphrase/)).toBeVisible();
@@ -72,7 +78,7 @@ test('check 12: after a reinstall, the right passphrase brings back every record
   await tap(reinstalled, 'Restore backup');
   // A whole restore is bounded by the test's time, not by that of one action.
   await shown(reinstalled, 'Backup restored').waitFor({ timeout: 0 });
-  await tap(reinstalled, 'Done');
+  await tap(reinstalled, 'Not now');
 
   await expect(button(reinstalled, /^Lunch with Priya/)).toBeVisible();
   await openTab(reinstalled, 'Journal');
@@ -119,6 +125,31 @@ test('a restore refuses a wrong or cut file and a full phone, and brings back wh
   await expectNothingInTheClear(page, [PASSPHRASE, 'allotment']);
 });
 
+test('after a lost key, the old data stays until a whole backup has taken its place', async ({ page }) => {
+  await startWithTag(page);
+  const file = await backUpFromSettings(page);
+  await loseKey(page);
+  await tap(page, 'Restore from a backup');
+  await chooseBackup(page, { ...file, buffer: file.buffer.subarray(0, -9) });
+  await unlockBackup(page);
+  await expect(shown(page, /incomplete or has been altered/)).toBeVisible();
+
+  await page.reload();
+  await tap(page, 'Look for the key again');
+  await expect(shown(page, 'The key is still missing.')).toBeVisible();
+  await tap(page, 'Restore from a backup');
+  await chooseBackup(page, file);
+  await unlockBackup(page);
+  for (const name of ['Restore backup', 'Restore and replace', 'Turn on the lock', 'Recognise me'])
+    await tap(page, name);
+  await expect(button(page, 'Open menu')).toBeVisible();
+
+  await page.reload();
+  await tap(page, 'Recognise me');
+  await openFromDrawer(page, 'Tags');
+  await expect(button(page, 'allotment')).toBeVisible();
+});
+
 test('an export needs the owner, can be cancelled, and counts only once the saved copy reads back', async ({
   page,
 }) => {
@@ -155,17 +186,19 @@ test('an export needs the owner, can be cancelled, and counts only once the save
   await expect(shown(page, 'No backup yet')).toBeVisible();
 });
 
-test('a month without a backup brings a prompt, and a record that will not open is reported', async ({ page }) => {
+test('a month without a backup brings a prompt, and a record that will not open can be discarded', async ({ page }) => {
   await startWithTag(page);
-  await page.evaluate(() =>
-    window.standIns.database.run("UPDATE records SET head = 'AAAA' || substr(head, 5) WHERE type = 'tag'", []),
-  );
+  await damageTags(page);
   await page.clock.setSystemTime(new Date(now).getTime() + 33 * DAY_MS);
   await page.reload();
-  await expect(shown(page, /a month without a backup|One record couldn’t be opened/)).toBeVisible();
-  await openFromDrawer(page, 'Tags');
-  await tap(page, 'Back');
+  await expect(shown(page, /a month without a backup|1 record couldn’t be opened/)).toBeVisible();
   await openFromDrawer(page, 'Settings');
   await expect(shown(page, /^If this phone were lost/)).toBeVisible();
-  await expect(shown(page, /^Everything else is fine/)).toBeVisible();
+  await tap(page, /^Storage/);
+  await tap(page, /^Check for damage/);
+  await tap(page, 'Discard');
+  await tap(sheet(page), 'Discard');
+  await expect(shown(page, 'Damaged data discarded')).toBeVisible();
+  await tap(page, /^Check for damage/);
+  await expect(shown(page, 'No damage found')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { loseKey } from '../../dev/browser/backupSteps.js';
 import { button, expect, field, openApp, openFromDrawer, option, shown, tap, test } from './support/index.js';
 
 const setKeyStore = (page, health) => page.evaluate((value) => window.standIns.keyStore.health.set(value), health);
@@ -39,8 +40,7 @@ test('a busy key store leads to a retry and a lost key to a calm screen, and nei
 
 test('after a lost key, starting fresh offers the lock again and gives a working, empty app', async ({ page }) => {
   await installWithATag(page);
-  await setKeyStore(page, 'wiped');
-  await page.reload();
+  await loseKey(page);
   await tap(page, 'Start fresh');
   for (const name of ['Remove and continue', 'Turn on the lock', 'Recognise me']) await tap(page, name);
   await openFromDrawer(page, 'Tags');
@@ -52,6 +52,7 @@ test('erasing everything takes a typed word, and returns to onboarding', async (
   await tap(page, 'Back');
   await openFromDrawer(page, 'Settings');
   await tap(page, 'Erase everything');
+  await expect(shown(page, /^Your latest changes are in no backup/)).toBeVisible();
   await field(page, 'Type “erase” to confirm').fill('yes');
   await tap(page, 'Erase for good');
   await expect(page.getByRole('alert')).toHaveText('Type “erase” to confirm');
@@ -64,9 +65,8 @@ test('erasing everything takes a typed word, and returns to onboarding', async (
 test('the chosen theme survives a reload', async ({ page }) => {
   await openApp(page);
   await openFromDrawer(page, 'Settings');
-  await tap(page, /^Theme/);
   await option(page, 'Dark').click();
-  await expect(button(page, /^Theme ?Dark/)).toBeVisible();
+  await expect(option(page, 'Dark')).toBeChecked();
   await page.reload();
   await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', 'rgb(241, 245, 249)');
 });
@@ -86,7 +86,6 @@ test('a purchase can be offline, cancelled, pending, approved and refunded', asy
     await expect(shown(page, words)).toBeVisible();
   }
   await setStore(page, 'purchase', 'owned');
-  await returnToApp(page);
   await tap(page, 'Continue');
 
   await setStore(page, 'purchase', 'none');

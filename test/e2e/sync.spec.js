@@ -186,6 +186,26 @@ test('changes go by themselves unless sync is off, and a 401 asks for sign-in an
   await expectNothingInTheClear(page, [MARKER, EMAIL]);
 });
 
+test('erasing a phone ends its session, and the welcome screen leads back to its account', async ({ page, server }) => {
+  await openApp(page);
+  await addTask(page, 'Order tiles');
+  const syncKey = await startAccount(page, server);
+  await leave(page, 'Sync');
+  await tap(page, 'Erase everything');
+  await field(page, 'Type “erase” to confirm').fill('erase');
+  await tap(page, 'Erase for good');
+  await expect.poll(() => server.database.query('SELECT id FROM sessions')).toEqual([]);
+
+  await tap(page, 'Sign in to sync');
+  await tap(page, 'Not now');
+  await signIn(page, server, EMAIL);
+  await field(page, 'Sync key').fill(syncKey);
+  await turnOnSync(page, 'My phone');
+  await untilUpToDate(page);
+  await leave(page, 'Sync');
+  await expect(button(page, /^Order tiles/)).toBeVisible();
+});
+
 test('typos are caught, a lost key starts again, and a different account asks before it uploads', async ({
   page,
   server,

@@ -1,2 +1,2 @@
-export { LostKeyScreen } from './screens/LostKeyScreen.jsx';
-export { WelcomeScreen } from './screens/WelcomeScreen.jsx';
+export { Onboarding } from './components/Onboarding.jsx';
+export { LockOfferScreen } from './screens/LockOfferScreen.jsx';

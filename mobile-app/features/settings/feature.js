@@ -1,16 +1,25 @@
 import Settings from 'lucide-react-native/icons/settings';
 
-import { AboutSection, EraseSection } from './components/AboutSection.jsx';
+import { AboutSection } from './components/AboutSection.jsx';
 import { AppearanceSection } from './components/AppearanceSection.jsx';
+import { EraseSection } from './components/EraseSection.jsx';
+import { VaultUpkeep } from './components/VaultUpkeep.jsx';
 import { CreditsScreen, WhatLeavesScreen } from './screens/ReadingScreens.jsx';
 import { SettingsScreen } from './screens/SettingsScreen.jsx';
+import { StorageScreen } from './screens/StorageScreen.jsx';
 
 export default {
-  screens: { Settings: () => SettingsScreen, WhatLeaves: () => WhatLeavesScreen, Credits: () => CreditsScreen },
+  screens: {
+    Settings: () => SettingsScreen,
+    Storage: () => StorageScreen,
+    WhatLeaves: () => WhatLeavesScreen,
+    Credits: () => CreditsScreen,
+  },
   drawerItems: [{ order: 90, screen: 'Settings', icon: Settings, labelKey: 'settings.title' }],
   settings: [
     { order: 5, getSection: () => AppearanceSection },
     { order: 90, getSection: () => AboutSection },
     { order: 99, getSection: () => EraseSection },
   ],
+  background: [VaultUpkeep],
 };

@@ -1,6 +1,5 @@
 import { eraseEverything, startUp } from '../../../mobile-app/app/startUp.js';
-import { eraseVault, withCutOff } from '../../../mobile-app/services/vault/erase.js';
-import { createVault, openVault } from '../../../mobile-app/services/vault/index.js';
+import { createVault, eraseVault, openVault, withCutOff } from '../../../mobile-app/services/vault/index.js';
 import { createDatabase } from '../../support/nodePlatform.js';
 import { createTestVault } from '../../support/testVault.js';
 

@@ -20,21 +20,12 @@ const LOOKS = {
   pdfs: [FileText, 'blue'],
 };
 
-/** Gives words for one of `tally`'s counts, such as "3 notes". */
-export function useCountWords() {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  return ({ kind, count }) =>
-    t('backup.counted', { number: formats.number(count), kind: t(`backup.kinds.${kind}`, { count }) });
-}
-
 /** What a backup holds, as a tile for each kind. */
 export function BackupContents({ counts }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useLook();
   const formats = useFormats();
-  const countWords = useCountWords();
   const { named, others } = tally(counts);
 
   const renderTile = ({ kind, count }) => {
@@ -57,9 +48,9 @@ export function BackupContents({ counts }) {
   return (
     <Column gap="sm">
       <View style={styles.tiles}>{named.map(renderTile)}</View>
-      {others.count > 0 && (
+      {others > 0 && (
         <AppText variant="caption" tone="faint" style={styles.aside}>
-          {t('backup.alsoInside', { others: countWords(others) })}
+          {t('backup.alsoInside', { count: others, number: formats.number(others) })}
         </AppText>
       )}
     </Column>

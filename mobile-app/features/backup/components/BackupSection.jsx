@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListRow, Notice, RowGroup } from '../../../components/index.js';
 import { useDevice, useFormats, useScreens, useSetting, useToday, useVaultQuery } from '../../../hooks/index.js';
 import { localWallClock } from '../../../utils/dates/index.js';
-import { useUnreadableCount } from '../hooks/useUnreadableCount.js';
 import { isBackupOverdue, lastBackupSetting } from '../services/reminder.js';
 
 export function BackupSection() {
@@ -14,7 +13,6 @@ export function BackupSection() {
   const screens = useScreens();
   const formats = useFormats();
   const today = useToday();
-  const unreadable = useUnreadableCount();
   const [lastBackupAt] = useSetting(lastBackupSetting);
   const overdue = useVaultQuery(['backup', 'overdue', today], (vault) => isBackupOverdue(vault, clock.now()), {
     staleTime: 0,
@@ -33,13 +31,6 @@ export function BackupSection() {
         <ListRow icon={ArchiveRestore} title={t('backup.restore')} onPress={() => screens.open('ImportBackup')} />
       </RowGroup>
       {overdue.data && <Notice title={t('backup.overdue.message')} message={t('backup.overdue.detail')} />}
-      {unreadable > 0 && (
-        <Notice
-          tone="warning"
-          title={t('backup.damage.title', { count: unreadable })}
-          message={t('backup.damage.message')}
-        />
-      )}
     </Column>
   );
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useNow, useSetting } from '../../../hooks/index.js';
+import { useDevice, useNow, useSetting, useVault } from '../../../hooks/index.js';
 import { writeBackup } from '../../../services/backup/index.js';
 import { Cancelled } from '../../../utils/errors.js';
 import { useConfirmIdentity } from '../../lock/index.js';
 import { lastBackupSetting } from '../services/reminder.js';
-import { useBackupJob, useHeldFile } from './useBackupJob.js';
+import { useBackupJob } from './useBackupJob.js';
+import { useHeldFile } from './useHeldFile.js';
 
 /** @returns {Promise<'saved' | 'unsaved' | 'failed'>} "unsaved" when the person chose no folder, or cancelled. */
 async function saveAndCheck(files, file, { checkCopy }, options) {
@@ -24,7 +25,8 @@ async function saveAndCheck(files, file, { checkCopy }, options) {
 /** Makes a backup and saves it. `made` is held with its `stage`, so that a save can be tried again without the work. */
 export function useExport() {
   const { t } = useTranslation();
-  const { files } = useDevice();
+  const { files, cipher, clock } = useDevice();
+  const vault = useVault();
   const now = useNow();
   const job = useBackupJob();
   const confirmIdentity = useConfirmIdentity();
@@ -44,12 +46,12 @@ export function useExport() {
     if (!(await confirmIdentity())) return;
     const name = t('backup.export.fileName', { day: now.replace('T', ' ').replace(':', '') });
     const file = await files.create(`${name}.morrowleaf`, 'application/octet-stream');
-    const { ok } = await job.run(async (phone, options) => {
-      const backup = await writeBackup(phone, file, passphrase, options);
+    const { ok } = await job.run(async (options) => {
+      const backup = await writeBackup({ vault, cipher, clock }, file, passphrase, options);
       await save(file, { ...backup, name, size: file.size }, options);
     });
     if (!ok) await file.release();
   }
 
-  return { job, made, create, saveAgain: () => job.run((_, options) => save(heldFile, made, options)) };
+  return { job, made, create, saveAgain: () => job.run((options) => save(heldFile, made, options)) };
 }

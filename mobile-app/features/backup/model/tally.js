@@ -1,3 +1,5 @@
+import { sumBy } from '../../../utils/collections.js';
+
 const KINDS = {
   item: 'items',
   entry: 'entries',
@@ -11,5 +13,5 @@ const KINDS = {
 export function tally(countsByType) {
   const named = Object.entries(KINDS).map(([type, kind]) => ({ kind, count: countsByType[type] ?? 0 }));
   const unnamed = Object.keys(countsByType).filter((type) => !KINDS[type] && !type.startsWith('media'));
-  return { named, others: { kind: 'others', count: unnamed.reduce((sum, type) => sum + countsByType[type], 0) } };
+  return { named, others: sumBy(unnamed, (type) => countsByType[type]) };
 }

@@ -8,11 +8,15 @@ const REMIND_EVERY_MS = 7 * DAY_MS;
 
 export const lastBackupSetting = defineSetting('lastBackupAt', null, { local: true });
 
+const lastSafeAt = async (vault) => Math.max(await readSetting(vault, lastBackupSetting), await loadLastSync(vault));
+
+/** Whether anything has changed since the last backup or sync. */
+export const hasChangesAtRisk = async (vault) => vault.transfer.hasChangesSince(await lastSafeAt(vault));
+
 /** Whether a month has passed with neither a backup nor a sync, and there is something to lose. */
 export async function isBackupOverdue(vault, now) {
   const { firstLaunchAt = now.getTime() } = (await vault.state.read(REMINDER)) ?? {};
-  const safeAt = Math.max(await readSetting(vault, lastBackupSetting), await loadLastSync(vault));
-  return now - Math.max(safeAt, firstLaunchAt) >= OVERDUE_MS && vault.transfer.hasChangesSince(safeAt);
+  return now - Math.max(await lastSafeAt(vault), firstLaunchAt) >= OVERDUE_MS && hasChangesAtRisk(vault);
 }
 
 /** While a backup is overdue, it says yes once a week. */

@@ -2,6 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Eye from 'lucide-react-native/icons/eye';
 import FileLock from 'lucide-react-native/icons/file-lock';
+import Gem from 'lucide-react-native/icons/gem';
 import Merge from 'lucide-react-native/icons/merge';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
@@ -12,26 +13,31 @@ import {
   ActionButton,
   Field,
   HeroMessage,
+  Notice,
   Page,
   PageScroll,
+  Panel,
   Points,
   RowGroup,
   SwitchRow,
 } from '../../../components/index.js';
 import { useCheckedForm, useFormats, useSubmit } from '../../../hooks/index.js';
 import { dayOf, localWallClock, timeOf } from '../../../utils/dates/index.js';
-import { tally } from '../model/tally.js';
-import { useCountWords } from './BackupContents.jsx';
+import { useTallyWords } from '../hooks/useTallyWords.js';
 import { BackupOutcome } from './BackupOutcome.jsx';
 import { PassphraseField } from './PassphraseField.jsx';
 
-const POINTS = { look: Eye, merge: Merge, whole: ShieldCheck };
+const POINTS = {
+  ready: { look: Eye, merge: Merge, whole: ShieldCheck },
+  new: { look: Eye, whole: ShieldCheck, apart: Gem },
+  keyLost: { look: Eye, oldData: ShieldCheck, apart: Gem },
+};
 
 const unlockSchema = z.object({ passphrase: z.string().min(1, 'common.errors.required') });
 
-export function ChooseStep({ notice, onChoose }) {
+export function ChooseStep({ phone, problem, onChoose }) {
   const { t } = useTranslation();
-  const points = Object.entries(POINTS).map(([name, icon]) => ({
+  const points = Object.entries(POINTS[phone]).map(([name, icon]) => ({
     icon,
     title: t(`backup.import.points.${name}.title`),
     message: t(`backup.import.points.${name}.message`),
@@ -41,16 +47,18 @@ export function ChooseStep({ notice, onChoose }) {
       title={t('backup.import.title')}
       footer={<ActionButton label={t('backup.import.choose')} onPress={onChoose} />}
     >
-      <PageScroll gap="lg">
+      <PageScroll tabIndex={0}>
+        {problem && <Notice tone="danger" message={problem} />}
         <HeroMessage icon={ArchiveRestore} title={t('backup.import.heading')} message={t('backup.import.message')} />
-        {notice}
-        <Points points={points} />
+        <Panel>
+          <Points points={points} />
+        </Panel>
       </PageScroll>
     </Page>
   );
 }
 
-export function UnlockStep({ file, problem, onUnlock, onChoose }) {
+export function UnlockStep({ file, problem, onType, onUnlock, onChoose }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const form = useCheckedForm(unlockSchema, { passphrase: '' });
@@ -71,6 +79,7 @@ export function UnlockStep({ file, problem, onUnlock, onChoose }) {
           autoFocus
           autoComplete="current-password"
           returnKeyType="done"
+          onChange={onType}
           onSubmitEditing={submit}
           {...(problem && { error: problem })}
         />
@@ -80,14 +89,13 @@ export function UnlockStep({ file, problem, onUnlock, onChoose }) {
   );
 }
 
-export function ReviewStep({ backup: { manifest, source, deletedSince }, notice, onRestore }) {
+export function ReviewStep({ backup: { manifest, source, deletedSince }, problem, onChoose, onRestore }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const countWords = useCountWords();
+  const deleted = useTallyWords()(deletedSince);
   const [bringBack, setBringBack] = useState(false);
   const madeAt = localWallClock(new Date(manifest.createdAt));
-  const { named, others } = tally(deletedSince);
-  const deleted = [...named, others].filter(({ count }) => count > 0);
+  const chooseAnother = { label: t('backup.import.chooseAnother'), onPress: onChoose };
   return (
     <BackupOutcome
       title={t('backup.import.title')}
@@ -98,17 +106,12 @@ export function ReviewStep({ backup: { manifest, source, deletedSince }, notice,
         message: t('backup.import.madeAt', { time: formats.time(timeOf(madeAt)), size: formats.fileSize(source.size) }),
       }}
       counts={manifest.counts}
-      action={{ label: t('backup.import.confirm'), onPress: () => onRestore(bringBack) }}
+      action={{ label: t('backup.import.confirm'), onPress: () => onRestore({ bringBack }) }}
     >
-      {notice}
-      {deleted.length > 0 && (
+      {problem && <Notice tone="danger" message={problem} actions={[chooseAnother]} />}
+      {Boolean(deleted) && (
         <RowGroup>
-          <SwitchRow
-            label={t('backup.import.bringBack')}
-            detail={deleted.map(countWords).join(t('backup.listSeparator'))}
-            value={bringBack}
-            onChange={setBringBack}
-          />
+          <SwitchRow label={t('backup.import.bringBack')} detail={deleted} value={bringBack} onChange={setBringBack} />
         </RowGroup>
       )}
     </BackupOutcome>
