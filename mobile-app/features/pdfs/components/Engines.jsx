@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LazyPart } from '../../../components/index.js';
+import { InWebView, LazyPart } from '../../../components/index.js';
 import { usePdfTools } from '../hooks/usePdfTools.js';
-import { readAsset, ReadingEngine, WEB_VIEW, WritingEngine } from './lazyParts.js';
+import { readAsset, ReadingEngine, WritingEngine } from './lazyParts.js';
 
 const IDLE_MS = 20_000;
 const STALLED_MS = 120_000;
@@ -50,7 +50,7 @@ function EngineHost({ queue, engine: Engine }) {
   return (
     <View aria-hidden style={styles.unseen}>
       <LazyPart>
-        <Engine key={restarts} dom={WEB_VIEW} readAsset={readAsset} {...queue.ports} />
+        <InWebView key={restarts} page={Engine} readAsset={readAsset} {...queue.ports} />
       </LazyPart>
     </View>
   );

@@ -15,6 +15,3 @@ export const ReadingEngine = lazy(async () => ({ default: (await loadPdfJs()).Re
 export const WritingEngine = lazy(() => import('../engine/writing/WritingEngine.jsx'));
 
 export const readAsset = async (name) => (await import('./engineAssets.js')).readAsset(name);
-
-// Unlike Expo's own WebView, this one lets a page on iOS start a worker from the app's files.
-export const WEB_VIEW = { useExpoDOMWebView: false, allowsLinkPreview: false, cacheEnabled: false };

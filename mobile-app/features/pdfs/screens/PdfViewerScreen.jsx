@@ -130,7 +130,7 @@ function Viewer({ pdf, params }) {
   };
 
   return (
-    <Page {...whileReading} {...whileFinding} {...whileAnnotating}>
+    <Page quiet {...whileReading} {...whileFinding} {...whileAnnotating}>
       <Stage ref={scroller} {...{ pdf, pagesLeft, isNight, reading, finding, annotating }}>
         <FindCount finding={finding} isPartial={pagesLeft > 0} />
         {number > 0 && !annotating.tool && (

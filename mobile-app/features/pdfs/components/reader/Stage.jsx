@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Ghosts, Trouble } from '../../../../components/index.js';
+import { Ghosts, InWebView, Trouble } from '../../../../components/index.js';
 import { palettes, withAlpha } from '../../../../constants/theme.js';
 import { makeStyles, useLook, useVault } from '../../../../hooks/index.js';
 import { toBase64 } from '../../../../utils/bytes.js';
@@ -12,17 +12,7 @@ import { loadPageMarks } from '../../services/marks.js';
 import { openForRanges } from '../../services/ranges.js';
 import { loadRecognisedLines } from '../../services/texts.js';
 import { errorFromEngine } from '../../services/workshop.js';
-import { readAsset, usePageScroller, WEB_VIEW } from '../lazyParts.js';
-
-// The page scrolls and zooms itself.
-const STILL_WEB_VIEW = {
-  ...WEB_VIEW,
-  bounces: false,
-  overScrollMode: 'never',
-  setBuiltInZoomControls: false,
-  contentInsetAdjustmentBehavior: 'never',
-  textZoom: 100,
-};
+import { readAsset, usePageScroller } from '../lazyParts.js';
 
 /** Counts the writes to annotations, from here or from another phone. */
 function useMarksRevision() {
@@ -52,22 +42,17 @@ export function Stage({ ref, pdf, pagesLeft, isNight, reading, finding, annotati
   const marksRevision = useMarksRevision();
   const [readRange] = useState(() => createRangeReader(vault));
   const [failure, setFailure] = useState(null);
-  function retry() {
-    // On a phone Expo fills a ref only if it is empty, and never empties it.
-    ref.current = null;
-    setFailure(null);
-  }
 
   if (loadFailure) return <Trouble error={loadFailure} onRetry={() => refetch()} />;
-  if (failure) return <Trouble error={failure} onRetry={retry} />;
+  if (failure) return <Trouble error={failure} onRetry={() => setFailure(null)} />;
 
   return (
     <View style={styles.stage}>
       <View style={styles.behind}>{reading.page === null && <Ghosts count={1} cardHeight={480} />}</View>
       {PageScroller && (
-        <PageScroller
+        <InWebView
           ref={ref}
-          dom={STILL_WEB_VIEW}
+          page={PageScroller}
           file={fileOf(pdf)}
           revisions={{ sheets: pdf.editId, marks: marksRevision, text: pagesLeft }}
           labels={{ document: pdf.title, page: t('pdfs.page', { number: '#' }) }}
