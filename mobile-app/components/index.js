@@ -35,6 +35,7 @@ export { Field } from './forms/Field.jsx';
 export { GrowingInput } from './forms/GrowingInput.jsx';
 export { HueField } from './forms/HueField.jsx';
 export { Labelled, useInputStyles } from './forms/Labelled.jsx';
+export { NameAndHueSheet } from './forms/NameAndHueSheet.jsx';
 export { PickerField } from './forms/PickerField.jsx';
 export { SearchField } from './forms/SearchField.jsx';
 export { Segments } from './forms/Segments.jsx';

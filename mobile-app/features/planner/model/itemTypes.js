@@ -96,7 +96,7 @@ const labels = (items) => ({
   priorities: distinct(items.map(({ priority }) => priority)),
 });
 
-export const projectFields = {
+const projectFields = {
   name: z.string().trim().min(1, 'common.errors.required'),
   color: z.enum(HUES).catch(HUES[0]),
   archived: z.boolean().default(false),
