@@ -1,14 +1,12 @@
 import { memo } from 'react';
-import Svg, { Path, Text } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useLook } from '../../context/LookProvider.jsx';
 import { range } from '../../utils/collections.js';
 import { offsetOf } from '../../utils/map/index.js';
-import { countryNames, landPath } from './outlines.js';
-import { townNames } from './townNames.js';
+import { landPath } from './outlines.js';
 
 const GRID_STEP = 64;
-const TOWNS_FROM_ZOOM = 4;
 
 /** A grid that is fixed to the ground, so that movement shows far from any coast. */
 function gridPath(camera, { width, height }) {
@@ -23,10 +21,8 @@ function gridPath(camera, { width, height }) {
 }
 
 export const Land = memo(function Land({ camera, width, height }) {
-  const { colors, textScale, type } = useLook();
+  const { colors } = useLook();
   const size = { width, height };
-  const nameRoom = { width: 110 * textScale, height: 56 * textScale };
-  const names = camera.zoom < TOWNS_FROM_ZOOM ? countryNames(camera, size) : townNames(camera, size, nameRoom);
   return (
     <Svg aria-hidden {...size}>
       <Path
@@ -37,19 +33,6 @@ export const Land = memo(function Land({ camera, width, height }) {
         strokeWidth={0.8}
       />
       <Path d={gridPath(camera, size)} stroke={colors.map.grid} strokeOpacity={0.6} fill="none" />
-      {names.map(({ name, x, y }) => (
-        <Text
-          key={`${x} ${y}`}
-          x={x + width / 2}
-          y={y + height / 2}
-          textAnchor="middle"
-          fill={colors.faint}
-          fontFamily={type.caption.fontFamily}
-          fontSize={type.caption.fontSize}
-        >
-          {name}
-        </Text>
-      ))}
     </Svg>
   );
 });

@@ -45,9 +45,9 @@ function PinHead({ picture, count = 1 }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, space, type }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow, space, textScale, type }) => ({
   // As much room above as the caption takes below, so that the pin stays on its spot.
-  captioned: { maxWidth: 96, alignItems: 'center', paddingTop: type.badge.lineHeight },
+  captioned: { maxWidth: 48 + 56 * textScale, alignItems: 'center', paddingTop: type.badge.lineHeight },
   caption: { paddingHorizontal: 6, overflow: 'hidden', borderRadius: radius.sm, backgroundColor: colors.surface },
   target: { padding: space.xs, alignItems: 'center' },
   raised: { borderWidth: 2, borderColor: colors.onPrimary, backgroundColor: colors.primary, ...shadow.lg },

@@ -8,6 +8,7 @@ import { motion } from '../../constants/motion.js';
 import { MAX_ZOOM, MIN_ZOOM, offsetOf, pannedBy, zoomedBy } from '../../utils/map/index.js';
 import { PressesHeld, Tappable } from '../basics/Tappable.jsx';
 import { Land } from './Land.jsx';
+import { MapNames } from './MapNames.jsx';
 
 const AT_REST = { x: 0, y: 0, scale: 1 };
 const MARKER_ROOM = 200;
@@ -88,6 +89,7 @@ export function OutlineMap({ camera, size, markers, still, onCameraChange }) {
           </GestureDetector>
           <View style={[styles.land, { left: -size.width / 2, top: -size.height / 2 }]}>
             <Land camera={camera} width={size.width * 2} height={size.height * 2} />
+            <MapNames camera={camera} width={size.width * 2} height={size.height * 2} markers={markers} />
           </View>
           <PressesHeld value={isMoving}>
             {markers.map(({ key, ...marker }) => (

@@ -114,7 +114,7 @@ function Landmark({ name }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, sizes, space, type }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow, sizes, space, textScale, type }) => ({
   map: { flex: 1, borderWidth: 1, borderColor: colors.border },
   sights: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   // As much room below as the pin is tall, which puts its point in the very middle.
@@ -138,7 +138,12 @@ const useStyles = makeStyles(({ colors, radius, shadow, sizes, space, type }) =>
     borderRadius: radius.sm,
     backgroundColor: colors.tint,
   },
-  landmark: { minWidth: sizes.touch, maxWidth: 88, alignItems: 'center', paddingTop: type.badge.lineHeight },
+  landmark: {
+    minWidth: sizes.touch,
+    maxWidth: 88 * textScale,
+    alignItems: 'center',
+    paddingTop: type.badge.lineHeight,
+  },
   dot: {
     width: 12,
     height: 12,

@@ -65,9 +65,14 @@ export function PlaceChooser({ value, usualIds, onPick, onLocating, onLocated, o
               places.labelOf(value),
             )}
           {chosen && action(MapPinOff, t('places.remove'), () => onPick(null))}
-          {places.named().length > 0 && (
-            <SearchField label={t('places.search')} value={query} onChange={setQuery} style={styles.search} />
-          )}
+          <SearchField
+            label={t('places.search')}
+            placeholder={t('places.findOrName')}
+            autoCapitalize="words"
+            value={query}
+            onChange={setQuery}
+            style={styles.search}
+          />
         </View>
       }
       ListFooterComponent={

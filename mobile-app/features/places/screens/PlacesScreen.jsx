@@ -4,7 +4,7 @@ import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,10 +13,12 @@ import {
   IconButton,
   ListRow,
   Loaded,
+  NoMatches,
   Page,
   RowList,
   SearchField,
 } from '../../../components/index.js';
+import { MapPin as Pin, PinMap } from '../../../components/map/index.js';
 import { makeStyles, useAction, useDialogs, useVault } from '../../../hooks/index.js';
 import { PinSheet } from '../components/PlaceSheet.jsx';
 import { usePlaces, usePlacesQuery } from '../hooks/usePlaces.js';
@@ -33,6 +35,7 @@ export function PlacesScreen() {
   const { named, coordinatesOf } = usePlaces();
   const [pinning, setPinning] = useState(null);
   const [sought, setSought] = useState('');
+  const pins = useMemo(() => named().filter(isPinned), [named]);
   const add = () => setPinning({});
 
   const rename = ({ id, name: value }) =>
@@ -67,14 +70,17 @@ export function PlacesScreen() {
       onPress={() => openMenu(place)}
     />
   );
-  const blank = (
-    <BlankSlate
-      icon={MapPin}
-      title={t(named().length > 0 ? 'common.noMatches' : 'places.empty.title')}
-      message={t('places.empty.message')}
-      action={{ label: t('places.drop'), onPress: add }}
-    />
-  );
+  const blank =
+    named().length > 0 ? (
+      <NoMatches onClear={() => setSought('')} />
+    ) : (
+      <BlankSlate
+        icon={MapPin}
+        title={t('places.empty.title')}
+        message={t('places.empty.message')}
+        action={{ label: t('places.drop'), onPress: add }}
+      />
+    );
 
   return (
     <Page title={t('places.title')} actions={<IconButton icon={Plus} label={t('places.new')} onPress={add} />}>
@@ -87,6 +93,16 @@ export function PlacesScreen() {
           style={styles.search}
         />
       )}
+      {/* A search needs the room, with the keyboard up. */}
+      {pins.length > 0 && sought === '' && (
+        <PinMap
+          pins={pins}
+          labelOf={({ lead, count }) => t('places.pins', { count, name: lead.name })}
+          renderPin={({ lead, count }) => <Pin count={count} caption={count === 1 && lead.name} />}
+          onPressPins={([place]) => openMenu(place)}
+          style={styles.map}
+        />
+      )}
       <Loaded query={query}>
         {(places) => <RowList rows={searchPlaces(places, sought)} renderRow={renderPlace} blank={blank} />}
       </Loaded>
@@ -95,4 +111,13 @@ export function PlacesScreen() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ search: { marginHorizontal: space.md, marginVertical: space.sm } }));
+const useStyles = makeStyles(({ colors, space }) => ({
+  search: { marginHorizontal: space.md, marginVertical: space.sm },
+  map: {
+    height: '32%',
+    marginHorizontal: space.md,
+    marginVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BlankSlate, Chip, ChipRow, Ghosts, Loaded, Page } from '../../../components/index.js';
-import { PinMap } from '../../../components/map/index.js';
+import { BlankSlate, Chip, ChipRow, Ghosts, Loaded, Page, PageScroll } from '../../../components/index.js';
+import { MapPin, PinMap } from '../../../components/map/index.js';
 import { makeStyles, useScreens } from '../../../hooks/index.js';
 import { isPinned, usePlaces } from '../../places/index.js';
 import { EntryList } from '../components/list/EntryList.jsx';
@@ -47,12 +47,14 @@ function PlacedItems({ listed }) {
 
   if (pins.length + unpinned.length === 0) {
     return (
-      <BlankSlate
-        icon={MapPinned}
-        title={t('planner.map.empty.title')}
-        message={t('planner.map.empty.message')}
-        action={{ label: t('planner.map.empty.action'), onPress: () => screens.open('ItemEditor') }}
-      />
+      <PageScroll>
+        <BlankSlate
+          icon={MapPinned}
+          title={t('planner.map.empty.title')}
+          message={t('planner.map.empty.message')}
+          action={{ label: t('planner.map.empty.action'), onPress: () => screens.open('ItemEditor') }}
+        />
+      </PageScroll>
     );
   }
   return (
@@ -60,6 +62,9 @@ function PlacedItems({ listed }) {
       <PinMap
         pins={pins}
         labelOf={({ lead, count }) => t('planner.map.pin', { count, place: labels.placeOf(lead.item) })}
+        renderPin={({ lead, count, zoomToSplit }) => (
+          <MapPin count={count} caption={zoomToSplit === null && lead.name} />
+        )}
         onPressPins={(pressed) => setPlaceIds(pressed.map(({ id }) => id))}
         style={styles.map}
       />
