@@ -121,14 +121,36 @@ test('the editor refuses an end before the start, and asks before dropping chang
   await expect(button(page, /^Dentist, 3:00/)).toHaveCount(2);
 });
 
+test('a checklist is typed line by line, and its task is completed from the editor with its last ticks', async ({
+  page,
+}) => {
+  await openApp(page, { now });
+  await addItems(page, 'Pack the gym bag every day starting today');
+  await tap(page, /^Pack the gym bag/);
+  await field(page, 'Add a step').click();
+  await page.keyboard.type('Towel\nGoggles\n');
+  await checkbox(page, 'Towel').click();
+  await tap(page, 'Save');
+  await tap(page, 'All of them');
+
+  await tap(page, /^Pack the gym bag, 1 of 2 done/);
+  await checkbox(page, 'Goggles').click();
+  await checkbox(page, 'Done').click();
+  await expect(button(page, /^Pack the gym bag, 0 of 2 done/)).toBeVisible();
+  await tap(page, 'Show completed');
+  await tap(page, /^Pack the gym bag, Done/);
+  await expect(checkbox(page, 'Goggles')).toBeChecked();
+});
+
 test('a marker typed into every field survives a reload, and is nowhere in the clear', async ({ page }) => {
-  const [title, notes, project, tag, place] = ['Title', 'Notes', 'Project', 'Tag', 'Place'].map(
+  const [title, notes, step, project, tag, place] = ['Title', 'Notes', 'Step', 'Project', 'Tag', 'Place'].map(
     (name) => `Zq${name}Marker`,
   );
   await openApp(page, { now });
   await addItems(page, `${title} every Friday at 3:25pm #${tag} @${place} !1`);
   await tap(page, new RegExp(`^${title}`));
   await field(page, 'Notes').fill(notes);
+  await field(page, 'Add a step').fill(step);
   await tap(page, 'Project: None');
   await option(page, 'New project').click();
   await field(page, 'Name').fill(project);
@@ -142,7 +164,7 @@ test('a marker typed into every field survives a reload, and is nowhere in the c
   await page.reload();
   await row.click();
   await expect(field(page, 'Notes')).toHaveValue(notes);
-  const markers = [title, notes, project, tag, place].flatMap((marker) => [marker, marker.toLowerCase()]);
+  const markers = [title, notes, step, project, tag, place].flatMap((marker) => [marker, marker.toLowerCase()]);
   await expectNothingInTheClear(page, [...markers, '2027-03-12T15:25', 'FREQ=WEEKLY']);
 });
 

@@ -36,7 +36,7 @@ export default async function tour(page, scene) {
   await tap(sheet(page), 'Done');
   await tap(page, /^Reminder:/);
   await scene('reminder');
-  await option(page, 'On the day').click();
+  await option(page, /^On the day/).click();
   await tap(page, 'Keep them private');
   await tap(page, 'Save');
   await button(page, 'Save without a reminder').waitFor();

@@ -77,14 +77,14 @@ function createActions({ t, vault, act, dialogs, screens, formats, pickDayFor, n
       cancelLabel: t('planner.missed.keep', { count }),
     });
 
-  async function complete(task, steps) {
+  async function complete(task, changes) {
     const series = task.occurrence && (await vault.get('item', task.id));
-    if (!series?.rrule) return completeTask(vault, task, now(), { steps });
+    if (!series?.rrule) return completeTask(vault, task, now(), { changes });
     const missed = missedOccurrences(series, now()).filter(({ key }) => key !== task.key);
     const skipsMissed = missed.length > 0 && (await askToSkip(task, missed.length));
     const lastSettled = [task.occurrence, skipsMissed ? missed.at(-1).occurrence : ''].sort().at(-1);
     const [next] = upcomingOccurrences(series, addDays(lastSettled, 1), 1);
-    return { ...(await completeTask(vault, task, now(), { skipsMissed, steps })), next };
+    return { ...(await completeTask(vault, task, now(), { skipsMissed, changes })), next };
   }
 
   const completedMessage = ({ next }) =>
@@ -100,11 +100,11 @@ function createActions({ t, vault, act, dialogs, screens, formats, pickDayFor, n
   const actions = {
     open: ({ id, occurrence }) => screens.open('ItemEditor', { id, occurrence }),
 
-    /** `steps` are its checklist, where that was ticked in the editor. */
-    toggleDone: (task, steps) =>
+    /** Any `changes` that the editor holds are stored with it. */
+    toggleDone: (task, changes) =>
       task.done
-        ? act(() => reopenTask(vault, task, steps), t('planner.reopened'))
-        : act(() => complete(task, steps), completedMessage),
+        ? act(() => reopenTask(vault, task, changes), t('planner.reopened'))
+        : act(() => complete(task, changes), completedMessage),
 
     /** Asks how much of a repeat to change. It throws, so run it inside `act` or a form's Save. */
     edit: async (item, fields, scopes) =>

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormats, useNow, useSetting } from '../../../hooks/index.js';
 import { sortBy } from '../../../utils/collections.js';
-import { MINUTES_PER_DAY } from '../../../utils/dates/index.js';
+import { dayOf, MINUTES_PER_DAY } from '../../../utils/dates/index.js';
 import { isTooLate, usualLeads } from '../model/lateReminders.js';
+import { reminderMoment } from '../model/schedule.js';
 import { wakingHoursSetting } from '../services/settings.js';
 
-/** The reminders that suit an item, as `options`, and a `hint` where the chosen one could surprise. */
+/** The reminders that suit an item, as `options`, `whenOf` each, and a `hint` where the chosen one could surprise. */
 export function useReminderChoices({ day, time, rrule, reminderMin }) {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -28,5 +29,11 @@ export function useReminderChoices({ day, time, rrule, reminderMin }) {
     return time || reminderMin > 0 ? t('planner.reminder.passed') : t('planner.reminder.needsTime', waking);
   }
 
-  return { options: leads.map((value) => ({ value, label: labelOf(value) })), hint: hint() };
+  const whenOf = (minutes) =>
+    formats.relativeMoment(
+      reminderMoment({ day: day ?? dayOf(now), time, reminderMin: minutes }, wakingHours),
+      dayOf(now),
+    );
+
+  return { options: leads.map((value) => ({ value, label: labelOf(value) })), whenOf, hint: hint() };
 }

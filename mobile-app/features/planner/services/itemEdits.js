@@ -113,14 +113,13 @@ export async function deleteItem(vault, item, scope = 'this') {
   });
 }
 
-export const completeTask = (vault, task, now, { skipsMissed = false, steps = task.steps } = {}) =>
+export const completeTask = (vault, task, now, { skipsMissed = false, changes } = {}) =>
   vault.write(async (transaction) => {
-    await changeOne(transaction, task, { done: true, doneAt: now, steps });
+    await changeOne(transaction, task, { ...changes, done: true, doneAt: now });
     if (skipsMissed) await skipMissed(transaction, task.id, now);
   });
 
-export const reopenTask = (vault, task, steps = task.steps) =>
-  editItem(vault, task, { done: false, doneAt: null, steps });
+export const reopenTask = (vault, task, changes) => editItem(vault, task, { ...changes, done: false, doneAt: null });
 
 /** The copy of a repeat starts at the occurrence that was copied. */
 export const duplicateItem = (vault, item) =>

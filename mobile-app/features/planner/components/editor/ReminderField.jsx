@@ -9,7 +9,7 @@ export function ReminderField({ values, onChange }) {
   const { t } = useTranslation();
   const askConsent = useReminderConsent();
   const time = values.kind === 'event' && values.allDay ? null : values.time;
-  const { options, hint } = useReminderChoices({ ...values, time });
+  const { options, whenOf, hint } = useReminderChoices({ ...values, time });
 
   function choose(reminderMin) {
     onChange({ reminderMin });
@@ -21,7 +21,7 @@ export function ReminderField({ values, onChange }) {
       <SelectField
         label={t('planner.reminder.label')}
         icon={Bell}
-        options={options}
+        options={options.map((option) => ({ ...option, detail: whenOf(option.value) }))}
         value={values.reminderMin}
         hint={hint}
         onChange={choose}
