@@ -24,8 +24,8 @@ const SHORTCUTS = {
   ],
 };
 
-/** A calendar under shortcuts, which look "ahead" or "back". */
-export function DayChooser({ value, onChange, looks = 'ahead', min, max }) {
+/** A calendar under shortcuts, which look "ahead" or "back". `Grid` is for a MonthGrid that brings its own marks. */
+export function DayChooser({ value, onChange, looks = 'ahead', min, max, Grid = MonthGrid }) {
   const { t } = useTranslation();
   const today = useToday();
   const [month, setMonth] = useState(monthOf(value ?? today));
@@ -40,7 +40,7 @@ export function DayChooser({ value, onChange, looks = 'ahead', min, max }) {
         ))}
       </ChipRow>
       <MonthPager month={month} onChange={setMonth}>
-        <MonthGrid steady month={month} value={value} onChange={onChange} min={min} max={max} />
+        <Grid steady month={month} value={value} onChange={onChange} min={min} max={max} />
       </MonthPager>
     </Column>
   );

@@ -82,11 +82,17 @@ export function DayCell({ day, mark, selected, children, ...props }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ colors, radius, space, textScale }) => ({
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: space.xs },
   cell: { flex: 1, minHeight: 46, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  face: { minWidth: 36, minHeight: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  face: {
+    minWidth: 30 + 6 * textScale,
+    minHeight: 30 + 6 * textScale,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
   today: { backgroundColor: colors.tint, borderWidth: 1, borderColor: colors.tintStrong },
   selected: { backgroundColor: colors.primary, borderWidth: 0 },
   dots: { height: 5, flexDirection: 'row', gap: 2 },

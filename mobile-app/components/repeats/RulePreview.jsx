@@ -2,7 +2,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormats } from '../../hooks/index.js';
+import { useFormats, useLook } from '../../hooks/index.js';
 import { nextOccurrences } from '../../utils/repeats/index.js';
 import { Notice } from '../index.js';
 import { useRepeatWords } from './useRepeatWords.js';
@@ -14,7 +14,8 @@ export function RulePreview({ rrule, firstDay }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const wordsFor = useRepeatWords();
-  const dates = nextOccurrences(rrule, firstDay, PREVIEWED_DATES).map((day) => formats.day(day, 'longWithYear'));
+  const style = useLook().largeText ? 'mediumWithYear' : 'longWithYear';
+  const dates = nextOccurrences(rrule, firstDay, PREVIEWED_DATES).map((day) => formats.day(day, style));
   return (
     <View aria-live="polite">
       <Notice

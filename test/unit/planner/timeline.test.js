@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { layOutBlocks, layOutDay, minuteTappedIn } from '../../../mobile-app/features/planner/model/dayLayout.js';
-import { planDay, tasksToPlan } from '../../../mobile-app/features/planner/model/dayPlan.js';
+import { planDay, tasksLeftOver, tasksToPlan } from '../../../mobile-app/features/planner/model/dayPlan.js';
 import { createRuler } from '../../../mobile-app/features/planner/model/dayRuler.js';
 import {
   draggedSpan,
@@ -141,6 +141,11 @@ describe('Plan my day', () => {
     );
     expect(tasksToPlan([tonight], [missed], `${DAY}T09:00`)).toEqual([]);
     expect(tasksToPlan([tonight], [missed], `${DAY}T21:00`)).toEqual([tonight]);
+  });
+
+  test('tasks are left over only if the day does not show them already', () => {
+    const [late, thisMorning] = [item('Late', at('2027-03-08')), item('This morning', at(`${DAY}T08:00`))];
+    expect(tasksLeftOver([thisMorning], [late, { ...thisMorning }], `${DAY}T09:00`)).toEqual([late]);
   });
 
   test('never overlaps anything, leaves waking hours or starts in the past', () => {

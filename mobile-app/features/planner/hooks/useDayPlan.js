@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, useBackButton, useNow, useSnackbar, useVault } from '../../../hooks/index.js';
-import { planDay, tasksToPlan } from '../model/dayPlan.js';
+import { dayOf } from '../../../utils/dates/index.js';
+import { planDay, tasksLeftOver, tasksToPlan } from '../model/dayPlan.js';
 import { fieldsAt } from '../model/daySpans.js';
 import { rescheduleAll } from '../services/itemEdits.js';
 import { useListedQuery } from './usePlannerData.js';
@@ -30,6 +31,12 @@ export function useDayPlan({ day, items, wakingHours }) {
     [tasks, spans],
   );
 
+  const leftOver = useMemo(
+    () => (day === dayOf(now) ? tasksLeftOver(items, listed, now) : NONE),
+    [day, items, listed, now],
+  );
+  const moveOf = ({ item, span }) => ({ item, fields: fieldsAt(item, day, span) });
+
   function propose(onProposed) {
     const waiting = tasksToPlan(items, listed, now);
     if (waiting.length === 0) return tell({ message: t('timeline.plan.nothing') });
@@ -40,7 +47,7 @@ export function useDayPlan({ day, items, wakingHours }) {
   }
 
   async function accept() {
-    const moves = proposals.map(({ item, span }) => ({ item, fields: fieldsAt(item, day, span) }));
+    const moves = proposals.map(moveOf);
     drop();
     const { ok } = await act(
       () => rescheduleAll(vault, moves, now),
@@ -51,6 +58,9 @@ export function useDayPlan({ day, items, wakingHours }) {
 
   return {
     isOpen: Boolean(spans),
+    leftOver,
+    /** Stores a time for one task that was left over, with no plan. */
+    catchUp: (item, span) => rescheduleAll(vault, [moveOf({ item, span })], now),
     proposals,
     unplaced: tasks.filter(({ key }) => !spans[key]),
     // Not those that the person left out, whose span is null.

@@ -35,10 +35,19 @@ export function useItemLabels() {
   const places = usePlaces();
   return useMemo(() => {
     const projectOf = (item) => projects.find(({ id }) => id === item.projectId);
+    const hueOf = (item) => projectOf(item)?.color ?? 'violet';
+    const fillOf = (item) => colors.fills[hueOf(item)];
     return {
       ...createItemWords({ t, formats, today }),
       projectOf,
-      colorOf: (item) => colors.hues[projectOf(item)?.color] ?? colors.accent,
+      hueOf,
+      fillOf,
+      colorOf: (item) => colors.hues[hueOf(item)],
+      /** A calendar's mark for a day with these items: a dot for each colour. */
+      markOf: (items) =>
+        items.length > 0
+          ? { colors: [...new Set(items.map(fillOf))], label: t('timeline.planned', { count: items.length }) }
+          : undefined,
       placeOf: (item) => places.labelOf(item.placeId),
       tagsOf: (item) => tags.of(item.tagIds).map(({ name }) => `#${name}`),
     };

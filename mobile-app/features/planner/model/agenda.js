@@ -28,6 +28,14 @@ export function listedOccurrences(item, today) {
 /** The first of these occurrences for each item. */
 export const onceEach = (occurrences) => [...groupBy(occurrences, ({ id }) => id).values()].map(([first]) => first);
 
+export const datedFirst = (occurrences) => sortBy(occurrences, (item) => !momentOf(item));
+
+/** For each project, the first of its tasks among these. */
+export function nextTasksByProject(occurrences) {
+  const tasks = datedFirst(occurrences.filter(({ kind, projectId }) => kind === 'task' && projectId));
+  return new Map(tasks.reverse().map((task) => [task.projectId, task]));
+}
+
 function sectionOf(item, now) {
   if (!momentOf(item)) return 'undated';
   if (isOverdue(item, now)) return 'overdue';

@@ -19,6 +19,10 @@ export function tasksToPlan(todaysItems, openItems, now) {
   );
 }
 
+/** The overdue tasks of earlier days, which today's column does not show. */
+export const tasksLeftOver = (todaysItems, openItems, now) =>
+  tasksToPlan(todaysItems, openItems, now).filter((task) => !todaysItems.includes(task));
+
 /**
  * Gives each task, in turn, the earliest gap still ahead that holds it.
  * @returns {Object<string, { start: number, end: number }>} Spans by task key. What does not fit has none.

@@ -2,9 +2,7 @@ import { dayOf, MINUTES_PER_DAY, minutesBetween, timeFromMinutes, timeOf } from 
 import { dayOfItem, endOf, isTimed, lastDayOfItem, momentOf } from './schedule.js';
 import { stepProgress } from './steps.js';
 
-export const DOT = ' · ';
-
-export const joinFacts = (...facts) => facts.filter(Boolean).join(DOT);
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 const timeAt = (minute) => timeFromMinutes(((minute % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY);
 

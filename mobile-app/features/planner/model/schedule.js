@@ -69,6 +69,8 @@ export const isTimed = (item) => Boolean(momentOf(item)) && !item.allDay;
 
 export const isOverdue = (item, now) => item.kind === 'task' && !item.done && Boolean(item.due) && now > item.due;
 
+export const isUnderWay = (item, now) => isTimed(item) && !item.done && momentOf(item) <= now && now < endOf(item);
+
 /** @returns {Schedule} */
 export function scheduleOf(item) {
   const time = isTimed(item) ? timeOf(momentOf(item)) : null;

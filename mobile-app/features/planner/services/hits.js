@@ -1,8 +1,7 @@
 // For the search in the drawer, and for a tag's page.
-import { sortBy } from '../../../utils/collections.js';
-import { onceEach } from '../model/agenda.js';
+import { datedFirst, onceEach } from '../model/agenda.js';
 import { NO_FILTER } from '../model/filters.js';
-import { dayOfItem, momentOf } from '../model/schedule.js';
+import { dayOfItem } from '../model/schedule.js';
 import { writingOf } from '../model/steps.js';
 import { loadHistory, loadItemFilter } from './history.js';
 import { loadListed } from './itemReads.js';
@@ -26,7 +25,7 @@ const hitOf = (item, matcher, today) => ({
 async function findHits(vault, filter, { today, limit }) {
   const { matcher, passes } = await loadItemFilter(vault, filter);
   if (matcher.isEmpty && !filter.tagId) return [];
-  const open = sortBy(onceEach(await loadListed(vault, today)).filter(passes), (item) => !momentOf(item));
+  const open = datedFirst(onceEach(await loadListed(vault, today)).filter(passes));
   const past = open.length < limit ? (await loadHistory(vault, { today, filter, limit })).items : [];
   return [...open, ...past].slice(0, limit).map((item) => hitOf(item, matcher, today));
 }

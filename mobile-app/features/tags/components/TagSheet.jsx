@@ -12,6 +12,8 @@ import { useTags } from '../hooks/useTags.js';
 import { tagName } from '../model/index.js';
 import { ensureTags } from '../services/index.js';
 
+const FIRST_TAGS = 16;
+
 /**
  * Picks tags and makes new ones. `value` is their ids. Any `unsaved` names, which a form will make
  * into tags when it is saved, show as chosen too, and `onChangeUnsaved` hears which are left.
@@ -34,6 +36,8 @@ function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) 
   const name = tagName(text);
   const chosenIds = tags.of(value).map(({ id }) => id);
   const matches = tags.all.filter((tag) => foldText(tag.name).includes(foldText(name)));
+  const [limit, setLimit] = useState(FIRST_TAGS);
+  const shown = matches.filter(({ id }, index) => index < limit || chosenIds.includes(id));
 
   async function addTyped() {
     if (!name) return true;
@@ -67,7 +71,7 @@ function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) 
         {unsaved.map((each) => (
           <Chip key={each} selected icon={Check} label={each} onPress={() => onChangeUnsaved(toggled(unsaved, each))} />
         ))}
-        {matches.map((tag) => {
+        {shown.map((tag) => {
           const isChosen = chosenIds.includes(tag.id);
           return (
             <Chip
@@ -79,6 +83,9 @@ function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) 
             />
           );
         })}
+        {shown.length < matches.length && (
+          <ActionButton variant="plain" compact label={t('common.showMore')} onPress={() => setLimit(Infinity)} />
+        )}
       </ChipRow>
       <ActionButton label={t('common.done')} onPress={async () => (await addTyped()) && onDone()} />
     </>

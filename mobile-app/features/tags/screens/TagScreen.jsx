@@ -15,7 +15,7 @@ export function TagScreen({ route }) {
   const query = useTagsQuery({ select: (tags) => tags.get(route.params.id) ?? null });
   const { showMenu } = useTagActions();
   const slate = (name) => (
-    <BlankSlate icon={Hash} title={t(`tags.${name}.title`)} message={t(`tags.${name}.message`)} />
+    <BlankSlate icon={Hash} title={t(`tags.blank.${name}.title`)} message={t(`tags.blank.${name}.message`)} />
   );
   return (
     <LoadedPage title={t('tags.title')} query={query} missing={slate('gone')}>

@@ -2,8 +2,9 @@ import { useCallback, useState } from 'react';
 
 import { PageList } from '../../../../components/index.js';
 import { useItemActions } from '../../hooks/useItemActions.js';
+import { dayOfItem } from '../../model/schedule.js';
+import { DaySheet } from '../DaySheet.jsx';
 import { ListEntry } from './ListEntry.jsx';
-import { MoveSheet } from './MoveSheet.jsx';
 
 const keyOf = ({ key }) => key;
 const typeOf = ({ type }) => type;
@@ -19,7 +20,13 @@ export function EntryList({ entries, labels, ...props }) {
   return (
     <>
       <PageList data={entries} keyExtractor={keyOf} getItemType={typeOf} renderItem={renderEntry} {...props} />
-      <MoveSheet item={moving} onMove={actions.move} onClose={() => setMoving(null)} />
+      <DaySheet
+        open={moving}
+        titleKey="planner.moveTo.chosen"
+        value={moving && dayOfItem(moving)}
+        onPick={(day) => actions.move(moving, day)}
+        onClose={() => setMoving(null)}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CheckCircle, Glyph, IconDisc, SwipeRow, Tappable } from '../../../../components/index.js';
+import { AppText, CheckCircle, Glyph, IconDisc, SwipeRow, Tappable } from '../../../../components/index.js';
 import { useLook } from '../../../../hooks/index.js';
 import { useTick } from '../../hooks/useTick.js';
 import { PRIORITY_TONES, PriorityMark } from '../PriorityMark.jsx';
@@ -26,7 +26,7 @@ function factsOf(item, { withDay, isLate, labels, colors }) {
 }
 
 /** A task or an event. Swiping right completes, swiping left deletes, and holding opens its menu. */
-export const ItemRow = memo(function ItemRow({ item, withDay, isLate, isOver, labels, actions }) {
+export const ItemRow = memo(function ItemRow({ item, withDay, isLate, isNow, isOver, labels, actions }) {
   const styles = useRowStyles();
   const { t } = useTranslation();
   const { colors } = useLook();
@@ -37,6 +37,7 @@ export const ItemRow = memo(function ItemRow({ item, withDay, isLate, isOver, la
     item.title,
     isLate && t('planner.sections.overdue'),
     ...facts.map(({ text }) => text),
+    isNow && t('planner.now'),
     item.rrule && t('planner.repeats'),
     item.priority > 0 && t('planner.priorityNumber', { priority: item.priority }),
   ];
@@ -71,6 +72,11 @@ export const ItemRow = memo(function ItemRow({ item, withDay, isLate, isOver, la
         >
           <RowWords title={item.title} facts={facts} isDone={isDone} isOver={isOver} />
           <View style={styles.signs}>
+            {isNow && (
+              <AppText variant="badge" tone="accent" style={styles.now}>
+                {t('planner.now')}
+              </AppText>
+            )}
             {item.reminderMin !== null && !item.done && <Glyph icon={Bell} size={16} tone="faint" />}
             {item.rrule && <Glyph icon={Repeat} size={16} tone="faint" />}
             {item.priority > 0 && <PriorityMark priority={item.priority} />}

@@ -7,7 +7,7 @@ import { GroupedRow, Heading, SectionTitle } from '../../../../components/index.
 import { makeStyles, useFormats, useLook, useNow, useToday, useVaultQuery } from '../../../../hooks/index.js';
 import { addDays } from '../../../../utils/dates/index.js';
 import { joinFacts } from '../../model/itemWords.js';
-import { endOf, isOverdue } from '../../model/schedule.js';
+import { endOf, isOverdue, isUnderWay } from '../../model/schedule.js';
 import { loadDoneOn } from '../../services/itemReads.js';
 import { ItemRow } from './ItemRow.jsx';
 import { StillRow } from './RowParts.jsx';
@@ -59,7 +59,16 @@ function Period({ entry: { period, isMonth } }) {
 function Item({ entry: { item, withDay }, ...props }) {
   const now = useNow();
   const isOver = item.kind === 'event' && endOf(item) <= now;
-  return <ItemRow item={item} withDay={withDay} isLate={isOverdue(item, now)} isOver={isOver} {...props} />;
+  return (
+    <ItemRow
+      item={item}
+      withDay={withDay}
+      isLate={isOverdue(item, now)}
+      isNow={isUnderWay(item, now)}
+      isOver={isOver}
+      {...props}
+    />
+  );
 }
 
 function Holiday({ entry: { name, day, withDay } }) {

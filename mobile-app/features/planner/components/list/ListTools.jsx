@@ -1,44 +1,14 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import Flag from 'lucide-react-native/icons/flag';
-import Folder from 'lucide-react-native/icons/folder';
-import Hash from 'lucide-react-native/icons/hash';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  ActionButton,
-  Chip,
-  ChipRow,
-  IconButton,
-  Labelled,
-  Row,
-  SearchField,
-  Sheet,
-} from '../../../../components/index.js';
-import { makeStyles, useLook, useScreens, useVault } from '../../../../hooks/index.js';
+import { Chip, ChipRow, IconButton, Row, SearchField } from '../../../../components/index.js';
+import { makeStyles, useScreens, useVault } from '../../../../hooks/index.js';
 import { warmSearch } from '../../../../services/search/index.js';
-import { useTags } from '../../../tags/index.js';
-import { useProjects } from '../../hooks/usePlannerData.js';
-import { PRIORITIES } from '../../model/itemTypes.js';
-import { PRIORITY_TONES } from '../PriorityMark.jsx';
-
-/** The choices for each part of a filter, as chips' props. */
-function useFilterChoices() {
-  const { t } = useTranslation();
-  const { colors } = useLook();
-  const projects = useProjects().filter(({ archived }) => !archived);
-  return Object.entries({
-    projectId: projects.map(({ id, name, color }) => [id, { label: name, icon: Folder, color: colors.hues[color] }]),
-    tagId: useTags().all.map(({ id, name }) => [id, { label: name, icon: Hash }]),
-    priority: PRIORITIES.map((priority) => [
-      priority,
-      { label: t(`planner.priorities.${priority}`), icon: Flag, color: colors[PRIORITY_TONES[priority]] },
-    ]),
-  }).filter(([, choices]) => choices.length > 0);
-}
+import { FilterSheet, useFilterChoices } from './FilterSheet.jsx';
 
 /** Search, filters, and the ways to completed items and to the map. */
 export function ListTools({ filter, onFilter, showsCompleted, onShowCompleted }) {
@@ -46,15 +16,14 @@ export function ListTools({ filter, onFilter, showsCompleted, onShowCompleted })
   const { t } = useTranslation();
   const vault = useVault();
   const screens = useScreens();
-  const parts = useFilterChoices();
+  const choices = useFilterChoices();
   const [isChoosing, setIsChoosing] = useState(false);
   const change = (part, value) => onFilter({ ...filter, [part]: value });
-  const inForce = parts.flatMap(([part, choices]) =>
-    choices.filter(([value]) => value === filter[part]).map(([, chip]) => [part, chip]),
-  );
+  const chosenIn = (part) => choices[part].find(({ value }) => value === filter[part]);
+  const inForce = Object.keys(choices).filter(chosenIn);
 
   // A filter whose project or tag has gone would have no chip to remove it by.
-  const orphan = ['projectId', 'tagId'].find((part) => filter[part] && !inForce.some(([name]) => name === part));
+  const orphan = Object.keys(choices).find((part) => filter[part] && !chosenIn(part));
   useEffect(() => {
     if (orphan) onFilter({ ...filter, [orphan]: null });
   }, [orphan, filter, onFilter]);
@@ -86,27 +55,11 @@ export function ListTools({ filter, onFilter, showsCompleted, onShowCompleted })
         </Row>
       </Row>
       <ChipRow>
-        {inForce.map(([part, chip]) => (
-          <Chip key={part} selected {...chip} onRemove={() => change(part, null)} />
+        {inForce.map((part) => (
+          <Chip key={part} selected {...chosenIn(part)} onRemove={() => change(part, null)} />
         ))}
       </ChipRow>
-      <Sheet open={isChoosing} title={t('planner.filter.title')} onClose={() => setIsChoosing(false)}>
-        {parts.map(([part, choices]) => (
-          <Labelled key={part} label={t(`planner.filter.${part}`)}>
-            <ChipRow>
-              {choices.map(([value, chip]) => (
-                <Chip
-                  key={value}
-                  {...chip}
-                  selected={value === filter[part]}
-                  onPress={() => change(part, value === filter[part] ? null : value)}
-                />
-              ))}
-            </ChipRow>
-          </Labelled>
-        ))}
-        <ActionButton label={t('common.done')} onPress={() => setIsChoosing(false)} />
-      </Sheet>
+      <FilterSheet open={isChoosing} {...{ choices, filter }} onChange={change} onClose={() => setIsChoosing(false)} />
     </View>
   );
 }

@@ -3,9 +3,10 @@ import { Text, View } from 'react-native';
 
 import { AppText, Column, IconDisc } from '../../../../components/index.js';
 import { makeStyles, useLook } from '../../../../hooks/index.js';
-import { DOT } from '../../model/itemWords.js';
-
 export const MARK_SIZE = 32;
+
+// It clings to the fact before it, so that no line begins with it.
+const DOT = '\u00A0· ';
 
 /** A row's title, over one line of `facts`, each `{ text, color? }`. */
 export function RowWords({ title, facts, isDone, isOver }) {
@@ -49,7 +50,7 @@ export function StillRow({ icon, color, title, detail }) {
   );
 }
 
-export const useRowStyles = makeStyles(({ largeText, sizes, space }) => ({
+export const useRowStyles = makeStyles(({ colors, largeText, radius, sizes, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.sm },
   mark: { width: sizes.touch, alignItems: 'center' },
   body: {
@@ -63,5 +64,12 @@ export const useRowStyles = makeStyles(({ largeText, sizes, space }) => ({
   },
   done: { textDecorationLine: 'line-through' },
   facts: { marginTop: 1 },
+  now: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.tint,
+  },
   signs: { flexDirection: largeText ? 'column' : 'row', alignItems: 'center', gap: 6 },
 }));

@@ -8,7 +8,7 @@ import { AppText, Column, IconDisc, Panel, ProgressTrack, Row } from '../../../.
 import { makeStyles, useFormats, useLook } from '../../../../hooks/index.js';
 
 /** A card of how far a project has come, under `title`. */
-export function ProjectProgress({ project, title, onPress }) {
+export function ProjectProgress({ project, title, nextTask, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
@@ -40,10 +40,15 @@ export function ProjectProgress({ project, title, onPress }) {
         )}
       </Row>
       <View aria-hidden={Boolean(onPress)}>
-        <ProgressTrack fraction={fraction} label={progress} color={color} />
+        <ProgressTrack fraction={fraction} label={progress} color={colors.fills[project.color]} />
       </View>
+      {nextTask && (
+        <AppText variant="small" tone="secondary" numberOfLines={largeText ? 2 : 1}>
+          {t('projects.next', { title: nextTask.title })}
+        </AppText>
+      )}
     </Panel>
   );
 }
 
-const useStyles = makeStyles(() => ({ card: { gap: 14 }, line: { gap: 12 } }));
+const useStyles = makeStyles(() => ({ card: { gap: 12 }, line: { gap: 12 } }));

@@ -6,23 +6,26 @@ import { makeStyles, useLook } from '../../../../hooks/index.js';
 import { clamp } from '../../../../utils/collections.js';
 
 const EDGE = 6;
+const MOST_DETAILS = 2;
 
 /**
- * What lies behind a block's words.
- * @param {{ look: 'event' | 'solid' | 'task' | 'done' | 'proposed', color: string }} props
+ * What lies behind a block's words. While it is under way, it is shaded for the height that has `elapsed`.
+ * @param {{ look: 'event' | 'solid' | 'task' | 'done' | 'proposed', hue: string }} props
  */
-export function BlockFace({ look, color, hasHandle }) {
+export function BlockFace({ look, hue, elapsed = 0, hasHandle }) {
   const styles = useStyles();
-  const { colors, scheme } = useLook();
-  const wash = withAlpha(color, scheme === 'dark' ? 0.17 : 0.11);
+  const { colors, scheme, type } = useLook();
+  const color = colors.fills[hue];
+  const wash = withAlpha(color, scheme === 'dark' ? 0.2 : 0.14);
+  const isPastWords = elapsed > EDGE + type.label.lineHeight + MOST_DETAILS * type.caption.lineHeight;
   const fills = {
     event: { backgroundColor: wash },
     // At full strength the dark theme's hues glare.
     solid:
       scheme === 'dark'
         ? [styles.outlined, { backgroundColor: withAlpha(color, 0.36), borderColor: color }]
-        : { backgroundColor: color },
-    task: [styles.outlined, { borderColor: withAlpha(color, 0.45) }],
+        : { backgroundColor: colors.hues[hue] },
+    task: [styles.outlined, { borderColor: withAlpha(color, 0.6) }],
     done: [styles.outlined, { borderColor: colors.border }],
     proposed: [styles.proposed, { backgroundColor: wash, borderColor: color }],
   };
@@ -30,6 +33,7 @@ export function BlockFace({ look, color, hasHandle }) {
   return (
     <View style={[styles.face, look === 'solid' && styles.raised]}>
       <View style={[styles.fill, fills[look]]}>
+        {elapsed > 0 && <View style={[styles.elapsed, isPastWords && styles.nowLine, { height: elapsed }]} />}
         {look === 'event' && <View style={[styles.bar, { backgroundColor: color }]} />}
         {hasHandle && <View style={[styles.handle, { backgroundColor: handleColor }]} />}
       </View>
@@ -88,6 +92,8 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   fill: { flex: 1, overflow: 'hidden', borderRadius: radius.sm },
   outlined: { borderWidth: 1 },
   proposed: { borderWidth: 1.5, borderStyle: 'dashed' },
+  elapsed: { position: 'absolute', left: 0, right: 0, backgroundColor: withAlpha(colors.stage, 0.06) },
+  nowLine: { borderBottomWidth: 1.5, borderColor: colors.hues.rose },
   bar: { flex: 1, width: 4 },
   handle: { position: 'absolute', bottom: 4, right: 10, width: 20, height: 3, borderRadius: radius.full },
   words: { flex: 1, overflow: 'hidden', paddingTop: EDGE, paddingLeft: 14, paddingRight: 10 },

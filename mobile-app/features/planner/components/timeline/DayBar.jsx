@@ -19,7 +19,7 @@ export function DayBar({ blocks, wakingHours, nowMinute, labels }) {
               styles.piece,
               item.kind === 'task' && styles.task,
               { left: share(drawn.start - whole.start), width: share(lengthOf(drawn)) },
-              { backgroundColor: labels.colorOf(item) },
+              { backgroundColor: labels.fillOf(item) },
             ]}
           />
         ))}

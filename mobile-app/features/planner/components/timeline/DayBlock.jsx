@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { CheckCircle, Tappable } from '../../../../components/index.js';
-import { useFormats } from '../../../../hooks/index.js';
+import { useFormats, useLook } from '../../../../hooks/index.js';
 import { useGrip } from '../../hooks/useGrip.js';
 import { useTick } from '../../hooks/useTick.js';
 import { joinFacts } from '../../model/itemWords.js';
@@ -24,6 +24,7 @@ function lookOf({ item, isProposed }, isDone, isUnderWay) {
 export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, ruler, labels, actions, grip, onOpen }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { largeText } = useLook();
   const { item, span, drawn, isProposed } = block;
   const [isDone, toggle] = useTick(item, actions.toggleDone);
   const place = placement(ruler, drawn, block);
@@ -35,19 +36,19 @@ export const DayBlock = memo(function DayBlock({ block, minutesLeft, isLifted, r
   }));
 
   const look = lookOf(block, isDone, minutesLeft > 0);
-  const color = labels.colorOf(item);
+  const elapsed = minutesLeft && ruler.offsetOf(span.end - minutesLeft) - place.top;
   const hours = isProposed ? labels.span(span) : labels.hours(item);
   const where = labels.placeOf(item);
-  const countdown = look === 'solid' && t('timeline.left', { duration: formats.duration(minutesLeft) });
+  const countdown = look === 'solid' && !largeText && t('timeline.left', { duration: formats.duration(minutesLeft) });
   const hasCheckbox = item.kind === 'task' && !isProposed && block.width >= NARROWEST_WITH_CHECKBOX;
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[place, styles.block, isLifted && styles.left]}>
-        <BlockFace look={look} color={color} hasHandle={endsHere && !isDone} />
+        <BlockFace look={look} hue={labels.hueOf(item)} elapsed={elapsed} hasHandle={endsHere && !isDone} />
         {hasCheckbox && (
           <View style={styles.checkbox}>
-            <CheckCircle label={item.title} value={isDone} color={color} onChange={toggle} />
+            <CheckCircle label={item.title} value={isDone} color={labels.colorOf(item)} onChange={toggle} />
           </View>
         )}
         <Tappable

@@ -22,6 +22,8 @@ export function DayColumn({ day, layout, within, wakingHours, nowMinute, dragged
   return (
     <View style={{ height: ruler.height }}>
       <HourLines wakingHours={wakingHours} {...drawing} />
+      {/* Beneath the blocks, where it cannot strike through their words. */}
+      {holdsMinute(WHOLE_DAY, nowMinute) && <TimeMarker isNow minute={nowMinute} {...drawing} />}
       {/* Keyed by position, so that another day reuses these views and their gestures. */}
       <View style={styles.lanes}>
         {layout.gaps.map((gap, index) => (
@@ -42,7 +44,6 @@ export function DayColumn({ day, layout, within, wakingHours, nowMinute, dragged
         )}
         {dragged?.span && <LiftedBlock {...dragged} {...drawing} />}
       </View>
-      {holdsMinute(WHOLE_DAY, nowMinute) && <TimeMarker isNow minute={nowMinute} {...drawing} />}
       {dragged?.span && <TimeMarker minute={dragged.span[dragged.isResizing ? 'end' : 'start']} {...drawing} />}
     </View>
   );
@@ -56,7 +57,7 @@ function LiftedBlock({ item, span, isResizing, ruler, labels }) {
   const height = Math.max(place.height, isResizing ? theme.type.body.lineHeight : leastHeight(theme));
   return (
     <View style={[place, styles.lifted, { height }]}>
-      <BlockFace look="solid" color={labels.colorOf(item)} />
+      <BlockFace look="solid" hue={labels.hueOf(item)} />
       <BlockWords look="solid" height={height} title={item.title} details={[labels.span(span)]} />
     </View>
   );

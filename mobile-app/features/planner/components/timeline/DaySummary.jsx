@@ -4,18 +4,10 @@ import Wand from 'lucide-react-native/icons/wand';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionButton,
-  AppText,
-  Column,
-  DayChooser,
-  Heading,
-  IconButton,
-  Row,
-  Sheet,
-} from '../../../../components/index.js';
+import { ActionButton, AppText, Column, Heading, IconButton, Row } from '../../../../components/index.js';
 import { makeStyles, useFormats, useFrame, useLook, useToday } from '../../../../hooks/index.js';
 import { freeMinutes } from '../../model/daySpans.js';
+import { DaySheet } from '../DaySheet.jsx';
 
 const NARROWEST_WITH_WORDS = 360;
 
@@ -41,11 +33,6 @@ export function DaySummary({ day, items, wakingHours, nowMinute, onChangeDay, on
     return booked > 0 ? t('timeline.booked', { duration: formats.duration(booked) }) : t('timeline.unbooked');
   }
 
-  function jumpTo(chosen) {
-    setIsChoosing(false);
-    onChangeDay(chosen);
-  }
-
   return (
     <Row style={styles.summary}>
       <Column gap="none" grow>
@@ -56,9 +43,13 @@ export function DaySummary({ day, items, wakingHours, nowMinute, onChangeDay, on
       </Column>
       {isTight ? <IconButton tone="accent" {...action} /> : <ActionButton variant="soft" compact {...action} />}
       <IconButton icon={CalendarDays} label={t('timeline.goTo')} onPress={() => setIsChoosing(true)} />
-      <Sheet open={isChoosing} title={t('timeline.goTo')} onClose={() => setIsChoosing(false)}>
-        <DayChooser value={day} onChange={jumpTo} />
-      </Sheet>
+      <DaySheet
+        open={isChoosing}
+        titleKey="timeline.goTo"
+        value={day}
+        onPick={onChangeDay}
+        onClose={() => setIsChoosing(false)}
+      />
     </Row>
   );
 }

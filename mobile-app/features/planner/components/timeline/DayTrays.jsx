@@ -1,4 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +17,13 @@ import { gutterWidth } from './columnMetrics.js';
 
 const SHORTEST_WITH_TWO_TRAYS = 700;
 const CHIPS_IN_VIEW = 3;
+const MOST_LEFT_OVER = 10;
 
-/** What has no hour: holidays, all-day events, and tasks to drag into a gap. During a plan, its `unplaced` tasks. */
-export function DayTrays({ day, items, unplaced, isArriving, ...shared }) {
+/**
+ * What has no hour: holidays, all-day events, and tasks to drag into a gap, with those `leftOver`
+ * from earlier days. During a plan, its `unplaced` tasks.
+ */
+export function DayTrays({ day, items, leftOver, unplaced, isArriving, ...shared }) {
   const { t } = useTranslation();
   const { colors, largeText } = useLook();
   const holidaysOn = useHolidays();
@@ -27,9 +32,9 @@ export function DayTrays({ day, items, unplaced, isArriving, ...shared }) {
   // An event of a day or more has its title far up the column, out of sight.
   const dayLong = items.filter((item) => item.kind === 'event' && (item.allDay || roomFor(item) >= MINUTES_PER_DAY));
 
-  const tasks = (unplaced || untimed)
+  const tasks = (unplaced || [...leftOver.slice(-MOST_LEFT_OVER), ...untimed])
     .slice(0, isArriving ? CHIPS_IN_VIEW : Infinity)
-    .map((task, index) => <TaskChip key={index} task={task} {...shared} />);
+    .map((task, index) => <TaskChip key={index} task={task} isLate={leftOver.includes(task)} {...shared} />);
   if (unplaced) return <Tray label={t('timeline.plan.unplaced')} chips={tasks} />;
 
   const allDay = [
@@ -68,18 +73,21 @@ function Tray({ label, chips }) {
   );
 }
 
-function TaskChip({ task, dragged, labels, actions, grip }) {
+function TaskChip({ task, isLate, dragged, labels, actions, grip }) {
   const styles = useStyles();
+  const { colors } = useLook();
   const { t } = useTranslation();
   const formats = useFormats();
   const gesture = useGrip(grip, () => ({ item: task }));
+  const length = task.durationMin && formats.duration(task.durationMin);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-x">
       <View collapsable={false} style={dragged?.item.key === task.key && styles.left}>
         <Chip
-          icon={GripVertical}
-          color={labels.colorOf(task)}
-          label={joinFacts(task.title, task.durationMin && formats.duration(task.durationMin))}
+          icon={isLate ? ClockAlert : GripVertical}
+          color={isLate ? colors.danger : labels.colorOf(task)}
+          label={joinFacts(task.title, !isLate && length)}
+          spokenLabel={joinFacts(task.title, isLate ? t('planner.sections.overdue') : length)}
           accessibilityHint={t('timeline.taskHint')}
           onPress={() => actions.open(task)}
         />

@@ -47,9 +47,10 @@ export function DayView({ day, items, labels, onChangeDay }) {
 
   function drop(item, span) {
     if (plan.holds(item)) return plan.place(item, span);
+    const message = t('planner.movedTo', { when: labels.span(span) });
+    if (plan.leftOver.includes(item)) return act(() => plan.catchUp(item, span), message);
     // Finding a time for today's turn of a repeat says nothing about its other days.
     const scopes = isTimed(item) ? undefined : ['this'];
-    const message = t('planner.movedTo', { when: labels.span(span) });
     return act(() => actions.edit(item, fieldsAfterDrag(item, day, span), scopes), message);
   }
 
@@ -62,7 +63,13 @@ export function DayView({ day, items, labels, onChangeDay }) {
         <DaySummary {...{ day, items, wakingHours, nowMinute, onChangeDay }} onPlan={proposePlan} />
       )}
       <DayBar blocks={layout.blocks} {...{ wakingHours, nowMinute, labels }} />
-      <DayTrays {...shared} items={items} isArriving={isArriving} unplaced={plan.isOpen && plan.unplaced} />
+      <DayTrays
+        {...shared}
+        items={items}
+        leftOver={plan.leftOver}
+        isArriving={isArriving}
+        unplaced={plan.isOpen && plan.unplaced}
+      />
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
         <ScrollView
           {...scrollProps}

@@ -39,7 +39,7 @@ export function TimelinePreview() {
     const title = t(`timeline.preview.${name}`);
     return (
       <View key={name} style={place}>
-        <BlockFace look={look} color={theme.colors.hues[hue]} />
+        <BlockFace look={look} hue={hue} />
         <BlockWords look={look} height={place.height} title={title} details={[labels.span(span)]} />
       </View>
     );

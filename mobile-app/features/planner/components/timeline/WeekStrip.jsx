@@ -10,7 +10,7 @@ import { motion } from '../../../../constants/motion.js';
 import { makeStyles, useFormats, useFrame, useLatest, useLook } from '../../../../hooks/index.js';
 import { addDays, weekdayOf } from '../../../../utils/dates/index.js';
 
-const NARROWEST_WITH_ARROWS = 375;
+const NARROWEST_WITH_ARROWS = 390;
 const SWIPE = 24;
 
 /** Seven days, with a dot for each colour in them. A swipe or an arrow goes to another week. */
@@ -32,7 +32,15 @@ export function WeekStrip({ week, days, value, labels, onChange }) {
     });
 
   const arrow = (icon, label, weeks) =>
-    hasArrows && <IconButton variant="plain" icon={icon} label={label} onPress={() => step(weeks)} />;
+    hasArrows && (
+      <IconButton
+        variant="plain"
+        icon={icon}
+        label={label}
+        onPress={() => step(weeks)}
+        style={weeks < 0 ? styles.back : styles.forward}
+      />
+    );
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -57,15 +65,10 @@ export function WeekStrip({ week, days, value, labels, onChange }) {
 }
 
 const StripDay = memo(function StripDay({ day, items = [], selected, labels, onChoose }) {
-  const { t } = useTranslation();
   const formats = useFormats();
   const { largeText } = useLook();
-  const mark =
-    items.length > 0
-      ? { colors: [...new Set(items.map(labels.colorOf))], label: t('timeline.planned', { count: items.length }) }
-      : undefined;
   return (
-    <DayCell day={day} mark={mark} selected={selected} onPress={() => onChoose(day)}>
+    <DayCell day={day} mark={labels.markOf(items)} selected={selected} onPress={() => onChoose(day)}>
       <AppText variant="caption" tone={selected ? 'accent' : 'faint'}>
         {formats.weekday(weekdayOf(day), largeText ? 'narrow' : 'short')}
       </AppText>
@@ -76,4 +79,7 @@ const StripDay = memo(function StripDay({ day, items = [], selected, labels, onC
 const useStyles = makeStyles(({ space }) => ({
   strip: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, paddingTop: space.xs },
   toEdges: { paddingHorizontal: 0 },
+  // Nine thumbs are a little wider than a phone, so the arrows share a sliver with the days beside them.
+  back: { marginRight: -3 },
+  forward: { marginLeft: -3 },
 }));

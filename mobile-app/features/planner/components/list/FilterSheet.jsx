@@ -1,0 +1,77 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Folder from 'lucide-react-native/icons/folder';
+import Hash from 'lucide-react-native/icons/hash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton, Chip, ChipRow, Labelled, Sheet } from '../../../../components/index.js';
+import { useLook } from '../../../../hooks/index.js';
+import { useTags } from '../../../tags/index.js';
+import { useProjects } from '../../hooks/usePlannerData.js';
+import { PRIORITIES } from '../../model/itemTypes.js';
+import { PRIORITY_TONES } from '../PriorityMark.jsx';
+
+const FIRST_CHOICES = 10;
+
+/** For each part of a filter, its choices: a `value` with its chip's props. */
+export function useFilterChoices() {
+  const { t } = useTranslation();
+  const { colors } = useLook();
+  const projects = useProjects().filter(({ archived }) => !archived);
+  return {
+    projectId: projects.map(({ id, name, color }) => ({
+      value: id,
+      label: name,
+      icon: Folder,
+      color: colors.hues[color],
+    })),
+    tagId: useTags().all.map(({ id, name }) => ({ value: id, label: name, icon: Hash })),
+    priority: PRIORITIES.map((value) => ({
+      value,
+      label: t(`planner.priorities.${value}`),
+      icon: Flag,
+      color: colors[PRIORITY_TONES[value]],
+    })),
+  };
+}
+
+export function FilterSheet({ open, choices, filter, onChange, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      open={open}
+      title={t('planner.filter.title')}
+      footer={<ActionButton label={t('common.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
+      {Object.keys(choices)
+        .filter((part) => choices[part].length > 0)
+        .map((part) => (
+          <Labelled key={part} label={t(`planner.filter.${part}`)}>
+            <Choices choices={choices[part]} chosen={filter[part]} onChoose={(value) => onChange(part, value)} />
+          </Labelled>
+        ))}
+    </Sheet>
+  );
+}
+
+function Choices({ choices, chosen, onChoose }) {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(FIRST_CHOICES);
+  const shown = choices.filter(({ value }, index) => index < limit || value === chosen);
+  return (
+    <ChipRow>
+      {shown.map(({ value, ...chip }) => (
+        <Chip
+          key={value}
+          {...chip}
+          selected={value === chosen}
+          onPress={() => onChoose(value === chosen ? null : value)}
+        />
+      ))}
+      {shown.length < choices.length && (
+        <ActionButton variant="plain" compact label={t('common.showMore')} onPress={() => setLimit(Infinity)} />
+      )}
+    </ChipRow>
+  );
+}
