@@ -20,6 +20,7 @@ export { DayCell, MonthGrid } from './calendar/MonthGrid.jsx';
 export { MonthPager, PeriodPager } from './calendar/PeriodPager.jsx';
 export { TimeChooser, TimeField } from './calendar/TimeField.jsx';
 export { BlankSlate } from './feedback/BlankSlate.jsx';
+export { FootBar } from './feedback/FootBar.jsx';
 export { Ghosts } from './feedback/Ghosts.jsx';
 export { JobProgress, JobSheet } from './feedback/JobProgress.jsx';
 export { LazyPart } from './feedback/LazyPart.jsx';

@@ -13,19 +13,25 @@ export function useSubmit(form, { onSave, onSaved, savedMessage }) {
   const act = useAction();
   const show = useSnackbar();
   const isSaving = useRef(false);
+  const hasFailed = useRef(false);
 
   async function save(values) {
     const { ok, value } = await act(() => onSave(values), savedMessage);
+    hasFailed.current = !ok;
     if (ok) onSaved?.(value, values);
   }
 
-  // In a long form the field at fault may be out of sight.
-  const complain = () =>
-    Object.keys(form.getValues()).length > 1 && show({ message: t('common.errors.checkFields'), isError: true });
+  function complain() {
+    hasFailed.current = true;
+    // In a long form the field at fault may be out of sight.
+    if (Object.keys(form.getValues()).length > 1) show({ message: t('common.errors.checkFields'), isError: true });
+  }
 
   return async () => {
     if (isSaving.current) return;
     isSaving.current = true;
+    // The last try's complaint must not outlive this one.
+    if (hasFailed.current) show(null);
     try {
       await form.handleSubmit(save, complain)();
     } finally {

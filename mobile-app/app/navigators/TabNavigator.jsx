@@ -3,6 +3,8 @@ import { createContext, useContext } from 'react';
 
 import { Dormant } from '../../components/index.js';
 import { FloatingTabs } from '../../components/navigation/FloatingTabs.jsx';
+import { useTabBarMetrics } from '../../components/navigation/useTabBarMetrics.js';
+import { useSnackFloor } from '../../context/SnackbarProvider.jsx';
 import { useQuickAdd } from '../../features/planner/index.js';
 import { useContributions } from '../../hooks/index.js';
 import { ScreenBoundary } from './ScreenBoundary.jsx';
@@ -18,17 +20,11 @@ const layout = ({ state, children }) => <CurrentTab value={nameOfCurrent(state)}
 
 const screenLayout = ({ route, children }) => <TabPane name={route.name}>{children}</TabPane>;
 
+const tabBar = ({ state, navigation }) => <TabBar current={nameOfCurrent(state)} navigation={navigation} />;
+
 export function TabNavigator() {
   const tabs = useContributions('tab');
-  const openQuickAdd = useQuickAdd();
-  const tabBar = ({ state, navigation }) => (
-    <FloatingTabs
-      tabs={tabs}
-      current={nameOfCurrent(state)}
-      onSelect={(name) => navigation.navigate(name)}
-      onPlus={() => openQuickAdd()}
-    />
-  );
+
   return (
     <Tabs.Navigator
       detachInactiveScreens={false}
@@ -42,6 +38,30 @@ export function TabNavigator() {
       ))}
     </Tabs.Navigator>
   );
+}
+
+function TabBar({ current, navigation }) {
+  const tabs = useContributions('tab');
+  const openQuickAdd = useQuickAdd();
+  const { icon, create } = tabs.find(({ name }) => name === current);
+  return (
+    <>
+      <FloatingTabs
+        tabs={tabs}
+        current={current}
+        onSelect={(name) => navigation.navigate(name)}
+        onPlus={() => openQuickAdd(undefined, create && { icon, ...create })}
+      />
+      <MessagesAbovePlus />
+    </>
+  );
+}
+
+// Apart from the bar, which would otherwise render again under each screen that opens.
+function MessagesAbovePlus() {
+  const { barBottom, clearance } = useTabBarMetrics();
+  useSnackFloor(clearance - barBottom);
+  return null;
 }
 
 function TabPane({ name, children }) {

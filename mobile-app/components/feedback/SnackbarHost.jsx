@@ -7,16 +7,20 @@ import { useIsAnySheetOpen } from '../../context/SheetStackProvider.jsx';
 import { useCurrentSnack, useSnackbar } from '../../context/SnackbarProvider.jsx';
 import { Rise } from '../basics/Rise.jsx';
 import { AboveKeyboard } from '../keyboard/AboveKeyboard.jsx';
-import { useTabBarMetrics } from '../navigation/useTabBarMetrics.js';
+import { useHomeBarRoom } from '../keyboard/useKeyboardCover.js';
 import { Snack } from './Snack.jsx';
 
-/** Shows the current message clear of the tab bar, the "+", any footer and the keyboard, or over a sheet's scrim. */
+const ONE_BAR = 104;
+
+/** Shows the current message above the screen's bars and the keyboard, or over a sheet's scrim. */
 export function SnackbarHost() {
   const snack = useCurrentSnack();
   const show = useSnackbar();
   const { top } = useSafeAreaInsets();
-  const { clearance } = useTabBarMetrics();
-  const place = useIsAnySheetOpen() ? { marginTop: top + space.sm, marginBottom: 'auto' } : { marginBottom: clearance };
+  const homeBar = useHomeBarRoom();
+  const place = useIsAnySheetOpen()
+    ? { marginTop: top + space.sm, marginBottom: 'auto' }
+    : { marginBottom: homeBar + Math.max(snack?.floor ?? 0, ONE_BAR) + space.sm };
   return (
     <AboveKeyboard role="status" style={styles.host}>
       {snack && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { ActionButton, IconButton, Row, Sheet } from '../../../../components/index.js';
-import { useDiscardQuestion, useIsOnScreen, useLook } from '../../../../hooks/index.js';
+import { useDiscardQuestion, useIsOnScreen, useLook, useScreens } from '../../../../hooks/index.js';
 import { Composer } from './Composer.jsx';
 
 const QuickAdd = createContext(null);
@@ -18,7 +18,8 @@ export function QuickAddProvider({ children }) {
 
   const controls = useMemo(
     () => ({
-      open: (preset = suggested.current) => setVisit((last) => (last.isOpen ? last : { isOpen: true, preset })),
+      open: (preset = suggested.current, instead) =>
+        setVisit((last) => (last.isOpen ? last : { isOpen: true, preset, instead })),
       suggest(preset) {
         suggested.current = preset;
       },
@@ -32,7 +33,9 @@ export function QuickAddProvider({ children }) {
   }
 
   async function leave() {
-    if (!composer.current?.hasText || (await askToDiscard())) close();
+    const mayLeave = !composer.current?.hasText || (await askToDiscard());
+    if (mayLeave) close();
+    return mayLeave;
   }
 
   return (
@@ -41,12 +44,25 @@ export function QuickAddProvider({ children }) {
       <Sheet
         open={visit.isOpen}
         title={t('common.quickAdd')}
+        actions={visit.instead && <Instead {...visit.instead} onLeave={leave} />}
         footer={<Buttons onSave={() => composer.current.save()} onEditDetails={() => composer.current.editDetails()} />}
         onClose={leave}
       >
         <Composer ref={composer} preset={visit.preset} onDone={close} />
       </Sheet>
     </QuickAdd>
+  );
+}
+
+/** The way on for someone who tapped the "+" in another tab, and meant that tab's own kind of thing. */
+function Instead({ labelKey, icon, screen, onLeave }) {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  const button = { label: t(labelKey), onPress: async () => (await onLeave()) && screens.open(screen, {}) };
+  return useLook().largeText ? (
+    <IconButton icon={icon} {...button} />
+  ) : (
+    <ActionButton variant="soft" compact {...button} />
   );
 }
 
@@ -66,7 +82,10 @@ function Buttons({ onSave, onEditDetails }) {
   );
 }
 
-/** Gives `open({ day?, time?, durationMin?, projectId? })`. What the person types wins over those. */
+/**
+ * Gives `open({ day?, time?, durationMin?, projectId? }, instead?)`. What the person types wins over those.
+ * `instead` is another screen to offer, as `{ labelKey, icon, screen }`.
+ */
 export const useQuickAdd = () => useContext(QuickAdd).open;
 
 /** While this is on screen, the "+" adds to its day or its project, so that the new item is in view. */
