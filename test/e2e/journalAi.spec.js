@@ -59,6 +59,9 @@ test('the writer keeps a question and discards a reflection, and a cancelled act
   await expect(field(page, 'Entry text').locator('blockquote')).toHaveText(
     'What part of that has stayed with you most?',
   );
+  await expect(field(page, 'Entry text')).toBeFocused();
+  await page.keyboard.type('The heron.');
+  await expect(field(page, 'Entry text').locator('blockquote + p')).toHaveText('The heron.');
   await askAboutEntry(page, 'Reflect on this entry');
   await tap(page, 'Discard');
   await expect(field(page, 'Entry text')).not.toContainText('You notice');

@@ -1,47 +1,6 @@
 import { holdForMenu } from '../../browser/mediaSteps.js';
 import { button, field, openApp, openFromDrawer, openTab, option, sheet, shown, tap } from '../../browser/driver.js';
 
-const NOW = '2027-03-10T20:15';
-
-async function tourEmpty(page, scene) {
-  await openApp(page, { now: NOW });
-  await openTab(page, 'Journal');
-  await button(page, 'Write your first entry').waitFor();
-  await scene('empty');
-  await tap(page, 'More');
-  await scene('menu');
-  await tap(page, 'Year in Review');
-  await scene('year-empty');
-  await tap(page, 'Back');
-  await openFromDrawer(page, 'Recently deleted');
-  await scene('trash-empty');
-  await tap(page, 'Back');
-  await tap(page, 'New entry');
-  await field(page, 'Entry text').waitFor();
-  await scene('new-entry');
-  await tap(page, /^Date:/);
-  await scene('date');
-  await tap(page, 'Close');
-  await tap(page, 'Weather');
-  await button(page, 'Use my location').waitFor();
-  await scene('weather');
-  await tap(page, 'Done');
-  await option(page, 'Good').click();
-  await tap(page, 'Back');
-  await shown(page, '1 day in a row').waitFor();
-  await scene('first-entry');
-  await option(page, 'Photos').click();
-  await shown(page, 'No photos yet').waitFor();
-  await scene('photos-empty');
-  await option(page, 'Map').click();
-  await button(page, 'Zoom in').waitFor();
-  await scene('map-empty');
-  await tap(page, 'More');
-  await tap(page, 'On this day');
-  await shown(page, 'Nothing from this date yet').waitFor();
-  await scene('on-this-day-empty');
-}
-
 async function tourFinding(page, scene) {
   await button(page, /^Eight miles/).waitFor();
   await scene('list');
@@ -132,8 +91,7 @@ async function tourYear(page, scene) {
 }
 
 export default async function tour(page, scene) {
-  await tourEmpty(page, scene);
-  await openApp(page, { sample: 'week', only: 'journal' });
+  await openApp(page, { sample: 'week', only: 'journal', now: '2027-03-10T20:15' });
   await openTab(page, 'Journal');
   await tourFinding(page, scene);
   await tourYear(page, scene);

@@ -1,5 +1,5 @@
 import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
-import { groupBy, inBatches, sumBy } from '../../../utils/collections.js';
+import { groupBy, inBatches, sortBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
 import { plainTextOf } from '../../../utils/richText/index.js';
 import { loadPlaces } from '../../places/services/index.js';
@@ -59,12 +59,19 @@ export async function findRows(vault, filters) {
   return withPhrases(vault, [...months].reverse().flatMap(foundIn), createMatcher(filters.query));
 }
 
-/** The years, newest first, and the tags that entries have. The planner and notes have tags of their own. */
+/** The years, newest first, and the tags that entries have, the most used first. The planner and notes have tags of their own. */
 export async function loadFilterChoices(vault) {
   const [rows, tags] = await Promise.all([findRows(vault, NO_FILTERS), loadTags(vault)]);
+  const uses = groupBy(
+    rows.flatMap(({ tagIds }) => tags.of(tagIds)),
+    (tag) => tag,
+  );
   return {
     years: [...new Set(rows.map(({ day }) => day.slice(0, 4)))],
-    tagIds: tags.of([...new Set(rows.flatMap(({ tagIds }) => tagIds))]).map(({ id }) => id),
+    tagIds: sortBy(
+      tags.all.filter((tag) => uses.has(tag)),
+      (tag) => -uses.get(tag).length,
+    ).map(({ id }) => id),
   };
 }
 

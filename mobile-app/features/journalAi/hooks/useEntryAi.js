@@ -29,9 +29,11 @@ export function useEntryAi(editor) {
       title: t(`journalAi.actions.${kind}`),
       keepLabel: t('journalAi.addToEntry'),
       work: ({ ask }) => ask(INSTRUCTIONS[kind], text),
-      onKeep(answer) {
+      async onKeep(answer) {
         editor.current.run('focus', 'end');
-        return editor.current.insert(quoted(answer));
+        await editor.current.insert(quoted(answer));
+        // The answer to a question comes next. This waits for the sheet to close.
+        editor.current?.focus();
       },
     });
   }

@@ -113,7 +113,7 @@ function InView({ groups, onList }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, sizes }) => ({
-  page: { flex: 1, paddingHorizontal: space.md },
+  page: { flex: 1, gap: space.xs, paddingTop: space.xs, paddingHorizontal: space.md },
   map: { flex: 1, borderWidth: 1, borderColor: colors.border },
   inView: { alignSelf: 'flex-start', maxWidth: '100%' },
   hint: {

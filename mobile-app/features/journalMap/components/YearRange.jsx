@@ -10,7 +10,7 @@ export function YearRange({ years: written, value, onChange }) {
   const { choose } = useDialogs();
   // A chosen year stays on offer when a filter leaves nothing in it.
   const years = [...new Set([...written, value.from, value.to].filter(Boolean))].sort();
-  if (years.length === 0) return null;
+  if (years.length < 2 && !value.from && !value.to) return null;
   const shown = { from: value.from ?? years[0], to: value.to ?? years.at(-1) };
 
   async function pick(end, allowed) {

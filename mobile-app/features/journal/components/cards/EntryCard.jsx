@@ -23,7 +23,7 @@ export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear, ro
   const { largeText } = useLook();
   const screens = useScreens();
 
-  const place = usePlaces().labelOf(entry.placeId);
+  const place = usePlaces().get(entry.placeId)?.name;
   const hasBanner = roomy || largeText;
   const cover = entry.photos.length > 0 && (
     <Cover photos={entry.photos} style={hasBanner ? styles.banner : styles.cover} />
@@ -116,7 +116,7 @@ function EntryWords({ entry, matcher, lines }) {
 function wordlessText({ photos, memos, mood }, t) {
   if (photos.length > 0) return coverOf(photos).caption || t('photos.count', { count: photos.length });
   if (memos.length > 0) return memos[0].title || t('journal.memoCount', { count: memos.length });
-  return mood ? t('journal.feeling', { mood: t(`journal.moods.${mood}`) }) : t('journal.noWords');
+  return t(mood ? `journal.felt.${mood}` : 'journal.noWords');
 }
 
 function Cover({ photos, style }) {

@@ -2,20 +2,11 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionButton,
-  Chip,
-  ChipRow,
-  Column,
-  IconButton,
-  Labelled,
-  Row,
-  SearchField,
-  Sheet,
-} from '../../../../components/index.js';
+import { Chip, ChipRow, Column, IconButton, Row, SearchField } from '../../../../components/index.js';
 import { makeStyles, useLook, useVault } from '../../../../hooks/index.js';
 import { filterCount, NO_FILTERS } from '../../model/index.js';
 import { warmFinding } from '../../services/index.js';
+import { FilterSheet } from './FilterSheet.jsx';
 import { useFilterChips } from './useFilterChips.jsx';
 
 /** The search and filters that all four views share. `onChange` is a state's setter. */
@@ -61,31 +52,6 @@ export function FilterBar({ filters, onChange }) {
         onClose={() => setIsOpen(false)}
       />
     </Column>
-  );
-}
-
-function FilterSheet({ open, groups, onClear, onClose }) {
-  const { t } = useTranslation();
-  return (
-    <Sheet
-      open={open}
-      title={t('journal.filters.title')}
-      onClose={onClose}
-      footer={<ActionButton label={t('common.done')} onPress={onClose} />}
-      actions={onClear && <ActionButton variant="plain" compact label={t('common.clear')} onPress={onClear} />}
-    >
-      {Object.entries(groups)
-        .filter(([, chips]) => chips.length > 0)
-        .map(([group, chips]) => (
-          <Labelled key={group} label={t(`journal.filters.${group}`)}>
-            <ChipRow>
-              {chips.map(({ id, toggle, ...chip }) => (
-                <Chip key={id} {...chip} onPress={toggle} />
-              ))}
-            </ChipRow>
-          </Labelled>
-        ))}
-    </Sheet>
   );
 }
 

@@ -18,7 +18,6 @@ export function useFilterChips(filters, onChange, isChoosing) {
   const { t } = useTranslation();
   const { data: inUse } = useJournalQuery(['filterChoices'], loadFilterChoices, { enabled: isChoosing });
   const offered = (name) => new Set([...(inUse?.[name] ?? []), ...filters[name]]);
-  const tagIds = offered('tagIds');
   const oneOf = (name, id) => ({
     id,
     selected: filters[name].includes(id),
@@ -39,7 +38,7 @@ export function useFilterChips(filters, onChange, isChoosing) {
     })),
     years: [...offered('years')].map((year) => ({ ...oneOf('years', year), label: year })),
     tags: useTags()
-      .all.filter(({ id }) => tagIds.has(id))
+      .of([...offered('tagIds')])
       .map(({ id, name }) => ({ ...oneOf('tagIds', id), label: name, icon: Hash })),
   };
 }

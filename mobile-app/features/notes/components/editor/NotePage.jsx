@@ -22,7 +22,8 @@ import { NoteHeading } from './NoteHeading.jsx';
 export function NotePage({ editor, draft, isNew, sought }) {
   const { t } = useTranslation();
   const act = useAction();
-  const whenText = useMomentWords()[useLook().largeText ? 'brief' : 'full'];
+  const moments = useMomentWords();
+  const { largeText } = useLook();
   const directory = useDirectory();
   const { wikilinks, handlers } = useWikilinks({ editor, draft, directory });
   const drawing = useDrawing(editor);
@@ -43,12 +44,14 @@ export function NotePage({ editor, draft, isNew, sought }) {
     { key: 'ink', icon: Signature, label: t('notes.drawing.title'), onPress: () => drawing.open() },
   ];
   const stored = directory?.get(draft.id);
-  const edited = stored ? whenText(stored.editedAt) : t('notes.savedAsYouWrite');
+  const state = stored
+    ? [!largeText && moments.brief(stored.editedAt), t('notes.saved')].filter(Boolean).join(' · ')
+    : t('notes.new');
 
   return (
     <Page
       title={t('notes.note')}
-      subtitle={draft.status === 'failed' ? t('common.notSavedYet') : edited}
+      subtitle={draft.status === 'failed' ? t('common.notSavedYet') : state}
       actions={
         <>
           <IconButton

@@ -1,46 +1,40 @@
 import Folder from 'lucide-react-native/icons/folder';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, ChipRow, Glyph, Row, Tappable } from '../../../../components/index.js';
+import { AppText, Glyph, Row, Tappable } from '../../../../components/index.js';
 import { withAlpha } from '../../../../constants/theme.js';
 import { makeStyles, useFormats, useLook, useScreens } from '../../../../hooks/index.js';
-import { useFirstFewFirst } from '../../hooks/useFirstFewFirst.js';
+import { SidewaysList } from '../library/SidewaysList.jsx';
 
 /** The folders directly inside one, side by side. */
 export function FolderTiles({ folders, parentId }) {
+  const renderFolder = (folder) => <FolderTile folder={folder} count={folders.countIn(folder.id)} />;
+  return <SidewaysList items={folders.childrenOf(parentId)} renderItem={renderFolder} />;
+}
+
+function FolderTile({ folder: { id, name, color }, count }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useLook();
   const formats = useFormats();
   const screens = useScreens();
-  const children = useFirstFewFirst(folders.childrenOf(parentId));
-  if (children.length === 0) return null;
-
+  const hue = colors.fills[color] ?? colors.brand;
   return (
-    <ChipRow scroll>
-      {children.map(({ id, name, color }) => {
-        const hue = colors.fills[color] ?? colors.brand;
-        const count = folders.countIn(id);
-        return (
-          <Tappable
-            key={id}
-            label={t('common.labelledValue', { label: name, value: t('notes.count', { count }) })}
-            onPress={() => screens.open('NoteFolder', { id })}
-            style={[styles.tile, { backgroundColor: withAlpha(hue, 0.13), borderColor: withAlpha(hue, 0.24) }]}
-          >
-            <Row spread>
-              <Glyph icon={Folder} color={hue} size={22} filled />
-              <AppText variant="caption" tone="secondary" tabular>
-                {formats.number(count)}
-              </AppText>
-            </Row>
-            <AppText variant="label" numberOfLines={1}>
-              {name}
-            </AppText>
-          </Tappable>
-        );
-      })}
-    </ChipRow>
+    <Tappable
+      label={t('common.labelledValue', { label: name, value: t('notes.count', { count }) })}
+      onPress={() => screens.open('NoteFolder', { id })}
+      style={[styles.tile, { backgroundColor: withAlpha(hue, 0.13), borderColor: withAlpha(hue, 0.24) }]}
+    >
+      <Row spread>
+        <Glyph icon={Folder} color={hue} size={22} filled />
+        <AppText variant="caption" tone="secondary" tabular>
+          {formats.number(count)}
+        </AppText>
+      </Row>
+      <AppText variant="label" numberOfLines={1}>
+        {name}
+      </AppText>
+    </Tappable>
   );
 }
 
