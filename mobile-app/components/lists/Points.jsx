@@ -6,15 +6,15 @@ import { IconDisc } from '../basics/IconDisc.jsx';
 import { Rise } from '../basics/Rise.jsx';
 import { Column, Row } from '../basics/Stack.jsx';
 
-/** Things to read, not to press: each of `points` is `{ icon, title, message }`. */
+/** Things to read, not to press: each of `points` is `{ icon, color?, title, message }`. */
 export function Points({ points }) {
   const { largeText } = useLook();
   return (
     <Column style={styles.points}>
-      {points.map(({ icon, title, message }, index) => (
+      {points.map(({ icon, color, title, message }, index) => (
         <Rise key={title} order={index + 1}>
           <Row gap="md" style={styles.point}>
-            {!largeText && <IconDisc icon={icon} size={40} />}
+            {!largeText && <IconDisc icon={icon} color={color} size={40} />}
             <Column gap="none" grow>
               <AppText variant="strong">{title}</AppText>
               <AppText variant="small" tone="secondary">
