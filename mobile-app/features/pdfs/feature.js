@@ -12,7 +12,13 @@ import { findForDrawer } from './services/searching.js';
 const named = { icon: FileText, labelKey: 'common.tabs.pdfs' };
 
 export default {
-  tab: { ...named, order: 50, name: 'Pdfs', getScreen: () => PdfsScreen },
+  tab: {
+    ...named,
+    order: 50,
+    name: 'Pdfs',
+    getScreen: () => PdfsScreen,
+    create: { labelKey: 'pdfs.scan.title', screen: 'PdfScan' },
+  },
   screens: { PdfViewer: () => PdfViewerScreen, PdfPages: () => PdfPagesScreen, PdfScan: () => PdfScanScreen },
   background: [Engines, TextReader],
   search: [{ ...named, order: 50, find: findForDrawer }],

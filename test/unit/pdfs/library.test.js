@@ -106,6 +106,14 @@ describe('searching', () => {
     expect(snippet.text.slice(...snippet.ranges[0])).toBe('rhododendron');
   });
 
+  it('finds what was typed in a text box, until its page is deleted', async () => {
+    const add = { kind: 'text', color: 'blue', text: 'Ask about grout', topLeft: [9, 9], angle: 0, size: 12 };
+    await editMarks(tools.vault, { pdfId: pdf.id, page: 1 }, { add }, tools.clock.now());
+    expect(await numbersOf('grout')).toEqual([2]);
+    await editPages(tools.vault, pdf.id, (last) => deletePages(last, [1]));
+    expect(await numbersOf('grout')).toEqual([]);
+  });
+
   it('numbers pages as they now stand, and forgets those that were deleted', async () => {
     const { result } = await editPages(tools.vault, pdf.id, (last) => movePages(last, [2], 0));
     expect(await numbersOf('fern')).toEqual([2]);

@@ -63,6 +63,8 @@ export const recordTypes = [
     fields: { pdfId: z.string(), page, shape: shapeSchema, createdAt: z.int() },
     bucket: (mark) => mark.pdfId,
     describe: (mark) => mark.shape.text ?? '',
+    // A highlight's words are its page's.
+    digests: { words: ({ shape }) => (shape.kind === 'text' ? searchWords(shape.text) : undefined) },
   }),
 
   defineRecordType({

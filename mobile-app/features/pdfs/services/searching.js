@@ -1,4 +1,4 @@
-import { createMatcher } from '../../../services/search/index.js';
+import { createMatcher, findIds } from '../../../services/search/index.js';
 import { pdfIdOfBucket } from '../model/index.js';
 import { SORTS } from '../model/library.js';
 import { matchesIn, unbroken } from '../model/pageText.js';
@@ -19,6 +19,15 @@ async function findPages(vault, pdfs, matcher) {
   });
 }
 
+async function findTextBoxes(vault, pdfs, matcher) {
+  const marks = await vault.getMany('pdfMark', await findIds(vault, 'pdfMark', matcher));
+  return marks.flatMap(({ id, pdfId, page, shape }) => {
+    const pdf = pdfs.find((each) => each.id === pdfId);
+    const number = pdf?.pageOrder.indexOf(page) + 1;
+    return number > 0 ? { id, pdf, page, number, snippet: matcher.snippet(shape.text), isTextBox: true } : [];
+  });
+}
+
 async function withTexts(vault, pages) {
   const ids = pages.map(({ id }) => id);
   const texts = new Map((await vault.getMany('pdfText', ids)).map(({ id, text }) => [id, text]));
@@ -31,21 +40,22 @@ function snippetOf(matcher, text) {
 }
 
 /**
- * Searches titles, then pages. A page's hit has its `page`, its present `number` and a `snippet`.
+ * Searches titles, then text boxes, then pages. Any hit but a title's has its `page`, its present `number` and a `snippet`.
  * @returns {Promise<{ hits: { id: string, pdf: object }[], total: number }>} The first `limit` hits.
  */
 export async function searchPdfs(vault, query, { limit }) {
   const matcher = createMatcher(query);
   const pdfs = SORTS.added(await vault.list('pdf'));
   const titles = pdfs.filter(({ title }) => matcher.matchesText(title)).map((pdf) => ({ id: pdf.id, pdf }));
-  const pages = await findPages(vault, pdfs, matcher);
-  const shown = await withTexts(vault, pages.slice(0, Math.max(0, limit - titles.length)));
+  const [boxes, pages] = await Promise.all([findTextBoxes(vault, pdfs, matcher), findPages(vault, pdfs, matcher)]);
+  const first = [...titles, ...boxes];
+  const shown = await withTexts(vault, pages.slice(0, Math.max(0, limit - first.length)));
   return {
     hits: [
-      ...titles.slice(0, limit),
+      ...first.slice(0, limit),
       ...shown.map(({ text, ...hit }) => ({ ...hit, snippet: snippetOf(matcher, text) })),
     ],
-    total: titles.length + pages.length,
+    total: first.length + pages.length,
   };
 }
 
@@ -57,7 +67,10 @@ export async function findMatches(vault, pdf, query) {
 }
 
 /** The viewer's params for a hit. */
-export const paramsOfHit = ({ pdf, page, snippet }, query) => (snippet ? { id: pdf.id, page, query } : { id: pdf.id });
+export function paramsOfHit({ pdf: { id }, page, snippet, isTextBox }, query) {
+  if (!snippet) return { id };
+  return isTextBox ? { id, page } : { id, page, query };
+}
 
 export async function findForDrawer(vault, query, options) {
   const { hits } = await searchPdfs(vault, query, options);
