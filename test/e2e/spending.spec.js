@@ -102,6 +102,7 @@ test('with the camera refused and a receipt that cannot be read, the rest still 
   await tap(page, 'New transaction');
   await tap(page, 'Scan receipt');
   await expect(shown(page, /The camera is off/)).toBeVisible();
+  await tap(page, 'Not now');
 
   await chooseFiles(page, () => tap(page, 'Choose a photo of a receipt'), await pictureOf(page, 'smudge'));
   await expect(shown(page, /It couldn’t be read/)).toBeVisible();
@@ -155,7 +156,37 @@ test('transactions are searched, filtered, deleted with Undo and exported withou
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   await tap(page, 'Undo');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export as CSV')]);
+  await tap(page, 'More');
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, /^Export as CSV/)]);
   const [, ...rows] = (await readFile(await download.path(), 'utf8')).split('\r\n');
   expect(rows).toEqual(['2027-03-20,Refund,Forest Park Runners,Shopping,Everyday,24.00,USD,,,"Socks, wrong size"']);
+});
+
+test('a statement is imported once, and one category goes to all of a merchant’s spending', async ({ page }) => {
+  const rows = ['Date;Payee;Amount', '20.03.2027;Quince Deli;-12,50', '21.03.2027;Quince Deli;-7,50'];
+  const choose = (name, text) =>
+    chooseFiles(page, () => tap(page, name), { name: 'March.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await startWithAnAccount(page);
+  await tap(page, 'History');
+  await tap(page, 'Import a statement');
+  await choose('Choose a file', 'eggs, flour');
+  await expect(shown(page, /^No transactions were found/)).toBeVisible();
+  await choose('Choose a file', rows.join('\n'));
+  await tap(page, 'Add 2 transactions');
+
+  await tap(page, 'Quince Deli, Uncategorised, −$7.50');
+  await tap(page, /^Category:/);
+  await option(page, 'Groceries').click();
+  await expect(page.getByRole('switch', { name: 'Use for 1 more from here' })).toBeChecked();
+  await tap(page, 'Save');
+  await expect(button(page, /^Quince Deli, Groceries/)).toHaveCount(2);
+
+  await tap(page, 'More');
+  await tap(page, 'Import a statement');
+  await choose('Choose a file', [...rows, '22.03.2027;Kiosk;-2'].join('\n'));
+  await tap(page, 'Add 1 transaction');
+  await expect(button(page, /^Kiosk/)).toBeVisible();
+  await goBackTo(page, 'Spending');
+  await expectSafeToSpend(page, '$100.00');
+  await expectNothingInTheClear(page, ['Quince Deli']);
 });

@@ -135,6 +135,6 @@ test('reports need premium, and then lead to their transactions', async ({ page 
   await expect(shown(page, 'Holding steady')).toBeVisible();
   const bars = page.getByRole('slider', { name: 'Spending by month' });
   await bars.click({ position: { x: ((await bars.boundingBox()).width * 10.5) / 12, y: 20 } });
-  await tap(page, 'February 2027 $1,480.00');
+  await tap(page, 'Feb 2027 $1,480.00');
   await expect(button(page, 'Rent, Home, −$1,480.00')).toHaveCount(1);
 });

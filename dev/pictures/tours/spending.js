@@ -12,6 +12,7 @@ const STATEMENT = `Posting Date,Description,Amount,Balance
 const scrollTo = (page, name) => page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 
 async function statement(page, scene) {
+  await tap(page, 'More');
   await tap(page, 'Import a statement');
   await scene('no-statement');
   const file = { name: 'Everyday September.csv', mimeType: 'text/csv', buffer: Buffer.from(STATEMENT) };

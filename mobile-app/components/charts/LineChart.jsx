@@ -27,8 +27,8 @@ export function LineChart({ label, series, stepLabel, tickLabel, index, onPick, 
   const all = series.flatMap(({ values }) => values);
   const floor = height - EDGE - (mark ? type.badge.lineHeight / 2 : 0);
   const x = scaleLinear([0, last], [EDGE, width - EDGE]);
-  const y = scaleLinear([Math.min(0, ...all), Math.max(1, ...all)], [floor, EDGE]);
-  const ticks = y.ticks(4).filter(Number.isInteger);
+  const y = scaleLinear([Math.min(0, ...all), Math.max(1, ...all)], [floor, EDGE]).nice();
+  const ticks = y.ticks(3).filter(Number.isInteger);
   const labelledSteps = new Set(largeText ? [0, last] : [0, Math.round(last / 2), last]);
 
   function besideMark() {

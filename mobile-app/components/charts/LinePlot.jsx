@@ -49,7 +49,7 @@ export function LinePlot({ series, x, y, ticks, index, mark, width, height }) {
       {mark && (
         <Circle {...pointOf(lead, mark.index)} r={6} fill={colors.surface} stroke={mark.color} strokeWidth={3} />
       )}
-      {series.map((each) => (
+      {[...series].reverse().map((each) => (
         <Circle
           key={each.key}
           {...pointOf(each, index)}

@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import { BankWatcher } from './components/detection/BankWatcher.jsx';
@@ -24,10 +25,17 @@ import { SpendingScreen } from './screens/SpendingScreen.jsx';
 import { StatementImportScreen } from './screens/StatementImportScreen.jsx';
 import { TransactionEditorScreen } from './screens/TransactionEditorScreen.jsx';
 import { TransactionsScreen } from './screens/TransactionsScreen.jsx';
-import { billReminders, findTransactions } from './services/index.js';
+import { billReminders, findPlans, findTransactions } from './services/index.js';
 
 export default {
-  tab: { order: 40, name: 'Spending', icon: Wallet, labelKey: 'common.tabs.spending', getScreen: () => SpendingScreen },
+  tab: {
+    order: 40,
+    name: 'Spending',
+    icon: Wallet,
+    labelKey: 'common.tabs.spending',
+    getScreen: () => SpendingScreen,
+    create: { labelKey: 'spending.editor.new', screen: 'TransactionEditor' },
+  },
   screens: {
     Accounts: () => AccountsScreen,
     AccountEditor: () => AccountEditorScreen,
@@ -54,5 +62,8 @@ export default {
   settings: [{ order: 70, getSection: () => SpendingSettings }],
   background: [BankWatcher],
   reminders: [billReminders],
-  search: [{ order: 40, labelKey: 'spending.transactions.title', icon: Wallet, find: findTransactions }],
+  search: [
+    { order: 40, labelKey: 'spending.transactions.title', icon: Wallet, find: findTransactions },
+    { order: 45, labelKey: 'spending.plans.title', icon: CalendarClock, find: findPlans },
+  ],
 };

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   contribute,
   loadBooks,
+  loadForecast,
   payDue,
   unpayDue,
   loadBillSchedule,
@@ -25,6 +26,15 @@ it('counts overdue occurrences and the last day’s, but not next month’s', as
   await books.addBill({ amountMinor: 1000, nextDue: '2027-01-31', rrule: 'FREQ=MONTHLY' });
   await books.addBill({ nextDue: '2027-04-01' });
   expect((await books.safe()).billsMinor).toBe(3000);
+});
+
+it('leaves out an account that is set aside, with its bills, until money is moved from it', async () => {
+  const books = await createTestBooks();
+  const { id } = await books.open({ name: 'Nest egg', openingMinor: 900_000, isSetAside: true });
+  await books.addBill({ accountId: id, nextDue: '2027-03-28' });
+  await books.record({ kind: 'transfer', accountId: id, toAccountId: books.account.id, amountMinor: -10_000 });
+  expect((await books.safe()).dailyMinor).toBe(11_000);
+  expect((await loadForecast(books.vault, books.today)).balances.at(-1)).toBe(110_000);
 });
 
 it('counts repeating income only once it is received', async () => {

@@ -53,7 +53,6 @@ const useTileStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-
     paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: radius.md,

@@ -46,7 +46,12 @@ export function MonthBars({ months, currency, filter, onLeave, height }) {
         pickedKey={picked.key}
         onPick={setWanted}
       />
-      <ListRow title={picked.spokenLabel} value={picked.text} onPress={openPicked} style={styles.picked} />
+      <ListRow
+        title={formats.month(picked.key, 'shortWithYear')}
+        value={picked.text}
+        onPress={openPicked}
+        style={styles.picked}
+      />
     </Column>
   );
 }

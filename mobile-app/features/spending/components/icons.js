@@ -34,7 +34,6 @@ export const NAMED_ICONS = {
   basket: ShoppingBasket,
   cutlery: Utensils,
   cup: Coffee,
-
   bus: Bus,
   car: Car,
   plane: Plane,
@@ -59,6 +58,8 @@ export const NAMED_ICONS = {
 export const iconNamed = (key) => NAMED_ICONS[key] ?? Tag;
 
 export const ACCOUNT_ICONS = { bank: Landmark, savings: PiggyBank, cash: Banknote, card: CreditCard };
+
+export const ACCOUNT_HUES = { bank: 'blue', savings: 'teal', cash: 'green', card: 'rose' };
 
 /** An account as a picker lists it. */
 export const accountOption = ({ id, name, kind }) => ({ value: id, label: name, icon: ACCOUNT_ICONS[kind] });

@@ -10,17 +10,18 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useDevice, useDialogs, useFormats, useScreens, useToday, useVault } from '../../../hooks/index.js';
 import { isUnpaid, sideOf } from '../model/index.js';
 import { linkDue, loadLinkable, payDue, toggleSkipped, unpayDue } from '../services/index.js';
+import { useCategoryLook } from './useCategoryLook.js';
 import { useMoneyIn } from './useMoney.js';
 
 /** What can be done about a due date. `onOtherAmount(due)` asks what was really paid. */
-export function useDueActions(onOtherAmount) {
+export function useDueActions(catalogue, onOtherAmount) {
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
   const dialogs = useDialogs();
   const screens = useScreens();
   const { clock } = useDevice();
-  const chooseTransaction = useLinkChoice();
+  const chooseTransaction = useLinkChoice(catalogue);
   const words = (due, key) => t(`spending.bills.${sideOf(due.bill)}.${key}`, { name: due.bill.name });
 
   const pay = (due) => act(() => payDue(vault, due, { now: clock.now() }), words(due, 'settled'));
@@ -65,17 +66,20 @@ export function useDueActions(onOtherAmount) {
 }
 
 /** Asks which recorded transaction paid a due date, and gives its id. */
-function useLinkChoice() {
+function useLinkChoice(catalogue) {
   const { t } = useTranslation();
   const vault = useVault();
   const today = useToday();
   const formats = useFormats();
   const moneyIn = useMoneyIn();
   const { choose } = useDialogs();
+  const lookOf = useCategoryLook(catalogue);
   return async (due) => {
     const options = (await loadLinkable(vault, due, today)).map(
-      ({ id, kind, merchant, amountMinor, currency, date }) => ({
+      ({ id, kind, merchant, amountMinor, currency, date, categoryId }) => ({
         value: id,
+        icon: lookOf(categoryId).icon,
+        color: lookOf(categoryId).color,
         label: merchant || t(`spending.kinds.${kind}`),
         detail: `${moneyIn(currency).exact(Math.abs(amountMinor))} · ${formats.relativeDay(date, today)}`,
       }),

@@ -36,7 +36,9 @@ export function useMerchantMemory(form, { catalogue, isNew }) {
   const isFavourite = favourites.some((each) => each.merchant === merchant);
 
   return {
-    suggestions: isFavourite ? favourites : merchants.suggest(merchant, kind === 'income'),
+    suggestions: isFavourite
+      ? favourites
+      : merchants.suggest(merchant, kind === 'income').filter((each) => each.merchant !== merchant),
     recall,
 
     pick(name) {

@@ -41,12 +41,11 @@ export function useReceiptScan(form, { currency, isNew, onMerchant }) {
 
   return {
     job,
-    /** "all", "some" or "nothing" was found, or the camera was "refused". */
+    /** "all", "some" or "nothing" was found. */
     outcome,
     fromLibrary: () => read(() => device.imagePicker.fromLibrary()),
     async fromCamera() {
-      if (await camera.ensure()) await read(() => device.imagePicker.fromCamera());
-      else setOutcome('refused');
+      if (await camera.ensureOrExplain()) await read(() => device.imagePicker.fromCamera());
     },
     remove() {
       form.setValue('receipt', null, AS_AN_EDIT);

@@ -1,4 +1,5 @@
-import { sortBy, sumBy } from '../../../utils/collections.js';
+import { groupBy, sortBy, sumBy } from '../../../utils/collections.js';
+import { addDays } from '../../../utils/dates/index.js';
 import { nextOccurrences, occurrencesBetween } from '../../../utils/repeats/index.js';
 
 /** How many days ahead a reminder can be. */
@@ -29,6 +30,13 @@ function daysDue({ rrule, firstDue }, from, to) {
   return firstDue >= from && firstDue <= to ? [firstDue] : [];
 }
 
+/** What the bills in a currency come to over the next year. */
+export const yearlyCost = (bills, currency, today) =>
+  sumBy(
+    bills.filter((bill) => !bill.isIncome && bill.currency === currency),
+    (bill) => bill.amountMinor * daysDue(bill, today, addDays(today, 364)).length,
+  );
+
 /** The fields that make sure a bill owes a day again. */
 export function reopening(bill, day) {
   if (daysDue(bill, day, day).length === 0) return { reopened: [...new Set([...bill.reopened, day])] };
@@ -38,7 +46,8 @@ export function reopening(bill, day) {
 /** Bills' due dates, matched with the `payments` of the ledgers. */
 export function createBillSchedule(bills, payments) {
   const paid = new Map(payments.map((payment) => [`${payment.billId} ${payment.billDay}`, payment]));
-  const paidDays = (bill) => payments.filter(({ billId }) => billId === bill.id).map(({ billDay }) => billDay);
+  const byBill = groupBy(payments, ({ billId }) => billId);
+  const paidDays = (bill) => (byBill.get(bill.id) ?? []).map(({ billDay }) => billDay);
   const openFrom = (bill) => bill.settledBefore ?? bill.firstDue;
 
   /** @returns {Due} */
@@ -56,8 +65,16 @@ export function createBillSchedule(bills, payments) {
       ({ bill }) => bill.name,
     );
 
+  /** A bill's earliest unpaid day, or null when it has none left. */
+  function nextDue(bill, from = openFrom(bill)) {
+    const settled = [...paidDays(bill), ...bill.skipped].filter((day) => day >= from);
+    const days = bill.rrule ? nextOccurrences(bill.rrule, bill.firstDue, settled.length + 1, from) : [bill.firstDue];
+    return days.find((day) => isUnpaid(dueOn(bill, day))) ?? null;
+  }
+
   return {
     bills,
+    nextDue,
 
     /** Everything unpaid up to and including a day, however long overdue. */
     unpaidThrough: (day) =>
@@ -72,12 +89,7 @@ export function createBillSchedule(bills, payments) {
         ...[...paidDays(bill), ...bill.reopened].filter((day) => day >= from && day <= to),
       ]),
 
-    /** A bill's earliest unpaid day, or null when it has none left. */
-    nextDue(bill) {
-      const from = openFrom(bill);
-      const settled = [...paidDays(bill), ...bill.skipped].filter((day) => day >= from);
-      const days = bill.rrule ? nextOccurrences(bill.rrule, bill.firstDue, settled.length + 1, from) : [bill.firstDue];
-      return days.find((day) => isUnpaid(dueOn(bill, day))) ?? null;
-    },
+    /** The soonest unpaid due date after a day, if there is one. */
+    firstAfter: (day) => duesOn((bill) => [nextDue(bill, addDays(day, 1))].filter((next) => next > day))[0],
   };
 }

@@ -1,7 +1,11 @@
 import { sortBy } from '../../../utils/collections.js';
+import { dayParts, lastDayOf, monthOf } from '../../../utils/dates/index.js';
 import { totalsBy } from './breakdown.js';
 
 const NEARLY_SPENT_PERCENT = 85;
+
+/** How much of its month has gone by the end of a day. */
+export const shareOfMonth = (day) => dayParts(day).dayOfMonth / dayParts(lastDayOf(monthOf(day))).dayOfMonth;
 
 /** @returns {'within' | 'close' | 'over'} */
 export function budgetState({ spentMinor, limitMinor }) {

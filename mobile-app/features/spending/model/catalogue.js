@@ -28,19 +28,23 @@ export function createCatalogue({ accounts, categories, goals, homeCurrency }) {
   const currency = homeCurrency ?? sortBy(accounts, ({ openedOn }) => openedOn)[0]?.currency ?? null;
   const ordered = sortBy(
     sortByName(accounts),
-    (account) => Number(account.closed),
-    (account) => Number(account.currency !== currency),
-    (account) => ACCOUNT_KINDS.indexOf(account.kind),
+    (each) => Number(each.closed),
+    (each) => Number(each.currency !== currency),
+    (each) => Number(Boolean(each.isSetAside)),
+    (each) => ACCOUNT_KINDS.indexOf(each.kind),
   );
   const open = ordered.filter(({ closed }) => !closed);
+  const account = lookUpIn(accounts);
 
   return {
     currency,
     /** Open accounts in the home currency come first, so the first is the one to offer. */
     accounts: ordered,
-    accountsIn: (wanted) => open.filter((account) => account.currency === wanted),
+    accountsIn: (wanted) => open.filter((each) => each.currency === wanted),
     categories: sortByName(categories),
-    account: lookUpIn(accounts),
+    account,
+    /** Whether an account, or a bill that is paid from one, counts in safe-to-spend. */
+    isSpendable: (record) => record.currency === currency && !account(record.accountId ?? record.id)?.isSetAside,
     category: lookUpIn(categories),
     goal: lookUpIn(goals),
   };

@@ -42,6 +42,18 @@ export function planDebtPayoff(debts, { strategy, extraMinor = 0 }) {
   return { months: balances.length - 1, interestMinor, clearedAfter: owed.map(({ months }) => months), balances };
 }
 
+/** For the debts that are `planned` in a currency: each strategy's plan, and the chosen one's `withoutExtra`. */
+export function comparePlans(debts, { currency, strategy, extraMinor }) {
+  const planned = debts.filter((debt) => debt.currency === currency);
+  return {
+    planned,
+    plans: Object.fromEntries(
+      STRATEGIES.map((each) => [each, planDebtPayoff(planned, { strategy: each, extraMinor })]),
+    ),
+    withoutExtra: extraMinor > 0 ? planDebtPayoff(planned, { strategy }) : null,
+  };
+}
+
 /** Moves the debts on by a month, and returns the interest that they were charged. */
 function payOneMonth(targets, monthlyMinor) {
   const charged = sumBy(targets, monthlyInterest);

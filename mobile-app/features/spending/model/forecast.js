@@ -37,12 +37,12 @@ function recentHistory({ currency, firstDay }, transactions, today) {
   return { days, spentMinor: Math.max(0, everydaySpending(currency, recent)) };
 }
 
-function comingEvents({ currency, accounts, schedule }, transactions, today) {
+function comingEvents({ catalogue, accounts, schedule }, transactions, today) {
   const lastDay = addDays(today, FORECAST_DAYS);
   // An overdue bill must still be paid, but pay that is late cannot be counted on.
   const dues = schedule
     .unpaidThrough(lastDay)
-    .filter(({ bill, day }) => bill.currency === currency && !(bill.isIncome && day < today))
+    .filter(({ bill, day }) => catalogue.isSpendable(bill) && !(bill.isIncome && day < today))
     .map(({ key, bill, day, amountMinor }) => ({
       key,
       name: bill.name,
@@ -51,7 +51,7 @@ function comingEvents({ currency, accounts, schedule }, transactions, today) {
       amountMinor: bill.isIncome ? amountMinor : -amountMinor,
     }));
 
-  const homeAccounts = accounts.filter((account) => account.currency === currency);
+  const spendable = accounts.filter(catalogue.isSpendable);
   const enteredAhead = transactions
     .filter((each) => isConfirmed(each) && each.date > today && each.date <= lastDay)
     .map((each) => ({
@@ -59,7 +59,7 @@ function comingEvents({ currency, accounts, schedule }, transactions, today) {
       name: each.merchant,
       categoryId: each.categoryId,
       day: each.date,
-      amountMinor: sumBy(homeAccounts, ({ id }) => ledgerOf([each]).changes[id] ?? 0),
+      amountMinor: sumBy(spendable, ({ id }) => ledgerOf([each]).changes[id] ?? 0),
     }));
   return sortBy([...dues, ...enteredAhead], ({ day }) => day).filter(({ amountMinor }) => amountMinor !== 0);
 }

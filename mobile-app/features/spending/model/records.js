@@ -68,6 +68,8 @@ export const recordTypes = [
       openingMinor: z.int(),
       openedOn: daySchema,
       closed: z.boolean().default(false),
+      // Its balance and its bills are left out of safe-to-spend and the forecast.
+      isSetAside: z.boolean().optional(),
     },
     describe: byName,
   }),

@@ -31,6 +31,12 @@ export function transactionForm(locale, catalogue) {
   });
 }
 
+/** Where a transfer must go when there is just one other account in its currency. */
+function onlyOther(account, catalogue) {
+  const others = catalogue.accountsIn(account.currency).filter(({ id }) => id !== account.id);
+  return others.length === 1 ? others[0].id : null;
+}
+
 /** What the editor starts with, for a stored transaction or the beginnings of a new one. */
 export function transactionValues(start, { catalogue, locale, today }) {
   const account =
@@ -44,7 +50,7 @@ export function transactionValues(start, { catalogue, locale, today }) {
     merchant: start.merchant ?? '',
     categoryId: catalogue.category(start.categoryId)?.id ?? null,
     accountId: account.id,
-    toAccountId: start.toAccountId ?? null,
+    toAccountId: start.toAccountId ?? onlyOther(account, catalogue),
     goalId: start.goalId ?? null,
     date: start.date ?? today,
     notes: start.notes ?? '',

@@ -37,7 +37,8 @@ function AccountEditor({ title, account, isInUse, catalogue }) {
     currency: money.currency,
     amount: account ? typedAmount(Math.abs(account.openingMinor), money) : '',
     isOwed: account?.openingMinor < 0,
-    closed: account?.closed ?? false,
+    isSetAside: Boolean(account?.isSetAside),
+    closed: Boolean(account?.closed),
   });
   const currency = useWatch({ control: form.control, name: 'currency' });
   const deletion = useDeletion(
@@ -46,20 +47,31 @@ function AccountEditor({ title, account, isInUse, catalogue }) {
     t('spending.accounts.deleted'),
   );
 
+  function suit(kind) {
+    form.setValue('isOwed', kind === 'card');
+    form.setValue('isSetAside', kind === 'savings' && catalogue.accounts.length > 0);
+  }
+
   function save({ amount, isOwed, ...values }) {
     const fields = { ...values, openingMinor: signedBalance({ amount, isOwed }) };
     return account ? saveEdit(vault, 'account', account, fields) : addAccount(vault, { ...fields, openedOn: today }, t);
   }
 
   return (
-    <FormPage title={title} form={form} onSave={save} closingActions={[deletion]}>
+    <FormPage
+      title={title}
+      form={form}
+      onSave={save}
+      savedMessage={t('spending.accounts.saved')}
+      closingActions={[deletion]}
+    >
       <Field
         form={form}
         name="kind"
         as={Segments}
         label={t('spending.editor.kind')}
         options={ACCOUNT_KINDS.map((value) => ({ value, label: t(`spending.accounts.kinds.${value}`) }))}
-        onChange={(kind) => !account && form.setValue('isOwed', kind === 'card')}
+        onChange={(kind) => !account && suit(kind)}
       />
       <Field
         form={form}
@@ -79,6 +91,14 @@ function AccountEditor({ title, account, isInUse, catalogue }) {
       />
       <Field form={form} name="name" as={TextField} label={t('common.name')} />
       {!isInUse && <Field form={form} name="currency" as={CurrencyField} label={t('spending.accounts.currency')} />}
+      <Field
+        form={form}
+        name="isSetAside"
+        as={SwitchRow}
+        bare
+        label={t('spending.accounts.setAside')}
+        detail={t('spending.accounts.setAsideDetail')}
+      />
       {account && (
         <Field
           form={form}

@@ -7,13 +7,13 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field, HeroPanel, Rise, RowGroup, Sheet, SwitchRow } from '../../../components/index.js';
-import { useDevice, useDialogs, useScreens, useVault } from '../../../hooks/index.js';
+import { Field, HeroPanel, Rise, Sheet, SwitchRow } from '../../../components/index.js';
+import { useDevice, useDialogs, useLook, useScreens, useVault } from '../../../hooks/index.js';
 import { AmountQuestion } from '../components/amounts/AmountQuestion.jsx';
 import { HeroFigure } from '../components/Figure.jsx';
-import { ACCOUNT_ICONS } from '../components/icons.js';
+import { ACCOUNT_HUES, ACCOUNT_ICONS } from '../components/icons.js';
 import { MoneyRow } from '../components/MoneyRow.jsx';
-import { Section } from '../components/Section.jsx';
+import { SectionedList } from '../components/SectionedList.jsx';
 import { CollectionPage } from '../components/CollectionPage.jsx';
 import { useBooks } from '../hooks/useBooks.js';
 import { useMoneyIn } from '../hooks/useMoney.js';
@@ -34,14 +34,14 @@ export function AccountsScreen() {
   );
 }
 
-function Balances({ accounts, currency, balanceMinor }) {
+function Balances({ accounts, catalogue, currency, balanceMinor }) {
   const { t } = useTranslation();
   const screens = useScreens();
   const { menu } = useDialogs();
   const moneyIn = useMoneyIn();
   const [correcting, setCorrecting] = useState(null);
-  const atHome = accounts.filter((account) => account.currency === currency);
-  const abroad = accounts.filter((account) => account.currency !== currency);
+  const { hues } = useLook().colors;
+  const spendable = accounts.filter(catalogue.isSpendable);
 
   const openMenu = (account) =>
     menu({
@@ -70,9 +70,9 @@ function Balances({ accounts, currency, balanceMinor }) {
         },
       ],
     });
-  const renderAccount = (account) => (
+  const renderRow = (account) => (
     <MoneyRow
-      key={account.id}
+      color={hues[ACCOUNT_HUES[account.kind]]}
       icon={ACCOUNT_ICONS[account.kind]}
       title={account.name}
       detail={account.closed ? t('spending.accounts.closed') : t(`spending.accounts.kinds.${account.kind}`)}
@@ -82,27 +82,37 @@ function Balances({ accounts, currency, balanceMinor }) {
     />
   );
 
+  const sections = [
+    { rows: spendable, renderRow },
+    {
+      title: t('spending.accounts.setAside'),
+      note: t('spending.accounts.setAsideNote'),
+      rows: accounts.filter((account) => account.currency === currency && account.isSetAside),
+      renderRow,
+    },
+    {
+      title: t('spending.accounts.abroad'),
+      note: t('spending.accounts.abroadNote'),
+      rows: accounts.filter((account) => account.currency !== currency),
+      renderRow,
+    },
+  ];
+
   return (
-    <>
+    <SectionedList sections={sections}>
       <Rise>
         <HeroPanel>
           <HeroFigure
             label={t('spending.accounts.total')}
             value={moneyIn(currency).exact(balanceMinor)}
-            note={t('spending.accounts.across', { count: atHome.length, currency })}
+            note={t('spending.accounts.across', { count: spendable.length, currency })}
           />
         </HeroPanel>
       </Rise>
-      {atHome.length > 0 && <RowGroup>{atHome.map(renderAccount)}</RowGroup>}
-      {abroad.length > 0 && (
-        <Section title={t('spending.accounts.abroad')} note={t('spending.accounts.abroadNote')}>
-          {abroad.map(renderAccount)}
-        </Section>
-      )}
       <Sheet open={Boolean(correcting)} title={t('spending.accounts.correct')} onClose={() => setCorrecting(null)}>
         {correcting && <Correction account={correcting} onDone={() => setCorrecting(null)} />}
       </Sheet>
-    </>
+    </SectionedList>
   );
 }
 

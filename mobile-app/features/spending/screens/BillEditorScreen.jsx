@@ -70,7 +70,13 @@ function BillEditor({ title, bill, series, catalogue }) {
   ];
 
   return (
-    <FormPage title={title} form={form} onSave={(fields) => saveBill(vault, fields, bill)} closingActions={[deletion]}>
+    <FormPage
+      title={title}
+      form={form}
+      onSave={(fields) => saveBill(vault, fields, bill)}
+      savedMessage={t(`spending.bills.${sideOf({ isIncome })}.saved`)}
+      closingActions={[deletion]}
+    >
       {!bill && (
         <Field
           form={form}

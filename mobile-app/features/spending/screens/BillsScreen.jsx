@@ -14,6 +14,7 @@ import { useBooks } from '../hooks/useBooks.js';
 export function BillsScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const [view, setView] = useState('calendar');
+  const Bills = view === 'calendar' ? BillCalendar : BillList;
   const views = [
     { value: 'calendar', label: t('spending.bills.calendar'), icon: CalendarDays },
     { value: 'list', label: t('spending.bills.all'), icon: Repeat },
@@ -29,11 +30,9 @@ export function BillsScreen({ route: { params = {} } }) {
     >
       {({ schedule, catalogue }) =>
         schedule.bills.length > 0 && (
-          <>
+          <Bills schedule={schedule} catalogue={catalogue} firstDay={params.day}>
             <Segments label={t('spending.bills.title')} options={views} value={view} onChange={setView} />
-            {view === 'calendar' && <BillCalendar schedule={schedule} catalogue={catalogue} firstDay={params.day} />}
-            {view === 'list' && <BillList schedule={schedule} catalogue={catalogue} />}
-          </>
+          </Bills>
         )
       }
     </CollectionPage>

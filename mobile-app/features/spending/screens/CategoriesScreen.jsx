@@ -1,9 +1,10 @@
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '../../../components/index.js';
+import { ListRow } from '../../../components/index.js';
 import { useScreens } from '../../../hooks/index.js';
 import { CollectionPage } from '../components/CollectionPage.jsx';
+import { SectionedList } from '../components/SectionedList.jsx';
 import { useCatalogue } from '../hooks/useBooks.js';
 import { useCategoryLook } from '../hooks/useCategoryLook.js';
 
@@ -20,34 +21,27 @@ export function CategoriesScreen() {
       blank={{ icon: Shapes, title: t('spending.categories.empty'), message: t('spending.categories.why') }}
       query={useCatalogue()}
     >
-      {(catalogue) =>
-        catalogue.categories.length > 0 && (
-          <>
-            <CategoryGroup title={t('spending.categories.ofSpending')} catalogue={catalogue} isIncome={false} />
-            <CategoryGroup title={t('spending.kinds.income')} catalogue={catalogue} isIncome />
-          </>
-        )
-      }
+      {(catalogue) => catalogue.categories.length > 0 && <AllCategories catalogue={catalogue} />}
     </CollectionPage>
   );
 }
 
-function CategoryGroup({ title, catalogue, isIncome }) {
+function AllCategories({ catalogue }) {
+  const { t } = useTranslation();
   const screens = useScreens();
   const lookOf = useCategoryLook(catalogue);
-  const categories = catalogue.categories.filter((category) => category.isIncome === isIncome);
-  if (categories.length === 0) return null;
-  return (
-    <RowGroup title={title}>
-      {categories.map(({ id, name }) => (
-        <ListRow
-          key={id}
-          icon={lookOf(id).icon}
-          color={lookOf(id).color}
-          title={name}
-          onPress={() => screens.open('CategoryEditor', { id })}
-        />
-      ))}
-    </RowGroup>
+  const renderRow = ({ id, name }) => (
+    <ListRow
+      icon={lookOf(id).icon}
+      color={lookOf(id).color}
+      title={name}
+      onPress={() => screens.open('CategoryEditor', { id })}
+    />
   );
+  const sections = [false, true].map((isIncome) => ({
+    title: t(isIncome ? 'spending.kinds.income' : 'spending.categories.ofSpending'),
+    rows: catalogue.categories.filter((category) => category.isIncome === isIncome),
+    renderRow,
+  }));
+  return <SectionedList sections={sections} />;
 }

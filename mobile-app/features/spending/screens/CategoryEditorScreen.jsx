@@ -41,6 +41,7 @@ function CategoryEditor({ title, category, catalogue }) {
       title={title}
       form={form}
       onSave={(fields) => saveEdit(vault, 'category', category, fields)}
+      savedMessage={t('spending.categories.saved')}
       closingActions={[deletion]}
     >
       <View style={styles.preview}>

@@ -40,6 +40,7 @@ function DebtEditor({ title, debt, catalogue }) {
       title={title}
       form={form}
       onSave={(fields) => saveEdit(vault, 'debt', debt, { ...fields, currency })}
+      savedMessage={t('spending.debts.saved')}
       closingActions={[deletion]}
     >
       <Field

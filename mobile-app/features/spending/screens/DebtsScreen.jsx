@@ -1,22 +1,24 @@
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Ghosts, HeroPanel, ListRow, Rise, RowGroup, Sheet } from '../../../components/index.js';
-import { useFormats, useSetting, useToday, useVault, useVaultQuery } from '../../../hooks/index.js';
-import { sumBy } from '../../../utils/collections.js';
+import { Ghosts, HeroPanel, Rise, Sheet } from '../../../components/index.js';
+import { useFormats, useSetting, useToday, useVaultQuery } from '../../../hooks/index.js';
+import { sortBy, sumBy } from '../../../utils/collections.js';
 import { addMonths, monthOf } from '../../../utils/dates/index.js';
-import { AmountQuestion } from '../components/amounts/AmountQuestion.jsx';
-import { PayoffOrder } from '../components/debts/PayoffOrder.jsx';
+
+import { DebtPayment } from '../components/debts/DebtPayment.jsx';
+import { DebtRow } from '../components/debts/DebtRow.jsx';
+import { ExtraPayment } from '../components/debts/ExtraPayment.jsx';
+import { SectionedList } from '../components/SectionedList.jsx';
 import { PayoffChart } from '../components/debts/PayoffChart.jsx';
 import { StrategyCards } from '../components/debts/StrategyCards.jsx';
 import { FigureTiles, HeroFigure } from '../components/Figure.jsx';
 import { CollectionPage } from '../components/CollectionPage.jsx';
 import { useMoney } from '../hooks/useMoney.js';
-import { debtPlanSetting, planDebtPayoff, STRATEGIES } from '../model/index.js';
-import { loadDebts, setExtraPayment } from '../services/index.js';
+import { comparePlans, debtPlanSetting } from '../model/index.js';
+import { loadDebts } from '../services/index.js';
 
 export function DebtsScreen() {
   const { t } = useTranslation();
@@ -39,20 +41,34 @@ function Plan({ debts, currency, catalogue }) {
   const formats = useFormats();
   const money = useMoney(currency);
   const [choices, setChoices] = useSetting(debtPlanSetting);
+  const [paying, setPaying] = useState(null);
   const { strategy, extraByCurrency } = choices;
   const extraMinor = extraByCurrency[currency] ?? 0;
 
-  const planned = debts.filter((debt) => debt.currency === currency);
-  const plans = Object.fromEntries(
-    STRATEGIES.map((each) => [each, planDebtPayoff(planned, { strategy: each, extraMinor })]),
+  const { planned, plans, withoutExtra } = useMemo(
+    () => comparePlans(debts, { currency, strategy, extraMinor }),
+    [debts, currency, strategy, extraMinor],
   );
   const plan = plans[strategy];
-  const withoutExtra = extraMinor > 0 ? planDebtPayoff(planned, { strategy }) : null;
   const monthAfter = (count) => formats.month(addMonths(monthOf(today), count), 'shortWithYear');
   const monthsFor = (debt) => plan?.clearedAfter[planned.indexOf(debt)];
 
+  const section = {
+    title: t('spending.debts.order'),
+    note: t('spending.debts.note'),
+    rows: sortBy(debts, (debt) => monthsFor(debt) || Infinity),
+    renderRow: (debt) => (
+      <DebtRow
+        debt={debt}
+        clearedIn={monthsFor(debt) > 0 && monthAfter(monthsFor(debt))}
+        onPay={() => setPaying(debt)}
+      />
+    ),
+  };
+  const stopPaying = () => setPaying(null);
+
   return (
-    <>
+    <SectionedList sections={[section]}>
       <Rise>
         <HeroPanel style={styles.hero}>
           <HeroFigure
@@ -91,41 +107,10 @@ function Plan({ debts, currency, catalogue }) {
         money={money}
         monthAfter={monthAfter}
       />
-      <PayoffOrder debts={debts} catalogue={catalogue} monthsFor={monthsFor} monthAfter={monthAfter} />
-    </>
-  );
-}
-
-function ExtraPayment({ extraMinor, savedMinor, money }) {
-  const { t } = useTranslation();
-  const vault = useVault();
-  const [isOpen, setIsOpen] = useState(false);
-  const title = t('spending.debts.extra');
-  return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon={HandCoins}
-          title={title}
-          detail={savedMinor > 0 && t('spending.debts.saves', { amount: money.rounded(savedMinor) })}
-          value={money.tidy(extraMinor)}
-          onPress={() => setIsOpen(true)}
-        />
-      </RowGroup>
-      <Sheet open={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <AmountQuestion
-          autoFocus
-          withSteps
-          label={t('spending.editor.amount')}
-          hint={t('spending.debts.extraHint')}
-          rules={{ currency: money.currency, least: 0, optional: true }}
-          startMinor={extraMinor}
-          confirmLabel={t('common.save')}
-          onSave={({ amount }) => setExtraPayment(vault, money.currency, amount)}
-          onDone={() => setIsOpen(false)}
-        />
+      <Sheet open={Boolean(paying)} title={paying?.name} onClose={stopPaying}>
+        {paying && <DebtPayment debt={paying} accounts={catalogue.accountsIn(paying.currency)} onDone={stopPaying} />}
       </Sheet>
-    </>
+    </SectionedList>
   );
 }
 

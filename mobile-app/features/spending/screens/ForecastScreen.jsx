@@ -50,6 +50,11 @@ function BalanceLine({ balances, lowestIndex, events, dailyMinor, historyDays, c
   const happening = events.filter(({ day }) => day === addDays(today, index)).map(({ name }) => name);
   const change = t('spending.forecast.change', { amount: money.signed(balances[index] - balances[0]) });
   const firstBelowZero = balances.findIndex((balance) => balance < 0);
+  const lowest = {
+    index: lowestIndex,
+    color: firstBelowZero < 0 ? colors.warning : colors.danger,
+    label: t('spending.forecast.lowestMark'),
+  };
 
   return (
     <>
@@ -62,11 +67,7 @@ function BalanceLine({ balances, lowestIndex, events, dailyMinor, historyDays, c
           <LineChart
             label={t('spending.forecast.chart')}
             series={[{ key: 'balance', values: balances, color: colors.brand }]}
-            mark={{
-              index: lowestIndex,
-              color: firstBelowZero < 0 ? colors.warning : colors.danger,
-              label: t('spending.forecast.lowestMark'),
-            }}
+            mark={balances.some((balance) => balance > balances[lowestIndex]) ? lowest : undefined}
             stepLabel={(offset) => dayAt(offset, 'short')}
             tickLabel={money.rounded}
             index={index}
@@ -106,7 +107,7 @@ function ComingUp({ events, balances, catalogue }) {
   const { shown, moreRow } = useFirstFew(events);
   return (
     <Section title={t('spending.forecast.comingUp')}>
-      {shown.map(({ key, name, categoryId, day, amountMinor }) => (
+      {shown.map(({ key, name, categoryId, day, amountMinor }, index) => (
         <MoneyRow
           key={key}
           {...lookOf(categoryId)}
@@ -114,7 +115,10 @@ function ComingUp({ events, balances, catalogue }) {
           detail={formats.relativeDay(day, today)}
           amount={money.signed(amountMinor)}
           amountTone={amountMinor > 0 ? 'success' : 'text'}
-          aside={t('spending.forecast.leaves', { amount: money.rounded(balances[daysBetween(today, day)]) })}
+          aside={
+            events[index + 1]?.day !== day &&
+            t('spending.forecast.leaves', { amount: money.rounded(balances[daysBetween(today, day)]) })
+          }
         />
       ))}
       {moreRow}

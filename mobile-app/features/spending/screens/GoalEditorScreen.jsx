@@ -36,7 +36,12 @@ function GoalEditor({ title, goal, catalogue }) {
   });
 
   return (
-    <FormPage title={title} form={form} onSave={(fields) => saveEdit(vault, 'goal', goal, { ...fields, currency })}>
+    <FormPage
+      title={title}
+      form={form}
+      savedMessage={t('spending.goals.edited')}
+      onSave={(fields) => saveEdit(vault, 'goal', goal, { ...fields, currency })}
+    >
       <Field
         form={form}
         name="name"

@@ -36,11 +36,8 @@ import { Section } from '../components/Section.jsx';
 import { useMoney } from '../hooks/useMoney.js';
 import { loadGoal } from '../services/index.js';
 
-export function GoalScreen({
-  route: {
-    params: { id },
-  },
-}) {
+export function GoalScreen({ route }) {
+  const { id } = route.params;
   const { t } = useTranslation();
   const screens = useScreens();
   const today = useToday();
@@ -103,7 +100,7 @@ function GoalDetails({ goal, transactions, hasMore, catalogue }) {
           <Contribution
             goal={goal}
             direction={direction}
-            accounts={catalogue.accountsIn(goal.currency)}
+            accounts={catalogue.accountsIn(goal.currency).filter(({ isSetAside }) => !isSetAside)}
             onDone={close}
           />
         )}

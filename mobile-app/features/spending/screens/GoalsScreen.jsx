@@ -1,7 +1,8 @@
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Ghosts, Rise } from '../../../components/index.js';
+import { Ghosts, PageList } from '../../../components/index.js';
 import { useScreens } from '../../../hooks/index.js';
 import { sumBy } from '../../../utils/collections.js';
 import { FigureTiles } from '../components/Figure.jsx';
@@ -30,19 +31,23 @@ function AllGoals({ goals, currency }) {
   const screens = useScreens();
   const money = useMoney(currency);
   const total = (field) => money.tidy(sumBy(goals, (goal) => (goal.currency === currency ? goal[field] : 0)));
+  const figures = [
+    { label: t('spending.goals.saved'), value: total('savedMinor') },
+    { label: t('spending.goals.owed'), value: total('owedMinor') },
+  ];
+  const renderItem = ({ item: goal }) => (
+    <View style={styles.goal}>
+      <GoalCard goal={goal} onPress={() => screens.open('Goal', { id: goal.id })} />
+    </View>
+  );
   return (
-    <>
-      <FigureTiles
-        figures={[
-          { label: t('spending.goals.saved'), value: total('savedMinor') },
-          { label: t('spending.goals.owed'), value: total('owedMinor') },
-        ]}
-      />
-      {goals.map((goal, index) => (
-        <Rise key={goal.id} order={index}>
-          <GoalCard goal={goal} onPress={() => screens.open('Goal', { id: goal.id })} />
-        </Rise>
-      ))}
-    </>
+    <PageList
+      data={goals}
+      keyExtractor={({ id }) => id}
+      renderItem={renderItem}
+      ListHeaderComponent={<FigureTiles figures={figures} />}
+    />
   );
 }
+
+const styles = StyleSheet.create({ goal: { paddingTop: 16 } });

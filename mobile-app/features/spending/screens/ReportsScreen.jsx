@@ -1,7 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   BlankSlate,
@@ -11,10 +10,9 @@ import {
   Page,
   PageScroll,
   PeriodPager,
-  Row,
   Segments,
 } from '../../../components/index.js';
-import { makeStyles, useToday } from '../../../hooks/index.js';
+import { usePerk, useToday } from '../../../hooks/index.js';
 import { addMonths, monthOf } from '../../../utils/dates/index.js';
 import { PremiumOnly } from '../../premium/index.js';
 import { CategoryReport } from '../components/reports/CategoryReport.jsx';
@@ -30,25 +28,25 @@ const MONTHS_IN = { month: 1, year: 12 };
 
 export function ReportsScreen() {
   const { t } = useTranslation();
-
+  const [view, setView] = useState('category');
+  const [wantsYear, setWantsYear] = useState(false);
+  const yearChip = usePerk('reports') && view !== 'month' && (
+    <Chip label={t('spending.reports.year')} selected={wantsYear} onPress={() => setWantsYear(!wantsYear)} />
+  );
   return (
-    <Page title={t('spending.reports.title')}>
+    <Page title={t('spending.reports.title')} actions={yearChip}>
       <PremiumOnly perk="reports" preview={<ReportsTeaser />}>
-        <Hub />
+        <Hub view={view} onView={setView} unit={wantsYear || view === 'month' ? 'year' : 'month'} />
       </PremiumOnly>
     </Page>
   );
 }
 
-function Hub() {
+function Hub({ view, onView, unit }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const periodName = usePeriodName();
   const thisMonth = monthOf(useToday());
-  const [view, setView] = useState('category');
   const [month, setMonth] = useState(thisMonth);
-  const [wantsYear, setWantsYear] = useState(false);
-  const unit = wantsYear || view === 'month' ? 'year' : 'month';
   const period = periodAround(unit, month);
 
   function step(direction) {
@@ -62,16 +60,9 @@ function Hub() {
         label={t('spending.reports.title')}
         options={Object.keys(VIEWS).map((value) => ({ value, label: t(`spending.reports.views.${value}`) }))}
         value={view}
-        onChange={setView}
+        onChange={onView}
       />
-      <Row wrap>
-        <View style={styles.pager}>
-          <PeriodPager unit={unit} title={periodName(period)} onStep={step} atEnd={period.to >= thisMonth} />
-        </View>
-        {view !== 'month' && (
-          <Chip label={t('spending.reports.year')} selected={wantsYear} onPress={() => setWantsYear(!wantsYear)} />
-        )}
-      </Row>
+      <PeriodPager unit={unit} title={periodName(period)} onStep={step} atEnd={period.to >= thisMonth} />
       <Report period={period} as={VIEWS[view]} />
     </PageScroll>
   );
@@ -89,7 +80,3 @@ function Report({ period, as: Body }) {
     </Loaded>
   );
 }
-
-const useStyles = makeStyles(({ textScale }) => ({
-  pager: { flexGrow: 1, flexShrink: 1, flexBasis: 200 * textScale },
-}));

@@ -1,5 +1,5 @@
 import Inbox from 'lucide-react-native/icons/inbox';
-import Plus from 'lucide-react-native/icons/plus';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 
@@ -37,7 +37,7 @@ export function SpendingScreen() {
         label={t('spending.transactions.search')}
         onPress={() => screens.open('Transactions', { isSearching: true })}
       />
-      <IconButton icon={Plus} label={t('spending.editor.new')} onPress={() => screens.open('TransactionEditor')} />
+      <IconButton icon={SquarePen} label={t('spending.editor.new')} onPress={() => screens.open('TransactionEditor')} />
     </>
   );
   return (
@@ -49,7 +49,7 @@ export function SpendingScreen() {
   );
 }
 
-function Overview({ catalogue, safe, spentTodayMinor, budgets, dues, recent, reviewCount }) {
+function Overview({ catalogue, safe, spentTodayMinor, budgets, dues, nextDue, recent, reviewCount }) {
   const { t } = useTranslation();
   const screens = useScreens();
   return (
@@ -78,7 +78,7 @@ function Overview({ catalogue, safe, spentTodayMinor, budgets, dues, recent, rev
       </Rise>
       <HomeBudgets lines={budgets} catalogue={catalogue} />
       <LazyPart>
-        <HomeBills dues={dues} />
+        <HomeBills dues={dues} next={nextDue} catalogue={catalogue} />
         <HomeTransactions transactions={recent} catalogue={catalogue} />
         <AdSpot list="spending" />
       </LazyPart>

@@ -113,7 +113,7 @@ function TransactionEditor({ start, draft, bill, catalogue }) {
       {fellows.count > 0 && (
         <SwitchRow
           bare
-          label={t('spending.editor.fellows', { count: fellows.count, name: start.merchant })}
+          label={t('spending.editor.fellows', { count: fellows.count })}
           detail={t('spending.editor.fellowsDetail')}
           value={fellows.isOn}
           onChange={fellows.setIsOn}

@@ -1,9 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
 import Share from 'lucide-react-native/icons/share';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,7 +20,16 @@ import {
   Page,
   SearchField,
 } from '../../../components/index.js';
-import { useDevice, useFormats, useJob, useScreens, useToday, useVault, useVaultQuery } from '../../../hooks/index.js';
+import {
+  useDevice,
+  useDialogs,
+  useFormats,
+  useJob,
+  useScreens,
+  useToday,
+  useVault,
+  useVaultQuery,
+} from '../../../hooks/index.js';
 import { warmSearch } from '../../../services/search/index.js';
 import { useConfirmIdentity } from '../../lock/index.js';
 import { FigureTiles } from '../components/Figure.jsx';
@@ -33,6 +44,8 @@ export function TransactionsScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const vault = useVault();
   const screens = useScreens();
+  const { menu } = useDialogs();
+  const list = useRef(null);
   const [view, setView] = useState({ filter: params.filter ?? {}, pages: 1 });
   const { filter, pages } = useDeferredValue(view);
   const query = useVaultQuery(
@@ -45,21 +58,31 @@ export function TransactionsScreen({ route: { params = {} } }) {
   );
   const csv = useCsvExport(filter);
 
-  const setFilter = (next) => setView({ filter: next, pages: 1 });
+  function setFilter(next) {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setView({ filter: next, pages: 1 });
+  }
   const showEarlier = () => query.data.hasMore && !query.isFetching && setView({ ...view, pages: pages + 1 });
   const canExport = query.data?.transactions.length > 0;
 
+  const title = t('spending.transactions.short');
+  const actions = [
+    {
+      label: t('spending.statement.title'),
+      icon: Download,
+      onPress: () => screens.open('StatementImport', { accountId: filter.accountId }),
+    },
+    canExport && { label: t('spending.csv.export'), detail: t('spending.csv.detail'), icon: Share, onPress: csv.start },
+  ];
+  const add = () => screens.open('TransactionEditor', { draft: { accountId: filter.accountId } });
+
   return (
     <Page
-      title={t('spending.transactions.title')}
+      title={title}
       actions={
         <>
-          <IconButton
-            icon={Download}
-            label={t('spending.statement.title')}
-            onPress={() => screens.open('StatementImport', { accountId: filter.accountId })}
-          />
-          <IconButton icon={Share} label={t('spending.csv.export')} disabled={!canExport} onPress={csv.start} />
+          <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => menu({ title, actions })} />
+          <IconButton icon={SquarePen} label={t('spending.editor.new')} onPress={add} />
         </>
       }
     >
@@ -76,6 +99,7 @@ export function TransactionsScreen({ route: { params = {} } }) {
       <Loaded query={query}>
         {({ transactions, catalogue, hasMore }) => (
           <TransactionList
+            ref={list}
             transactions={transactions}
             catalogue={catalogue}
             onEndReached={showEarlier}
@@ -124,11 +148,9 @@ function Tally({ transactions, currency }) {
     { label: t('spending.reports.spent'), minor: spendingIn(currency, counted) },
     { label: t('spending.transactions.received'), minor: incomeIn(currency, counted), tone: 'success' },
   ];
-  const figures = [
-    ...sums.filter(({ minor }) => minor !== 0).map(({ minor, ...sum }) => ({ ...sum, value: money.exact(minor) })),
-    { label: t('spending.transactions.title'), value: formats.number(transactions.length) },
-  ];
-  return <FigureTiles figures={figures.slice(0, 2)} />;
+  const { minor, ...sum } = sums.find((each) => each.minor !== 0) ?? sums[0];
+  const count = { label: t('spending.transactions.title'), value: formats.number(transactions.length) };
+  return <FigureTiles figures={[{ ...sum, value: money.exact(minor) }, count]} />;
 }
 
 function NoTransactions() {
@@ -140,7 +162,13 @@ function NoTransactions() {
       title={t('spending.transactions.none')}
       message={t('spending.transactions.why')}
       action={{ label: t('spending.transactions.first'), onPress: () => screens.open('TransactionEditor') }}
-    />
+    >
+      <ActionButton
+        variant="plain"
+        label={t('spending.statement.title')}
+        onPress={() => screens.open('StatementImport')}
+      />
+    </BlankSlate>
   );
 }
 

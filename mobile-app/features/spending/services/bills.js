@@ -90,7 +90,11 @@ export const toggleSkipped = (vault, { bill, day }) =>
 export async function loadLinkable(vault, { bill, day }, today) {
   const around = day < today ? day : today;
   const nearby = await loadMonthsAround(vault, addDays(around, -LINKABLE_DAYS), addDays(around, LINKABLE_DAYS));
-  const fits = (each) => !each.billId && each.kind === paymentKindOf(bill) && each.currency === bill.currency;
+  const fits = (each) =>
+    Math.abs(daysBetween(each.date, around)) <= LINKABLE_DAYS &&
+    !each.billId &&
+    each.kind === paymentKindOf(bill) &&
+    each.currency === bill.currency;
   return sortBy(
     countedBy(today, nearby).filter(fits),
     ({ amountMinor }) => Math.abs(Math.abs(amountMinor) - bill.amountMinor),

@@ -70,7 +70,7 @@ export async function loadBooks(vault, today) {
     catalogue,
     currency,
     accounts,
-    balanceMinor: sumBy(accounts, (account) => (account.currency === currency ? account.balanceMinor : 0)),
+    balanceMinor: sumBy(accounts, (account) => (catalogue.isSpendable(account) ? account.balanceMinor : 0)),
     goals: sortBy(sortByName(goals), ({ deadline }) => deadline ?? 'never').map((goal) => ({
       ...goal,
       ...standingOf(goal),
@@ -93,6 +93,7 @@ export async function loadOverview(vault, today) {
     vault.list('transaction'),
   ]);
   const { catalogue, currency, counted } = books;
+  const dues = books.schedule.unpaidThrough(addDays(today, UPCOMING_DAYS));
   const spending = counted.filter((each) => isSpending(each) && each.currency === currency);
   return {
     catalogue,
@@ -102,7 +103,8 @@ export async function loadOverview(vault, today) {
       counted.filter(({ date }) => date === today),
     ),
     budgets: budgetLines({ budgets, catalogue, month: monthOf(today), rows: breakdownOf(spending) }).budgeted,
-    dues: books.schedule.unpaidThrough(addDays(today, UPCOMING_DAYS)),
+    dues,
+    nextDue: dues[0] ?? books.schedule.firstAfter(today),
     recent: await loadRecent(vault, books, today),
     reviewCount: waiting.length,
   };

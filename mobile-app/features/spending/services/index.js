@@ -9,5 +9,6 @@ export * from './goals.js';
 export * from './listing.js';
 export * from './receipts.js';
 export * from './reports.js';
+export * from './searching.js';
 export * from './statements.js';
 export * from './transactions.js';

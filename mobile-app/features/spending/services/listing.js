@@ -1,8 +1,8 @@
-import { createMatcher, findIds } from '../../../services/search/index.js';
+import { createMatcher } from '../../../services/search/index.js';
 import { shareText } from '../../../services/shareText.js';
 import { LIVE } from '../../../services/vault/index.js';
 import { stopIfCancelled } from '../../../utils/errors.js';
-import { createMoneyFormats } from '../../../utils/money/index.js';
+
 import { nameKey } from '../../../utils/names.js';
 import {
   categoryKeyOf,
@@ -87,22 +87,4 @@ export async function exportTransactions(vault, filter, { files, t, signal, onPr
   }
   const text = transactionsCsv(transactions, { catalogue, t });
   await shareText(files, { name: t('spending.csv.fileName'), mimeType: 'text/csv', text });
-}
-
-/** For the search in the drawer. */
-export async function findTransactions(vault, query, { limit }) {
-  const matcher = createMatcher(query);
-  const ids = (await findIds(vault, 'transaction', matcher)).slice(0, limit);
-  return newestFirst(await vault.getMany('transaction', ids)).map(
-    ({ id, merchant, notes, date, amountMinor, currency }) => {
-      const [title, ...rest] = [merchant, createMoneyFormats({ currency }).signed(amountMinor), notes].filter(Boolean);
-      return {
-        id,
-        title,
-        snippet: rest.length > 0 ? matcher.snippet(rest.join(' · ')) : undefined,
-        day: date,
-        open: { screen: 'TransactionEditor', params: { id } },
-      };
-    },
-  );
 }

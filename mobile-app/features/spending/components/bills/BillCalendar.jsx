@@ -1,13 +1,13 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Plus from 'lucide-react-native/icons/plus';
+
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListRow, MonthGrid, MonthPager, Panel } from '../../../../components/index.js';
-import { useFormats, useLook, useScreens, useToday } from '../../../../hooks/index.js';
+import { MonthGrid, MonthPager, Panel } from '../../../../components/index.js';
+import { useFormats, useLook, useToday } from '../../../../hooks/index.js';
 import { groupBy, sortBy } from '../../../../utils/collections.js';
 import { addDays, firstDayOf, lastDayOf, monthOf } from '../../../../utils/dates/index.js';
 import { useCategoryLook } from '../../hooks/useCategoryLook.js';
@@ -15,14 +15,16 @@ import { useMoney } from '../../hooks/useMoney.js';
 import { isUnpaid, totalDue } from '../../model/index.js';
 import { FigureTiles } from '../Figure.jsx';
 import { BillDay } from './BillDay.jsx';
-import { DueSection } from './DueSection.jsx';
+import { SectionedList } from '../SectionedList.jsx';
+import { NothingDue } from './NothingDue.jsx';
+import { useDueRows } from './useDueRows.jsx';
 
-/** A month of due dates, those still to pay first. Picking a day narrows the list to it. */
-export function BillCalendar({ schedule, catalogue, firstDay }) {
+/** A month of due dates, those still to pay first, under any `children`. Picking a day narrows the list to it. */
+export function BillCalendar({ schedule, catalogue, firstDay, children }) {
   const { t } = useTranslation();
   const today = useToday();
   const formats = useFormats();
-  const screens = useScreens();
+  const { renderDue, sheet } = useDueRows(catalogue);
   const money = useMoney(catalogue.currency);
   const [{ month, day }, setShown] = useState({ month: monthOf(firstDay ?? today), day: firstDay });
 
@@ -34,8 +36,22 @@ export function BillCalendar({ schedule, catalogue, firstDay }) {
   const totalIn = (wanted) => money.exact(totalDue(outgoing.filter(({ state }) => state === wanted)));
   const marks = useMarks(dues, catalogue);
 
+  const listed = dues.filter((due) => !day || due.day === day);
+  const showMonthOf = (later) => setShown({ month: monthOf(later) });
+  const renderNothing = () => (
+    <NothingDue next={!day && schedule.firstAfter(lastDayOf(month))} day={day} onShow={showMonthOf} />
+  );
+  const section = {
+    title: day ? formats.day(day, 'long') : t('spending.bills.dueInMonth', { month: formats.month(month, 'long') }),
+    action: day && { label: t('spending.bills.wholeMonth'), onPress: () => setShown({ month }) },
+    ...(listed.length > 0
+      ? { rows: listed, renderRow: renderDue }
+      : { rows: [{ key: 'none' }], renderRow: renderNothing }),
+  };
+
   return (
-    <>
+    <SectionedList sections={[section]}>
+      {children}
       <FigureTiles
         figures={[
           { label: t('spending.bills.toPay'), value: totalIn('unpaid') },
@@ -53,20 +69,8 @@ export function BillCalendar({ schedule, catalogue, firstDay }) {
           />
         </MonthPager>
       </Panel>
-      <DueSection
-        title={day ? formats.day(day, 'long') : t('spending.bills.dueInMonth', { month: formats.month(month, 'long') })}
-        action={day && { label: t('spending.bills.wholeMonth'), onPress: () => setShown({ month }) }}
-        dues={dues.filter((due) => !day || due.day === day)}
-        blank={
-          <ListRow
-            icon={Plus}
-            title={t('spending.bills.first')}
-            detail={t('spending.bills.nothingDue')}
-            onPress={() => screens.open('BillEditor', { day })}
-          />
-        }
-      />
-    </>
+      {sheet}
+    </SectionedList>
   );
 }
 

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { ProgressTrack } from '../../../../components/index.js';
+import { makeStyles, useToday } from '../../../../hooks/index.js';
+import { monthOf } from '../../../../utils/dates/index.js';
 import { useCategoryLook } from '../../hooks/useCategoryLook.js';
 import { useMoney } from '../../hooks/useMoney.js';
-import { budgetState } from '../../model/index.js';
+import { budgetState, shareOfMonth } from '../../model/index.js';
 import { MoneyRow } from '../MoneyRow.jsx';
 
 const TONES = {
@@ -13,7 +15,10 @@ const TONES = {
   over: { text: 'danger', bar: 'danger' },
 };
 
-export function BudgetRow({ line, catalogue, onPress }) {
+/** In this month, which is the one it shows unless given a `month`, its bar has a mark for today. */
+export function BudgetRow({ line, month, catalogue, onPress }) {
+  const styles = useStyles();
+  const today = useToday();
   const { t } = useTranslation();
   const money = useMoney(catalogue.currency);
   const { name, ...look } = useCategoryLook(catalogue)(line.categoryId);
@@ -30,9 +35,25 @@ export function BudgetRow({ line, catalogue, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <ProgressTrack label={name} fraction={line.spentMinor / line.limitMinor} tone={TONES[state].bar} />
+      <View>
+        <ProgressTrack label={name} fraction={line.spentMinor / line.limitMinor} tone={TONES[state].bar} />
+        {(!month || month === monthOf(today)) && (
+          <View style={[styles.today, { left: `${100 * shareOfMonth(today)}%` }]} />
+        )}
+      </View>
     </MoneyRow>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: 14 } });
+const useStyles = makeStyles(({ colors }) => ({
+  row: { paddingBottom: 14 },
+  today: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 2,
+    marginLeft: -2,
+    borderRadius: 1,
+    backgroundColor: colors.faint,
+  },
+}));

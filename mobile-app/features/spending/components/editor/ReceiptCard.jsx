@@ -4,14 +4,14 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, IconButton, JobProgress, ListRow, Panel, PermissionPrompt, Row } from '../../../../components/index.js';
-import { useScreens } from '../../../../hooks/index.js';
+import { Chip, IconButton, JobProgress, ListRow, Panel, Row } from '../../../../components/index.js';
+import { useLook, useScreens } from '../../../../hooks/index.js';
 import { Thumbnail } from '../../../photos/index.js';
 
 export function ScanButtons({ scan }) {
   const { t } = useTranslation();
   return (
-    <Row gap="none" style={styles.buttons}>
+    <Row gap="none" style={[styles.buttons, !useLook().largeText && styles.besideLabel]}>
       <Chip icon={ScanLine} label={t('spending.receipt.scan')} onPress={scan.fromCamera} />
       <IconButton variant="plain" icon={ImagePlus} label={t('spending.receipt.choose')} onPress={scan.fromLibrary} />
     </Row>
@@ -31,16 +31,14 @@ export function ReceiptCard({ scan, receipt }) {
       </Panel>
     );
   }
-  if (!receipt) return scan.outcome === 'refused' && <PermissionPrompt name="camera" />;
-
-  const wasRead = scan.outcome && scan.outcome !== 'refused';
+  if (!receipt) return null;
   return (
     <Panel flush>
       <Row gap="none" aria-live="polite" style={styles.card}>
         <ListRow
           leading={<Thumbnail mediaId={receipt} style={styles.picture} />}
           title={title}
-          detail={wasRead ? t(`spending.receipt.found.${scan.outcome}`) : t('spending.receipt.kept')}
+          detail={scan.outcome ? t(`spending.receipt.found.${scan.outcome}`) : t('spending.receipt.kept')}
           trailing={null}
           onPress={() => screens.open('Picture', { media: receipt, title })}
           style={styles.opener}
@@ -52,7 +50,8 @@ export function ReceiptCard({ scan, receipt }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexShrink: 1, marginVertical: -8, marginRight: -12 },
+  buttons: { flexShrink: 1, marginRight: -12 },
+  besideLabel: { marginVertical: -8 },
   card: { paddingRight: 4 },
   opener: { flex: 1, paddingLeft: 12, paddingRight: 0, paddingVertical: 12 },
   picture: { width: 52, height: 64, borderRadius: 12 },

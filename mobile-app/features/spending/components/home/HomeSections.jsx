@@ -1,11 +1,11 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components/index.js';
 import { useScreens } from '../../../../hooks/index.js';
-import { DueSection } from '../bills/DueSection.jsx';
+import { NothingDue } from '../bills/NothingDue.jsx';
+import { useDueRows } from '../bills/useDueRows.jsx';
 import { BudgetRow } from '../budgets/BudgetRow.jsx';
 import { Section } from '../Section.jsx';
 import { TransactionRow } from '../transactions/TransactionRow.jsx';
@@ -41,23 +41,22 @@ export function HomeBudgets({ lines, catalogue }) {
   );
 }
 
-export function HomeBills({ dues }) {
+export function HomeBills({ dues, next, catalogue }) {
   const { t } = useTranslation();
   const screens = useScreens();
+  const { renderDue, sheet } = useDueRows(catalogue);
+  const openBills = (day) => screens.open('Bills', { day });
   return (
-    <DueSection
-      title={t('spending.home.upcomingBills')}
-      action={dues.length > 0 && seeAll(t, 'spending.home.allBills', () => screens.open('Bills'))}
-      dues={dues.slice(0, SHOWN)}
-      blank={
-        <ListRow
-          icon={CalendarClock}
-          title={t('spending.bills.first')}
-          detail={t('spending.bills.why')}
-          onPress={() => screens.open('BillEditor')}
-        />
-      }
-    />
+    <>
+      <Section
+        title={t('spending.home.upcomingBills')}
+        action={dues.length > 0 && seeAll(t, 'spending.home.allBills', openBills)}
+      >
+        {dues.slice(0, SHOWN).map(renderDue)}
+        {dues.length === 0 && <NothingDue next={next} onShow={openBills} />}
+      </Section>
+      {sheet}
+    </>
   );
 }
 

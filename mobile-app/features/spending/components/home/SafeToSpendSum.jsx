@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Row } from '../../../../components/index.js';
 import { makeStyles } from '../../../../hooks/index.js';
@@ -33,11 +34,13 @@ const Term = ({ label, value, variant, tone, style }) => (
     <AppText variant={variant} tone={variant ? tone : 'secondary'}>
       {label}
     </AppText>
-    <AppText variant={variant} tone={tone} tabular>
+    <AppText variant={variant} tone={tone} tabular style={figures.value}>
       {value}
     </AppText>
   </Row>
 );
+
+const figures = StyleSheet.create({ value: { marginLeft: 'auto' } });
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   ruled: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.outline },

@@ -23,7 +23,7 @@ export function MerchantReport({ byMerchant, period, catalogue }) {
           key={key}
           {...lookOf(categoryId)}
           title={merchant}
-          detail={t('spending.reports.visitCount', { count: visits })}
+          detail={t('spending.reports.payments', { count: visits })}
           amount={money.exact(minor)}
           onPress={() => screens.open('Merchant', { merchant, lastMonth: period.to })}
           style={styles.row}

@@ -3,46 +3,28 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, GroupedRow, Heading, PageList, Row, SwipeRow } from '../../../../components/index.js';
+import { AppText, Heading, Row, SwipeRow } from '../../../../components/index.js';
 import { useAction, useFormats, useToday, useVault } from '../../../../hooks/index.js';
 import { groupBy } from '../../../../utils/collections.js';
 import { useMoney } from '../../hooks/useMoney.js';
 import { spendingIn } from '../../model/index.js';
 import { deleteTransaction } from '../../services/index.js';
+import { SectionedList } from '../SectionedList.jsx';
 import { TransactionRow } from './TransactionRow.jsx';
-
-/** A heading for each day, followed by its transactions. */
-const itemsByDay = (transactions) =>
-  [...groupBy(transactions, ({ date }) => date)].flatMap(([day, own]) => [
-    { key: day, day, own },
-    ...own.map((transaction, index) => ({
-      key: transaction.id,
-      transaction,
-      first: index === 0,
-      last: index === own.length - 1,
-    })),
-  ]);
 
 /** Transactions by day. Other props go to the list. */
 export function TransactionList({ transactions, catalogue, ...props }) {
-  const items = useMemo(() => itemsByDay(transactions), [transactions]);
-  const renderItem = ({ item }) =>
-    item.day ? (
-      <DayHeading day={item.day} transactions={item.own} currency={catalogue.currency} />
-    ) : (
-      <GroupedRow first={item.first} last={item.last}>
-        <DeletableRow transaction={item.transaction} catalogue={catalogue} />
-      </GroupedRow>
-    );
-  return (
-    <PageList
-      data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ day }) => (day ? 'day' : 'row')}
-      renderItem={renderItem}
-      {...props}
-    />
+  const sections = useMemo(
+    () =>
+      [...groupBy(transactions, ({ date }) => date)].map(([day, rows]) => ({
+        key: day,
+        heading: <DayHeading day={day} transactions={rows} currency={catalogue.currency} />,
+        rows,
+        renderRow: (transaction) => <DeletableRow transaction={transaction} catalogue={catalogue} />,
+      })),
+    [transactions, catalogue],
   );
+  return <SectionedList sections={sections} {...props} />;
 }
 
 function DayHeading({ day, transactions, currency }) {
@@ -76,4 +58,4 @@ function DeletableRow({ transaction, catalogue }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingHorizontal: 8, paddingTop: 16, paddingBottom: 8 } });
+const styles = StyleSheet.create({ heading: { paddingHorizontal: 8 } });

@@ -7,26 +7,21 @@ import { useDueActions } from '../../hooks/useDueActions.js';
 import { sideOf } from '../../model/index.js';
 import { payDue } from '../../services/index.js';
 import { AmountQuestion } from '../amounts/AmountQuestion.jsx';
-import { Section } from '../Section.jsx';
+
 import { DueRow } from './DueRow.jsx';
 
-/** Due dates that can be ticked off, under a heading. `blank` stands in when there are none. */
-export function DueSection({ dues, blank, ...heading }) {
+/** `renderDue(due)` draws a due date that can be ticked off. Mount the `sheet` once beside them. */
+export function useDueRows(catalogue) {
   const [asking, setAsking] = useState(null);
-  const actions = useDueActions(setAsking);
-  return (
-    <>
-      <Section {...heading}>
-        {dues.map((due) => (
-          <DueRow key={due.key} due={due} actions={actions} />
-        ))}
-        {dues.length === 0 && blank}
-      </Section>
+  const actions = useDueActions(catalogue, setAsking);
+  return {
+    renderDue: (due) => <DueRow key={due.key} due={due} actions={actions} />,
+    sheet: (
       <Sheet open={Boolean(asking)} title={asking?.bill.name} onClose={() => setAsking(null)}>
         {asking && <OtherAmount due={asking} onDone={() => setAsking(null)} />}
       </Sheet>
-    </>
-  );
+    ),
+  };
 }
 
 function OtherAmount({ due, onDone }) {
