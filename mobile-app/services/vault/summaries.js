@@ -1,10 +1,14 @@
 import isEqual from 'fast-deep-equal';
+import pLimit from 'p-limit';
 
 import { createPromiseCache } from './promiseCache.js';
 import { summaryRulesOf } from './summaryRules.js';
 import { FORMAT_VERSION, placeholders, upserts } from './tables.js';
 
 export const BUILT_SUMMARIES = 'builtSummaries';
+
+// Years of a search digest, opened all at once, would be decoded in one long task.
+const ROWS_AT_ONCE = 4;
 
 const context = (id) => [FORMAT_VERSION, 'summary', id];
 const namesOf = (rules) => rules.map(({ name }) => name);
@@ -31,7 +35,8 @@ export async function openSummaries({ tables, sealer, codec, reader, state, reco
   /** @returns {Promise<Map | null>} Values by bucket, or null if any is damaged. */
   async function readRows(column, value) {
     const rows = await tables.all(`SELECT id, sealed FROM summaries WHERE ${column} = ?`, [value]);
-    return Promise.all(rows.map(({ id, sealed }) => sealer.openJson(sealed, context(id)))).then(
+    const inTurn = pLimit(ROWS_AT_ONCE);
+    return Promise.all(rows.map(({ id, sealed }) => inTurn(() => sealer.openJson(sealed, context(id))))).then(
       (entries) => new Map(entries),
       () => null,
     );
