@@ -96,8 +96,9 @@ test('a restore refuses a wrong or cut file and a full phone, and brings back wh
   await tap(page, 'Back');
   await openFromDrawer(page, 'Tags');
   await tap(page, 'allotment');
+  await tap(page, 'More');
   await tap(page, 'Delete');
-  await expect(shown(page, 'allotment')).toBeHidden();
+  await expect(shown(page, 'No tags yet')).toBeVisible();
   await tap(page, 'Back');
   await openFromDrawer(page, 'Settings');
   await tap(page, 'Restore from a backup');

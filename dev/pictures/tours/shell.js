@@ -1,16 +1,18 @@
-import { field, openApp, tap } from '../../browser/driver.js';
+import { ads } from '../../../mobile-app/services/device/ads.js';
+import { field, openApp, openTab, shown, tap } from '../../browser/driver.js';
 
 /** A tour walks through screens and calls `scene(name)` on each. Pictures and the axe test follow it. */
 export default async function tour(page, scene) {
-  await openApp(page);
+  await openApp(page, { sample: 'week', only: 'notes' });
+  // The browser shows no ads by itself.
+  await page.evaluate((card) => void (window.standIns.ads.cardFor = () => card), ads.cardFor('notes', '2027-03-11'));
+  await openTab(page, 'Notes');
+  await shown(page, 'Ad').evaluate((label) => label.scrollIntoView());
+  await scene('ad');
   await tap(page, 'Open menu');
   await scene('drawer');
-  await tap(page, 'Tags');
-  await scene('tags-empty');
+  await tap(page.getByRole('navigation'), 'Tags');
   await tap(page, 'New tag');
   await field(page, 'Name').fill('Things to read on the long train journey north');
-  await scene('tag-name');
-  await tap(page, 'Save');
-  await tap(page, /^Things to read/);
-  await scene('tag-menu');
+  await scene('text-question');
 }

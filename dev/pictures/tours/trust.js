@@ -1,4 +1,36 @@
-import { openApp, openFromDrawer, shown, tap } from '../../browser/driver.js';
+import { button, openApp, openFromDrawer, shown, tap } from '../../browser/driver.js';
+
+const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
+
+async function buyPremium(page, scene) {
+  await tap(page, /^Morrowleaf Premium/);
+  await scene('premium');
+  await tap(page, 'Restore purchase');
+  await shown(page, /hasn’t bought Premium/).waitFor();
+  await scene('premium-not-bought');
+  await tap(page, /^Unlock for/);
+  await button(page, 'Continue').waitFor();
+  await scene('premium-owned');
+  await tap(page, 'Continue');
+}
+
+async function readSettings(page, scene) {
+  await tap(page, /^Lock after leaving/);
+  await scene('lock-delay');
+  await page.keyboard.press('Escape');
+  await scrollToTop(shown(page, 'Sync'));
+  await scene('settings-middle');
+  await scrollToTop(shown(page, 'About'));
+  await scene('settings-foot');
+  const pages = { 'storage-empty': /^Storage/, privacy: 'What can leave this phone', credits: 'Credits' };
+  for (const [name, row] of Object.entries(pages)) {
+    await tap(page, row);
+    await scene(name);
+    await tap(page, 'Back');
+  }
+  await tap(page, 'Erase everything');
+  await scene('erase');
+}
 
 export default async function tour(page, scene) {
   await openApp(page, { sample: null });
@@ -10,23 +42,14 @@ export default async function tour(page, scene) {
 
   await openFromDrawer(page, 'Settings');
   await scene('settings');
-  await tap(page, /^Morrowleaf Premium/);
-  await scene('premium');
-  await tap(page, /^Unlock for/);
-  await tap(page, 'Continue');
-  for (const [name, row] of Object.entries({ privacy: 'What can leave this phone', credits: 'Credits' })) {
-    await tap(page, row);
-    await scene(name);
-    await tap(page, 'Back');
-  }
-  await tap(page, 'Erase everything');
-  await scene('erase');
+  await buyPremium(page, scene);
+  await readSettings(page, scene);
 
   await page.reload();
   await tap(page, 'Don’t recognise me');
   await scene('locked');
-  await page.evaluate(() => window.standIns.keyStore.health.set('wiped'));
+  await page.evaluate(() => window.standIns.keyStore.health.set('busy'));
   await page.reload();
-  await shown(page, 'Start fresh').waitFor();
-  await scene('lost-key');
+  await button(page, 'Try again').waitFor();
+  await scene('key-store-busy');
 }
