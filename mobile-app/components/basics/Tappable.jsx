@@ -1,8 +1,9 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useRef, useState } from 'react';
 import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { motion } from '../../constants/motion.js';
+import { useDevice } from '../../context/DeviceProvider.jsx';
 
 const ScalingPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -12,8 +13,26 @@ const WIDE_SCALE = 0.985;
 /** Set this to true around what is being swiped or dragged: in a browser, letting go also presses. */
 export const PressesHeld = createContext(false);
 
+function useLongPress(onLongPress) {
+  const device = useDevice();
+  const hasFired = useRef(false);
+  return (
+    onLongPress && {
+      onLongPress() {
+        hasFired.current = true;
+        device.haptics.light();
+        onLongPress();
+      },
+      onTouchStart: () => void (hasFired.current = false),
+      // In a browser, lifting the finger would press whatever has opened beneath it.
+      onTouchEnd: (event) => hasFired.current && event.preventDefault(),
+    }
+  );
+}
+
 /** Anything that can be pressed. It shrinks under the finger; `wide` is for rows and cards. */
-export function Tappable({ role = 'button', label, disabled, wide, style, onPress, ...props }) {
+export function Tappable({ role = 'button', label, disabled, wide, style, onPress, onLongPress, ...props }) {
+  const longPress = useLongPress(onLongPress);
   const isHeld = useContext(PressesHeld);
   const [scale] = useState(() => new Animated.Value(1));
   const duration = useReducedMotion() ? 0 : motion.pressMs;
@@ -30,6 +49,7 @@ export function Tappable({ role = 'button', label, disabled, wide, style, onPres
       onPressIn={() => scaleTo(wide ? WIDE_SCALE : motion.pressedScale)}
       onPressOut={() => scaleTo(1)}
       style={[style, disabled && styles.disabled, { transform: [{ scale }] }]}
+      {...longPress}
       {...props}
     />
   );
