@@ -9,7 +9,7 @@ beforeEach(async () => (books = await createTestBooks()));
 
 it('takes a payment off a debt after its interest, and out of an account only if one is named', async () => {
   const { vault, now, account } = books;
-  const { id } = (await vault.save('debt', DEBT)).result;
+  const { id } = await vault.save('debt', DEBT);
   const owed = async () => (await vault.get('debt', id)).balanceMinor;
   await payDebt(vault, id, { amountMinor: 5000, accountId: account.id, withInterest: true, now });
   expect(await owed()).toBe(96_000);

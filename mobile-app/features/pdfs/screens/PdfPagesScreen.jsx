@@ -11,7 +11,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DragGrid } from '../../../components/dragGrid/index.js';
-import { AppText, Chip, ChipRow, IconButton, JobSheet, Notice, Page } from '../../../components/index.js';
+import {
+  AppText,
+  Chip,
+  ChipRow,
+  Ghosts,
+  IconButton,
+  JobSheet,
+  LazyPart,
+  Notice,
+  Page,
+} from '../../../components/index.js';
 import { useAction, useDialogs, useVault } from '../../../hooks/index.js';
 import { groupBy, inBatches, toggled } from '../../../utils/collections.js';
 import { ActionBar } from '../components/ActionBar.jsx';
@@ -109,28 +119,30 @@ function Organiser({ pdf, firstPage, onRead }) {
       }
       footer={<ActionBar actions={actions.map((action) => ({ ...action, disabled: count === 0 }))} />}
     >
-      <DragGrid
-        columns={3}
-        data={stretches[stretch]}
-        keyExtractor={(page) => `page ${page}`}
-        renderItem={renderPage}
-        onDragEnd={({ data, toIndex }) => edit((last) => movePages(last, [data[toIndex]], start + toIndex))}
-        footer={
-          deletedCount > 0 && (
-            <Notice
-              message={t('pdfs.pages.hidden', { count: deletedCount })}
-              actions={[
-                { label: t('pdfs.pages.restore'), onPress: () => edit(restorePages, t('pdfs.pages.restored')) },
-              ]}
-            />
-          )
-        }
-      >
-        <AppText variant="small" tone="secondary">
-          {t('pdfs.pages.hint')}
-        </AppText>
-        {stretches.length > 1 && <Stretches stretches={stretches} current={stretch} onChoose={setStretch} />}
-      </DragGrid>
+      <LazyPart placeholder={<Ghosts count={3} cardHeight={150} />}>
+        <DragGrid
+          columns={3}
+          data={stretches[stretch]}
+          keyExtractor={(page) => `page ${page}`}
+          renderItem={renderPage}
+          onDragEnd={({ data, toIndex }) => edit((last) => movePages(last, [data[toIndex]], start + toIndex))}
+          footer={
+            deletedCount > 0 && (
+              <Notice
+                message={t('pdfs.pages.hidden', { count: deletedCount })}
+                actions={[
+                  { label: t('pdfs.pages.restore'), onPress: () => edit(restorePages, t('pdfs.pages.restored')) },
+                ]}
+              />
+            )
+          }
+        >
+          <AppText variant="small" tone="secondary">
+            {t('pdfs.pages.hint')}
+          </AppText>
+          {stretches.length > 1 && <Stretches stretches={stretches} current={stretch} onChoose={setStretch} />}
+        </DragGrid>
+      </LazyPart>
       <JobSheet job={job} title={t('pdfs.share.preparing')} />
     </Page>
   );

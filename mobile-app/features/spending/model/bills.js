@@ -58,9 +58,9 @@ export function createBillSchedule(bills, payments) {
     const amountMinor = Math.abs((payment ?? bill).amountMinor);
     return { key, bill, day, amountMinor, paymentId: payment?.id ?? null, state: payment ? 'paid' : unpaidState };
   }
-  const duesOn = (daysOf) =>
+  const duesOn = (daysOf, some = bills) =>
     sortBy(
-      bills.flatMap((bill) => [...new Set(daysOf(bill))].map((day) => dueOn(bill, day))),
+      some.flatMap((bill) => [...new Set(daysOf(bill))].map((day) => dueOn(bill, day))),
       ({ day }) => day,
       ({ bill }) => bill.name,
     );
@@ -76,11 +76,12 @@ export function createBillSchedule(bills, payments) {
     bills,
     nextDue,
 
-    /** Everything unpaid up to and including a day, however long overdue. */
-    unpaidThrough: (day) =>
-      duesOn((bill) => [...daysDue(bill, openFrom(bill), day), ...bill.reopened.filter((each) => each <= day)]).filter(
-        isUnpaid,
-      ),
+    /** Everything unpaid up to and including a day, however long overdue, of every bill or just `some`. */
+    unpaidThrough: (day, some) =>
+      duesOn(
+        (bill) => [...daysDue(bill, openFrom(bill), day), ...bill.reopened.filter((each) => each <= day)],
+        some,
+      ).filter(isUnpaid),
 
     /** Paid or not. Payments made under a bill's earlier dates are among them. */
     between: (from, to) =>

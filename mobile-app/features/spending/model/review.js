@@ -19,14 +19,13 @@ function couldBeOneMerchant(first, second) {
 }
 
 /** The unpaid due date that a detected payment seems to settle: the very amount, within a few days. */
-export const findSettledDue = ({ kind, amountMinor, currency, date }, schedule) =>
-  schedule
-    .unpaidThrough(addDays(date, NEAR_DUE_DAYS))
-    .filter(({ day }) => day >= addDays(date, -NEAR_DUE_DAYS))
-    .find(
-      ({ bill }) =>
-        paymentKindOf(bill) === kind && bill.currency === currency && bill.amountMinor === Math.abs(amountMinor),
-    ) ?? null;
+export function findSettledDue({ kind, amountMinor, currency, date }, schedule) {
+  const fitting = schedule.bills.filter(
+    (bill) => paymentKindOf(bill) === kind && bill.currency === currency && bill.amountMinor === Math.abs(amountMinor),
+  );
+  const unpaid = schedule.unpaidThrough(addDays(date, NEAR_DUE_DAYS), fitting);
+  return unpaid.find(({ day }) => day >= addDays(date, -NEAR_DUE_DAYS)) ?? null;
+}
 
 /** A dinner can cost just what the internet does, but a merchant known under another category gives it away. */
 export const suitsBill = ({ categoryId }, bill) => !categoryId || !bill.categoryId || categoryId === bill.categoryId;

@@ -18,7 +18,7 @@ function anySign() {
     .replace(/\$/g, '\\$');
 }
 
-const signBefore = lazyPattern(() => `([+-]?)(?<![A-Za-zà-ÿ])(${anySign()})\\.? ?([+-]?)$`, '');
+const signBefore = lazyPattern(() => `([+-]?)(?<![A-Za-zà-ÿ])(${anySign()})[.:]? ?([+-]?)$`, '');
 const signAfter = lazyPattern(() => `^ ?(${anySign()})(?![A-Za-zà-ÿ])`, '');
 const asideBefore = lazyPattern(() => `${wordsFor('asideBefore')}(?:[ :.=(-]|${wordsFor('filler')}|[x*]*\\d{4})*$`);
 const unsignedBefore = lazyPattern(() => `${wordsFor('unsigned')} ?$`);

@@ -18,7 +18,7 @@ const JAPANESE_NAME =
   /^[\sに]*(.+?)」?(?:さん|様)?(?:(?:にて|から|より|で|に|へ)(?:の|お?支払|ご?利用|送|返金|入金|振|受け|決済|カード|\s*$)|のご?(?:利用)?[料代]金)/;
 // The same particles follow a card, an account or a time.
 const JAPANESE_MEANS =
-  /^(.*(カード|デビット|口座|残高|振替|決済|払い|ペイ|Pay|預金|アプリ)|iD|QUICPay|海外|国内|ネット|オンライン|[\d\s/:年月日時分]*)$/;
+  /^(.*(カード|デビット|口座(から)?|残高|振替|決済|払い|ペイ|Pay|預金|アプリ)|iD|QUICPay|海外|国内|ネット|オンライン|[\d\s/:年月日時分]*)$/;
 const JAPANESE_GRAMMAR = /^[をがのでに分]|[はがをのにで]$|を|ください|で[す\d]|ま[すし]|[える]る$/;
 
 // The "do" of "Banco do Brasil" leads to no one.

@@ -4,7 +4,7 @@ import { isWord, says, startsWithWord } from './vocabulary.js';
 // Punctuation, an amount or an emoji.
 export const NAME_BREAK = /[,;:?(|•·¤、。【】]|(?<!カ)\)|\s-\s|[\u2190-\u2bff\ud83c-\ud83e]/;
 const TIME_DATE_OR_CARD = /^((em )?\d+ ?([ap]m|h\d*|uhr|x)\b|\d+-?[a-z]{3}-?\d|[x*]+\d|[\d./-]{4})/i;
-const CARD_NAME = / (debit|visa|mastercard)\b/i;
+const CARD_NAME = / (debit|visa|mastercard|acct)\b/i;
 
 const looksProper = (word) => /^[\p{Lu}\p{Lo}\d&*#+]|\p{Ll}['.@]?\p{Lu}|\w[.@]\w/u.test(word);
 export const withoutFullStop = (name) => name.trim().replace(/[.!\s]+$/, '');

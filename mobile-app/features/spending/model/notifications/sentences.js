@@ -11,7 +11,7 @@ const ASIDE_MARK = '※';
 const LONGEST_TEXT = 1000;
 // A full stop ends no sentence after an initial, an abbreviation or a German date ("am 04.03.").
 const SENTENCE_END =
-  /\n|。|(?<=[ぁ-ヿ]!)|(?<=[.!?])(?<!\b(?:[A-Z]|R[sS]|Fr|St|Mr?s?|[CD]r|Sra?|[Nn]o|Avl|[Bb]al|[av]o?m [\d.]+)\.) (?![a-z]+ )/;
+  /\n|。|(?<=[ぁ-ヿ]!)|(?<=[.!?])(?<!\b(?:[A-Z]|R[sS]|[BG]s|Fr|St|Mr?s?|[CD]r|Sra?|[Nn]o|Avl|[Bb]al|[av]o?m [\d.]+)\.) (?![a-z]+ )/;
 const CLAUSE_START = /(?=[,;:] | - | \(|[、!]| [\u2600-\u27bf\ud83c-\ud83e]| (?:and|after) )/;
 // Japanese counts in tens of thousands: "1万2,000円".
 const MYRIADS = /(\d+)万([\d,]*)(?=円)/g;
@@ -35,6 +35,7 @@ const plainText = (text) =>
   plainFigures((text ?? '').slice(0, LONGEST_TEXT))
     .replace(/[^\S\n]+/g, ' ')
     .replace(IN_PESOS, '')
+    .replace(/ @(?=[A-Z]{2})/g, ' @ ')
     .replace(MYRIADS, (_, myriads, rest) => myriads * 10_000 + Number(rest.replaceAll(',', '')))
     .replace(PENCE, (_, pence) => `£0.${pence.padStart(2, '0')}`);
 

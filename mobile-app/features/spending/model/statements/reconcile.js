@@ -29,8 +29,7 @@ export function asTransactions(entries, { account, merchants, schedule }) {
   const settled = new Set();
   return entries.map((entry) => {
     const fields = { ...entry, ...recognised(entry, merchants), accountId: account.id, currency: account.currency };
-    const isBillSized = schedule.bills.some(({ amountMinor }) => amountMinor === Math.abs(entry.amountMinor));
-    const due = isBillSized && findSettledDue(fields, schedule);
+    const due = findSettledDue(fields, schedule);
     if (!due || settled.has(due.key) || !suitsBill(fields, due.bill)) return fields;
     settled.add(due.key);
     return { ...fields, billId: due.bill.id, billDay: due.day, categoryId: due.bill.categoryId ?? fields.categoryId };

@@ -17,7 +17,7 @@ export const french = {
   negation: anyOf`pas, non, impossible`,
   ahead: anyOf`sera, seront, aura lieu, rappel, demain, prévue?, programmée?, échéance, à venir, à régler, prochaine?,
     va, vont, relevé, pensez, dans \d+ jours, bientôt, avant le, à payer, n'oubliez, planifiée?, arrive,
-    (prélève|débite|parti|interviend|arrive|renouvelle)r(a|ont|ons), à prévoir`,
+    (prélève|débite|parti|interviend|arrive|renouvelle)r(a|ont|ons), à prévoir, en retard, impayée?`,
   arranged: anyOf`mise? en place, créée?, modifiée?, augmentée?, activée?, contestation, passe à`,
   asking: anyOf`demande, valide[rz], confirme[rz], souhaite, réclame, tentative, attend, veuillez, saisissez,
     autorise[rz], en attente de, est-ce, devez, vérifie[rz]`,

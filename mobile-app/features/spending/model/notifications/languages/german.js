@@ -4,7 +4,7 @@ export const german = {
   spent: anyOf`bezahlt, gezahlt, ausgegeben, abgebucht, belastet, abgehoben, eingezogen, ging(en)? an, beglichen,
     bezogen, abgegangen, (hast|haben) .{0,50}(überwiesen|gesendet|geschickt), gekostet,
     (deine|ihre) zahlung(?= .{0,50}erhalten)`,
-  paying: anyOf`\w*zahlung, \w*umsatz, \w*kauf, abbuchung, belastung, lastschrift, überweisung, überwiesen, gesendet,
+  paying: anyOf`\w*zahlung, \w*umsatz, \w*kauf, (ab)?buchung, belastung, lastschrift, überweisung, überwiesen, gesendet,
     geschickt, \w*abhebung, dauerauftrag, eingesetzt, transaktion, \w*ausgang, ausgabe, karteneinsatz, \w*bezug`,
   done: anyOf`erfolgreich, ausgeführt, genehmigt, gebucht, getätigt, bestätigt, erfolgt, autorisiert, abgeschlossen,
     durchgeführt, (wurden?|hast|haben) .{0,60}(überwiesen|eingesetzt|verwendet)`,

@@ -3,7 +3,7 @@ import { anyOf } from './anyOf.js';
 export const spanish = {
   spent: anyOf`(?<!te ha )pagado, pagaste, gastado, gastaste, compraste, cargado, cobrado, cobró, enviaste,
     has enviado, retirado, transferiste, has transferido, de (pagar|gastar|enviar), retiraste, cargamos, cargó,
-    debit(ó|amos|ado|aron), cobramos, cobraron, pagados, gastados, comprado`,
+    debit(ó|amos|ado|aron), cobramos, cobraron, pagados, gastados, comprado, pasaste, mandaste, yapeaste`,
   paying: anyOf`pago, compra, cargo, cobro, recibo, adeudo, retiro, retirada, consumo, transferencia, operación,
     bizum, usado, usó, usaste, utilizad[oa], suscripción, envío, movimiento, transacción, extracción, giro, domiciliación,
     reintegro(?= .{0,24}cajero)`,
