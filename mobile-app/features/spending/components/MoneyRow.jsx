@@ -14,6 +14,7 @@ export function MoneyRow({
   amountTone,
   aside,
   onPress,
+  onLongPress,
   style,
   children,
 }) {
@@ -52,6 +53,7 @@ export function MoneyRow({
       wide
       label={[title, detail, amount, aside].filter(Boolean).join(', ')}
       onPress={onPress}
+      onLongPress={onLongPress}
       style={[styles.row, style]}
     >
       {content}

@@ -11,9 +11,11 @@ const BANK_CODES =
 
 /**
  * Everyone who has been paid or has paid, with the category that they last had. Those in the
- * `recent` rows also have their `last` amount and account. Both lists come newest first.
+ * `recent` rows also have their `last` amount and account. Both lists come newest first. The names of
+ * `bills` are suggested only once they are typed.
  */
-export function createMerchantDirectory(recent, history) {
+export function createMerchantDirectory(recent, history, bills) {
+  const billNames = new Set(bills.map(({ name }) => name));
   const keyOf = (merchant, isIncome) => `${isIncome} ${nameKey(merchant)}`;
   // Years repeat the same few names, and making a key of each is the slow part.
   const onceEach = [...groupBy(history, (row) => row.isIncome + row.merchant).values()].map(
@@ -39,7 +41,9 @@ export function createMerchantDirectory(recent, history) {
     suggest(typed, isIncome) {
       const start = ` ${foldText(typed.trim())}`;
       const fits = (known) => known.isIncome === isIncome && ` ${foldText(known.merchant)}`.includes(start);
-      return favourites.filter(fits).slice(0, SUGGESTIONS);
+      return favourites
+        .filter((known) => fits(known) && (typed !== '' || !billNames.has(known.merchant)))
+        .slice(0, SUGGESTIONS);
     },
   };
 }

@@ -31,6 +31,11 @@ export function transactionForm(locale, catalogue) {
   });
 }
 
+const REPEATED = ['kind', 'amountMinor', 'currency', 'merchant', 'categoryId', 'accountId', 'toAccountId'];
+
+/** The beginnings of a transaction like this one, for today. */
+export const draftLike = (transaction) => Object.fromEntries(REPEATED.map((field) => [field, transaction[field]]));
+
 /** Where a transfer must go when there is just one other account in its currency. */
 function onlyOther(account, catalogue) {
   const others = catalogue.accountsIn(account.currency).filter(({ id }) => id !== account.id);

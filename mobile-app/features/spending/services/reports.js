@@ -72,9 +72,10 @@ export async function loadMerchantInsights(vault, { merchant, lastMonth }, today
 }
 
 export async function loadMerchants(vault, today) {
-  const [recent, stored] = await Promise.all([
+  const [bills, recent, stored] = await Promise.all([
+    vault.list('bill'),
     loadMonthsAround(vault, addDays(today, -RECENT_DAYS), today),
     vault.summary('transaction', 'packedRows'),
   ]);
-  return createMerchantDirectory(breakdownOf(recent), unpackRows([...stored.values()].reverse().flat()));
+  return createMerchantDirectory(breakdownOf(recent), unpackRows([...stored.values()].reverse().flat()), bills);
 }

@@ -1,14 +1,12 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Heading, Row, SwipeRow } from '../../../../components/index.js';
-import { useAction, useFormats, useToday, useVault } from '../../../../hooks/index.js';
+import { AppText, Heading, Row } from '../../../../components/index.js';
+import { useFormats, useToday } from '../../../../hooks/index.js';
 import { groupBy } from '../../../../utils/collections.js';
 import { useMoney } from '../../hooks/useMoney.js';
 import { spendingIn } from '../../model/index.js';
-import { deleteTransaction } from '../../services/index.js';
 import { SectionedList } from '../SectionedList.jsx';
 import { TransactionRow } from './TransactionRow.jsx';
 
@@ -20,7 +18,7 @@ export function TransactionList({ transactions, catalogue, ...props }) {
         key: day,
         heading: <DayHeading day={day} transactions={rows} currency={catalogue.currency} />,
         rows,
-        renderRow: (transaction) => <DeletableRow transaction={transaction} catalogue={catalogue} />,
+        renderRow: (transaction) => <TransactionRow transaction={transaction} catalogue={catalogue} />,
       })),
     [transactions, catalogue],
   );
@@ -43,18 +41,6 @@ function DayHeading({ day, transactions, currency }) {
         {day <= today && spentMinor > 0 && t('spending.transactions.spent', { amount: money.exact(spentMinor) })}
       </AppText>
     </Row>
-  );
-}
-
-function DeletableRow({ transaction, catalogue }) {
-  const { t } = useTranslation();
-  const vault = useVault();
-  const act = useAction();
-  const remove = () => act(() => deleteTransaction(vault, transaction.id), t('spending.transactions.deleted'));
-  return (
-    <SwipeRow trailing={{ label: t('common.delete'), icon: Trash, tone: 'danger', onSwipe: remove }}>
-      <TransactionRow transaction={transaction} catalogue={catalogue} />
-    </SwipeRow>
   );
 }
 
