@@ -85,7 +85,7 @@ test('a backdated entry mends the streak', async ({ page }) => {
 test('a deleted entry can be restored, and goes for good after 30 days', async ({ page }) => {
   async function deleteAndLook() {
     await tap(page, 'More');
-    await tap(page, 'Delete entry');
+    await tap(page, 'Delete');
     await expect(shown(page, 'Your story starts here')).toBeVisible();
     await tap(page, 'More');
     await tap(page, 'Recently deleted');

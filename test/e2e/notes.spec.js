@@ -197,6 +197,7 @@ test('selected notes move together into a new folder, and are deleted together',
     await tap(page, 'Select');
     await page.getByRole('checkbox', { name: 'Kyoto in spring' }).click();
     await expect(shown(page, '2 selected')).toBeVisible();
+    await tap(page, 'More');
   }
   await openNotes(page, { sample: 'week' });
   await selectBoth();

@@ -19,7 +19,8 @@ async function tourFinding(page, scene) {
   await tap(page, 'Close');
   await tap(page, 'Stop selecting');
   await holdForMenu(page, /^Small good things/);
-  await tap(page, 'Delete entry');
+  await tap(page, 'Delete');
+  await shown(page, '3 entries found').waitFor();
   await page.clock.fastForward('00:20');
   await tap(page, 'Filters');
   await tap(sheet(page), 'Starred');
@@ -46,7 +47,7 @@ async function tourEntry(page, scene) {
   await scene('entry-foot');
   await tap(page, 'More');
   await scene('entry-menu');
-  await tap(page, 'Delete entry');
+  await tap(page, 'Delete');
   await openFromDrawer(page, 'Recently deleted');
   await page.clock.fastForward('00:20');
   await scene('trash');

@@ -10,6 +10,7 @@ async function library(page, scene) {
   await holdForMenu(page, 'Kitchen renovation');
   await tap(page, 'Select');
   await scene('selecting');
+  await tap(page, 'More');
   await tap(page, 'Move to folder');
   await button(sheet(page), 'New folder').waitFor();
   await scene('move');

@@ -10,7 +10,13 @@ import { findTaggedEntries, journalReminders, searchEntries } from './services/i
 const named = { icon: BookOpen, labelKey: 'common.tabs.journal' };
 
 export default {
-  tab: { order: 20, name: 'Journal', ...named, getScreen: () => JournalScreen },
+  tab: {
+    order: 20,
+    name: 'Journal',
+    ...named,
+    getScreen: () => JournalScreen,
+    create: { labelKey: 'journal.new', screen: 'EntryEditor' },
+  },
   screens: {
     EntryEditor: () => EntryEditorScreen,
     JournalMonth: () => JournalMonthScreen,

@@ -12,7 +12,13 @@ import { eraseBelongings, findTaggedNotes, restoredFields, searchNotes } from '.
 const labelled = { icon: NoteIcon, labelKey: 'common.tabs.notes' };
 
 export default {
-  tab: { ...labelled, order: 30, name: 'Notes', getScreen: () => NotesScreen },
+  tab: {
+    ...labelled,
+    order: 30,
+    name: 'Notes',
+    getScreen: () => NotesScreen,
+    create: { labelKey: 'notes.new', screen: 'NoteEditor' },
+  },
   screens: {
     NoteEditor: () => NoteScreen,
     NoteFolder: () => FolderScreen,

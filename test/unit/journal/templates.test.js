@@ -93,9 +93,9 @@ test('built-in ones can be edited, deleted and restored, without touching the pe
   await saveTemplate(vault, { name: 'Allotment', body: docFromText('What came up?') });
   const before = await names();
   await saveTemplate(vault, { ...builtIns[0], name: 'Thanks' });
-  await deleteTemplate(vault, t, builtIns[1]);
+  await deleteTemplate(vault, builtIns[1]);
   expect(await names()).toEqual(['Thanks', ...before.slice(2)]);
-  await restoreBuiltIns(vault, t);
+  await restoreBuiltIns(vault);
   expect(await names()).toEqual(before);
 });
 
@@ -107,6 +107,6 @@ test('a weekday’s default opens the first entry of that day, until the templat
   expect([await startOf(), await startOf('2027-03-03')]).toEqual([undefined, 'Gratitude']);
   await startEveryDayWith(vault, builtIns[0].id);
   expect(await startOf('2027-03-09')).toBe('Gratitude');
-  await deleteTemplate(vault, t, builtIns[0]);
+  await deleteTemplate(vault, builtIns[0]);
   expect(await startOf('2027-03-03')).toBeUndefined();
 });

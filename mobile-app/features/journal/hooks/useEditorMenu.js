@@ -41,7 +41,7 @@ export function useEditorMenu({ entry: { id, day }, draft, flush }, onFind) {
         { label: t('journal.editor.find'), icon: Search, disabled, onPress: onFind },
         { label: t('templates.saveEntry'), icon: LayoutTemplate, disabled, onPress: keepAsTemplate },
         { label: t('journal.editor.share'), icon: Share, disabled, onPress: share },
-        { label: t('journal.delete'), icon: Trash, danger: true, onPress: remove },
+        { label: t('common.delete'), icon: Trash, danger: true, onPress: remove },
       ],
     });
   };

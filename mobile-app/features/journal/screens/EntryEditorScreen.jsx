@@ -9,7 +9,8 @@ import { openEntry } from '../services/index.js';
 
 /**
  * Opens the entry with `id` at any words that were `sought`, or a new one. That may be given a `day`,
- * and a `templateId` or a `tool` to begin with: "photos" or "memo".
+ * and a `templateId` or a `tool` to begin with: "photos" or "memo". One that `isJustMade` elsewhere
+ * gets its place, weather and health like a new one.
  */
 export function EntryEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
@@ -33,7 +34,15 @@ export function EntryEditorScreen({ route: { params = {} } }) {
       ghost={<Ghosts count={2} cardHeight={44} />}
       missing={missing}
     >
-      {(opened) => <EntryEditor opened={opened} sought={params.sought} firstTool={params.tool} onNewer={setNewer} />}
+      {(opened) => (
+        <EntryEditor
+          opened={opened}
+          sought={params.sought}
+          firstTool={params.tool}
+          isJustMade={params.isJustMade}
+          onNewer={setNewer}
+        />
+      )}
     </LoadedPage>
   );
 }

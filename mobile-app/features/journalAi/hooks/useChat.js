@@ -45,7 +45,7 @@ export function useChat({ id, day }) {
       : {};
     stopIfCancelled(signal);
     const { ok, value: entryId } = await act(() => makeEntryFromChat(vault, chat, text, clock.now()));
-    if (ok) screens.replace('EntryEditor', { id: entryId });
+    if (ok) screens.replace('EntryEditor', { id: entryId, isJustMade: true });
   }
 
   return {

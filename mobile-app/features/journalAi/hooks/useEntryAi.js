@@ -4,16 +4,16 @@ import TextQuote from 'lucide-react-native/icons/text-quote';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../../hooks/index.js';
-import { docFromText, plainTextOf } from '../../../utils/richText/index.js';
+import { plainTextOf } from '../../../utils/richText/index.js';
 import { useAi } from '../../ai/index.js';
-import { INSTRUCTIONS } from '../model/index.js';
+import { INSTRUCTIONS, paragraphsOf } from '../model/index.js';
 
 const ICONS = { question: MessageCircleMore, reflection: Lightbulb, entrySummary: TextQuote };
 
 // A quote sets the model's words apart from the writer's, with a fresh line to go on from.
 const quoted = (text) => ({
   type: 'doc',
-  content: [{ type: 'blockquote', content: docFromText(text).content }, { type: 'paragraph' }],
+  content: [{ type: 'blockquote', content: paragraphsOf(text) }, { type: 'paragraph' }],
 });
 
 /** AI for the entry in an editor. Call `openMenu`, or `askMore` where there is AI, and render `<AiReviewSheet ai={ai} />`. */

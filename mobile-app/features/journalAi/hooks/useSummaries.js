@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useDevice, useFormats, useSnackbar, useToday, useVault } from '../../../hooks/index.js';
 import { addDays, addMonths, firstDayOf, lastDayOf, monthOf, startOfWeek } from '../../../utils/dates/index.js';
 import { AppError } from '../../../utils/errors.js';
-import { docFromText } from '../../../utils/richText/index.js';
 import { useAi } from '../../ai/index.js';
 import { blankEntry } from '../../journal/model/index.js';
 import { loadEntriesBetween, saveEntry } from '../../journal/services/index.js';
-import { datedTextOf, INSTRUCTIONS } from '../model/index.js';
+import { datedTextOf, INSTRUCTIONS, paragraphsOf } from '../model/index.js';
 
 /** Summaries of a stretch of the journal. One that is kept becomes an entry. Render `<AiReviewSheet ai={ai} />`. */
 export function useSummaries() {
@@ -32,7 +31,7 @@ export function useSummaries() {
       },
       async onKeep(summary) {
         const heading = { type: 'heading', attrs: { level: 2 }, content: [{ type: 'text', text: title }] };
-        const body = { type: 'doc', content: [heading, ...docFromText(summary).content] };
+        const body = { type: 'doc', content: [heading, ...paragraphsOf(summary)] };
         await saveEntry(vault, { ...blankEntry({ id: vault.newId(), now: clock.now() }), body });
         show({ message: t('journalAi.kept') });
       },

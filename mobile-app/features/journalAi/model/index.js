@@ -4,10 +4,11 @@ import { defineRecordType } from '../../../services/vault/index.js';
 import { daySchema, monthOf } from '../../../utils/dates/index.js';
 import { ownWordsOf } from './transcripts.js';
 
+export { paragraphsOf } from './answers.js';
 export { INSTRUCTIONS } from './instructions.js';
 export { datedTextOf, ownWordsOf, transcriptOf } from './transcripts.js';
 
-const OPENING_LENGTH = 80;
+export const OPENING_LENGTH = 80;
 
 const openingOf = (chat) => ownWordsOf(chat.messages).split('\n')[0].slice(0, OPENING_LENGTH);
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BlankSlate, Column, IconButton, ListRow, Loaded, Page, Row, RowList } from '../../../components/index.js';
 import { useAction, useFormats, useScreens, useToday, useVault, useVaultQuery } from '../../../hooks/index.js';
+import { OPENING_LENGTH } from '../model/index.js';
 import { loadChatRows } from '../services/index.js';
 
 export function ChatsScreen() {
@@ -23,7 +24,7 @@ export function ChatsScreen() {
       <Column grow>
         <ListRow
           icon={hasEntry ? NotebookPen : MessageCircle}
-          title={opening}
+          title={opening.length < OPENING_LENGTH ? opening : `${opening}…`}
           detail={[formats.relativeDay(day, today), hasEntry && t('journalAi.chat.hasEntry')]
             .filter(Boolean)
             .join(' · ')}

@@ -1,7 +1,7 @@
 import { sortBy } from '../../../utils/collections.js';
-import { docFromText } from '../../../utils/richText/index.js';
 import { blankEntry } from '../../journal/model/index.js';
 import { saveEntry } from '../../journal/services/index.js';
+import { paragraphsOf } from '../model/index.js';
 
 /** Every chat as `{ id, day, opening, hasEntry }`, newest first. */
 export async function loadChatRows(vault) {
@@ -34,7 +34,7 @@ export async function makeEntryFromChat(vault, chat, text, now) {
   await vault.write(async (transaction) => {
     await saveEntry(transaction, {
       ...blankEntry({ id, now, day: chat.day }),
-      body: docFromText(text),
+      body: { type: 'doc', content: paragraphsOf(text) },
       chatId: chat.id,
     });
     await transaction.update('chat', chat.id, { entryId: id, usedCount: chat.messages.length });

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-import { useLatest, useSetting, useVaultQuery } from '../../../hooks/index.js';
+import { useLatest, useSetting, useVault, useVaultQuery } from '../../../hooks/index.js';
 import { sortByName } from '../../../utils/collections.js';
 import { useTags } from '../../tags/index.js';
 import { findNotes, loadLibrary, sortOrderSetting } from '../services/index.js';
@@ -12,6 +12,7 @@ const NEXT_PAGE = 48;
 
 /** The notes in a folder (null for all), narrowed by a tag and a search, a page at a time. */
 export function useLibrary(folderId) {
+  const vault = useVault();
   const [order] = useSetting(sortOrderSetting);
   const [{ text, chosenTagId, limit }, setView] = useState({ text: '', chosenTagId: null, limit: FIRST_PAGE });
   const narrow = (change) => setView((view) => ({ ...view, ...change, limit: FIRST_PAGE }));
@@ -27,13 +28,10 @@ export function useLibrary(folderId) {
 
   const search = text.trim();
   const view = { folderId, tagId, order, limit };
+  const load = (store, page) => (search ? findNotes(store, search, page) : loadLibrary(store, page));
   const query = useVaultQuery(
     ['notes', 'library', view, search],
-    async (vault) => ({
-      order,
-      search,
-      ...(await (search ? findNotes(vault, search, view) : loadLibrary(vault, view))),
-    }),
+    async (store) => ({ order, search, ...(await load(store, view)) }),
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
 
@@ -47,6 +45,7 @@ export function useLibrary(folderId) {
     query,
     text,
     setText: (value) => narrow({ text: value }),
+    loadAll: async () => (await load(vault, { ...view, limit: Infinity })).notes,
     /** What a note that is begun here starts with. */
     newNote: { folderId, tagIds: tagId ? [tagId] : [] },
     /** None of these changes with a keystroke, so the list renders only for new results. */

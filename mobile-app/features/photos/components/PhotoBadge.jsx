@@ -22,6 +22,6 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: radius.sm,
-    backgroundColor: withAlpha(colors.stage, 0.62),
+    backgroundColor: withAlpha(colors.stage, 0.72),
   },
 }));

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Column, OpeningHeading } from '../../../components/index.js';
+import { AppText, Column, FootBar, OpeningHeading } from '../../../components/index.js';
 import { withAlpha } from '../../../constants/theme.js';
 import { makeStyles, useFrame, useIsOnScreen, useLook, useScreens } from '../../../hooks/index.js';
 import { useStageGestures } from '../hooks/useStageGestures.js';
@@ -71,11 +71,8 @@ export function PhotoStage({ photos, index = 0, onTurn, title, subtitle, actions
         </LinearGradient>
       )}
       {!isBare && footer && (
-        <LinearGradient
-          colors={[...shade].reverse()}
-          style={[styles.bar, styles.footer, { paddingBottom: insets.bottom + space.md }]}
-        >
-          {footer}
+        <LinearGradient colors={[...shade].reverse()} style={[styles.bar, styles.footer]}>
+          <FootBar style={[styles.foot, { paddingBottom: insets.bottom + space.md }]}>{footer}</FootBar>
         </LinearGradient>
       )}
     </View>
@@ -88,4 +85,5 @@ const useStyles = makeStyles(({ colors, space }) => ({
   bar: { position: 'absolute', left: 0, right: 0, gap: 10, paddingHorizontal: space.md, pointerEvents: 'box-none' },
   header: { top: 0, flexDirection: 'row', alignItems: 'center', paddingBottom: space.xl },
   footer: { bottom: 0, paddingTop: space.xl },
+  foot: { gap: 10, pointerEvents: 'box-none' },
 }));

@@ -10,10 +10,9 @@ import Plane from 'lucide-react-native/icons/plane';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Wind from 'lucide-react-native/icons/wind';
-import { useTranslation } from 'react-i18next';
 
-import { IconDisc, Tappable } from '../../../components/index.js';
-import { useDialogs, useLook } from '../../../hooks/index.js';
+import { IconDisc } from '../../../components/index.js';
+import { useLook } from '../../../hooks/index.js';
 import { USUAL_ICON } from '../model/index.js';
 
 const LOOKS = {
@@ -31,29 +30,9 @@ const LOOKS = {
   briefcase: { icon: Briefcase, hue: 'blue' },
 };
 
+export const ICON_NAMES = Object.keys(LOOKS);
+
 export function TemplateIcon({ name, size }) {
   const { icon, hue } = LOOKS[name] ?? LOOKS[USUAL_ICON];
   return <IconDisc icon={icon} color={useLook().colors.hues[hue]} size={size} />;
-}
-
-export function TemplateIconField({ label, value, onChange }) {
-  const { t } = useTranslation();
-  const { choose } = useDialogs();
-  const { colors, sizes } = useLook();
-
-  async function pick() {
-    const options = Object.entries(LOOKS).map(([name, { icon, hue }]) => ({
-      value: name,
-      label: t(`templates.icons.${name}`),
-      icon,
-      color: colors.hues[hue],
-    }));
-    onChange((await choose({ title: label, options, value })) ?? value);
-  }
-
-  return (
-    <Tappable label={label} onPress={pick}>
-      <TemplateIcon name={value} size={sizes.control} />
-    </Tappable>
-  );
 }

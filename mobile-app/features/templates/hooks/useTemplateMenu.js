@@ -28,7 +28,7 @@ export function useTemplateMenu(templates) {
         () => duplicateTemplate(vault, templates, template, t('templates.copyName', { name })),
         t('templates.duplicated'),
       );
-    const remove = () => act(() => deleteTemplate(vault, t, template), t('templates.deleted'));
+    const remove = () => act(() => deleteTemplate(vault, template), t('templates.deleted'));
     return dialogs.menu({
       title: name,
       actions: [

@@ -19,12 +19,16 @@ const BLANK = '…';
 const emptyIfBlank = (node) =>
   node.content?.length === 1 && node.content[0].text === BLANK ? { type: node.type } : node;
 
+const idOf = (key) => derivedId('template', key);
+
+export const builtInIds = () => Object.keys(ICONS_BY_KEY).map(idOf);
+
 /** The templates that come with the app. None is stored until it is changed, and every phone derives the same ids. */
 export const builtInTemplates = (t) =>
   Object.entries(ICONS_BY_KEY).map(([key, icon]) => {
     const markdown = t(`templates.builtIn.${key}.body`, { joinArrays: '\n\n', skipInterpolation: true });
     return {
-      id: derivedId('template', key),
+      id: idOf(key),
       name: t(`templates.builtIn.${key}.name`),
       icon,
       body: mapNodes(docFromMarkdown(markdown, { placeholders: PLACEHOLDERS }), emptyIfBlank),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineRecordType } from '../../../services/vault/index.js';
 import { docSchema } from '../../../utils/richText/index.js';
 
-export { builtInTemplates } from './builtIns.js';
+export { builtInIds, builtInTemplates } from './builtIns.js';
 export { fillPlaceholders, PLACEHOLDERS } from './placeholders.js';
 
 export const USUAL_ICON = 'feather';

@@ -28,7 +28,7 @@ import {
 } from '../../../hooks/index.js';
 import { AppError } from '../../../utils/errors.js';
 import { EMPTY_DOC, isBlankDoc } from '../../../utils/richText/index.js';
-import { TemplateIconField } from '../components/TemplateIcon.jsx';
+import { TemplateIconField } from '../components/TemplateIconField.jsx';
 import { usePlaceholderLabels } from '../hooks/useTemplates.js';
 import { templateDetailsSchema, USUAL_ICON } from '../model/index.js';
 import { loadTemplates, saveTemplate } from '../services/index.js';

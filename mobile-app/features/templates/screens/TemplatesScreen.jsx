@@ -29,8 +29,8 @@ function Library({ templates, onCreate }) {
   const vault = useVault();
   const act = useAction();
   const openMenu = useTemplateMenu(templates);
-  const canRestore = useVaultQuery(['templates', 'changed'], (store) => hasChangedBuiltIns(store, t)).data;
-  const restore = () => act(() => restoreBuiltIns(vault, t), t('templates.restored'));
+  const canRestore = useVaultQuery(['templates', 'changed'], hasChangedBuiltIns).data;
+  const restore = () => act(() => restoreBuiltIns(vault), t('templates.restored'));
   const footer = (
     <>
       {templates.length > 0 ? <WeekdayDefaults templates={templates} /> : <NoTemplates onCreate={onCreate} />}

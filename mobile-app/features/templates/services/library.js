@@ -1,7 +1,7 @@
 import { defineSetting, readSetting, writeSetting } from '../../../services/settings/index.js';
 import { range, sortBy, sortByName } from '../../../utils/collections.js';
 import { weekdayOf } from '../../../utils/dates/index.js';
-import { builtInTemplates } from '../model/index.js';
+import { builtInIds, builtInTemplates } from '../model/index.js';
 
 const orderSetting = defineSetting('templateOrder', []);
 
@@ -47,20 +47,20 @@ export const duplicateTemplate = (vault, templates, { id, icon, body }, name) =>
     );
   });
 
-export const deleteTemplate = (vault, t, template) =>
+export const deleteTemplate = (vault, template) =>
   vault.write((transaction) =>
-    builtInTemplates(t).some(({ id }) => id === template.id)
+    builtInIds().includes(template.id)
       ? transaction.save('template', { ...template, hidden: true })
       : transaction.remove('template', template.id),
   );
 
-export async function hasChangedBuiltIns(vault, t) {
+export async function hasChangedBuiltIns(vault) {
   const storedIds = (await vault.list('template')).map(({ id }) => id);
-  return builtInTemplates(t).some(({ id }) => storedIds.includes(id));
+  return builtInIds().some((id) => storedIds.includes(id));
 }
 
 /** Brings the built-in templates back as they came. The person's own are untouched. */
-export const restoreBuiltIns = (vault, t) =>
+export const restoreBuiltIns = (vault) =>
   vault.write(async (transaction) => {
-    for (const { id } of builtInTemplates(t)) await transaction.remove('template', id);
+    for (const id of builtInIds()) await transaction.remove('template', id);
   });

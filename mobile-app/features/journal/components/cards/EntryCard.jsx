@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Column, MatchedText, Panel, Row } from '../../../../components/index.js';
-import { SelectionMark } from '../../../../components/selection/index.js';
+import { SelectableRow, SelectionMark } from '../../../../components/selection/index.js';
 import { makeStyles, useFormats, useLook, useScreens } from '../../../../hooks/index.js';
 import { dayParts, weekdayOf } from '../../../../utils/dates/index.js';
 import { PhotoBadge, Thumbnail } from '../../../photos/index.js';
 import { coverOf } from '../../../photos/model/index.js';
 import { usePlaces } from '../../../places/index.js';
+import { useEntryActions } from '../../hooks/useEntryActions.js';
 import { firstLineOf } from '../../model/index.js';
 import { entrySnippet, soughtIn } from '../../services/index.js';
 import { MoodFace } from '../MoodFace.jsx';
@@ -16,38 +17,42 @@ import { EntryFacts } from './EntryFacts.jsx';
 
 /**
  * An entry in a list. With a search's `matcher` it takes the whole entry, and shows what matched. A `roomy` one
- * has its photo across the top. While entries are being selected it is a checkbox; otherwise `isSelected` is undefined.
+ * has its photo across the top.
  */
-export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear, roomy, isSelected, onSelect, onMenu }) {
+export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear, roomy, isSelected, onSelect }) {
   const styles = useStyles();
   const { largeText } = useLook();
+  const formats = useFormats();
   const screens = useScreens();
+  const actions = useEntryActions(entry);
 
   const place = usePlaces().get(entry.placeId)?.name;
   const hasBanner = roomy || largeText;
   const cover = entry.photos.length > 0 && (
     <Cover photos={entry.photos} style={hasBanner ? styles.banner : styles.cover} />
   );
-  const presses =
-    isSelected === undefined
-      ? {
-          onPress: () => screens.open('EntryEditor', { id: entry.id, sought: matcher && soughtIn(entry, matcher) }),
-          onLongPress: onMenu && (() => onMenu(entry)),
-        }
-      : { role: 'checkbox', 'aria-checked': isSelected, onPress: () => onSelect(entry.id) };
   return (
-    <Panel flush label={useSpokenEntry(entry, place)} style={isSelected && styles.selected} {...presses}>
-      {hasBanner && cover}
-      <View style={styles.card}>
-        <DateStamp entry={entry} isSelected={isSelected} />
-        <Column gap="sm" grow={!largeText}>
-          <Row style={styles.beside}>
-            <EntryWords entry={entry} matcher={matcher} lines={roomy ? 6 : 4} />
-            {!hasBanner && cover}
-          </Row>
-          <EntryFacts entry={entry} place={place} showsYear={showsYear} />
-        </Column>
-      </View>
+    <Panel flush style={isSelected && styles.selected}>
+      <SelectableRow
+        label={useSpokenEntry(entry, place)}
+        title={firstLineOf(entry) || formats.day(entry.day, 'long')}
+        actions={actions}
+        isSelected={isSelected}
+        onSelect={onSelect && (() => onSelect(entry.id))}
+        onPress={() => screens.open('EntryEditor', { id: entry.id, sought: matcher && soughtIn(entry, matcher) })}
+      >
+        {hasBanner && cover}
+        <View style={styles.card}>
+          <DateStamp entry={entry} isSelected={isSelected} />
+          <Column gap="sm" grow={!largeText}>
+            <Row style={styles.beside}>
+              <EntryWords entry={entry} matcher={matcher} lines={roomy ? 6 : 4} />
+              {!hasBanner && cover}
+            </Row>
+            <EntryFacts entry={entry} place={place} showsYear={showsYear} />
+          </Column>
+        </View>
+      </SelectableRow>
     </Panel>
   );
 });

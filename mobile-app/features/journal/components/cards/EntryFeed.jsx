@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, PageList, SectionTitle } from '../../../../components/index.js';
 import { makeStyles, useLatest } from '../../../../hooks/index.js';
 import { groupBy } from '../../../../utils/collections.js';
-import { useEntryMenu } from '../../hooks/useEntryMenu.js';
 import { EntryCard } from './EntryCard.jsx';
 
 const AT_ONCE = { minimumViewTime: 0 };
@@ -16,7 +15,6 @@ const AT_ONCE = { minimumViewTime: 0 };
  */
 export function EntryFeed({ entries, sectionOf, headingOf, matcher, selection, roomy, ...props }) {
   const styles = useStyles();
-  const openMenu = useEntryMenu(selection?.toggle);
   const sections = useMemo(() => groupBy(entries, sectionOf), [entries, sectionOf]);
   const items = useMemo(
     () => [...sections].flatMap(([section, inSection]) => [{ id: section, section }, ...inSection]),
@@ -38,7 +36,6 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, selection, r
           roomy={roomy}
           isSelected={selection?.ids?.includes(item.id)}
           onSelect={selection?.toggle}
-          onMenu={openMenu}
         />
       )}
     </View>

@@ -24,14 +24,14 @@ import { EntryPage } from './EntryPage.jsx';
 import { PageTurner } from './PageTurner.jsx';
 
 /** Edits what `openEntry` gave. */
-export function EntryEditor({ opened, sought, firstTool, onNewer }) {
+export function EntryEditor({ opened, sought, firstTool, isJustMade = false, onNewer }) {
   const { t } = useTranslation();
   const editor = useRef(null);
   const writing = useEntryDraft(opened, editor);
   const { entry, change, isStored } = writing;
   const memoRecorder = useMemoRecorder(seedOf(entry));
   const isBegun = isStored || memoRecorder.hasStarted;
-  const { awaitedSpot, needsLocation } = useSurroundings(entry, change, { isNew: opened.isNew, isBegun });
+  const { awaitedSpot, needsLocation } = useSurroundings(entry, change, { isNew: opened.isNew || isJustMade, isBegun });
   const template = useEntryTemplate(writing, editor, { startingTemplate: opened.template, awaitedSpot });
   const photoAdder = usePhotoAdder(entryOwner(entry.id), seedOf(entry));
   const companion = useEntryAi(editor);

@@ -16,7 +16,6 @@ import { makeStyles, useFormats, useScreens, useToday } from '../../../../hooks/
 import { groupBy } from '../../../../utils/collections.js';
 import { firstDayOf, monthOf } from '../../../../utils/dates/index.js';
 import { coverOf } from '../../../photos/model/index.js';
-import { useEntryMenu } from '../../hooks/useEntryMenu.js';
 import { useJournalQuery, useRowsQuery } from '../../hooks/useJournalQuery.js';
 import { isNarrowed, overallMood } from '../../model/index.js';
 import { loadCalendarMonth } from '../../services/index.js';
@@ -88,13 +87,12 @@ function DayEntries({ day, entries, canWrite }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const screens = useScreens();
-  const openMenu = useEntryMenu();
   if (entries.length === 0 && !canWrite) return null;
   return (
     <Column style={styles.entries}>
       <SectionTitle title={formats.day(day, 'long')} />
       {entries.map((entry) => (
-        <EntryCard key={entry.id} entry={entry} onMenu={openMenu} />
+        <EntryCard key={entry.id} entry={entry} />
       ))}
       {canWrite && (
         <ActionButton

@@ -32,7 +32,7 @@ export function LibraryPage({ folderId, title, action }) {
       subtitle={selection.words ?? summary}
       actions={
         selection.ids ? (
-          <SelectedNotes selection={selection} />
+          <SelectedNotes selection={selection} loadAll={library.loadAll} />
         ) : (
           <>
             {action}

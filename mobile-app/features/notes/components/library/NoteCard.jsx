@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Folder from 'lucide-react-native/icons/folder';
 import Signature from 'lucide-react-native/icons/signature';
 import SquareCode from 'lucide-react-native/icons/square-code';
@@ -6,79 +5,54 @@ import Table from 'lucide-react-native/icons/table';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AppText,
-  Column,
-  Glyph,
-  MatchedText,
-  ProgressTrack,
-  Row,
-  SwipeRow,
-  Tappable,
-} from '../../../../components/index.js';
-import { SelectionMark } from '../../../../components/selection/index.js';
-import { makeStyles, useDialogs, useLook, useScreens } from '../../../../hooks/index.js';
+import { AppText, Column, Glyph, MatchedText, ProgressTrack, Row } from '../../../../components/index.js';
+import { SelectableRow, SelectionMark } from '../../../../components/selection/index.js';
+import { makeStyles, useLook, useScreens } from '../../../../hooks/index.js';
 import { Thumbnail } from '../../../photos/index.js';
 import { useMomentWords } from '../../hooks/useMomentWords.js';
 
 const CONTENT_ICONS = { ink: Signature, table: Table, codeBlock: SquareCode };
 
-/**
- * A note in a list. A swipe pins or deletes it, and a long press shows all that its own screen can do to it.
- * While notes are being selected it is a checkbox, and at other times `isSelected` is undefined.
- */
+/** A note in a list. A swipe pins or deletes it, and a long press shows all that its own screen can do to it. */
 export const NoteCard = memo(function NoteCard({ note, shownAt, folder, tagNames, actionsFor, isSelected, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const screens = useScreens();
-  const { menu } = useDialogs();
   const when = useMomentWords().brief(shownAt);
-  const actions = actionsFor(note);
   const { tasks, ticked } = note.preview;
   const title = note.title || t('notes.untitled');
   const snippet = note.snippet ?? { text: note.excerpt, ranges: [] };
   const progress = tasks > 0 && t('notes.progress', { ticked, tasks });
 
-  const isSelecting = isSelected !== undefined;
-  const select = { label: t('common.selection.begin'), icon: CircleCheck, onPress: () => onSelect(note.id) };
-  const presses = isSelecting
-    ? { role: 'checkbox', 'aria-checked': isSelected, onPress: select.onPress }
-    : {
-        onPress: () => screens.open('NoteEditor', { id: note.id, sought: note.sought }),
-        onLongPress: () => menu({ title, actions: [select, ...Object.values(actions)] }),
-      };
-
   return (
-    <SwipeRow
-      leading={!isSelecting && { ...actions.pin, tone: 'brand', onSwipe: actions.pin.onPress }}
-      trailing={!isSelecting && { ...actions.remove, tone: 'danger', onSwipe: actions.remove.onPress }}
+    <SelectableRow
+      label={title}
+      accessibilityHint={[snippet.text, progress, when, folder?.name].filter(Boolean).join('. ')}
+      title={title}
+      actions={Object.values(actionsFor(note))}
+      isSelected={isSelected}
+      onSelect={() => onSelect(note.id)}
+      onPress={() => screens.open('NoteEditor', { id: note.id, sought: note.sought })}
+      style={[styles.card, isSelected && styles.selected]}
     >
-      <Tappable
-        wide
-        label={title}
-        accessibilityHint={[snippet.text, progress, when, folder?.name].filter(Boolean).join('. ')}
-        style={[styles.card, isSelected && styles.selected]}
-        {...presses}
-      >
-        <Row style={styles.top}>
-          <NoteWords note={note} title={title} snippet={snippet}>
-            {isSelecting && <SelectionMark isSelected={isSelected} />}
-          </NoteWords>
-          {note.thumbnailId && <Thumbnail mediaId={note.thumbnailId} style={styles.photo} />}
+      <Row style={styles.top}>
+        <NoteWords note={note} title={title} snippet={snippet}>
+          {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+        </NoteWords>
+        {note.thumbnailId && <Thumbnail mediaId={note.thumbnailId} style={styles.photo} />}
+      </Row>
+      {progress && (
+        <Row style={styles.progress}>
+          <Column grow>
+            <ProgressTrack fraction={ticked / tasks} tone={ticked === tasks ? 'success' : 'brand'} label={progress} />
+          </Column>
+          <AppText variant="badge" tone={ticked === tasks ? 'success' : 'accent'} tabular>
+            {progress}
+          </AppText>
         </Row>
-        {progress && (
-          <Row style={styles.progress}>
-            <Column grow>
-              <ProgressTrack fraction={ticked / tasks} tone={ticked === tasks ? 'success' : 'brand'} label={progress} />
-            </Column>
-            <AppText variant="badge" tone={ticked === tasks ? 'success' : 'accent'} tabular>
-              {progress}
-            </AppText>
-          </Row>
-        )}
-        <Facts when={when} folder={folder} tagNames={tagNames} tone={isSelected ? 'secondary' : 'faint'} />
-      </Tappable>
-    </SwipeRow>
+      )}
+      <Facts when={when} folder={folder} tagNames={tagNames} tone={isSelected ? 'secondary' : 'faint'} />
+    </SelectableRow>
   );
 });
 
