@@ -1,6 +1,10 @@
 // No compiler for either language runs without a platform SDK, so this checks their grammar only.
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { setFlagsFromString } from 'node:v8';
+
+// V8 would go on optimising the grammars long after the tests, and keep the process from exiting.
+setFlagsFromString('--liftoff-only');
 
 const require = createRequire(import.meta.url);
 const { Language, Parser } = require('web-tree-sitter');
