@@ -17,10 +17,7 @@ export async function askForCode(page, server, email) {
   await field(page, 'Code').waitFor();
 }
 
-export async function enterCode(page, code) {
-  await field(page, 'Code').fill(code);
-  await field(page, 'Code').press('Enter');
-}
+export const enterCode = (page, code) => field(page, 'Code').fill(code);
 
 export async function signIn(page, server, email) {
   await askForCode(page, server, email);

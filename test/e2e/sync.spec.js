@@ -230,6 +230,9 @@ test('typos are caught, a lost key starts again, and a different account asks be
   await field(page, 'Server address').fill('http://sync.morrowleaf.test');
   await field(page, 'Server address').blur();
   await expect(shown(page, 'The address must use https://.')).toBeVisible();
+  await askForCode(page, server, 'teo@morrowleaf.test');
+  await tap(page, 'Back');
+  await expect(field(page, 'Email')).toHaveValue('teo@morrowleaf.test');
   await askForCode(page, server, 'theo@morrowleaf.test');
   await enterCode(page, server.codeFor(EMAIL));
   await expect(shown(page, /^That code is wrong/)).toBeVisible();
@@ -249,6 +252,7 @@ test('typos are caught, a lost key starts again, and a different account asks be
   await tap(sheet(page), 'Send me a code');
   await field(page, 'Code').waitFor();
   await enterCode(page, server.codeFor(EMAIL));
+  await tap(page, 'Delete for good');
   await expect(sheet(page)).toBeHidden();
   await signIn(page, server, EMAIL);
   await moveToNewAccount();

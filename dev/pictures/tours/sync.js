@@ -18,6 +18,8 @@ import {
 const HOUR_MS = 60 * 60 * 1000;
 const EMAIL = 'maya.lindqvist.landscapes@morrowleaf.test';
 
+const letMessagesPass = (page) => page.clock.fastForward(10_000);
+
 const text = (...lines) => ({ body: docFromText(lines.join('\n')) });
 const entryText = (...lines) => bodyFields(text(...lines).body);
 
@@ -59,17 +61,21 @@ async function makeConflicts(first, second) {
 
 async function reviewConflicts(page, scene) {
   await tap(page, 'Sync now');
-  await tap(page, 'Back');
   await tap(page, /^Edits to review 4 edits/);
   await button(page, 'Keep both').first().waitFor();
+  await letMessagesPass(page);
   await scene('conflicts');
   for (const title of [/^Ask the nursery/, 'Rain all day']) {
     await tap(page.getByRole('group', { name: title }), 'Keep both');
     await page.getByRole('group', { name: title }).waitFor({ state: 'detached' });
   }
+  await letMessagesPass(page);
   await scene('conflicts-more');
+  for (const name of ['Discard copy', 'Compare versions', 'Keep both']) await tap(page, name);
+  await shown(page, 'Nothing to review').waitFor();
+  await letMessagesPass(page);
+  await scene('conflicts-empty');
   await tap(page, 'Back');
-  await tap(page, /^Up to date/);
 }
 
 async function walk(page, scene, server) {
@@ -102,7 +108,6 @@ async function walk(page, scene, server) {
   await tap(page, 'Sync now');
   await syncState(page, 'Sync paused').waitFor();
   await scene('paused');
-  await page.clock.fastForward(10_000);
   await tap(page, 'Back');
   await shown(page, 'Sync paused').scrollIntoViewIfNeeded();
   await scene('settings');

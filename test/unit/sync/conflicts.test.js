@@ -74,9 +74,10 @@ it('the same decision on two phones makes no new conflict', async () => {
   expect([await titlesOn(vault), await listConflicts(vault)]).toEqual([['Order tiles'], []]);
 });
 
-it('an edit that lost to a deletion comes back under its old id', async () => {
+it('an edit that lost to a deletion can be read first, and comes back under its old id', async () => {
   const { vault, id, copyId, conflict } = await clashOverTask(null);
   expect(conflict).toMatchObject({ title: 'Order tiles', current: null, mayKeepBoth: false });
+  expect(conflict.fields.map(({ copy }) => copy)).toEqual(['Order tiles', 'Kitchen']);
   await preferCopy(vault, 'item', copyId);
   expect(await vault.get('item', id)).toMatchObject({ title: 'Order tiles' });
 });

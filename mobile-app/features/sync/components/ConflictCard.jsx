@@ -110,16 +110,17 @@ function Version({ conflict, side }) {
           </AppText>
         )}
       </Row>
-      {conflict.fields.map((field) => (
-        <Column key={field.name} gap="none">
-          <AppText variant="caption" tone="secondary">
-            {t(`sync.conflicts.fields.${field.name}`)}
-          </AppText>
-          <AppText variant="small" selectable>
-            {valueWords(field.kind, field[side], record)}
-          </AppText>
-        </Column>
-      ))}
+      {record &&
+        conflict.fields.map((field) => (
+          <Column key={field.name} gap="none">
+            <AppText variant="caption" tone="secondary">
+              {t(`sync.conflicts.fields.${field.name}`)}
+            </AppText>
+            <AppText variant="small" selectable>
+              {valueWords(field.kind, field[side], record)}
+            </AppText>
+          </Column>
+        ))}
     </Column>
   );
 }

@@ -84,7 +84,7 @@ function KeyPage({ bind, title, message, onLost, children, ...submitting }) {
   const { t } = useTranslation();
   const { signOut } = useLeaving();
   return (
-    <SetUpPage hero={{ icon: KeyRound, title, message }} submitLabel={t('sync.key.turnOn')} {...submitting}>
+    <SetUpPage step="key" hero={{ icon: KeyRound, title, message }} submitLabel={t('sync.key.turnOn')} {...submitting}>
       {children}
       <Field
         {...bind('phoneName')}

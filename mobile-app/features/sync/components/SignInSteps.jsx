@@ -10,7 +10,7 @@ import { useAction, useDevice, useLeaveGuard } from '../../../hooks/index.js';
 import { CODE_INPUT } from '../hooks/useLeaving.js';
 import { useServerForm } from '../hooks/useServerForm.js';
 import { useSyncLink } from '../hooks/useSyncLink.js';
-import { codeSchema, signInSchema } from '../model/forms.js';
+import { codeField, codeSchema, signInSchema } from '../model/forms.js';
 import { SetUpPage } from './SetUpPage.jsx';
 
 const AS_TYPED = { as: TextField, autoCapitalize: 'none', autoCorrect: false };
@@ -45,6 +45,7 @@ function EmailStep({ target, onSent }) {
   });
   return (
     <SetUpPage
+      step="email"
       hero={{ icon: Cloud, title: t('sync.signIn.heading'), message: t('sync.signIn.message') }}
       submitLabel={t('sync.signIn.send')}
       {...submitting}
@@ -88,8 +89,15 @@ function CodeStep({ target, onChangeTarget }) {
   // Back goes one step, to what was typed there.
   useLeaveGuard(() => void onChangeTarget());
   const resend = () => act(() => account.requestCode(target), t('sync.signIn.resent'));
+  const code = bind('code');
+
+  function submitOnceWhole(text) {
+    code.onChange();
+    if (codeField.safeParse(text).success) submitting.submit();
+  }
   return (
     <SetUpPage
+      step="code"
       hero={{
         icon: MailOpen,
         title: t('sync.signIn.codeHeading'),
@@ -100,11 +108,12 @@ function CodeStep({ target, onChangeTarget }) {
     >
       <Field
         {...CODE_INPUT}
-        {...bind('code')}
+        {...code}
         as={TextField}
         label={t('sync.signIn.code')}
         variant="title"
         autoFocus
+        onChange={submitOnceWhole}
         onSubmitEditing={submitting.submit}
       />
       <Column gap="none">

@@ -3,6 +3,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   HeroMessage,
+  IconButton,
   ListRow,
   Notice,
   Page,
@@ -19,12 +21,13 @@ import {
 } from '../../../components/index.js';
 import { useAction, useErrorText, useFormats } from '../../../hooks/index.js';
 import { useConfirmIdentity } from '../../lock/index.js';
+import { useConflicts } from '../hooks/useConflicts.js';
 import { useLeaving } from '../hooks/useLeaving.js';
 import { useSyncLink } from '../hooks/useSyncLink.js';
 import { useSyncStatus } from '../hooks/useSyncStatus.js';
 import { PhoneList } from './PhoneList.jsx';
 import { SyncKeyCard } from './SyncKeyCard.jsx';
-import { SyncSwitch } from './SyncSection.jsx';
+import { ConflictsRow, SyncSwitch } from './SyncSection.jsx';
 
 const ACCOUNT_EVERY_MS = 15_000;
 
@@ -36,6 +39,7 @@ export function SyncOverview() {
   const { link, account, keyOf, getClient } = useSyncLink();
   const { icon, title, lines, trouble, syncNow } = useSyncStatus();
   const { signOut, deleteAccount } = useLeaving();
+  const conflictCount = useConflicts().data?.length;
   const details = useQuery({
     queryKey: keyOf('account'),
     queryFn: async () => (await getClient()).describeAccount(),
@@ -54,7 +58,7 @@ export function SyncOverview() {
   return (
     <Page
       title={t('sync.title')}
-      actions={link.isOn && <ActionButton compact variant="soft" label={t('sync.syncNow')} onPress={syncNow} />}
+      actions={link.isOn && <IconButton icon={RefreshCw} label={t('sync.syncNow')} onPress={syncNow} />}
     >
       <PageScroll>
         <HeroMessage icon={icon} title={title} message={lines.join('\n')} />
@@ -67,6 +71,7 @@ export function SyncOverview() {
         )}
         <RowGroup>
           <SyncSwitch />
+          {conflictCount > 0 && <ConflictsRow count={conflictCount} />}
           <ShowKeyRow />
         </RowGroup>
         <PhoneList query={details} />

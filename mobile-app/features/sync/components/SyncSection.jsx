@@ -1,6 +1,5 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ListRow, Notice, RowGroup, SwitchRow } from '../../../components/index.js';
@@ -32,14 +31,7 @@ export function SyncSection() {
             onPress={openSync}
           />
         )}
-        {conflictCount > 0 && (
-          <ListRow
-            icon={GitCompareArrows}
-            title={t('sync.conflicts.title')}
-            detail={t('sync.conflicts.count', { count: conflictCount })}
-            onPress={() => screens.open('Conflicts')}
-          />
-        )}
+        {conflictCount > 0 && <ConflictsRow count={conflictCount} />}
       </RowGroup>
       {parked.data > 0 && <Notice message={t('sync.parked', { count: parked.data })} />}
     </Column>
@@ -52,10 +44,23 @@ export function SyncSwitch() {
   const { link, account } = useSyncLink();
   return (
     <SwitchRow
-      icon={RefreshCw}
+      icon={Cloud}
       label={t('sync.switch')}
       value={link.isOn}
       onChange={(isOn) => act(() => account.setOn(isOn))}
+    />
+  );
+}
+
+export function ConflictsRow({ count }) {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  return (
+    <ListRow
+      icon={GitCompareArrows}
+      title={t('sync.conflicts.title')}
+      detail={t('sync.conflicts.count', { count })}
+      onPress={() => screens.open('Conflicts')}
     />
   );
 }

@@ -34,6 +34,7 @@ export function useLeaving() {
         message: t('sync.signIn.codeMessage', { email: link.email }),
         label: t('sync.signIn.code'),
         confirmLabel: t('sync.account.deleteConfirm'),
+        danger: true,
         validate: (text) => !codeField.safeParse(text).success && t('sync.problems.code'),
         submit: (text) => account.deleteAccount(codeField.parse(text)),
       });

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { plainTextOf } from '../../../utils/richText/index.js';
+import { EMPTY_DOC, plainTextOf } from '../../../utils/richText/index.js';
 
 /** The fields that a review can spell out, in the order that it shows them, each with its kind of value. */
 const FIELDS = {
@@ -55,6 +55,17 @@ function ownLines(document, other) {
 
 const SHOWN_AS = { document: ownLines, count: (list) => list.length, flag: Boolean };
 
+const shown = (kind, value, other) => (SHOWN_AS[kind] ? SHOWN_AS[kind](value, other) : value);
+
+/** What a losing copy says, for when the record that it would be compared with is gone. */
+export function contentsOf(copy) {
+  const fields = Object.entries(FIELDS)
+    .filter(([name]) => name in copy)
+    .map(([name, kind]) => ({ name, kind, copy: shown(kind, copy[name], EMPTY_DOC) }))
+    .filter((field) => field.copy && field.copy.length !== 0);
+  return { fields, hasOthers: false };
+}
+
 /**
  * How a losing copy differs from the record in use.
  * @returns {{ fields: { name, kind, current, copy }[], hasOthers: boolean }} `hasOthers` when there
@@ -63,10 +74,12 @@ const SHOWN_AS = { document: ownLines, count: (list) => list.length, flag: Boole
 export function differencesBetween(current, copy) {
   const fields = Object.entries(FIELDS)
     .filter(([name]) => name in copy && name in current)
-    .map(([name, kind]) => {
-      const shown = SHOWN_AS[kind] ?? ((value) => value);
-      return { name, kind, current: shown(current[name], copy[name]), copy: shown(copy[name], current[name]) };
-    })
+    .map(([name, kind]) => ({
+      name,
+      kind,
+      current: shown(kind, current[name], copy[name]),
+      copy: shown(kind, copy[name], current[name]),
+    }))
     .filter((field) => !isEqual(field.current, field.copy));
   const accounted = [...UNREMARKABLE, ...fields.map(({ name }) => name)];
   const hasOthers = Object.keys({ ...current, ...copy }).some(

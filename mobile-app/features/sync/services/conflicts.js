@@ -1,7 +1,7 @@
 import { CONFLICTS, fieldsOf } from '../../../services/vault/index.js';
 import { sortBy } from '../../../utils/collections.js';
 import { loadConflicts as loadNoteConflicts } from '../../notes/services/index.js';
-import { differencesBetween } from '../model/differences.js';
+import { contentsOf, differencesBetween } from '../model/differences.js';
 
 /** Those that make sense twice over. Other records point to the rest, or there is one of each. */
 const MAY_KEEP_BOTH = ['item', 'entry', 'transaction', 'template'];
@@ -30,7 +30,7 @@ export async function loadConflict(vault, { type, id }) {
   const copy = await vault.get(type, id);
   if (!copy) return null;
   const current = copy.conflictOf ? await vault.get(type, copy.conflictOf) : null;
-  const { fields, hasOthers } = differencesBetween(current ?? copy, copy);
+  const { fields, hasOthers } = current ? differencesBetween(current, copy) : contentsOf(copy);
   return {
     type,
     copy,
