@@ -8,8 +8,7 @@ import {
 } from '../../browser/backupSteps.js';
 import { button, field, openApp, openFromDrawer, sheet, shown, tap } from '../../browser/driver.js';
 
-const TWENTY_DAYS_MS = 20 * 24 * 60 * 60 * 1000;
-const SNACKBAR_MS = 20_000;
+const MINUTE_MS = 60_000;
 
 const untilIdle = (page) => sheet(page).waitFor({ state: 'detached' });
 
@@ -50,11 +49,10 @@ async function letAMonthPass(page) {
   await tap(page, 'More');
   await tap(page, 'Delete');
   await shown(page, 'Undo').waitFor();
-  // A browser's timers cannot take a month in one step.
-  await page.clock.fastForward(TWENTY_DAYS_MS);
-  await page.clock.fastForward(TWENTY_DAYS_MS);
+  await page.clock.setSystemTime('2027-04-19T09:30');
+  await page.clock.fastForward(MINUTE_MS);
   await button(page, 'Back up').waitFor();
-  await page.clock.fastForward(SNACKBAR_MS);
+  await page.clock.fastForward(MINUTE_MS);
   await tap(page, 'Back');
 }
 

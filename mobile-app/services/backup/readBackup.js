@@ -40,18 +40,25 @@ export async function openBackup({ vault, cipher }, source, passphrase, { signal
   return backup;
 }
 
+/** @returns {Promise<number>} How many of this phone's own files it mended. */
 async function importFiles(vault, { source, key, files, manifest }, signal, onProgress) {
+  const mended = new Set();
   let count = 0;
   for await (const { plain } of readFrames(source, key, [MEDIA], signal)) {
     for (const { id, index, sealed } of await mediaFrame.unpack(plain)) {
       if (!files.has(id)) throw damaged();
       // Judged by this phone's own record where it has one, so that a good chunk is never replaced.
-      const file = await vault.sealedFiles.open((await vault.get('media', id)) ?? files.get(id));
-      if (!(await file.read(index))) await vault.sealedFiles.write(id, index, sealed);
+      const own = await vault.get('media', id);
+      const file = await vault.sealedFiles.open(own ?? files.get(id));
+      if (!(await file.read(index))) {
+        await vault.sealedFiles.write(id, index, sealed);
+        if (own) mended.add(id);
+      }
       onProgress((count += 1) / manifest.chunks);
     }
   }
   if (count !== manifest.chunks) throw damaged();
+  return mended.size;
 }
 
 async function* revisionsOf({ source, key, manifest }, signal, onProgress) {
@@ -81,19 +88,16 @@ export async function importBackup(vault, backup, { bringBack = false, signal, o
     onProgress,
   );
 
-  let outcome;
   try {
-    await importFiles(vault, backup, signal, steps.files);
-    outcome = await vault.transfer.mergeAll(revisionsOf(backup, signal, steps.records), {
-      bringBack,
-      onRebuilt: steps.totals,
-    });
+    const mended = await importFiles(vault, backup, signal, steps.files);
+    const batches = revisionsOf(backup, signal, steps.records);
+    const { changed } = await vault.transfer.mergeAll(batches, { bringBack, onRebuilt: steps.totals });
+    // The import stands either way, and the next launch tries this again.
+    await vault.media.reviveUsed().catch(() => {});
+    return { changed: changed + mended };
   } catch (error) {
     // Whatever cannot be removed now is left to the sweep.
     await Promise.allSettled(newFiles.map(({ id }) => vault.sealedFiles.remove(id)));
     throw error;
   }
-  // The import stands either way, and the next launch tries this again.
-  await vault.media.reviveUsed().catch(() => {});
-  return outcome;
 }

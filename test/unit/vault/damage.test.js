@@ -43,6 +43,16 @@ it('a check finds a damaged text and a missing chunk that no list would', async 
   expect(await phone.vault.buckets('page')).toEqual(new Map([['live', 1]]));
 });
 
+it('a restore that only mends a file counts that as a change', async () => {
+  const { phone, photo } = await setUp();
+  const backup = await backUp(phone);
+  await phone.chunks.remove(photo.id);
+  expect([await restore(phone, backup), await phone.vault.damage.check()]).toEqual([
+    { changed: 1 },
+    { incompleteFiles: 0 },
+  ]);
+});
+
 it('a check can be cancelled', async () => {
   const { phone } = await setUp();
   await expect(phone.vault.damage.check({ signal: AbortSignal.abort() })).rejects.toThrow(Cancelled);

@@ -9,6 +9,14 @@ import { lastBackupSetting } from '../services/reminder.js';
 import { useBackupJob } from './useBackupJob.js';
 import { useHeldFile } from './useHeldFile.js';
 
+/** The share of the progress bar that making the backup takes. Checking the saved copy has the rest. */
+const MAKING = 0.8;
+
+const between = (from, to, { signal, onProgress }) => ({
+  signal,
+  onProgress: (fraction, step) => onProgress(from + fraction * (to - from), step),
+});
+
 /** @returns {Promise<'saved' | 'unsaved' | 'failed'>} "unsaved" when the person chose no folder, or cancelled. */
 async function saveAndCheck(files, file, { checkCopy }, options) {
   try {
@@ -37,7 +45,7 @@ export function useExport() {
   async function save(file, backup, options) {
     holdFile(file);
     setMade({ ...backup, stage: 'saving' });
-    const stage = await saveAndCheck(files, file, backup, options);
+    const stage = await saveAndCheck(files, file, backup, between(MAKING, 1, options));
     if (stage === 'saved') await setLastBackup(backup.createdAt);
     setMade({ ...backup, stage });
   }
@@ -47,7 +55,7 @@ export function useExport() {
     const name = t('backup.export.fileName', { day: now.replace('T', ' ').replace(':', '') });
     const file = await files.create(`${name}.morrowleaf`, 'application/octet-stream');
     const { ok } = await job.run(async (options) => {
-      const backup = await writeBackup({ vault, cipher, clock }, file, passphrase, options);
+      const backup = await writeBackup({ vault, cipher, clock }, file, passphrase, between(0, MAKING, options));
       await save(file, { ...backup, name, size: file.size }, options);
     });
     if (!ok) await file.release();
