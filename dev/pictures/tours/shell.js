@@ -7,7 +7,7 @@ export default async function tour(page, scene) {
   // The browser shows no ads by itself.
   await page.evaluate((card) => void (window.standIns.ads.cardFor = () => card), ads.cardFor('notes', '2027-03-11'));
   await openTab(page, 'Notes');
-  await shown(page, 'Ad').evaluate((label) => label.scrollIntoView());
+  await shown(page, /^Ad · /).evaluate((label) => label.scrollIntoView());
   await scene('ad');
   await tap(page, 'Open menu');
   await scene('drawer');

@@ -1,10 +1,20 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Column, Dormant, LeafMark, ListRow, OpeningHeading, Row } from '../../components/index.js';
+import {
+  AppText,
+  Column,
+  Dormant,
+  Glyph,
+  LeafMark,
+  ListRow,
+  OpeningHeading,
+  Row,
+  Tappable,
+} from '../../components/index.js';
 import { makeStyles, useContributions, useLook, useScreens } from '../../hooks/index.js';
 
 export function DrawerMenu({ onLeave }) {
@@ -22,15 +32,30 @@ const MenuContent = memo(function MenuContent({ onLeave }) {
   const { colors } = useLook();
   const { top, bottom } = useSafeAreaInsets();
   const screens = useScreens();
-  const items = useContributions('drawerItems');
+  const [search, ...items] = useContributions('drawerItems');
 
   function open(screen) {
     onLeave();
     screens.open(screen);
   }
 
+  const renderItem = ({ screen, icon, labelKey }) => (
+    <ListRow
+      key={screen}
+      icon={icon}
+      title={t(labelKey)}
+      trailing={null}
+      onPress={() => open(screen)}
+      style={styles.item}
+    />
+  );
+
   return (
-    <ScrollView role="navigation" style={{ marginTop: top }} contentContainerStyle={{ paddingBottom: bottom }}>
+    <ScrollView
+      role="navigation"
+      style={{ marginTop: top }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
+    >
       <Row wrap style={styles.brand}>
         <View style={styles.mark}>
           <LeafMark size={34} color={colors.onPrimary} />
@@ -42,16 +67,13 @@ const MenuContent = memo(function MenuContent({ onLeave }) {
           </AppText>
         </Column>
       </Row>
-      {items.map(({ screen, icon, labelKey }) => (
-        <ListRow
-          key={screen}
-          icon={icon}
-          title={t(labelKey)}
-          trailing={null}
-          onPress={() => open(screen)}
-          style={styles.item}
-        />
-      ))}
+      <Tappable wide onPress={() => open(search.screen)} style={styles.search}>
+        <Glyph icon={search.icon} size={18} tone="accent" />
+        <AppText tone="secondary">{t(search.labelKey)}</AppText>
+      </Tappable>
+      {items.filter(({ atFoot }) => !atFoot).map(renderItem)}
+      <View style={styles.gap} />
+      <View style={styles.foot}>{items.filter(({ atFoot }) => atFoot).map(renderItem)}</View>
     </ScrollView>
   );
 });
@@ -67,5 +89,19 @@ const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.primary,
   },
+  search: {
+    minHeight: sizes.control,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 22,
+    borderRadius: radius.md,
+    backgroundColor: colors.tint,
+  },
   item: { paddingHorizontal: space.lg },
+  gap: { flexGrow: 1, minHeight: space.sm },
+  foot: { paddingVertical: space.sm, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
 }));

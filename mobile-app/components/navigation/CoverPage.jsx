@@ -9,9 +9,10 @@ import { OpeningHeading } from '../basics/Heading.jsx';
 import { LeafMark } from '../basics/LeafMark.jsx';
 import { Rise } from '../basics/Rise.jsx';
 import { Column } from '../basics/Stack.jsx';
+import { FootBar } from '../feedback/FootBar.jsx';
 
-/** A whole screen outside the navigators, such as onboarding or the lock: an `icon` or our mark, words, and buttons. */
-export function CoverPage({ icon, title, message, footer, children }) {
+/** A screen with no header, as in onboarding or the lock: any `halo`, an `icon` or our mark, words, and buttons. */
+export function CoverPage({ halo, icon, title, message, footer, children }) {
   const styles = useStyles();
   const { colors, space } = useLook();
   const { top, bottom } = useSafeAreaInsets();
@@ -24,6 +25,7 @@ export function CoverPage({ icon, title, message, footer, children }) {
       >
         <Column gap="xl" style={styles.middle}>
           <Rise style={styles.heading}>
+            {halo}
             <LinearGradient
               colors={[colors.brand, colors.brandGradient[1]]}
               start={{ x: 0, y: 0 }}
@@ -45,7 +47,7 @@ export function CoverPage({ icon, title, message, footer, children }) {
           </Rise>
           {children}
         </Column>
-        <Column gap="sm">{footer}</Column>
+        <FootBar style={styles.footer}>{footer}</FootBar>
       </ScrollView>
     </View>
   );
@@ -57,6 +59,7 @@ const useStyles = makeStyles(({ colors, shadow, space }) => ({
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.lg },
   middle: { flexGrow: 1, justifyContent: 'center' },
   heading: { gap: space.sm },
+  footer: { gap: space.sm },
   emblem: {
     width: 88,
     height: 88,

@@ -6,7 +6,7 @@ import { PremiumScreen } from './screens/PremiumScreen.jsx';
 
 export default {
   screens: { Premium: () => PremiumScreen },
-  drawerItems: [{ order: 80, screen: 'Premium', icon: Gem, labelKey: 'premium.title' }],
+  drawerItems: [{ order: 80, screen: 'Premium', icon: Gem, labelKey: 'premium.title', atFoot: true }],
   settings: [{ order: 1, getSection: () => PremiumSection }],
   background: [PurchaseWatcher],
 };

@@ -15,7 +15,7 @@ export default {
     WhatLeaves: () => WhatLeavesScreen,
     Credits: () => CreditsScreen,
   },
-  drawerItems: [{ order: 90, screen: 'Settings', icon: Settings, labelKey: 'settings.title' }],
+  drawerItems: [{ order: 90, screen: 'Settings', icon: Settings, labelKey: 'settings.title', atFoot: true }],
   settings: [
     { order: 5, getSection: () => AppearanceSection },
     { order: 90, getSection: () => AboutSection },

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionButton, CoverPage, Points, Row } from '../../../components/index.js';
 import { useScreens } from '../../../hooks/index.js';
+import { TabsHalo } from '../components/TabsHalo.jsx';
 
 const PROMISES = { local: Smartphone, encrypted: KeyRound, backups: Archive };
 
@@ -20,6 +21,7 @@ export function WelcomeScreen({ onStart }) {
   }));
   return (
     <CoverPage
+      halo={<TabsHalo />}
       title={t('onboarding.title')}
       message={t('onboarding.message')}
       footer={

@@ -1,26 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ChartPie from 'lucide-react-native/icons/chart-pie';
-import FileClock from 'lucide-react-native/icons/file-clock';
 import Gem from 'lucide-react-native/icons/gem';
-import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, HeroMessage, Notice, Page, PageScroll, Panel, Points } from '../../../components/index.js';
+import { ActionButton, HeroMessage, Notice, Page, PageScroll } from '../../../components/index.js';
 import { useDevice, useJob, useScreens, useSetting, useVault } from '../../../hooks/index.js';
-import { PERKS, premiumSetting } from '../../../services/premium/index.js';
+import { premiumSetting } from '../../../services/premium/index.js';
+import { PerkList } from '../components/PerkList.jsx';
 import { noteStoreAnswer, purchaseNoteSetting } from '../services/index.js';
 
-const ICONS = {
-  timeline: CalendarClock,
-  unlimitedAi: Sparkles,
-  history: FileClock,
-  reports: ChartPie,
-  noAds: MegaphoneOff,
-};
 const TROUBLES = ['offline', 'failed', 'refunded'];
 
 export function PremiumScreen() {
@@ -30,11 +19,13 @@ export function PremiumScreen() {
   const [note] = useSetting(purchaseNoteSetting);
   const [answer, setAnswer] = useState(null);
   const outcome = !isPremium && answer !== 'owned' && (answer ?? note);
-  const points = PERKS.map((perk) => ({
-    icon: ICONS[perk],
-    title: t(`premium.perks.${perk}.title`),
-    message: t(`premium.perks.${perk}.message`),
-  }));
+  const scroll = useRef(null);
+
+  function showAnswer(given) {
+    setAnswer(given);
+    scroll.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <Page
       title={t('premium.title')}
@@ -42,11 +33,11 @@ export function PremiumScreen() {
         isPremium ? (
           <ActionButton label={t('premium.continue')} onPress={screens.close} />
         ) : (
-          <Checkout onAnswer={setAnswer} />
+          <Checkout onAnswer={showAnswer} />
         )
       }
     >
-      <PageScroll tabIndex={0}>
+      <PageScroll ref={scroll} tabIndex={0}>
         {Boolean(outcome) && (
           <Notice tone={TROUBLES.includes(outcome) ? 'warning' : 'accent'} message={t(`premium.outcomes.${outcome}`)} />
         )}
@@ -55,9 +46,7 @@ export function PremiumScreen() {
           title={t(isPremium ? 'premium.ownedTitle' : 'premium.offerTitle')}
           message={t(isPremium ? 'premium.ownedMessage' : 'premium.offerMessage')}
         />
-        <Panel>
-          <Points points={points} />
-        </Panel>
+        <PerkList />
       </PageScroll>
     </Page>
   );

@@ -25,11 +25,7 @@ export function AppearanceSection() {
       <View style={[styles.ring, scheme === chosen && styles.chosen]}>
         <ThemePicture scheme={scheme} />
       </View>
-      <AppText
-        variant={scheme === chosen ? 'label' : 'small'}
-        tone={scheme === chosen ? 'accent' : 'secondary'}
-        style={styles.name}
-      >
+      <AppText variant={scheme === chosen ? 'badge' : 'caption'} tone={scheme === chosen ? 'accent' : 'secondary'}>
         {t(`settings.schemes.${scheme}`)}
       </AppText>
     </Tappable>
@@ -44,12 +40,11 @@ export function AppearanceSection() {
   );
 }
 
-const useStyles = makeStyles(({ colors, largeText, radius, space, type }) => ({
+const useStyles = makeStyles(({ colors, largeText, radius, space }) => ({
   options: { flexDirection: largeText ? 'column' : 'row', rowGap: space.sm, padding: 12 },
   option: largeText
     ? { flexDirection: 'row', alignItems: 'center', gap: 12 }
     : { flex: 1, alignItems: 'center', gap: space.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.md, borderColor: colors.surface },
   chosen: { borderColor: colors.accent },
-  name: { lineHeight: type.small.lineHeight },
 }));

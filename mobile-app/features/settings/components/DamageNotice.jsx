@@ -12,7 +12,7 @@ export function DamageNotice({ incompleteFiles }) {
   const screens = useScreens();
   const act = useAction();
   const damageWords = useDamageWords();
-  const restore = { label: t('backup.restore'), onPress: () => screens.replace('ImportBackup') };
+  const restore = { label: t('backup.import.title'), onPress: () => screens.replace('ImportBackup') };
 
   async function discard() {
     const isSure = await confirm({
