@@ -1,6 +1,7 @@
 import { Extension } from '@tiptap/core';
 import { Plugin } from '@tiptap/pm/state';
 import { Decoration, DecorationSet } from '@tiptap/pm/view';
+import highlighter from 'highlight.js/lib/core';
 import bash from 'highlight.js/lib/languages/bash';
 import c from 'highlight.js/lib/languages/c';
 import css from 'highlight.js/lib/languages/css';
@@ -15,7 +16,6 @@ import sql from 'highlight.js/lib/languages/sql';
 import typescript from 'highlight.js/lib/languages/typescript';
 import xml from 'highlight.js/lib/languages/xml';
 import yaml from 'highlight.js/lib/languages/yaml';
-import { createLowlight } from 'lowlight';
 
 import { languageLabel } from '../codeLanguages.js';
 
@@ -24,7 +24,7 @@ const GUESSED_FROM = 300;
 const LIKELY = ['javascript', 'python', 'bash', 'json', 'xml', 'sql'];
 const LONGEST_COLOURED = 10_000;
 
-const lowlight = createLowlight({
+const GRAMMARS = {
   bash,
   c,
   css,
@@ -39,13 +39,19 @@ const lowlight = createLowlight({
   typescript,
   xml,
   yaml,
-});
+};
+// Not through lowlight, which brings every grammar there is into the page.
+for (const [name, grammar] of Object.entries(GRAMMARS)) highlighter.registerLanguage(name, grammar);
 
 function tokensOf({ textContent: code, attrs }) {
   if (code.length > LONGEST_COLOURED) return [];
   const language =
-    attrs.language ?? lowlight.highlightAuto(code.slice(0, GUESSED_FROM), { subset: LIKELY }).data.language;
-  return language && lowlight.registered(language) ? lowlight.highlight(language, code).children : [];
+    attrs.language ?? highlighter.highlightAuto(code.slice(0, GUESSED_FROM), LIKELY).language;
+  if (!highlighter.getLanguage(language)) return [];
+  // The highlighter escapes the code, and a template's content is never shown or run.
+  const template = document.createElement('template');
+  template.innerHTML = highlighter.highlight(code, { language }).value;
+  return template.content.childNodes;
 }
 
 function decorationsOf(block, position) {
@@ -55,9 +61,9 @@ function decorationsOf(block, position) {
     : [];
   let at = position + 1;
   function paint(token, classes) {
-    if (token.children) return token.children.forEach((child) => paint(child, token.properties.className));
-    if (classes) decorations.push(Decoration.inline(at, at + token.value.length, { class: classes.join(' ') }));
-    at += token.value.length;
+    if (token.children) return token.childNodes.forEach((child) => paint(child, token.className));
+    if (classes) decorations.push(Decoration.inline(at, at + token.length, { class: classes }));
+    at += token.length;
   }
   for (const token of tokensOf(block)) paint(token);
   return decorations;
