@@ -9,6 +9,7 @@ import { usePdfTools } from '../../hooks/usePdfTools.js';
 import { coverSubject } from '../../model/pages.js';
 import { refreshCover } from '../../services/documents.js';
 import { Paper } from '../Paper.jsx';
+import { whenStill } from './stillness.js';
 
 /** A PDF's first page. One that is missing or out of date is drawn when it first comes into view. */
 export function Cover({ pdf, ...props }) {
@@ -18,7 +19,7 @@ export function Cover({ pdf, ...props }) {
   const cover = pdf.cover?.subject === subject ? pdf.cover : undefined;
   useQuery({
     queryKey: ['pdfs', 'cover', pdf.id, subject],
-    queryFn: ({ signal }) => refreshCover(tools, pdf.id, { signal }),
+    queryFn: ({ signal }) => whenStill(() => !signal.aborted && refreshCover(tools, pdf.id, { signal })),
     enabled: isOnScreen && !cover,
     staleTime: 0,
     gcTime: 0,

@@ -1,16 +1,16 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, BlankSlate, Column, Loaded, RowList, Tappable } from '../../../../components/index.js';
+import { AppText, NoMatches, Column, Loaded, RowList, Tappable } from '../../../../components/index.js';
 import { MatchedText } from '../../../../components/search/index.js';
 import { space } from '../../../../constants/theme.js';
 import { useLook, useScreens, useVaultQuery } from '../../../../hooks/index.js';
 import { paramsOfHit, searchPdfs } from '../../services/searching.js';
 import { Cover } from './Cover.jsx';
 import { ReadingStatus } from './ReadingStatus.jsx';
+import { noteScroll } from './stillness.js';
 
 const HITS_AT_A_TIME = 12;
 
@@ -31,6 +31,7 @@ export function SearchHits({ query, pdfs }) {
         <RowList
           rows={hits}
           keyboardDismissMode="on-drag"
+          onScroll={noteScroll}
           onEndReached={() => hits.length < total && setMore({ query, limit: hits.length + HITS_AT_A_TIME })}
           renderRow={(hit) => (
             <HitRow
@@ -49,7 +50,7 @@ export function SearchHits({ query, pdfs }) {
               )}
             </Column>
           }
-          blank={<BlankSlate icon={SearchX} title={t('common.noMatches')} message={t('pdfs.search.nothing')} />}
+          blank={<NoMatches />}
         />
       )}
     </Loaded>

@@ -14,6 +14,7 @@ import { usePageScroller } from '../lazyParts.js';
 import { ContinueCard } from './ContinueCard.jsx';
 import { CARD_GAP, PdfCard } from './PdfCard.jsx';
 import { ReadingStatus } from './ReadingStatus.jsx';
+import { noteScroll } from './stillness.js';
 
 /** Every PDF, under any `notices`. */
 export function Shelf({ pdfs, notices }) {
@@ -70,6 +71,7 @@ export function Shelf({ pdfs, notices }) {
         numColumns={columns}
         data={SORTS[sort](pdfs)}
         keyExtractor={({ id }) => id}
+        onScroll={noteScroll}
         renderItem={renderPdf}
         ListHeaderComponent={header}
         ListFooterComponent={<AdSpot list="pdfs" />}
