@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 
 const OpenSheets = createContext([]);
 const SetOpenSheets = createContext(null);
@@ -15,14 +15,13 @@ export function SheetStackProvider({ children }) {
 
 export const useIsAnySheetOpen = () => useContext(OpenSheets).length > 0;
 
-/** Joins the stack while `open`, and says whether a later sheet lies on top. */
-export function useIsSheetCovered(open) {
-  const id = useId();
+export const useIsSheetCovered = (id) => useContext(OpenSheets).slice(0, -1).includes(id);
+
+export function useJoinSheetStack(id, open) {
   const setOpenSheets = useContext(SetOpenSheets);
   useEffect(() => {
     if (!open) return undefined;
     setOpenSheets((ids) => [...ids, id]);
     return () => setOpenSheets((ids) => ids.filter((other) => other !== id));
   }, [id, open, setOpenSheets]);
-  return useContext(OpenSheets).slice(0, -1).includes(id);
 }

@@ -6,12 +6,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../../constants/theme.js';
+import { FirstPaintProvider } from '../../context/FirstPaintProvider.jsx';
 import { makeStyles } from '../../context/LookProvider.jsx';
 import { useScreens } from '../../hooks/useScreens.js';
 import { AppText } from '../basics/AppText.jsx';
 import { OpeningHeading } from '../basics/Heading.jsx';
 import { IconButton } from '../basics/IconButton.jsx';
 import { Row } from '../basics/Stack.jsx';
+import { FootBar } from '../feedback/FootBar.jsx';
 import { AboveKeyboard } from '../keyboard/AboveKeyboard.jsx';
 import { useHomeBarRoom } from '../keyboard/useKeyboardCover.js';
 import { useIsInTab } from './useTabBarMetrics.js';
@@ -52,7 +54,9 @@ export function Page({ title, subtitle, quiet, actions, footer, children }) {
         </View>
         {actions && <Row style={styles.actions}>{actions}</Row>}
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <FirstPaintProvider>{children}</FirstPaintProvider>
+      </View>
       {footer && <PageFoot>{footer}</PageFoot>}
     </AboveKeyboard>
   );
@@ -60,7 +64,7 @@ export function Page({ title, subtitle, quiet, actions, footer, children }) {
 
 function PageFoot({ children }) {
   const styles = useStyles();
-  return <View style={[styles.footer, { paddingBottom: Math.max(useHomeBarRoom(), space.md) }]}>{children}</View>;
+  return <FootBar style={[styles.footer, { paddingBottom: Math.max(useHomeBarRoom(), space.md) }]}>{children}</FootBar>;
 }
 
 const useStyles = makeStyles(({ colors, largeText }) => ({

@@ -1,13 +1,12 @@
-import { PortalHost, PortalProvider } from '@gorhom/portal';
-import { StyleSheet, View } from 'react-native';
+import { PortalProvider } from '@gorhom/portal';
 
 import { DialogsProvider } from '../../context/DialogsProvider.jsx';
 import { SheetStackProvider, useIsAnySheetOpen } from '../../context/SheetStackProvider.jsx';
 import { SnackbarProvider } from '../../context/SnackbarProvider.jsx';
 import { Dormant } from '../basics/Dormant.jsx';
 import { SnackbarHost } from '../feedback/SnackbarHost.jsx';
-import { AboveKeyboard } from '../keyboard/AboveKeyboard.jsx';
 import { DialogHost } from './DialogHost.jsx';
+import { SheetHost } from './SheetHost.jsx';
 
 /** Gives its children sheets, dialogs and snackbars, which see every provider above this one. */
 export function Overlays({ children }) {
@@ -18,11 +17,7 @@ export function Overlays({ children }) {
           <PortalProvider shouldAddRootHost={false}>
             <UnderSheets>{children}</UnderSheets>
             <DialogHost />
-            <AboveKeyboard style={[StyleSheet.absoluteFill, styles.room]}>
-              <View style={styles.room}>
-                <PortalHost name="root" />
-              </View>
-            </AboveKeyboard>
+            <SheetHost />
             <SnackbarHost />
           </PortalProvider>
         </SheetStackProvider>
@@ -34,5 +29,3 @@ export function Overlays({ children }) {
 function UnderSheets({ children }) {
   return <Dormant asleep={useIsAnySheetOpen()}>{children}</Dormant>;
 }
-
-const styles = StyleSheet.create({ room: { flex: 1, pointerEvents: 'box-none' } });

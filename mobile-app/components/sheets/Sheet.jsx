@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { useEffect, useId, useState } from 'react';
 
 import { motion } from '../../constants/motion.js';
+import { useJoinSheetStack } from '../../context/SheetStackProvider.jsx';
 import { SheetFrame } from './SheetFrame.jsx';
 
 /**
@@ -15,6 +16,7 @@ import { SheetFrame } from './SheetFrame.jsx';
 export function Sheet({ open: wanted, ...props }) {
   const open = Boolean(wanted);
   const id = useId();
+  useJoinSheetStack(id, open);
   const [{ wasOpen, openings, isMounted }, setState] = useState({ wasOpen: open, openings: 0, isMounted: open });
   if (open !== wasOpen) setState({ wasOpen: open, openings: openings + Number(open), isMounted: true });
 
@@ -27,7 +29,7 @@ export function Sheet({ open: wanted, ...props }) {
   return (
     isMounted && (
       <Portal>
-        <SheetFrame key={`${id} ${openings}`} open={open} {...props} />
+        <SheetFrame key={`${id} ${openings}`} id={id} open={open} {...props} />
       </Portal>
     )
   );

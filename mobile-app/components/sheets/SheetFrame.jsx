@@ -2,7 +2,6 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion } from '../../constants/motion.js';
 import { space } from '../../constants/theme.js';
@@ -11,20 +10,19 @@ import { useIsSheetCovered } from '../../context/SheetStackProvider.jsx';
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { Dormant } from '../basics/Dormant.jsx';
 import { SheetBody } from './SheetBody.jsx';
+import { useSheetRoom } from './SheetHost.jsx';
 
 const OPENING = { duration: motion.openMs };
 const CLOSING = { duration: motion.closeMs };
 
-export function SheetFrame({ open, onClose, full, ...content }) {
+export function SheetFrame({ id, open, onClose, full, ...content }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { top, room } = useSheetRoom();
   const sheet = useRef(null);
   const position = useSharedValue(-1);
   const [timesShut, setTimesShut] = useState(0);
-  // Measured here, since the library misses its container growing, as when the keyboard goes.
-  const [room, setRoom] = useState(null);
   const snapPoints = useMemo(() => (full ? [room || '100%'] : undefined), [full, room]);
-  const isCovered = useIsSheetCovered(open);
+  const isCovered = useIsSheetCovered(id);
   useBackButton(open, () => onClose?.());
   // Otherwise typing would go on into the field under the scrim.
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -47,29 +45,27 @@ export function SheetFrame({ open, onClose, full, ...content }) {
       <Animated.View style={[styles.layer, styles.scrim, fading]}>
         <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={() => onClose?.()} />
       </Animated.View>
-      <View style={[styles.room, { paddingTop: insets.top + space.xl }]}>
-        <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
-          <BottomSheet
-            ref={sheet}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animatedIndex={position}
-            animationConfigs={OPENING}
-            snapPoints={snapPoints}
-            maxDynamicContentSize={room || undefined}
-            enableDynamicSizing={!full}
-            enablePanDownToClose={Boolean(onClose)}
-            enableContentPanningGesture={false}
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            backgroundComponent={SheetSurface}
-            handleComponent={SheetHandle}
-            onClose={handleShut}
-          >
-            <SheetBody open={open} onClose={onClose} full={full} {...content} />
-          </BottomSheet>
-        </View>
+      <View style={[styles.room, { marginTop: top }]}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={position}
+          animationConfigs={OPENING}
+          snapPoints={snapPoints}
+          maxDynamicContentSize={room || undefined}
+          enableDynamicSizing={!full}
+          enablePanDownToClose={Boolean(onClose)}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          backgroundComponent={SheetSurface}
+          handleComponent={SheetHandle}
+          onClose={handleShut}
+        >
+          <SheetBody open={open} onClose={onClose} full={full} {...content} />
+        </BottomSheet>
       </View>
     </Dormant>
   );

@@ -55,3 +55,7 @@ export async function findIds(vault, type, matcher) {
 
 /** Opens a type's digests ahead of the first query. Call it when a search field gains focus. */
 export const warmSearch = (vault, type) => void vault.digest(type, DIGEST).catch(() => {});
+
+export function warmEverySearch(vault) {
+  for (const { name, digests } of vault.recordTypes) if (digests[DIGEST]) warmSearch(vault, name);
+}

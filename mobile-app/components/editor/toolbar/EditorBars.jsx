@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles } from '../../../context/LookProvider.jsx';
+import { FootBar } from '../../feedback/FootBar.jsx';
 import { useHomeBarRoom, useKeyboardCover } from '../../keyboard/useKeyboardCover.js';
 import { CaretActions } from './CaretActions.jsx';
 import { Toolbar } from './Toolbar.jsx';
@@ -18,12 +19,12 @@ export function EditorBars({ bridge, tools = [], findBar, renderSuggestions }) {
   const suggestions = status.isFocused && status.linkQuery !== null && renderSuggestions?.(status.linkQuery);
 
   return (
-    <View onMouseDown={findBar ? undefined : keepFocus} style={[styles.bars, { marginBottom }]}>
+    <FootBar onMouseDown={findBar ? undefined : keepFocus} style={[styles.bars, { marginBottom }]}>
       {!findBar && (suggestions || <CaretActions bridge={bridge} status={status} />)}
       <View style={styles.bar}>
         {findBar || <Toolbar bridge={bridge} status={status} tools={tools} hasKeyboard={hasKeyboard} />}
       </View>
-    </View>
+    </FootBar>
   );
 }
 

@@ -7,6 +7,7 @@ import { motion } from '../../../../constants/motion.js';
 import { makeStyles, useDevice, useToday } from '../../../../hooks/index.js';
 import { dayNumber } from '../../../../utils/dates/index.js';
 import { parseQuickAdd } from '../../model/quickAdd/index.js';
+import { warmRules } from '../../model/quickAdd/warmRules.js';
 import { MarkedWords } from './MarkedWords.jsx';
 import { PreviewWell } from './PreviewWell.jsx';
 
@@ -16,14 +17,14 @@ const PAIRS = [
   ['stretch', 'club'],
 ];
 
-/** The first parse compiles the rules, which must not hold up the sheet as it opens. */
-function useHasOpened() {
-  const [hasOpened, setHasOpened] = useState(false);
+/** Compiles the rules once the sheet has opened, while the person is thinking of what to type. */
+function useWarmRules() {
+  const [isWarm, setIsWarm] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setHasOpened(true), motion.openMs);
+    const timer = setTimeout(() => warmRules().then(() => setIsWarm(true)), motion.openMs);
     return () => clearTimeout(timer);
   }, []);
-  return hasOpened;
+  return isWarm;
 }
 
 /** Two sentences to learn from, different each day, where the preview will be. */
@@ -32,13 +33,13 @@ export function Examples({ onTry }) {
   const styles = useStyles();
   const { clock } = useDevice();
   const names = PAIRS[dayNumber(useToday()) % PAIRS.length];
-  const hasOpened = useHasOpened();
+  const isWarm = useWarmRules();
   const examples = useMemo(
     () =>
       names
         .map((name) => t(`quickAdd.examples.${name}`))
-        .map((text) => ({ text, spans: hasOpened ? parseQuickAdd(text, { now: clock.now() }).spans : [] })),
-    [names, hasOpened, clock, t],
+        .map((text) => ({ text, spans: isWarm ? parseQuickAdd(text, { now: clock.now() }).spans : [] })),
+    [names, isWarm, clock, t],
   );
   return (
     <PreviewWell label={t('quickAdd.hint')}>

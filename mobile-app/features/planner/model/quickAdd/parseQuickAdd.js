@@ -23,6 +23,7 @@ function takeDays(sentence) {
 
 /** The order matters: "every Friday" goes before "Friday", and "May 5" before "5-7pm". */
 function takeWhen(sentence) {
+  const notice = takeNotice(sentence);
   const cycle = takeCycle(sentence);
   const firstDay = cycle && sentence.take('date', REPEAT_START_RULES);
   const ending = cycle && sentence.take('rrule', REPEAT_END_RULES);
@@ -31,7 +32,7 @@ function takeWhen(sentence) {
   const time = sentence.take('time', TIME_RULES);
   const length = time?.end ? undefined : sentence.take('durationMin', DURATION_RULES);
   const allDay = !time && sentence.take('date', ALL_DAY_RULES);
-  return { cycle, ending, day, time, part, length, allDay };
+  return { notice, cycle, ending, day, time, part, length, allDay };
 }
 
 /**
@@ -67,8 +68,8 @@ export function parseQuickAdd(text, { now, locale = 'en-US', dismissed = [], kno
   const knownPlace = takeKnownPlace(sentence, knownPlaces);
   const tags = takeTags(sentence, knownTags);
   const priority = takePriority(sentence);
-  const notice = takeNotice(sentence);
-  const when = takeWhen(sentence);
+  // The empty sheet should not wait for the grammar to load.
+  const { notice, ...when } = text ? takeWhen(sentence) : {};
   const place = knownPlace ?? takeNamedPlace(sentence, knownPlaces);
   const needsHour = asksForReminder(sentence);
   const schedule = settleSchedule({ ...when, title: sentence.copy, needsHour }, { now, assumed });

@@ -28,7 +28,7 @@ const WEEKDAYS_RULE = {
   isWeak: true,
 };
 
-const REPEAT_RULES = [
+export const REPEAT_RULES = [
   ...HOW_OFTEN_RULES,
   WEEKDAYS_RULE,
   ...PLACED_CYCLES.map((term) => ({

@@ -66,8 +66,7 @@ export function createSentence(text, dismissed, context) {
 
   /** Claims the likeliest phrase that these rules find, and gives its meaning. */
   function take(field, rules) {
-    // Running a rule compiles it, which the empty sheet should not wait for.
-    const found = text ? rules.flatMap(candidatesFor) : [];
+    const found = rules.flatMap(candidatesFor);
     const whole = found.filter((candidate) => !found.some((other) => isInside(candidate, other)));
     const single = whole.filter((candidate) => !whole.some((other) => arePaired(candidate, other)));
     const best = sortBy(single, ...LIKELIHOOD).pop();
