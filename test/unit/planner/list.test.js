@@ -117,6 +117,14 @@ describe('search', () => {
     expect(titles(await searchItems(vault, 'buy kitchen depot #errands', options))).toEqual(['Buy grout']);
   });
 
+  test('finds what is completed by its tag’s name, once', async () => {
+    const tagIds = await ensureTags(vault, ['garden']);
+    await planner.add('Mow', { ...doneOn('2026-06-01'), tagIds });
+    await planner.add('Garden party', { ...doneOn('2026-05-01'), tagIds });
+    await planner.add('Other', doneOn('2026-06-02'));
+    expect(titles(await searchItems(vault, 'garden', options))).toEqual(['Mow', 'Garden party']);
+  });
+
   test('gives a tag’s items once each: the soonest, the undated, then history', async () => {
     const tagIds = await ensureTags(vault, ['home']);
     await planner.add('Paint', { ...doneOn('2026-06-01'), tagIds });

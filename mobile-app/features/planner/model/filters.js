@@ -12,15 +12,22 @@ export function createItemFilter({ text, projectId, tagId, priority }, { tags, p
     [...tags.of(item.tagIds), places.get(item.placeId), projects.find(({ id }) => id === item.projectId)].map(
       (named) => named?.name,
     );
+  const isNamed = ({ name }) => matcher.matchesText(name);
+  const [namedTags, namedProjects] = [tags.all.filter(isNamed), projects.filter(isNamed)];
   return {
     matcher,
+    /** Whether the text is the name of a tag or a project. */
+    namesLabel: namedTags.length + namedProjects.length > 0,
     passes: (item) =>
       (!projectId || item.projectId === projectId) &&
       (!priority || item.priority === priority) &&
       (!tagId || tags.has(item.tagIds, tagId)) &&
       (matcher.isEmpty || matcher.matchesText(item.title, writingOf(item), ...namesOf(item))),
-    /** Whether a bucket with these `labels` can hold anything that passes. */
+    /** Whether a bucket with these `labels` can hold anything that passes, other than by its own words. */
     mayPassIn: (labels) =>
+      (matcher.isEmpty ||
+        namedTags.some(({ id }) => tags.has(labels.tagIds, id)) ||
+        namedProjects.some(({ id }) => id in labels.projects)) &&
       (!projectId || projectId in labels.projects) &&
       (!priority || labels.priorities.includes(priority)) &&
       (!tagId || tags.has(labels.tagIds, tagId)),

@@ -48,7 +48,10 @@ export function createItemWords({ t, formats, today }) {
     span: ({ start, end }) => timeRange(timeAt(start), timeAt(end)),
     minute: (minute) => formats.time(timeAt(minute)),
     /** "9 AM" where there is a half of the day, and otherwise "09:00". */
-    hour: (minute) => formats.time(timeAt(minute)).replace(/[:.]00(?=\D)/, ''),
+    hour(minute) {
+      const time = formats.time(timeAt(minute));
+      return /[^\d:.]/.test(time) ? time.replace(/[:.]00/, '') : time;
+    },
     figures: (minute) => formats.time(timeAt(minute)).replace(/^\D*(\d.*\d)\D*$/, '$1'),
     progress: ({ steps }) => steps.length > 0 && t('planner.steps.progress', stepProgress(steps)),
     doneAt: ({ doneAt }) => t('planner.doneAt', { day: formats.relativeDay(dayOf(doneAt), today) }),

@@ -2,6 +2,7 @@ import { findIds } from '../../../services/search/index.js';
 import { inBatches, sortBy } from '../../../utils/collections.js';
 import { loadPlaces } from '../../places/services/index.js';
 import { loadTags } from '../../tags/services/index.js';
+import { onceEach } from '../model/agenda.js';
 import { createItemFilter } from '../model/filters.js';
 import { historyMomentOf } from '../model/itemTypes.js';
 import { currentOccurrence } from '../model/series.js';
@@ -15,25 +16,32 @@ export async function loadItemFilter(vault, filter) {
   return createItemFilter(filter, { tags, places, projects });
 }
 
-/** Loaders that each open some of the items that may pass, newest first. */
-async function loadersFor(vault, { matcher, mayPassIn }) {
-  if (matcher.isEmpty) {
-    return (await monthsWhere(vault, 'labels', mayPassIn)).reverse().map((month) => () => vault.list('item', month));
+/** Opens each of the `batches` in turn, until more than `limit` of their items are wanted. */
+async function gather(batches, open, { isWanted, limit }) {
+  const found = [];
+  for (const batch of batches) {
+    if (found.length > limit) break;
+    found.push(...(await open(batch)).filter(isWanted));
   }
-  return inBatches(await findIds(vault, 'item', matcher), OPENED_AT_ONCE).map(
-    (ids) => () => vault.getMany('item', ids),
-  );
+  return found;
 }
 
-/** Completed tasks and past events that pass the filter, newest first. It opens only enough to pass `limit`. */
+async function findByLabels(vault, { matcher, namesLabel, mayPassIn }, wanted) {
+  const months = matcher.isEmpty || namesLabel ? await monthsWhere(vault, 'labels', mayPassIn) : [];
+  return gather(months.reverse(), (month) => vault.list('item', month), wanted);
+}
+
+async function findByWords(vault, { matcher }, wanted) {
+  const batches = inBatches(await findIds(vault, 'item', matcher), OPENED_AT_ONCE);
+  return gather(batches, (ids) => vault.getMany('item', ids), wanted);
+}
+
+/** Completed tasks and past events that pass the filter, newest first. */
 export async function loadHistory(vault, { today, filter, limit }) {
   const itemFilter = await loadItemFilter(vault, filter);
-  const past = [];
-  for (const load of await loadersFor(vault, itemFilter)) {
-    if (past.length > limit) break;
-    const found = (await load()).filter((item) => !isOpen(item, today) && itemFilter.passes(item));
-    past.push(...found.map((item) => currentOccurrence(item, today)));
-  }
+  const wanted = { limit, isWanted: (item) => !isOpen(item, today) && itemFilter.passes(item) };
+  const found = await Promise.all([findByLabels(vault, itemFilter, wanted), findByWords(vault, itemFilter, wanted)]);
+  const past = onceEach(found.flat()).map((item) => currentOccurrence(item, today));
   const newestFirst = sortBy(past, historyMomentOf, ({ updatedAt }) => updatedAt).reverse();
   return { items: newestFirst.slice(0, limit), hasMore: past.length > limit };
 }

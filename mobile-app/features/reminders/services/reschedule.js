@@ -1,7 +1,7 @@
 import { readSetting } from '../../../services/settings/index.js';
+import { zonedClock } from '../../../utils/dates/index.js';
 import { stopIfCancelled } from '../../../utils/errors.js';
 import { isOnItsWay, planNotifications, reminderTitlesSetting } from '../model/index.js';
-import { zonedClock } from '../../../utils/dates/index.js';
 
 async function wantedNotifications({ vault, device, sources, t, formats }, nowMs) {
   const clock = zonedClock(device.locale.timeZone());

@@ -1,3 +1,5 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import NotesIcon from 'lucide-react-native/icons/text-align-start';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -6,13 +8,13 @@ import { CheckCircle, Field, Glyph, Panel } from '../../../../components/index.j
 import { CardLine } from './CardLine.jsx';
 import { StepsField } from './StepsField.jsx';
 
-/** What a person writes in an item: its title, notes and checklist. With `onTick`, a checkbox stands in for its `icon`. */
-export function ItemCard({ form, item, icon, onTick }) {
+/** What a person writes in an item: its title, notes and checklist. With `onTick`, it has a checkbox. */
+export function ItemCard({ form, item, kind, onTick }) {
   const { t } = useTranslation();
   const mark = onTick ? (
     <CheckCircle label={t('common.done')} value={item.done} onChange={onTick} />
   ) : (
-    <Glyph icon={icon} tone="accent" />
+    <Glyph icon={kind === 'event' ? Calendar : CircleDashed} tone="accent" />
   );
   return (
     <Panel flush>

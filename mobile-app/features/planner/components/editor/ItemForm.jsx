@@ -44,7 +44,7 @@ export function ItemForm({ item }) {
       startsUnsaved={isNew && item.title !== ''}
       closingActions={isNew ? [] : closingActions}
     >
-      <ItemCard form={form} item={item} icon={KINDS[values.kind]} onTick={canTick ? tick : undefined} />
+      <ItemCard form={form} item={item} kind={values.kind} onTick={canTick ? tick : undefined} />
       <WhenFields isDone={item.done} {...editing} />
       <Field form={form} name="priority" as={PriorityField} />
       <SideBySide>

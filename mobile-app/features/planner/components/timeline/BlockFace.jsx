@@ -33,7 +33,9 @@ export function BlockFace({ look, hue, elapsed = 0, hasHandle }) {
   return (
     <View style={[styles.face, look === 'solid' && styles.raised]}>
       <View style={[styles.fill, fills[look]]}>
-        {elapsed > 0 && <View style={[styles.elapsed, isPastWords && styles.nowLine, { height: elapsed }]} />}
+        {elapsed > 0 && (
+          <View style={[styles.elapsed, isPastWords && styles.nowLine, { height: elapsed, backgroundColor: wash }]} />
+        )}
         {look === 'event' && <View style={[styles.bar, { backgroundColor: color }]} />}
         {hasHandle && <View style={[styles.handle, { backgroundColor: handleColor }]} />}
       </View>
@@ -92,10 +94,10 @@ const useStyles = makeStyles(({ colors, radius, shadow, space }) => ({
   fill: { flex: 1, overflow: 'hidden', borderRadius: radius.sm },
   outlined: { borderWidth: 1 },
   proposed: { borderWidth: 1.5, borderStyle: 'dashed' },
-  elapsed: { position: 'absolute', left: 0, right: 0, backgroundColor: withAlpha(colors.stage, 0.06) },
+  elapsed: { position: 'absolute', left: 0, right: 0 },
   nowLine: { borderBottomWidth: 1.5, borderColor: colors.hues.rose },
   bar: { flex: 1, width: 4 },
-  handle: { position: 'absolute', bottom: 4, right: 10, width: 20, height: 3, borderRadius: radius.full },
+  handle: { position: 'absolute', bottom: 2, right: 10, width: 20, height: 3, borderRadius: radius.full },
   words: { flex: 1, overflow: 'hidden', paddingTop: EDGE, paddingLeft: 14, paddingRight: 10 },
   oneLine: { flexDirection: 'row', alignItems: 'center', paddingTop: 0, columnGap: space.sm },
   aside: { flexGrow: 1, flexBasis: 0 },

@@ -21,7 +21,7 @@ export function DayColumn({ day, layout, within, wakingHours, nowMinute, dragged
   const drawing = { ruler, labels };
   return (
     <View style={{ height: ruler.height }}>
-      <HourLines wakingHours={wakingHours} {...drawing} />
+      <HourLines wakingHours={wakingHours} nowMinute={nowMinute} {...drawing} />
       {/* Beneath the blocks, where it cannot strike through their words. */}
       {holdsMinute(WHOLE_DAY, nowMinute) && <TimeMarker isNow minute={nowMinute} {...drawing} />}
       {/* Keyed by position, so that another day reuses these views and their gestures. */}

@@ -36,10 +36,11 @@ export function TimelinePreview() {
 
   function renderBlock({ name, look, hue, span, ...lane }) {
     const place = placement(ruler, span, lane);
+    const elapsed = look === 'solid' ? ruler.offsetOf(NOW) - place.top : 0;
     const title = t(`timeline.preview.${name}`);
     return (
       <View key={name} style={place}>
-        <BlockFace look={look} hue={hue} />
+        <BlockFace look={look} hue={hue} elapsed={elapsed} />
         <BlockWords look={look} height={place.height} title={title} details={[labels.span(span)]} />
       </View>
     );
@@ -48,7 +49,7 @@ export function TimelinePreview() {
   return (
     <Panel flush style={{ height: shown.height }}>
       <View style={{ top: -shown.top, height: ruler.height }}>
-        <HourLines wakingHours={wakingHoursSetting.fallback} {...drawing} />
+        <HourLines wakingHours={wakingHoursSetting.fallback} nowMinute={NOW} {...drawing} />
         <View style={styles.lanes}>
           <FreeGap gap={GAP} nowMinute={NOW} {...drawing} />
           {BLOCKS.map(renderBlock)}
