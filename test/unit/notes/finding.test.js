@@ -1,4 +1,4 @@
-import { findTaggedNotes, searchNotes } from '../../../mobile-app/features/notes/services/index.js';
+import { findTaggedNotes, loadDirectory, searchNotes } from '../../../mobile-app/features/notes/services/index.js';
 import { ensureTags } from '../../../mobile-app/features/tags/services/index.js';
 import { createNotebook } from './support.js';
 
@@ -10,6 +10,14 @@ test('a quoted phrase must stand as it is written, in the title or the text', as
   await add('Weather', 'The garden needs rain');
   await add('Rain garden');
   expect(titlesOf(await searchNotes(vault, '"rain garden"', { limit: 9 }))).toEqual(['Rain garden', 'Beds']);
+});
+
+test('a link with an alias means the note before the bar, unless a title has the bar too', async () => {
+  const { vault, add } = await createNotebook();
+  const ids = [await add('Plans'), await add('Plans | 2027')];
+  await add('', 'Untitled');
+  const { titled } = await loadDirectory(vault);
+  expect(['Plans|what is next', 'Plans | 2027', '|x'].map((title) => titled(title)?.id)).toEqual([...ids, undefined]);
 });
 
 test('a note is found by its tag, and by the tag’s name', async () => {

@@ -32,7 +32,7 @@ function linesOf(node, describeInk) {
     case 'taskItem':
       return marked(node.attrs?.checked ? '✓' : '○');
     case 'tableRow':
-      return [(node.content ?? []).map(plainTextOf).join('  |  ')];
+      return plainTextOf(node) ? [node.content.map(plainTextOf).join('  |  ')] : [];
     case 'ink':
       return [describeInk(node.attrs?.strokes?.length ?? 0)];
     default:

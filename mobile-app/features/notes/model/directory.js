@@ -63,8 +63,11 @@ export function createNoteDirectory(listings, tree) {
       return freeName(title, (key) => claimedKeys?.has(key) || ![undefined, id].includes(holderOf(key)?.id));
     },
 
-    /** The note that `[[title]]` means: the one in this folder, or else the latest. */
-    titled: (title, folderId) => sortBy(withKey(nameKey(title)), (note) => !isIn(note, folderId), newestFirst)[0],
+    /** The note that `[[title]]` means, or another app's `[[title|alias]]`: the one in this folder, or else the latest. */
+    titled(title, folderId) {
+      const nearest = (name) => sortBy(withKey(nameKey(name)), (note) => !isIn(note, folderId), newestFirst)[0];
+      return nearest(title) ?? nearest(title.replace(/(\S)\s*\|.*/, '$1'));
+    },
 
     linkingTo: (id) =>
       sortBy(

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/index.js';
 import { useAction, useDevice, useDialogs, useFormats } from '../../../hooks/index.js';
-import { AppError } from '../../../utils/errors.js';
 import { useHealthAccess } from '../hooks/useHealthAccess.js';
 import { joinHealth } from '../model/index.js';
 
@@ -24,8 +23,8 @@ export function HealthChips({ day, value, onChange }) {
   async function read() {
     if (!access.isOn && !(await access.turnOn())) return;
     const reading = await health.read(day);
-    if (!joinHealth(null, reading)) throw new AppError('surroundings.health.noData');
-    onChange(joinHealth(value, reading));
+    if (joinHealth(null, reading)) onChange(joinHealth(value, reading));
+    else access.sayNothingCame();
   }
 
   const openMenu = () =>

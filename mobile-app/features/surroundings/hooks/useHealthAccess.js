@@ -11,13 +11,18 @@ export function useHealthAccess() {
   const show = useSnackbar();
   const [isOn, setIsOn] = useSetting(healthOnSetting);
 
+  const toSettings = { label: t('common.openSystemSettings'), onPress: health.openSettings };
+
   async function turnOn() {
     const { ok, value: answer } = await act(health.connect);
     if (answer === 'connected') return (await setIsOn(true)).ok;
-    const action = answer === 'denied' && { label: t('common.openSystemSettings'), onPress: health.openSettings };
+    const action = answer === 'denied' && toSettings;
     if (ok) show({ message: t(`surroundings.health.refusal.${answer}`), isError: true, action });
     return false;
   }
 
-  return { isOn, turnOn, turnOff: () => setIsOn(false) };
+  // Access that was taken away looks just like a day with no figures.
+  const sayNothingCame = () => show({ message: t('surroundings.health.noData'), isError: true, action: toSettings });
+
+  return { isOn, sayNothingCame, turnOn, turnOff: () => setIsOn(false) };
 }

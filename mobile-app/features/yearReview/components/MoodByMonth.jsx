@@ -17,7 +17,8 @@ export function MoodByMonth({ review: { moods, hasMoods, brightestMonth } }) {
 
   const bars = moods.map(({ month, average }) => ({
     key: month,
-    label: formats.month(month, 'narrow'),
+    // "12月" is too wide for its bar.
+    label: formats.month(month, 'narrow').replace(/^(\d+)\D+$/, '$1'),
     spokenLabel: formats.month(month, 'long'),
     value: average,
     text: average ? t(`journal.moods.${Math.round(average)}`) : t('yearReview.noMood'),

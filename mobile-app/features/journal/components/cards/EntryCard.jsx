@@ -15,6 +15,8 @@ import { entrySnippet, soughtIn } from '../../services/index.js';
 import { MoodFace } from '../MoodFace.jsx';
 import { EntryFacts } from './EntryFacts.jsx';
 
+const SHORT_LINE = 50;
+
 /**
  * An entry in a list. With a search's `matcher` it takes the whole entry, and shows what matched. A `roomy` one
  * has its photo across the top.
@@ -27,7 +29,7 @@ export const EntryCard = memo(function EntryCard({ entry, matcher, showsYear, ro
   const actions = useEntryActions(entry);
 
   const place = usePlaces().get(entry.placeId)?.name;
-  const hasBanner = roomy || largeText;
+  const hasBanner = roomy || largeText || firstLineOf(entry) === '';
   const cover = entry.photos.length > 0 && (
     <Cover photos={entry.photos} style={hasBanner ? styles.banner : styles.cover} />
   );
@@ -96,6 +98,7 @@ function EntryWords({ entry, matcher, lines }) {
   const { t } = useTranslation();
   const { title, excerpt } = entry.preview;
   const snippet = matcher ? entrySnippet(entry, matcher) : { text: excerpt, ranges: [] };
+  const isOneLine = title === '' && snippet.text.length <= SHORT_LINE;
   return (
     <Column gap="xs" grow>
       {title !== '' && (
@@ -103,7 +106,7 @@ function EntryWords({ entry, matcher, lines }) {
       )}
       {snippet.text !== '' && (
         <MatchedText
-          variant="small"
+          variant={isOneLine ? 'strong' : 'small'}
           tone={title ? 'secondary' : 'text'}
           numberOfLines={title ? lines - 1 : lines}
           {...snippet}

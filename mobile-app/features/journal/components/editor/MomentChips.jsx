@@ -13,7 +13,7 @@ export function MomentChips({ entry: { day, time }, onChange }) {
   const formats = useFormats();
   const today = useToday();
   const thisYearsStyle = daysBetween(day, today) > 1 ? 'medium' : 'short';
-  const date = formats.day(day, day.slice(0, 4) === today.slice(0, 4) ? thisYearsStyle : 'mediumWithYear');
+  const date = formats.day(day, day.slice(0, 4) === today.slice(0, 4) ? thisYearsStyle : 'shortWithYear');
   return (
     <>
       <ChipWithSheet icon={Calendar} label={t('journal.editor.date')} text={date} onPick={(day) => onChange({ day })}>
