@@ -3,6 +3,13 @@ import { Choice, Group, Toggle } from './controls.jsx';
 
 const SAMPLES = ['empty', 'week', 'decade'];
 
+/** On a phone, React Navigation takes a press that nothing else wants. A browser has no way to hand it one. */
+function pressBack() {
+  if (backButton.press()) return;
+  const waysBack = document.querySelectorAll('.phone :is([aria-label="Back"], [aria-label="Close menu"])');
+  [...waysBack].find((way) => !way.closest('[inert]'))?.click();
+}
+
 export function PhoneControls() {
   return (
     <>
@@ -10,7 +17,7 @@ export function PhoneControls() {
         <Choice label="Text size" knob={textScale} values={[1, 1.3, 1.6, 2]} />
         <Choice label="App is" knob={appState} values={['active', 'inactive', 'background']} />
         <Toggle label="Disk is full" knob={disk.isFull} />
-        <button onClick={backButton.press}>Android’s button</button>
+        <button onClick={pressBack}>Android’s back button</button>
         <div>
           Fill an empty vault:{' '}
           {SAMPLES.map((sample) => (

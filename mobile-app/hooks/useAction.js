@@ -2,8 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../context/SnackbarProvider.jsx';
-import { AppError, Cancelled } from '../utils/errors.js';
-import { useErrorText } from './useErrorText.js';
+import { useFailureMessage } from './useFailureMessage.js';
 
 /**
  * `act(work, doneMessage?)` runs what a person asked for, and tells them if it failed.
@@ -13,20 +12,18 @@ import { useErrorText } from './useErrorText.js';
 export function useAction() {
   const { t } = useTranslation();
   const show = useSnackbar();
-  const errorText = useErrorText();
+  const showFailure = useFailureMessage();
 
   const attempt = useCallback(
     async (work) => {
       try {
         return { ok: true, value: await work() };
       } catch (error) {
-        if (error instanceof Cancelled) return { ok: false };
-        if (!(error instanceof AppError)) console.error(error);
-        show({ message: errorText(error), isError: true });
+        showFailure(error);
         return { ok: false };
       }
     },
-    [show, errorText],
+    [showFailure],
   );
 
   return useCallback(

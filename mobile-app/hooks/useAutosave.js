@@ -1,10 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useSnackbar } from '../context/SnackbarProvider.jsx';
-import { AppError } from '../utils/errors.js';
 import { createSaveQueue } from '../utils/saveQueue.js';
 import { useAppState } from './useAppState.js';
-import { useErrorText } from './useErrorText.js';
+import { useFailureMessage } from './useFailureMessage.js';
 import { useLatest } from './useLatest.js';
 import { useDiscardQuestion, useLeaveGuard } from './useLeaveGuard.js';
 
@@ -21,20 +19,14 @@ import { useDiscardQuestion, useLeaveGuard } from './useLeaveGuard.js';
  * @returns {{ touch: Function, flush: () => Promise<boolean>, status: 'idle' | 'saving' | 'saved' | 'failed' }}
  */
 export function useAutosave(save, { collect, onLeave } = {}) {
-  const show = useSnackbar();
-  const errorText = useErrorText();
+  const showFailure = useFailureMessage();
   const askToDiscard = useDiscardQuestion();
   const [status, setStatus] = useState('idle');
-
-  function complain(error) {
-    if (!(error instanceof AppError)) console.error(error);
-    show({ message: errorText(error), isError: true });
-  }
 
   const saveNewest = useLatest(save);
   const onStatus = useLatest((next, error) => {
     setStatus(next);
-    if (error) complain(error);
+    if (error) showFailure(error);
   });
   const [queue] = useState(() => createSaveQueue({ save: saveNewest, onStatus }));
 
@@ -50,7 +42,7 @@ export function useAutosave(save, { collect, onLeave } = {}) {
 
   useLeaveGuard(async () => {
     if (await flush()) {
-      await Promise.resolve(onLeave?.()).catch(complain);
+      await Promise.resolve(onLeave?.()).catch(showFailure);
       return true;
     }
     const mayDiscard = await askToDiscard();

@@ -17,7 +17,7 @@ export function HeroPanel({ style, children }) {
       style={[styles.hero, style]}
     >
       <View style={styles.watermark}>
-        <LeafMark size={190} color={withAlpha(colors.onPrimary, 0.08)} />
+        <LeafMark sunless size={190} color={withAlpha(colors.onPrimary, 0.08)} />
       </View>
       {children}
     </LinearGradient>

@@ -18,7 +18,8 @@ export function Rise({ order = 0, style, children }) {
     risen.set(withDelay(order * motion.staggerMs, withSpring(1, motion.spring)));
   }, [order, risen]);
   const rising = useAnimatedStyle(() => ({
-    opacity: Math.min(risen.get(), 1),
+    // It can be read long before the spring comes to rest.
+    opacity: Math.min(risen.get() * 3, 1),
     transform: [{ translateY: (1 - risen.get()) * RISE_BY }],
   }));
   return <Animated.View style={[style, rising]}>{children}</Animated.View>;

@@ -48,7 +48,7 @@ export function Tappable({ role = 'button', label, disabled, wide, style, onPres
       onPress={() => !isHeld && onPress?.()}
       onPressIn={() => scaleTo(wide ? WIDE_SCALE : motion.pressedScale)}
       onPressOut={() => scaleTo(1)}
-      style={[style, disabled && styles.disabled, { transform: [{ scale }] }]}
+      style={[disabled && styles.disabled, style, { transform: [{ scale }] }]}
       {...longPress}
       {...props}
     />

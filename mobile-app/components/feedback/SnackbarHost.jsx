@@ -10,8 +10,6 @@ import { AboveKeyboard } from '../keyboard/AboveKeyboard.jsx';
 import { useHomeBarRoom } from '../keyboard/useKeyboardCover.js';
 import { Snack } from './Snack.jsx';
 
-const ONE_BAR = 104;
-
 /** Shows the current message above the screen's bars and the keyboard, or over a sheet's scrim. */
 export function SnackbarHost() {
   const snack = useCurrentSnack();
@@ -20,7 +18,7 @@ export function SnackbarHost() {
   const homeBar = useHomeBarRoom();
   const place = useIsAnySheetOpen()
     ? { marginTop: top + space.sm, marginBottom: 'auto' }
-    : { marginBottom: homeBar + Math.max(snack?.floor ?? 0, ONE_BAR) + space.sm };
+    : { marginBottom: homeBar + (snack?.floor || space.sm) + space.sm };
   return (
     <AboveKeyboard role="status" style={styles.host}>
       {snack && (

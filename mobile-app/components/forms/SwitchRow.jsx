@@ -26,7 +26,7 @@ export function SwitchRow({ label, detail, icon, value, onChange, disabled, bare
       onPress={() => onChange(!value)}
       style={bare && styles.bare}
       trailing={
-        <View style={[styles.track, value && styles.on]}>
+        <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
           <Animated.View style={[styles.thumb, sliding]} />
         </View>
       }
@@ -38,5 +38,6 @@ const useStyles = makeStyles(({ colors, radius, sizes }) => ({
   bare: { minHeight: sizes.touch, paddingHorizontal: 0, paddingVertical: 0 },
   track: { width: 50, padding: 3, borderRadius: radius.full, backgroundColor: colors.outline },
   on: { backgroundColor: colors.primary },
+  disabled: { opacity: 0.45 },
   thumb: { width: 24, height: 24, borderRadius: radius.full, backgroundColor: colors.onPrimary },
 }));

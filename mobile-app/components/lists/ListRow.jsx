@@ -15,6 +15,7 @@ import { Tappable } from '../basics/Tappable.jsx';
 export function ListRow({ icon, color, leading, title, detail, value, trailing, danger, onPress, style, ...props }) {
   const styles = useStyles();
   const { colors, largeText } = useLook();
+  const tone = props.disabled ? 'faint' : danger && 'danger';
   const valueText = value != null && (
     <AppText variant="small" tone="secondary" style={!largeText && styles.value}>
       {value}
@@ -22,9 +23,9 @@ export function ListRow({ icon, color, leading, title, detail, value, trailing, 
   );
   const content = (
     <>
-      {leading ?? (icon && !largeText && <IconDisc icon={icon} color={danger ? colors.danger : color} />)}
+      {leading ?? (icon && !largeText && <IconDisc icon={icon} color={tone ? colors[tone] : color} />)}
       <Column gap="none" grow>
-        <AppText tone={danger ? 'danger' : 'text'}>{title}</AppText>
+        <AppText tone={tone || 'text'}>{title}</AppText>
         {Boolean(detail) && (
           <AppText variant="small" tone="faint">
             {detail}
@@ -33,7 +34,11 @@ export function ListRow({ icon, color, leading, title, detail, value, trailing, 
         {largeText && valueText}
       </Column>
       {!largeText && valueText}
-      {trailing === undefined && onPress ? <Glyph icon={ChevronRight} size={18} tone="faint" /> : trailing}
+      {trailing === undefined && onPress && !props.disabled ? (
+        <Glyph icon={ChevronRight} size={18} tone="faint" />
+      ) : (
+        trailing
+      )}
     </>
   );
   return onPress ? (
@@ -49,6 +54,8 @@ export function ListRow({ icon, color, leading, title, detail, value, trailing, 
 
 const useStyles = makeStyles(({ space }) => ({
   row: {
+    // A disabled row turns grey but does not fade, since its detail says why.
+    opacity: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
