@@ -155,6 +155,7 @@ test('transactions are searched, filtered, deleted with Undo and exported withou
   await tap(page, 'Delete');
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   await tap(page, 'Undo');
+  await expect(button(page, /^Forest Park Runners/)).toBeVisible();
 
   await tap(page, 'More');
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, /^Export as CSV/)]);

@@ -61,6 +61,11 @@ export default async function tour(page, scene) {
   await tap(page, 'Category');
   await tap(sheet(page), 'Coffee');
   await scene('filtered');
+  await button(page, /^Fernwood/)
+    .first()
+    .click({ delay: 800 });
+  await scene('row-menu');
+  await tap(page, 'Close');
   await tap(page, 'Back');
 
   await tap(page, 'Accounts');

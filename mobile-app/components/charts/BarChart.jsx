@@ -8,6 +8,7 @@ import { Scrubber } from './Scrubber.jsx';
 import { useChartWords } from './useChartWords.js';
 
 const STUMP = 4;
+const ROOMY_COUNT = 6;
 
 /**
  * Upright bars, each `{ key, label, spokenLabel?, value, text, color? }`, where `text` is the value in
@@ -45,10 +46,18 @@ export function BarChart({ label, bars, pickedKey, onPick, ...props }) {
 
 function Bars({ bars, max, height = 132, pickedKey }) {
   const styles = useStyles();
-  const { colors } = useLook();
+  const { colors, largeText } = useLook();
   const top = max ?? Math.max(...bars.map(({ value }) => value ?? 0));
 
-  function renderBar({ key, label, value, color = colors.brand }) {
+  // Twelve labels such as "10月" have room only if most are left out.
+  const isCrowded = bars.length > ROOMY_COUNT && bars.some(({ label }) => label.length > 1);
+  const anchor = Math.max(
+    0,
+    bars.findIndex(({ key }) => key === pickedKey),
+  );
+  const isLabelled = (index) => !isCrowded || (index - anchor) % (largeText ? 3 : 2) === 0;
+
+  function renderBar({ key, label, value, color = colors.brand }, index) {
     const isPicked = key === pickedKey;
     const fill = value > 0 && {
       height: Math.max(STUMP, (value / top) * height),
@@ -59,8 +68,13 @@ function Bars({ bars, max, height = 132, pickedKey }) {
         <View style={[styles.shaft, { height }]}>
           <View style={[styles.bar, isPicked && { backgroundColor: color }, fill]} />
         </View>
-        <AppText variant={isPicked ? 'badge' : 'caption'} tone={isPicked ? 'accent' : 'secondary'} centered>
-          {label}
+        <AppText
+          variant={isPicked ? 'badge' : 'caption'}
+          tone={isPicked ? 'accent' : 'secondary'}
+          centered
+          style={isCrowded && styles.spilling}
+        >
+          {isLabelled(index) && label}
         </AppText>
       </View>
     );
@@ -68,9 +82,10 @@ function Bars({ bars, max, height = 132, pickedKey }) {
   return <View style={styles.chart}>{bars.map(renderBar)}</View>;
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, space, textScale }) => ({
   chart: { flexDirection: 'row', pointerEvents: 'none' },
   slot: { flex: 1, minWidth: 0, alignItems: 'center', gap: space.sm },
   shaft: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'flex-end' },
+  spilling: { minWidth: 32 * textScale },
   bar: { width: '62%', maxWidth: 32, height: STUMP, borderRadius: 7, backgroundColor: colors.border },
 }));

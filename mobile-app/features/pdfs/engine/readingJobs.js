@@ -2,6 +2,7 @@
 import { LRUCache } from 'lru-cache';
 import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import { toBase64 } from '../../../utils/bytes.js';
 import { inBatches, range } from '../../../utils/collections.js';
 import { embeddedLines } from '../model/embeddedLines.js';
 import { LIMITS } from '../model/pages.js';
@@ -68,7 +69,8 @@ async function drawPage(document, { sheet, longestSide }) {
   try {
     // Drawing for display waits for animation frames, which a hidden WebView may never get.
     await page.render({ canvas: easel.canvas, viewport, intent: 'print' }).promise;
-    const [, jpeg] = easel.canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',');
+    const blob = await new Promise((resolve) => easel.canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY));
+    const jpeg = toBase64(new Uint8Array(await blob.arrayBuffer()));
     return { jpeg, scale: viewport.scale * viewport.userUnit };
   } finally {
     document.canvasFactory.destroy(easel);

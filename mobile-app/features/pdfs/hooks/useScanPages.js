@@ -14,7 +14,7 @@ export function useScanPages() {
   const [pages, setPages] = useState([]);
 
   async function capture(maxPages, onPage) {
-    const { value: pictures } = await act(async () => (await camera.ensure()) && scanner.scan({ maxPages }));
+    const { value: pictures } = await act(async () => (await camera.ensureOrExplain()) && scanner.scan({ maxPages }));
     if (!pictures?.length) return;
     await job.run((options) => takeInPictures({ vault, imageTools }, pictures, { ...options, maxPages, onPage }));
   }

@@ -8,16 +8,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DragGrid } from '../../../components/dragGrid/index.js';
-import {
-  ActionButton,
-  AppText,
-  BlankSlate,
-  JobSheet,
-  Page,
-  PageScroll,
-  PermissionPrompt,
-  TextField,
-} from '../../../components/index.js';
+import { ActionButton, AppText, BlankSlate, JobSheet, Page, PageScroll, TextField } from '../../../components/index.js';
 import {
   useAction,
   useDialogs,
@@ -87,7 +78,6 @@ export function PdfScanScreen() {
             scan.hasRoom && <ActionButton variant="soft" icon={Plus} label={t('pdfs.scan.add')} onPress={addPages} />
           }
         >
-          <PermissionPrompt name="camera" />
           <TextField label={t('pdfs.title')} placeholder={usualTitle} value={title} onChange={setTitle} />
           <AppText variant="small" tone="secondary">
             {t('pdfs.scan.hint')}
@@ -95,7 +85,6 @@ export function PdfScanScreen() {
         </DragGrid>
       ) : (
         <PageScroll>
-          <PermissionPrompt name="camera" />
           <BlankSlate
             icon={ScanLine}
             title={t('pdfs.scan.empty.title')}

@@ -52,9 +52,12 @@ function AccountEditor({ title, account, isInUse, catalogue }) {
     form.setValue('isSetAside', kind === 'savings' && catalogue.accounts.length > 0);
   }
 
-  function save({ amount, isOwed, ...values }) {
+  // It offers no Undo, since the next screen may already be using the account.
+  async function save({ amount, isOwed, ...values }) {
     const fields = { ...values, openingMinor: signedBalance({ amount, isOwed }) };
-    return account ? saveEdit(vault, 'account', account, fields) : addAccount(vault, { ...fields, openedOn: today }, t);
+    await (account
+      ? saveEdit(vault, 'account', account, fields)
+      : addAccount(vault, { ...fields, openedOn: today }, t));
   }
 
   return (

@@ -103,9 +103,7 @@ export function TransactionsScreen({ route: { params = {} } }) {
             transactions={transactions}
             catalogue={catalogue}
             onEndReached={showEarlier}
-            ListHeaderComponent={
-              canExport && !hasMore ? <Tally transactions={transactions} currency={catalogue.currency} /> : null
-            }
+
             ListFooterComponent={
               hasMore ? (
                 <ActionButton variant="plain" label={t('spending.transactions.earlier')} onPress={showEarlier} />
@@ -118,7 +116,9 @@ export function TransactionsScreen({ route: { params = {} } }) {
                 <NoTransactions />
               )
             }
-          />
+          >
+            {canExport && !hasMore && <Tally transactions={transactions} currency={catalogue.currency} />}
+          </TransactionList>
         )}
       </Loaded>
       <JobSheet job={csv.job} title={t('spending.csv.export')} />

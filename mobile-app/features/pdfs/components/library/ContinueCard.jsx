@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Column, HeroPanel, ProgressTrack, Row, Tappable } from '../../../../components/index.js';
-import { space } from '../../../../constants/theme.js';
-import { useLook } from '../../../../hooks/index.js';
+import { withAlpha } from '../../../../constants/theme.js';
+import { makeStyles, useLook } from '../../../../hooks/index.js';
 import { Cover } from './Cover.jsx';
 
 /** The PDF that was left part-way through. */
 export function ContinueCard({ pdf, number, onPress }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { colors, largeText } = useLook();
   const place = t('pdfs.pageOf', { number, total: pdf.pageOrder.length });
@@ -26,7 +27,9 @@ export function ContinueCard({ pdf, number, onPress }) {
             <AppText variant="small" tone="onPrimary" tabular>
               {place}
             </AppText>
-            <ProgressTrack fraction={number / pdf.pageOrder.length} label={place} color={colors.onPrimary} />
+            <View style={styles.track}>
+              <ProgressTrack fraction={number / pdf.pageOrder.length} label={place} color={colors.onPrimary} />
+            </View>
           </Column>
         </Row>
       </HeroPanel>
@@ -34,4 +37,8 @@ export function ContinueCard({ pdf, number, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ hero: { padding: space.md, paddingRight: space.lg }, cover: { width: 72 } });
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  hero: { padding: space.md, paddingRight: space.lg },
+  cover: { width: 72 },
+  track: { borderRadius: radius.full, backgroundColor: withAlpha(colors.onPrimary, 0.2) },
+}));

@@ -10,21 +10,18 @@ import { Cover } from './Cover.jsx';
 
 export const CARD_GAP = 12;
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** A PDF in the library: a tile, or at large text a row. */
 export const PdfCard = memo(function PdfCard({ pdf, onOpen, onMenu }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
-  const size = formats.fileSize(pdf.size).replace(' ', NO_BREAK_SPACE);
-  const facts = t('pdfs.facts', { count: pdf.pageOrder.length, size });
+  const facts = [t('pdfs.pageCount', { count: pdf.pageOrder.length }), formats.fileSize(pdf.size)];
   const showMenu = () => onMenu(pdf);
   return (
     <View style={styles.cell}>
       <Panel
         flush
-        label={`${pdf.title}, ${facts}`}
+        label={`${pdf.title}, ${facts.join(' · ')}`}
         onPress={() => onOpen(pdf)}
         onLongPress={showMenu}
         style={styles.card}
@@ -36,11 +33,13 @@ export const PdfCard = memo(function PdfCard({ pdf, onOpen, onMenu }) {
           <AppText variant="label" numberOfLines={2} style={styles.title}>
             {pdf.title}
           </AppText>
-          <Row gap="xs" style={styles.facts}>
+          <Row wrap style={styles.facts}>
             {Boolean(pdf.password) && <Glyph icon={Lock} size={12} />}
-            <AppText variant="caption" tone="secondary" tabular>
-              {facts}
-            </AppText>
+            {facts.map((fact, index) => (
+              <AppText key={index} variant="caption" tone={index === 0 ? 'secondary' : 'faint'} tabular>
+                {fact}
+              </AppText>
+            ))}
           </Row>
         </Column>
       </Panel>
@@ -66,6 +65,6 @@ const useStyles = makeStyles(({ colors, largeText, space, type }) => ({
   },
   words: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between', padding: 12, paddingBottom: 14 },
   title: { minHeight: largeText ? 0 : 2 * type.label.lineHeight },
-  facts: { marginRight: space.lg },
+  facts: { rowGap: 0, marginRight: space.lg },
   more: { position: 'absolute', right: CARD_GAP / 2, bottom: CARD_GAP / 2 },
 }));

@@ -5,7 +5,12 @@ import { makeStyles } from '../../../../hooks/index.js';
 import { useMoney } from '../../hooks/useMoney.js';
 import { AmountChips, amountInputProps } from './AmountField.jsx';
 
-const LONGEST_AT_FULL_SIZE = 8;
+// Each size, with the most characters that fit in it.
+const SIZES = [
+  ['figure', 8],
+  ['display', 12],
+  ['title', Infinity],
+];
 
 /** The amount that a screen is about, in large figures, with a `button` beside it. */
 export function LargeAmountField({
@@ -21,7 +26,7 @@ export function LargeAmountField({
 }) {
   const styles = useStyles();
   const money = useMoney(currency);
-  const variant = (money.symbol() + value).length > LONGEST_AT_FULL_SIZE ? 'title' : 'figure';
+  const [variant] = SIZES.find(([, most]) => (money.symbol() + value).length <= most);
   return (
     <Labelled error={error}>
       <View style={[styles.card, error && styles.invalid]}>
