@@ -82,6 +82,15 @@ test('dragging moves an event, resizes it, and gives an untimed task a time', as
   await expect(task).toHaveAccessibleName(/11:00 – 11:30/);
 });
 
+test('yesterday’s task waits in today’s row, and is tall enough for a thumb once it has a time', async ({ page }) => {
+  await openTimeline(page, 'Post the parcel today for 10 min');
+  await page.clock.fastForward('24:00:00');
+  await drag(page, button(page, 'Post the parcel · Overdue'), { y: 300 });
+  const block = button(page, /^Post the parcel, \d/);
+  await expect(block).toBeVisible();
+  expect((await block.boundingBox()).height).toBeGreaterThanOrEqual(44);
+});
+
 test.describe('with a finger', () => {
   test.use({ hasTouch: true });
 

@@ -73,7 +73,7 @@ export function DayCell({ day, mark, selected, children, ...props }) {
           {Number(day.slice(8))}
         </AppText>
       </View>
-      <View style={styles.dots}>
+      <View style={[styles.dots, !selected && !isToday && styles.underFigure]}>
         {mark?.colors.slice(0, 3).map((color, index) => (
           <View key={index} style={[styles.dot, { backgroundColor: color }]} />
         ))}
@@ -96,5 +96,7 @@ const useStyles = makeStyles(({ colors, radius, space, textScale }) => ({
   today: { backgroundColor: colors.tint, borderWidth: 1, borderColor: colors.tintStrong },
   selected: { backgroundColor: colors.primary, borderWidth: 0 },
   dots: { height: 5, flexDirection: 'row', gap: 2 },
+  // With no disc to clear, they would lie as near to the week below.
+  underFigure: { top: -7 },
   dot: { width: 5, height: 5, borderRadius: radius.full },
 }));

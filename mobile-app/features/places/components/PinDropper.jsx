@@ -1,5 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useMemo, useState } from 'react';
+import { useImperativeHandle, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ function firstCamera(place, landmarks) {
 }
 
 /** Moves the map under a fixed pin, and names the spot. With a `place.id` it changes that place. */
-export function PinDropper({ place, needsName, onSaved }) {
+export function PinDropper({ ref, place, needsName, onSaved }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const vault = useVault();
@@ -37,6 +37,7 @@ export function PinDropper({ place, needsName, onSaved }) {
   );
   const [camera, setCamera] = useState(() => firstCamera(place, landmarks));
   const [name, setName] = useState(place.name ?? '');
+  useImperativeHandle(ref, () => ({ isRenamed: name !== (place.name ?? '') }));
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   // A map that opened on the whole world points at the Sahara until it is moved.
   const spot =

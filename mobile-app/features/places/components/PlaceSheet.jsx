@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../../components/index.js';
-import { useLatest } from '../../../hooks/index.js';
+import { useDiscardQuestion, useLatest } from '../../../hooks/index.js';
 import { PinDropper } from './PinDropper.jsx';
 import { PlaceChooser } from './PlaceChooser.jsx';
 
@@ -38,6 +38,12 @@ export function PlaceSheet({ open, onClose, value, usualIds = [], onChange }) {
 /** Open while there is a `place` to put on the map: a saved one, or `{}` for a new one. */
 export function PinSheet({ place, needsName, onClose, onSaved }) {
   const { t } = useTranslation();
+  const askToDiscard = useDiscardQuestion();
+  const dropper = useRef(null);
+
+  async function leave() {
+    if (!dropper.current?.isRenamed || (await askToDiscard())) onClose();
+  }
 
   function finish(id) {
     onClose();
@@ -45,8 +51,8 @@ export function PinSheet({ place, needsName, onClose, onSaved }) {
   }
 
   return (
-    <Sheet full open={Boolean(place)} title={t('places.moveMap')} onClose={onClose}>
-      <PinDropper place={place} needsName={needsName} onSaved={finish} />
+    <Sheet full open={Boolean(place)} title={t('places.moveMap')} onClose={leave}>
+      <PinDropper ref={dropper} place={place} needsName={needsName} onSaved={finish} />
     </Sheet>
   );
 }

@@ -34,7 +34,8 @@ function upcomingEntries(items, today, holidaysOn) {
 export function agendaEntries(agenda, { today, holidaysOn, isWhole }) {
   const holidays = isWhole ? holidaysOn : () => [];
   const todays = [...holidayRows([today], holidays), ...agenda.today.map(itemRow)];
-  if (isWhole && agenda.today.length === 0) todays.push({ type: 'clearDay', key: 'clearDay' });
+  if (isWhole && agenda.today.length === 0)
+    todays.push({ type: 'clearDay', key: 'clearDay', isBehind: agenda.overdue.length > 0 });
   return [
     ...itemSection('overdue', agenda.overdue),
     ...section('today', agenda.today, card(todays, false)),

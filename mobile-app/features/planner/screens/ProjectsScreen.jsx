@@ -11,7 +11,7 @@ import { ProjectSheet } from '../components/projects/ProjectSheet.jsx';
 import { useListedQuery, useProgressQuery } from '../hooks/usePlannerData.js';
 import { nextTasksByProject } from '../model/agenda.js';
 
-const CARD_HEIGHT = 98;
+const CARD_HEIGHT = 128;
 const ARCHIVE = { id: 'archive' };
 
 export function ProjectsScreen() {

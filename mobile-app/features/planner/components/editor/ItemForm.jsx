@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { Field, FormPage, Segments, SideBySide } from '../../../../components/index.js';
+import { Field, FormPage, Segments } from '../../../../components/index.js';
 import { RepeatField } from '../../../../components/repeats/index.js';
 import { PlaceField } from '../../../places/index.js';
 import { TagField } from '../../../tags/index.js';
@@ -47,16 +47,14 @@ export function ItemForm({ item }) {
       <ItemCard form={form} item={item} kind={values.kind} onTick={canTick ? tick : undefined} />
       <WhenFields isDone={item.done} {...editing} />
       <Field form={form} name="priority" as={PriorityField} />
-      <SideBySide>
-        <Field form={form} name="projectId" as={ProjectField} />
-        <Field
-          form={form}
-          name="tagIds"
-          as={TagField}
-          unsaved={values.tagNames}
-          onChangeUnsaved={(names) => setValue('tagNames', names)}
-        />
-      </SideBySide>
+      <Field form={form} name="projectId" as={ProjectField} />
+      <Field
+        form={form}
+        name="tagIds"
+        as={TagField}
+        unsaved={values.tagNames}
+        onChangeUnsaved={(names) => setValue('tagNames', names)}
+      />
       <Field
         form={form}
         name="placeId"

@@ -79,12 +79,13 @@ function Holiday({ entry: { name, day, withDay } }) {
   return <StillRow icon={PartyPopper} color={colors.success} title={name} detail={detail} />;
 }
 
-function ClearDay() {
+function ClearDay({ entry: { isBehind } }) {
   const { t } = useTranslation();
   const today = useToday();
   const loadCount = async (vault) => (await loadDoneOn(vault, today)).length;
   const { data: count } = useVaultQuery(['planner', 'doneCount', today], loadCount);
-  const detail = count > 0 ? t('planner.clearDay.done', { count }) : t('planner.clearDay.free');
+  const praise = count > 0 ? t('planner.clearDay.done', { count }) : t('planner.clearDay.free');
+  const detail = isBehind ? t('planner.clearDay.behind') : praise;
   return <StillRow icon={Sun} title={t('planner.clearDay.title')} detail={detail} />;
 }
 

@@ -20,6 +20,8 @@ export function ListTools({ filter, onFilter, showsCompleted, onShowCompleted })
   const [isChoosing, setIsChoosing] = useState(false);
   const change = (part, value) => onFilter({ ...filter, [part]: value });
   const chosenIn = (part) => choices[part].find(({ value }) => value === filter[part]);
+  // A search needs the room, and looks among completed items anyway.
+  const isSearching = filter.text !== '';
   const inForce = Object.keys(choices).filter(chosenIn);
 
   // A filter whose project or tag has gone would have no chip to remove it by.
@@ -45,13 +47,17 @@ export function ListTools({ filter, onFilter, showsCompleted, onShowCompleted })
             active={inForce.length > 0}
             onPress={() => setIsChoosing(true)}
           />
-          <IconButton
-            icon={CheckCheck}
-            label={t('planner.showCompleted')}
-            active={showsCompleted}
-            onPress={() => onShowCompleted(!showsCompleted)}
-          />
-          <IconButton icon={MapIcon} label={t('planner.map.title')} onPress={() => screens.open('PlannerMap')} />
+          {(showsCompleted || !isSearching) && (
+            <IconButton
+              icon={CheckCheck}
+              label={t('planner.showCompleted')}
+              active={showsCompleted}
+              onPress={() => onShowCompleted(!showsCompleted)}
+            />
+          )}
+          {!isSearching && (
+            <IconButton icon={MapIcon} label={t('planner.map.title')} onPress={() => screens.open('PlannerMap')} />
+          )}
         </Row>
       </Row>
       <ChipRow>

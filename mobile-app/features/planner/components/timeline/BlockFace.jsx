@@ -29,12 +29,13 @@ export function BlockFace({ look, hue, elapsed = 0, hasHandle }) {
     done: [styles.outlined, { borderColor: colors.border }],
     proposed: [styles.proposed, { backgroundColor: wash, borderColor: color }],
   };
+  const shade = look === 'solid' ? withAlpha(colors.stage, 0.14) : wash;
   const handleColor = withAlpha(look === 'solid' ? colors.onPrimary : color, 0.4);
   return (
     <View style={[styles.face, look === 'solid' && styles.raised]}>
       <View style={[styles.fill, fills[look]]}>
         {elapsed > 0 && (
-          <View style={[styles.elapsed, isPastWords && styles.nowLine, { height: elapsed, backgroundColor: wash }]} />
+          <View style={[styles.elapsed, isPastWords && styles.nowLine, { height: elapsed, backgroundColor: shade }]} />
         )}
         {look === 'event' && <View style={[styles.bar, { backgroundColor: color }]} />}
         {hasHandle && <View style={[styles.handle, { backgroundColor: handleColor }]} />}
