@@ -60,6 +60,12 @@ CARD,2027-03-04 10:00:00,Kiosk,-3,0,EUR,COMPLETED
 CARD,2027-03-04 11:00:00,Hotel,-90,0,USD,REVERTED
 TOPUP,2027-03-05 08:00:00,Acme Studio,1200,0,USD,COMPLETED`,
     ],
+    [
+      'a payer and a payee',
+      `Buchungsdatum;Zahlungspflichtige*r;Zahlungsempfaenger*in;Betrag (€)
+04.03.27;Maya;CHECKCARD 0303 CORNER LARDER #12;-12,5
+05.03.27;Acme Studio;Maya;1.200`,
+    ],
   ])('understands %s', async (_, text) => {
     expect(await linesIn(text)).toEqual(['2027-03-04 Corner Larder -1250', '2027-03-05 Acme Studio 120000']);
   });

@@ -7,7 +7,7 @@ import { totalOf, visitsOf } from './breakdown.js';
 const SUGGESTIONS = 8;
 const TREND_MONTHS = 3;
 const BANK_CODES =
-  /^((pos|(debit )?card (purchase|payment( to)?)|purchase( authorized on [\d/]+)?|neft|imps|upi|ach|ref|trf (from|to))[ /-]+)+(?=\p{L})/iu;
+  /^((pos|(debit )?card (purchase|payment( to)?)|purchase( authorized on [\d/]+)?|neft|imps|upi|ach|ref|trf (from|to)|checkcard \d+|paiement par carte\s+x\d+)[\s/-]+)+(?=\p{L})/iu;
 
 /**
  * Everyone who has been paid or has paid, with the category that they last had. Those in the

@@ -5,14 +5,17 @@ import { dayIn, INCOMING, isFigure, OUTGOING } from './cells.js';
 
 const ROWS_TO_JUDGE_BY = 200;
 const MOST = 0.8;
+const SIGNED = /[-−a-z]$|^\D*[-−(]/i;
 
 const HEADINGS = {
   amount: /amount|betrag|umsatz|montant|importe|monto|valor|bedrag|importo|^value|金額/,
   outgoing: /debit|withdraw|(paid|money) out|^out|soll|belastung|ausgang|cargo|retiro|saida|出金|引出|支払/,
   incoming: /credit|deposit|(paid|money) in|^in\b|haben|gutschrift|eingang|abono|ingreso|entrada|入金|預/,
-  notMoney: /balance|saldo|solde|stand|残高|ref|number|nummer|\bno\b|che(ck|que)|card|account|konto|\bid\b|rate|fee/,
+  balance: /\bbal|saldo|solde|stand|残高/,
+  notMoney: /ref|number|nummer|\bno\b|che(ck|que)|card|account|konto|\bid\b|rate|fee/,
   foreign: /original|foreign|local|fremd|ursprung/,
-  party: /merchant|payee|counter ?party|partner|^name$|naam|empfanger|begunstigte|auftraggeber|利用[店先]/,
+  party: /merchant|payee|counter ?party|partner|^name$|naam|empfae?nger|begue?nstigte|auftraggeber|利用[店先]/,
+  payer: /payer|zahlungspflichtige/,
   description: /descri|narrat|particulars|libelle|concepto|historico|memo|zweck|text|摘要|内容/,
   currency: /^(currency|wahrung|waehrung|devise|moneda|moeda|divisa)$/,
 };
@@ -22,6 +25,7 @@ const HEADINGS = {
  * @typedef {object} Layout
  * @property {number | null} date
  * @property {number | null} name
+ * @property {number | null} payer The name for money that came in, where it has a column of its own.
  * @property {number | null} amount With `incoming`, it holds only the money that went out.
  * @property {number | null} incoming
  * @property {number | null} side Says "debit" or "credit" of an amount with no sign.
@@ -42,12 +46,20 @@ export function guessLayout({ headings, rows }, locale) {
   const side = others.find(({ cells }) => cells.length > 0 && cells.every(isSide));
   const { amount, incoming } = findMoney(others);
   const name = findName(others.filter((column) => column !== side && mostly(column, (cell) => !isFigure(cell))));
-  const found = { date, name, amount, incoming, side, currency: headed(columns, 'currency') };
+  const found = {
+    date,
+    name,
+    amount,
+    incoming,
+    side,
+    payer: headed(others, 'payer'),
+    currency: headed(columns, 'currency'),
+  };
 
   return {
     ...Object.fromEntries(Object.entries(found).map(([part, column]) => [part, column?.index ?? null])),
     monthFirst: isMonthFirst(rows.map((row) => row[date?.index] ?? '')) ?? writesMonthFirst(locale),
-    isFlipped: Boolean(amount) && !incoming && !side && mostly(amount, (cell) => !/[-−(a-z]$|^[^\d]*[-−(]/i.test(cell)),
+    isFlipped: !incoming && !side && !headed(columns, 'balance') && isMainlyUnsigned(amount),
   };
 }
 
@@ -58,13 +70,18 @@ const headed = (columns, kind) => columns.find(({ heading }) => HEADINGS[kind].t
 
 const isSide = (cell) => OUTGOING.test(foldText(cell)) || INCOMING.test(foldText(cell));
 
+function isMainlyUnsigned(column) {
+  const cells = column?.cells ?? [];
+  return cells.filter((cell) => !SIGNED.test(cell)).length > cells.length / 2;
+}
+
 function findMoney(columns) {
   const figures = columns.filter(({ heading, cells }) => !HEADINGS.foreign.test(heading) && cells.every(isFigure));
   const [outgoing, incoming] = [headed(figures, 'outgoing'), headed(figures, 'incoming')];
   if (outgoing && incoming && outgoing !== incoming) return { amount: outgoing, incoming };
 
   const filled = figures.filter(({ cells }) => cells.length > 0);
-  const unnamed = filled.filter(({ heading }) => !HEADINGS.notMoney.test(heading));
+  const unnamed = filled.filter(({ heading }) => !HEADINGS.notMoney.test(heading) && !HEADINGS.balance.test(heading));
   const withDecimals = unnamed.find(({ cells }) => cells.some((cell) => /[.,]/.test(cell)));
   return { amount: headed(filled, 'amount') ?? withDecimals ?? unnamed[0] };
 }

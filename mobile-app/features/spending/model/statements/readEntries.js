@@ -21,11 +21,11 @@ export function readEntries(rows, layout, money) {
   const isInCurrency = (row) => !row[layout.currency] || row[layout.currency].toUpperCase() === money.currency;
   return rows
     .filter((row) => isInCurrency(row) && !row.some((cell) => UNSETTLED.test(cell)))
-    .map((row) => ({
-      date: dayIn(row[layout.date], layout.monthFirst),
-      merchant: nameIn(row[layout.name]),
-      amountMinor: amountIn(row, layout, money),
-    }))
+    .map((row) => {
+      const amountMinor = amountIn(row, layout, money);
+      const merchant = nameIn((amountMinor > 0 && row[layout.payer]) || row[layout.name]);
+      return { date: dayIn(row[layout.date], layout.monthFirst), merchant, amountMinor };
+    })
     .filter(({ date, amountMinor }) => date && amountMinor);
 }
 

@@ -5,6 +5,7 @@ import { groupBy, range, sortBy } from '../../../../utils/collections.js';
 import { dayIn, isFigure } from './cells.js';
 
 const DELIMITERS = [',', ';', '\t'];
+const LONGEST_CELL = 200;
 const ROWS_TO_JUDGE_BY = 60;
 
 /** Banks write UTF-8, Excel's UTF-16, or Latin-1. Hermes decodes only the first. */
@@ -18,7 +19,9 @@ function textOf(bytes) {
 }
 
 const split = (text, delimiter, preview) =>
-  Papa.parse(text, { delimiter, preview, skipEmptyLines: 'greedy' }).data.map((row) => row.map((cell) => cell.trim()));
+  Papa.parse(text, { delimiter, preview, skipEmptyLines: 'greedy' }).data.map((row) =>
+    row.map((cell) => cell.trim().slice(0, LONGEST_CELL)),
+  );
 
 const isEntry = (row) => row.some(isFigure) && row.some((cell) => dayIn(cell));
 
