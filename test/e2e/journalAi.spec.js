@@ -34,6 +34,10 @@ test('check 6: a free user’s eleventh AI action shows the quota message and ru
   await field(page, 'Message').fill('Never sent');
   await tap(page, 'Make entry');
   await expect(field(page, 'Entry text')).toContainText(/Thought number 1.*And a last one.*Or two.*Never sent/);
+  await expect(field(page, 'Entry text').locator('p')).toHaveCount(13);
+  await tap(page, 'Weather');
+  await tap(page, 'Use my location');
+  await expect(button(page, /^Weather: Partly cloudy/)).toBeVisible();
   await tap(page, 'Made from a chat');
   await expect(button(page, 'Open its entry')).toBeVisible();
   expect(await promptsSent(page)).toBe(10);

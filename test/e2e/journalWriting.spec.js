@@ -1,5 +1,6 @@
 import {
   button,
+  drag,
   expect,
   expectNothingInTheClear,
   field,
@@ -68,7 +69,7 @@ test('a full disk is told, leaving asks first, and the text is stored once there
   await expect(shown(page, '4 words · Saved')).toBeVisible();
 });
 
-test('a backdated entry mends the streak', async ({ page }) => {
+test('a backdated entry mends the streak, until it is swiped away', async ({ page }) => {
   await openJournal(page);
   await startEntry(page, 'About Monday');
   await tap(page, /^Date:/);
@@ -80,6 +81,9 @@ test('a backdated entry mends the streak', async ({ page }) => {
   await option(page, 'Okay').click();
   await tap(page, 'Back');
   await expect(shown(page, '2 days in a row')).toBeVisible();
+
+  await drag(page, button(page, /Tuesday, March 9, 2027.*Mood: Okay/), { x: -120 });
+  await expect(shown(page, 'A fresh page')).toBeVisible();
 });
 
 test('a deleted entry can be restored, and goes for good after 30 days', async ({ page }) => {

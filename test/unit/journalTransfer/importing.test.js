@@ -57,6 +57,7 @@ test.each([
     'Windows line ends',
     (json) => zipOf({ 'Journal.json': json.replaceAll('\n', '\r\n').replaceAll(/(?<!\\)\\n/g, '\\r\\n') }),
   ],
+  ['a control character', (json) => json.replace('西芳寺', '西芳寺\\u0000')],
   ['reordered keys', (json) => zipOf({ 'Journal.json': JSON.stringify(JSON.parse(json), reversedKeys) })],
   [
     'a Mac’s clutter',

@@ -187,6 +187,10 @@ describe('comparing', () => {
         skipped ?? pieces.map(({ text, change }) => (change ? `${SIGNS[change]}(${text})` : text)).join(''),
     );
 
+  test('leaves out table rows that have no words', () => {
+    expect(compare('| Floor | 2 |\n|-|-|', '| Floor | 2 |\n|-|-|\n| | |')).toEqual([]);
+  });
+
   test('marks words, ticks and cells', () => {
     expect(
       compare(

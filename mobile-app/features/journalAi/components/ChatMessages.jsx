@@ -8,13 +8,16 @@ import { makeStyles, useLook } from '../../../hooks/index.js';
 export function ChatMessages({ messages, isThinking, children }) {
   const { t } = useTranslation();
   const scroller = useRef(null);
+  const showLatest = () => scroller.current?.scrollToEnd({ animated: false });
   return (
     <PageScroll
       ref={scroller}
       gap="sm"
       role="log"
       tabIndex={0}
-      onContentSizeChange={() => scroller.current.scrollToEnd({ animated: false })}
+      onContentSizeChange={showLatest}
+      // The keyboard and a growing field both take room from it.
+      onLayout={showLatest}
     >
       <Listener />
       <Bubble text={t('journalAi.chat.greeting')} />

@@ -8,6 +8,7 @@ const BARE_ADDRESS = /(\]\()?(?:https?:\/\/|www\\?\.)\S+/g;
 const BOLD = /(\*{2,3})( *)([^*\s].*?)( *)\1/g;
 const PROSE_INDENT = /\n[ \t]+(?![ \t]|[-*+] |\d+[.)] )/g;
 
+const UNSEEN = /[\u200b\ufeff\ufffc]|(?!\s)\p{Cc}/gu;
 const END_OF_LIST_OR_QUOTE = /^(?:[ \t]*(?:[-*+]|\d+[.)]) |>).*\n(?![\s>]|(?:[-*+]|\d+[.)]) )/gm;
 
 const unescaped = (text) => text.replace(/\\([!-/:-@[-`{-~])/g, '$1');
@@ -51,7 +52,7 @@ export function bodyOf({ text, richText, transcripts = [] }) {
   const written = runs.map((run) => run.text).join('');
   const markdown = (text ?? markdownOfRuns(runs))
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/[\u200b\ufeff\ufffc]/g, '')
+    .replace(UNSEEN, '')
     .replace(MEDIA_LINK, '')
     // Each line of a code block comes fenced by itself.
     .replace(BETWEEN_CODE_LINES, '\n')
