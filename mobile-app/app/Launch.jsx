@@ -4,7 +4,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { Overlays } from '../components/sheets/Overlays.jsx';
 import { EraseProvider } from '../context/EraseProvider.jsx';
 import { BehindLock, LockProvider } from '../features/lock/index.js';
-import { LockOfferScreen, Onboarding } from '../features/onboarding/index.js';
+import { ErasingScreen, LockOfferScreen, Onboarding } from '../features/onboarding/index.js';
 import { useDevice } from '../hooks/index.js';
 import { createVault, draftVault, inspectVault, openVault, withCutOff } from '../services/vault/index.js';
 import { OpenApp } from './OpenApp.jsx';
@@ -23,6 +23,7 @@ export function Launch() {
   const lookAgain = useCallback(() => startUp(platform).then(setFound, showBoundary), [platform, showBoundary]);
   useEffect(() => void lookAgain(), [lookAgain]);
   if (!found) return null;
+  if (found.status === 'erasing') return <ErasingScreen />;
 
   const { status, lock, arrival, firstScreen } = found;
   const arrive = async (details) => setFound({ ...(await startUp(platform)), arrival: details });
@@ -50,7 +51,7 @@ export function Launch() {
   }
 
   function erase(cutOff) {
-    setFound(null);
+    setFound({ status: 'erasing' });
     cutOff()
       .then(() => eraseEverything(platform))
       .then(lookAgain, showBoundary);

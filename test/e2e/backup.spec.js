@@ -31,6 +31,8 @@ async function backUpFromSettings(page) {
   await tap(page, /^Back up now/);
   const file = await createBackup(page);
   await expect(shown(page, 'Backup saved')).toBeVisible();
+  const [copy] = await Promise.all([page.waitForEvent('download'), tap(page, 'Send a copy')]);
+  expect(copy.suggestedFilename()).toBe(file.name);
   await tap(page, 'Done');
   await expect(shown(page, /^Last backup: Today/)).toBeVisible();
   return file;
@@ -159,6 +161,8 @@ test('an export needs the owner, can be cancelled, and counts only once the save
   await openFromDrawer(page, 'Settings');
   await tap(page, /^Back up now/);
   await field(page, 'Passphrase').fill('short');
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Passphrase again')).toBeFocused();
   await tap(page, 'Create backup');
   await expect(shown(page, 'Use at least 8 characters.')).toBeVisible();
 
@@ -192,7 +196,7 @@ test('a month without a backup brings a prompt, and a record that will not open 
   await damageTags(page);
   await page.clock.setSystemTime(new Date(now).getTime() + 33 * DAY_MS);
   await page.reload();
-  await expect(shown(page, /a month without a backup|1 record couldn’t be opened/)).toBeVisible();
+  await expect(shown(page, /a month without a backup|1\srecord couldn’t be opened/)).toBeVisible();
   await openFromDrawer(page, 'Settings');
   await expect(shown(page, /^If this phone were lost/)).toBeVisible();
   await tap(page, /^Storage/);

@@ -73,7 +73,9 @@ test('the chosen theme survives a reload', async ({ page }) => {
 
 test('a purchase can be offline, cancelled, pending, approved and refunded', async ({ page }) => {
   await openApp(page);
+  await page.evaluate(() => void (window.standIns.aiEngine.available = async () => false));
   await openFromDrawer(page, 'Premium');
+  await expect(shown(page, /isn’t available on this one/)).toBeVisible();
   await tap(page, 'Restore purchase');
   await expect(shown(page, 'This store account hasn’t bought Premium.')).toBeVisible();
   for (const [answer, words] of Object.entries({

@@ -1,13 +1,16 @@
 import { ads } from '../../../mobile-app/services/device/ads.js';
-import { field, openApp, openTab, shown, tap } from '../../browser/driver.js';
+import { field, openApp, sheet, shown, tap } from '../../browser/driver.js';
 
 /** A tour walks through screens and calls `scene(name)` on each. Pictures and the axe test follow it. */
 export default async function tour(page, scene) {
-  await openApp(page, { sample: 'week', only: 'notes' });
+  await openApp(page, { now: '2027-03-11T09:30' });
   // The browser shows no ads by itself.
-  await page.evaluate((card) => void (window.standIns.ads.cardFor = () => card), ads.cardFor('notes', '2027-03-11'));
-  await openTab(page, 'Notes');
-  await shown(page, /^Ad · /).evaluate((label) => label.scrollIntoView());
+  await page.evaluate((card) => void (window.standIns.ads.cardFor = () => card), ads.cardFor('planner', '2027-03-11'));
+  await tap(page, 'Quick Add');
+  await sheet(page).getByRole('textbox').fill('Order tiles today');
+  await tap(page, 'Save');
+  await shown(page, /^Ad · /).waitFor();
+  await page.clock.fastForward(10_000);
   await scene('ad');
   await tap(page, 'Open menu');
   await scene('drawer');

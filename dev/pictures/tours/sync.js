@@ -71,7 +71,7 @@ async function reviewConflicts(page, scene) {
   }
   await letMessagesPass(page);
   await scene('conflicts-more');
-  for (const name of ['Discard copy', 'Compare versions', 'Keep both']) await tap(page, name);
+  for (const name of ['Discard copy', 'Compare versions', 'Discard']) await tap(page, name);
   await shown(page, 'Nothing to review').waitFor();
   await letMessagesPass(page);
   await scene('conflicts-empty');

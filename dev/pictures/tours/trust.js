@@ -1,4 +1,4 @@
-import { button, openApp, openFromDrawer, shown, tap } from '../../browser/driver.js';
+import { button, field, openApp, openFromDrawer, shown, tap } from '../../browser/driver.js';
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
@@ -28,8 +28,18 @@ async function readSettings(page, scene) {
     await scene(name);
     await tap(page, 'Back');
   }
+}
+
+async function erase(page, scene) {
   await tap(page, 'Erase everything');
   await scene('erase');
+  // The erase then never ends.
+  await page.evaluate(() => void (window.standIns.chunks.fileIds = () => new Promise(() => {})));
+  await field(page, 'Type “erase” to confirm').fill('erase');
+  await tap(page, 'Erase for good');
+  await tap(page, 'Recognise me');
+  await shown(page, 'Erasing everything').waitFor();
+  await scene('erasing');
 }
 
 export default async function tour(page, scene) {
@@ -48,6 +58,10 @@ export default async function tour(page, scene) {
   await page.reload();
   await tap(page, 'Don’t recognise me');
   await scene('locked');
+  await tap(page, 'Unlock');
+  await tap(page, 'Recognise me');
+  await openFromDrawer(page, 'Settings');
+  await erase(page, scene);
   await page.evaluate(() => window.standIns.keyStore.health.set('busy'));
   await page.reload();
   await button(page, 'Try again').waitFor();

@@ -14,6 +14,7 @@ import {
   OpeningHeading,
   Row,
   Tappable,
+  useInputStyles,
 } from '../../components/index.js';
 import { makeStyles, useContributions, useLook, useScreens } from '../../hooks/index.js';
 
@@ -29,6 +30,7 @@ export function DrawerMenu({ onLeave }) {
 const MenuContent = memo(function MenuContent({ onLeave }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const inputStyles = useInputStyles();
   const { colors } = useLook();
   const { top, bottom } = useSafeAreaInsets();
   const screens = useScreens();
@@ -67,9 +69,9 @@ const MenuContent = memo(function MenuContent({ onLeave }) {
           </AppText>
         </Column>
       </Row>
-      <Tappable wide onPress={() => open(search.screen)} style={styles.search}>
-        <Glyph icon={search.icon} size={18} tone="accent" />
-        <AppText tone="secondary">{t(search.labelKey)}</AppText>
+      <Tappable wide onPress={() => open(search.screen)} style={[inputStyles.box, styles.search]}>
+        <Glyph icon={search.icon} size={18} tone="faint" />
+        <AppText tone="faint">{t(search.labelKey)}</AppText>
       </Tappable>
       {items.filter(({ atFoot }) => !atFoot).map(renderItem)}
       <View style={styles.gap} />
@@ -89,18 +91,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.primary,
   },
-  search: {
-    minHeight: sizes.control,
-    marginHorizontal: space.md,
-    marginBottom: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 22,
-    borderRadius: radius.md,
-    backgroundColor: colors.tint,
-  },
+  search: { marginHorizontal: space.lg, marginBottom: space.md },
   item: { paddingHorizontal: space.lg },
   gap: { flexGrow: 1, minHeight: space.sm },
   foot: { paddingVertical: space.sm, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },

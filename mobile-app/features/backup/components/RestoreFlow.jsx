@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobSheet } from '../../../components/index.js';
-import { useAction, useDevice, useDialogs, useErrorText } from '../../../hooks/index.js';
+import { useDevice, useDialogs, useErrorText, useJob } from '../../../hooks/index.js';
 import { importBackup, openBackup, readHeader } from '../../../services/backup/index.js';
 import { AppError } from '../../../utils/errors.js';
 import { useBackupJob } from '../hooks/useBackupJob.js';
@@ -17,7 +17,7 @@ export function RestoreFlow({ phone, getVault, onRestored }) {
   const { t } = useTranslation();
   const { files, cipher } = useDevice();
   const { confirm } = useDialogs();
-  const act = useAction();
+  const choosing = useJob();
   const job = useBackupJob();
   const errorText = useErrorText();
   const [file, holdFile] = useHeldFile();
@@ -65,7 +65,7 @@ export function RestoreFlow({ phone, getVault, onRestored }) {
       danger: true,
     });
 
-  const shared = { problem, onChoose: () => act(choose) };
+  const shared = { problem, chooser: { busy: choosing.isRunning, onPress: () => choosing.run(choose) } };
   return (
     <>
       {step.name === 'choose' && <ChooseStep {...shared} phone={phone} />}

@@ -35,7 +35,7 @@ const POINTS = {
 
 const unlockSchema = z.object({ passphrase: z.string().min(1, 'common.errors.required') });
 
-export function ChooseStep({ phone, problem, onChoose }) {
+export function ChooseStep({ phone, problem, chooser }) {
   const { t } = useTranslation();
   const points = Object.entries(POINTS[phone]).map(([name, icon]) => ({
     icon,
@@ -43,10 +43,7 @@ export function ChooseStep({ phone, problem, onChoose }) {
     message: t(`backup.import.points.${name}.message`),
   }));
   return (
-    <Page
-      title={t('backup.import.title')}
-      footer={<ActionButton label={t('backup.import.choose')} onPress={onChoose} />}
-    >
+    <Page title={t('backup.import.title')} footer={<ActionButton label={t('backup.import.choose')} {...chooser} />}>
       <PageScroll tabIndex={0}>
         {problem && <Notice tone="danger" message={problem} />}
         <HeroMessage icon={ArchiveRestore} title={t('backup.import.heading')} message={t('backup.import.message')} />
@@ -58,7 +55,7 @@ export function ChooseStep({ phone, problem, onChoose }) {
   );
 }
 
-export function UnlockStep({ file, problem, onType, onUnlock, onChoose }) {
+export function UnlockStep({ file, problem, onType, onUnlock, chooser }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const form = useCheckedForm(unlockSchema, { passphrase: '' });
@@ -83,19 +80,19 @@ export function UnlockStep({ file, problem, onType, onUnlock, onChoose }) {
           onSubmitEditing={submit}
           {...(problem && { error: problem })}
         />
-        <ActionButton variant="plain" label={t('backup.import.chooseAnother')} onPress={onChoose} />
+        <ActionButton variant="plain" label={t('backup.import.chooseAnother')} {...chooser} />
       </PageScroll>
     </Page>
   );
 }
 
-export function ReviewStep({ backup: { manifest, source, deletedSince }, problem, onChoose, onRestore }) {
+export function ReviewStep({ backup: { manifest, source, deletedSince }, problem, chooser, onRestore }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const deleted = useTallyWords()(deletedSince);
   const [bringBack, setBringBack] = useState(false);
   const madeAt = localWallClock(new Date(manifest.createdAt));
-  const chooseAnother = { label: t('backup.import.chooseAnother'), onPress: onChoose };
+  const chooseAnother = { label: t('backup.import.chooseAnother'), ...chooser };
   return (
     <BackupOutcome
       title={t('backup.import.title')}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useNow, useSetting, useVault } from '../../../hooks/index.js';
+import { useAction, useDevice, useNow, useSetting, useVault } from '../../../hooks/index.js';
 import { writeBackup } from '../../../services/backup/index.js';
 import { Cancelled } from '../../../utils/errors.js';
 import { useConfirmIdentity } from '../../lock/index.js';
@@ -36,6 +36,7 @@ export function useExport() {
   const { files, cipher, clock } = useDevice();
   const vault = useVault();
   const now = useNow();
+  const act = useAction();
   const job = useBackupJob();
   const confirmIdentity = useConfirmIdentity();
   const [, setLastBackup] = useSetting(lastBackupSetting);
@@ -61,5 +62,11 @@ export function useExport() {
     if (!ok) await file.release();
   }
 
-  return { job, made, create, saveAgain: () => job.run((options) => save(heldFile, made, options)) };
+  return {
+    job,
+    made,
+    create,
+    saveAgain: () => job.run((options) => save(heldFile, made, options)),
+    share: () => act(() => files.share(heldFile)),
+  };
 }

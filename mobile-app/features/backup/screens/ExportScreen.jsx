@@ -3,6 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -29,10 +31,10 @@ const schema = z
 
 export function ExportScreen() {
   const { t } = useTranslation();
-  const { job, made, create, saveAgain } = useExport();
+  const { job, made, create, saveAgain, share } = useExport();
   return (
     <>
-      {made ? <MadeBackup made={made} onSave={saveAgain} /> : <PassphraseForm onSubmit={create} />}
+      {made ? <MadeBackup made={made} onSave={saveAgain} onShare={share} /> : <PassphraseForm onSubmit={create} />}
       <JobSheet job={job} title={t('backup.export.working')} />
     </>
   );
@@ -42,14 +44,24 @@ function PassphraseForm({ onSubmit }) {
   const { t } = useTranslation();
   const form = useCheckedForm(schema, { passphrase: '', again: '' });
   const submit = useSubmit(form, { onSave: onSubmit });
+  const again = useRef(null);
   const shared = { form, as: PassphraseField, autoComplete: 'new-password' };
   return (
     <Page title={t('backup.export.title')} footer={<ActionButton label={t('backup.export.start')} onPress={submit} />}>
       <PageScroll>
         <HeroMessage icon={Archive} title={t('backup.export.heading')} message={t('backup.export.message')} />
-        <Field {...shared} name="passphrase" label={t('backup.passphrase')} hint={t('backup.export.hint')} />
         <Field
           {...shared}
+          name="passphrase"
+          label={t('backup.passphrase')}
+          hint={t('backup.export.hint')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => again.current.focus()}
+        />
+        <Field
+          {...shared}
+          ref={again}
           name="again"
           label={t('backup.export.again')}
           returnKeyType="done"
@@ -61,7 +73,7 @@ function PassphraseForm({ onSubmit }) {
   );
 }
 
-function MadeBackup({ made: { stage, name, size, counts, unreadable, incompleteFiles }, onSave }) {
+function MadeBackup({ made: { stage, name, size, counts, unreadable, incompleteFiles }, onSave, onShare }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const outcome =
@@ -80,6 +92,7 @@ function MadeBackup({ made: { stage, name, size, counts, unreadable, incompleteF
       )}
       <RowGroup>
         <ListRow icon={FileLock} title={name} detail={formats.fileSize(size)} />
+        {stage === 'saved' && <ListRow icon={Share} title={t('backup.export.share')} onPress={onShare} />}
       </RowGroup>
     </BackupOutcome>
   );

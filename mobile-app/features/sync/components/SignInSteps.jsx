@@ -2,7 +2,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Server from 'lucide-react-native/icons/server';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, Column, Field, TextField } from '../../../components/index.js';
@@ -39,6 +39,7 @@ export function SignInSteps() {
 function EmailStep({ target, onSent }) {
   const { t } = useTranslation();
   const { account } = useSyncLink();
+  const email = useRef(null);
   const { bind, ...submitting } = useServerForm(signInSchema, target, {
     onSubmit: (checked) => account.requestCode(checked).then(() => onSent(checked)),
     blame: { unreachable: 'address', notAServer: 'address', tooManyCodes: 'email', codeNotSent: 'email' },
@@ -58,10 +59,14 @@ function EmailStep({ target, onSent }) {
         placeholder={t('sync.signIn.addressExample')}
         hint={t('sync.signIn.addressHint')}
         inputMode="url"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => email.current.focus()}
       />
       <Field
         {...AS_TYPED}
         {...bind('email')}
+        ref={email}
         icon={Mail}
         label={t('sync.signIn.email')}
         hint={t('sync.signIn.emailHint')}
