@@ -73,7 +73,7 @@ test('the chosen theme survives a reload', async ({ page }) => {
 
 test('a purchase can be offline, cancelled, pending, approved and refunded', async ({ page }) => {
   await openApp(page);
-  await page.evaluate(() => void (window.standIns.aiEngine.available = async () => false));
+  await page.evaluate(() => window.standIns.aiEngine.state.set('absent'));
   await openFromDrawer(page, 'Premium');
   await expect(shown(page, /isn’t available on this one/)).toBeVisible();
   await tap(page, 'Restore purchase');
