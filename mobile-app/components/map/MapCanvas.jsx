@@ -75,9 +75,11 @@ export default function MapCanvas({ size, pins, renderPin = plainPin, labelOf, o
       {!still && (
         <Column gap="sm" style={styles.controls}>
           <ZoomButtons camera={camera} onChange={moveTo} />
-          {own.camera !== fitted && <IconButton icon={Scan} label={t('map.showAll')} onPress={() => moveTo(null)} />}
           {props.controls}
         </Column>
+      )}
+      {own.camera !== fitted && (
+        <IconButton icon={Scan} label={t('map.showAll')} onPress={() => moveTo(null)} style={styles.showAll} />
       )}
       <View style={styles.foot}>{props.renderFoot?.(groups)}</View>
     </>
@@ -97,5 +99,6 @@ function ZoomButtons({ camera, onChange }) {
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', top: 12, right: 12 },
+  showAll: { position: 'absolute', top: 12, right: 20 + sizes.touch },
   foot: { position: 'absolute', left: 12, right: sizes.plus + 12, bottom: 6, pointerEvents: 'box-none' },
 });

@@ -11,9 +11,14 @@ const TOWNS_FROM_ZOOM = 4;
 const PIN_RADIUS = 30;
 const LETTER_WIDTH_EM = 0.55;
 
+const halfWidthOf = ({ name }, fontSize) => (name.length * fontSize * LETTER_WIDTH_EM) / 2;
+
+const liesWithin = (label, { width, height }, fontSize) =>
+  Math.abs(label.x) + halfWidthOf(label, fontSize) + fontSize < width / 2 && Math.abs(label.y) + fontSize < height / 2;
+
 /** A name that a pin would cover goes above that pin, or is left out if another lies there. */
 function clearOfPins(label, pins, fontSize) {
-  const reach = PIN_RADIUS + (label.name.length * fontSize * LETTER_WIDTH_EM) / 2;
+  const reach = PIN_RADIUS + halfWidthOf(label, fontSize);
   // A name stands on its `y`, and a pin may have a line of its own beneath it.
   const pinOver = (y) =>
     pins.find(
@@ -39,6 +44,7 @@ export function MapNames({ camera, width, height, markers }) {
     <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
       {names
         .flatMap((label) => clearOfPins(label, pins, fontSize))
+        .filter((label) => liesWithin(label, { width, height }, fontSize))
         .map(({ name, x, y }) => (
           <Text
             key={`${name} ${x}`}

@@ -23,6 +23,7 @@ export function OutlineMap({ camera, size, markers, still, onCameraChange }) {
   const fingers = useSharedValue(0);
   const [isMoving, setIsMoving] = useState(false);
   const [leastScale, mostScale] = [2 ** (MIN_ZOOM - camera.zoom), 2 ** (MAX_ZOOM - camera.zoom)];
+  const drawing = still ? size : { width: size.width * 2, height: size.height * 2 };
   useLayoutEffect(() => moved.set(AT_REST), [camera, moved]);
 
   function settle({ x, y, scale }) {
@@ -87,9 +88,11 @@ export function OutlineMap({ camera, size, markers, still, onCameraChange }) {
           <GestureDetector gesture={doubleTap}>
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
-          <View style={[styles.land, { left: -size.width / 2, top: -size.height / 2 }]}>
-            <Land camera={camera} width={size.width * 2} height={size.height * 2} />
-            <MapNames camera={camera} width={size.width * 2} height={size.height * 2} markers={markers} />
+          <View
+            style={[styles.land, { left: (size.width - drawing.width) / 2, top: (size.height - drawing.height) / 2 }]}
+          >
+            <Land camera={camera} {...drawing} />
+            <MapNames camera={camera} markers={markers} {...drawing} />
           </View>
           <PressesHeld value={isMoving}>
             {markers.map(({ key, ...marker }) => (
