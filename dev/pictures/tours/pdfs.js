@@ -1,5 +1,6 @@
+import { protectedPdf } from '../../../test/support/pdfFiles.js';
 import { button, chooseFiles, field, openApp, openTab, option, shown, tap } from '../../browser/driver.js';
-import { drawnPage, photograph } from '../../browser/pdfSteps.js';
+import { drawnPage, importPdfs, photograph } from '../../browser/pdfSteps.js';
 
 const LONG_TITLE = 'Residential stormwater management manual, with appendices and the city’s revised permit forms';
 
@@ -83,8 +84,13 @@ async function scanning(page, scene) {
   await scene('scan-menu');
   await tap(page, 'Close');
   await tap(page, 'Save PDF');
-  const stranger = { name: 'Holiday photo.pdf', mimeType: 'application/pdf', buffer: pictures[0].buffer };
-  await chooseFiles(page, () => tap(page, 'Import PDF'), [stranger]);
+  await importPdfs(page, {
+    'Holiday photo.pdf': pictures[0].buffer,
+    'Payslip.pdf': await protectedPdf(['March'], 'fern'),
+  });
+  await field(page, 'Password').fill('fern');
+  await scene('password');
+  await tap(page, 'Unlock');
   await button(page, 'Dismiss').waitFor();
   await scene('reading');
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { readEntries, transactionsCsv } from '../../../mobile-app/features/spending/model/index.js';
 import {
+  correctBalance,
   findUncategorised,
   importStatement,
   loadTransactions,
@@ -123,6 +124,15 @@ describe('importing', () => {
     expect((await books.safe()).balanceMinor).toBe(100_000 - 475);
     await undo();
     expect(await books.overview()).toMatchObject({ recent: [], safe: { balanceMinor: 100_000 } });
+  });
+
+  it('takes what a correction had made up for out of that correction', async () => {
+    const books = await createTestBooks({ openedOn: '2027-03-01' });
+    await correctBalance(books.vault, books.account.id, 99_050, books.now);
+    await bringIn(books, coffeeOn(10));
+    await bringIn(books, coffeeOn(20));
+    const { recent, safe } = await books.overview();
+    expect([safe.balanceMinor, ...recent.map(({ kind }) => kind)]).toEqual([99_050, 'spend', 'spend']);
   });
 
   it('knows merchants, their refunds and the bills that are paid', async () => {

@@ -43,7 +43,7 @@ export function createCatalogue({ accounts, categories, goals, homeCurrency }) {
     accountsIn: (wanted) => open.filter((each) => each.currency === wanted),
     categories: sortByName(categories),
     account,
-    /** Whether an account, or a bill that is paid from one, counts in safe-to-spend. */
+    /** Whether an account, or one of its bills or transactions, counts in safe-to-spend. */
     isSpendable: (record) => record.currency === currency && !account(record.accountId ?? record.id)?.isSetAside,
     category: lookUpIn(categories),
     goal: lookUpIn(goals),

@@ -30,10 +30,10 @@ export function forecastBalance(books, transactions, today) {
   };
 }
 
-function recentHistory({ currency, firstDay }, transactions, today) {
+function recentHistory({ catalogue, currency, firstDay }, transactions, today) {
   const days = Math.min(AVERAGED_DAYS, daysBetween(firstDay, today) + 1);
   const from = addDays(today, 1 - days);
-  const recent = countedBy(today, transactions).filter(({ date }) => date >= from);
+  const recent = countedBy(today, transactions).filter((each) => each.date >= from && catalogue.isSpendable(each));
   return { days, spentMinor: Math.max(0, everydaySpending(currency, recent)) };
 }
 

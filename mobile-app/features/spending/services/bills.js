@@ -6,7 +6,7 @@ import { countedBy, createBillSchedule, paymentKindOf } from '../model/index.js'
 import { loadMonthsAround } from './books.js';
 import { enteredAt, reopenBillDay, saveEdit } from './transactions.js';
 
-const LINKABLE_DAYS = 20;
+const [DAYS_EARLY, DAYS_LATE] = [20, 45];
 const LINKABLE_COUNT = 40;
 
 const paymentIdOf = ({ bill, day }) => derivedId('payment', bill.paymentSeed, day);
@@ -89,12 +89,10 @@ export const toggleSkipped = (vault, { bill, day }) =>
 /** Transactions that may have paid a due date, the closest in amount and then in date first. */
 export async function loadLinkable(vault, { bill, day }, today) {
   const around = day < today ? day : today;
-  const nearby = await loadMonthsAround(vault, addDays(around, -LINKABLE_DAYS), addDays(around, LINKABLE_DAYS));
+  const from = addDays(around, -DAYS_EARLY);
+  const nearby = await loadMonthsAround(vault, from, addDays(around, DAYS_LATE));
   const fits = (each) =>
-    Math.abs(daysBetween(each.date, around)) <= LINKABLE_DAYS &&
-    !each.billId &&
-    each.kind === paymentKindOf(bill) &&
-    each.currency === bill.currency;
+    each.date >= from && !each.billId && each.kind === paymentKindOf(bill) && each.currency === bill.currency;
   return sortBy(
     countedBy(today, nearby).filter(fits),
     ({ amountMinor }) => Math.abs(Math.abs(amountMinor) - bill.amountMinor),

@@ -1,7 +1,15 @@
-import { sortBy, sumBy } from '../../../utils/collections.js';
+import { sortBy } from '../../../utils/collections.js';
 import { addDays } from '../../../utils/dates/index.js';
 import { AppError, stopIfCancelled } from '../../../utils/errors.js';
-import { asTransactions, BOOKING_DAYS, guessLayout, readEntries, readTable, withoutRecorded } from '../model/index.js';
+import {
+  asTransactions,
+  BOOKING_DAYS,
+  guessLayout,
+  readEntries,
+  readTable,
+  statedBalances,
+  withoutRecorded,
+} from '../model/index.js';
 import { loadBillSchedule } from './bills.js';
 import { loadMerchants } from './reports.js';
 import { loadToEdit } from './transactions.js';
@@ -26,25 +34,36 @@ export async function planImport(vault, { rows, layout }, { account, locale, tod
   const entries = sortBy(readEntries(rows, layout, { currency: account.currency, locale }), ({ date }) => date);
   const [first, last] = [entries[0]?.date ?? today, entries.at(-1)?.date ?? today];
   const [recorded, merchants, schedule] = await Promise.all([
-    loadMonthsAround(vault, addDays(first, -BOOKING_DAYS), addDays(last, BOOKING_DAYS)),
+    loadMonthsAround(vault, addDays(first, -BOOKING_DAYS), addDays(last > today ? last : today, BOOKING_DAYS)),
     loadMerchants(vault, today),
     loadBillSchedule(vault),
   ]);
   const fresh = withoutRecorded(entries, recorded, account.id);
+  const transactions = asTransactions(fresh, { account, merchants, schedule }).reverse();
   return {
     accountId: account.id,
-    transactions: asTransactions(fresh, { account, merchants, schedule }).reverse(),
+    transactions,
+    balances: statedBalances(transactions, recorded, account),
     recordedCount: entries.length - fresh.length,
     leftOutCount: rows.length - entries.length,
   };
 }
 
-/** The balance that an account was added with already held everything up to that day, so those leave it as it is. */
-export const importStatement = (vault, { accountId, transactions }, { now, signal, onProgress }) =>
+async function giveUp(write, accountId, { correctionId, heldMinor }) {
+  if (!correctionId) {
+    const { openingMinor } = await loadToEdit(write, 'account', accountId);
+    return write.update('account', accountId, { openingMinor: openingMinor - heldMinor });
+  }
+  const amountMinor = (await loadToEdit(write, 'transaction', correctionId)).amountMinor - heldMinor;
+  return amountMinor === 0
+    ? write.remove('transaction', correctionId)
+    : write.update('transaction', correctionId, { amountMinor });
+}
+
+/** Carries out what `planImport` gave. */
+export const importStatement = (vault, { accountId, transactions, balances }, { now, signal, onProgress }) =>
   vault.write(async (write) => {
-    const { openedOn, openingMinor } = await loadToEdit(write, 'account', accountId);
-    const earlierMinor = sumBy(transactions, ({ date, amountMinor }) => (date <= openedOn ? amountMinor : 0));
-    await write.update('account', accountId, { openingMinor: openingMinor - earlierMinor });
+    for (const balance of balances) await giveUp(write, accountId, balance);
     for (const [index, fields] of transactions.entries()) {
       stopIfCancelled(signal);
       await write.save('transaction', { ...fields, isImported: true, createdAt: now.getTime() - index });

@@ -10,7 +10,7 @@ import { MoneyRow } from '../MoneyRow.jsx';
 import { Section } from '../Section.jsx';
 
 /** What `planImport` found. */
-export function ImportPreview({ transactions, recordedCount, leftOutCount, account, catalogue }) {
+export function ImportPreview({ transactions, balances, recordedCount, leftOutCount, account, catalogue }) {
   const { t } = useTranslation();
   const today = useToday();
   const formats = useFormats();
@@ -18,8 +18,8 @@ export function ImportPreview({ transactions, recordedCount, leftOutCount, accou
   const lookOf = useCategoryLook(catalogue);
   const { shown, moreRow } = useFirstFew(transactions);
   const note =
-    transactions.at(-1)?.date <= account.openedOn &&
-    t('spending.statement.keepsBalance', { day: formats.day(account.openedOn, 'shortWithYear') });
+    balances.length > 0 &&
+    t('spending.statement.keepsBalance', { day: formats.day(balances[0].date, 'shortWithYear') });
 
   return (
     <>

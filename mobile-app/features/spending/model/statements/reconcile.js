@@ -1,4 +1,4 @@
-import { groupBy, range } from '../../../../utils/collections.js';
+import { groupBy, range, sortBy, sumBy } from '../../../../utils/collections.js';
 import { daysBetween } from '../../../../utils/dates/index.js';
 import { isConfirmed, ledgerOf } from '../ledger.js';
 import { findSettledDue, suitsBill } from '../review.js';
@@ -12,7 +12,8 @@ const SHORTEST_KNOWN_NAME = 5;
  * its amount: of its own day, or of a few days around if the person, and not the bank, dated it.
  */
 export function withoutRecorded(entries, recorded, accountId) {
-  const unmatched = groupBy(recorded.filter(isConfirmed), (each) => ledgerOf([each]).changes[accountId]);
+  const payments = recorded.filter((each) => isConfirmed(each) && each.kind !== 'correction');
+  const unmatched = groupBy(payments, (each) => ledgerOf([each]).changes[accountId]);
   const isNew = (fits) => (entry) => {
     const candidates = unmatched.get(entry.amountMinor) ?? [];
     const index = candidates.findIndex((each) => fits(each, entry));
@@ -22,6 +23,20 @@ export function withoutRecorded(entries, recorded, accountId) {
   return entries
     .filter(isNew((each, { date }) => each.date === date))
     .filter(isNew((each, { date }) => !each.isImported && Math.abs(daysBetween(each.date, date)) <= BOOKING_DAYS));
+}
+
+/**
+ * When the person gave an account's balance, as they added it or in a correction, it already held
+ * everything up to that day. So each such `{ date, correctionId? }` must give up what it `heldMinor`.
+ */
+export function statedBalances(transactions, recorded, account) {
+  const corrections = recorded
+    .filter(({ kind, accountId }) => kind === 'correction' && accountId === account.id)
+    .map(({ id, date }) => ({ correctionId: id, date }));
+  const stated = sortBy([{ date: account.openedOn }, ...corrections], ({ date }) => date);
+  return [...groupBy(transactions, (each) => stated.find(({ date }) => date >= each.date))]
+    .filter(([balance]) => balance)
+    .map(([balance, held]) => ({ ...balance, heldMinor: sumBy(held, ({ amountMinor }) => amountMinor) }));
 }
 
 /** Entries as transactions, with the names and categories of known `merchants`, and the bills that they pay. */
