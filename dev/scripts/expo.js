@@ -11,7 +11,7 @@ const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
 export async function runExpo(workspace, parameters) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   // An export lists hundreds of assets. Its errors still show.
-  const stdio = ['inherit', parameters[0] === 'export' ? 'ignore' : 'inherit', 'inherit'];
+  const stdio = ['inherit', parameters[0].startsWith('export') ? 'ignore' : 'inherit', 'inherit'];
   const child = spawn(process.execPath, [EXPO, ...parameters], { cwd: projectPath(workspace), env, stdio });
   process.once('exit', () => child.kill());
   const [code] = await once(child, 'exit');

@@ -6,7 +6,7 @@ import { boundsOf, offsetOf, worldWidth, wrapLongitude } from '../../utils/map/i
 
 const CENTRE = { x: 0.5, y: 0.5 };
 const GLIDE_MS = 300;
-const SAME_VIEW = { points: 8, zoom: 0.1 };
+const SAME_VIEW = { points: 2, zoom: 0.1 };
 const REDRAW_AFTER_MS = [100, 600, 2500];
 const isGoogle = Platform.OS === 'android';
 

@@ -20,6 +20,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 // As Metro does. The CommonJS build's worklets capture the whole of React Native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('@expo/dom-webview', () => jest.requireActual('./webView.jsx').expos);
+jest.mock('@react-native-ai/apple', () => ({
+  AppleFoundationModels: { isAvailable: () => true, generateText: async () => [{ text: 'A calm day.' }] },
+}));
 // No bundler is running.
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }) }));
 jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
@@ -27,12 +31,23 @@ jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
   default: () => ({ url: 'http://localhost/' }),
 }));
 
-const secrets = new Map();
+export const secrets = new Map();
+export const checkFace = jest.fn(async () => ({ success: true }));
 export const scheduledNotifications = new Map();
 export const publishToWidgets = jest.fn(async () => {});
 
 const granted = async () => ({ status: 'granted', granted: true, canAskAgain: true });
 const done = async () => {};
+
+class AudioRecorder {
+  uri = 'file:///recording.aac';
+  prepareToRecordAsync = done;
+  stop = done;
+  record = () => (this.isRecording = true);
+  getStatus = () => ({ isRecording: true, durationMillis: 1000 });
+  addListener = () => ({ remove() {} });
+  release() {}
+}
 
 const onAndroid = {
   BankNotifications: {
@@ -44,7 +59,7 @@ const onAndroid = {
     clear: done,
   },
   WebViewControls: { resetTextZoom: done, showKeyboard: done },
-  GeminiNano: { isSupported: async () => true },
+  GeminiNano: { isSupported: async () => true, generate: async () => 'A calm day.' },
   ExpoNotificationChannelManager: { setNotificationChannelAsync: done },
   ExpoNotificationChannelGroupManager: {},
   ExpoTopicSubscriptionModule: {},
@@ -59,8 +74,17 @@ const modules = {
     setValueWithKeyAsync: async (value, key) => void secrets.set(key, value),
     deleteValueWithKeyAsync: async (key) => void secrets.delete(key),
   },
-  ExpoAudio: { AudioPlayer: class {}, AudioRecorder: class {}, getRecordingPermissionsAsync: granted },
+  ExpoAudio: {
+    AudioPlayer: class {},
+    AudioRecorder,
+    getRecordingPermissionsAsync: granted,
+    requestRecordingPermissionsAsync: granted,
+    requestNotificationPermissionsAsync: granted,
+    setAudioModeAsync: done,
+    setIsAudioActiveAsync: done,
+  },
   ExponentImagePicker: { getCameraPermissionsAsync: granted, requestCameraPermissionsAsync: granted },
+  ExpoLocalAuthentication: { authenticateAsync: checkFace },
   ExpoLinking: { getLinkingURL: () => null },
   ExpoLocation: { getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }) },
   ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: true, isInternetReachable: true }) },
@@ -71,8 +95,10 @@ const modules = {
     scheduleNotificationAsync: async (identifier, content, trigger) =>
       void scheduledNotifications.set(identifier, { identifier, content, trigger }),
     cancelScheduledNotificationAsync: async (identifier) => void scheduledNotifications.delete(identifier),
+    cancelAllScheduledNotificationsAsync: async () => scheduledNotifications.clear(),
   },
-  HomeWidgets: { publish: publishToWidgets },
+  ExpoNotificationPresenter: { dismissAllNotificationsAsync: done },
+  HomeWidgets: { publish: publishToWidgets, clear: done },
   StorePurchase: { price: async () => '$19.99', status: async () => 'owned' },
   ...(Platform.OS === 'android' && onAndroid),
   // jest-expo has these, and our builds do not.
