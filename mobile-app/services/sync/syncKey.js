@@ -17,11 +17,12 @@ export const secretOf = (syncKey) => base32crockford.decode(syncKey).subarray(0,
 export const groupsOf = (syncKey) => syncKey.match(GROUPS);
 
 /**
- * A key as a person typed it. Case, spaces, dashes and look-alike letters do not matter.
+ * A key as a person typed it. Case, width, spaces, dashes and look-alike letters do not matter.
  * @returns {{ syncKey: string } | { problem: 'short' | 'long' | 'typo' }}
  */
 export function readSyncKey(text) {
   const typed = text
+    .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s\p{Pd}]/gu, '')
     .replace(/O/g, '0')

@@ -107,10 +107,15 @@ describe('a sync key', () => {
     .map((bytes) => createSyncKey({ randomBytes: () => bytes }));
   const places = fc.nat(31);
 
-  it('is read whatever its case, spacing or look-alike letters', () =>
+  it('is read whatever its case, width, spacing or look-alike letters', () =>
     fc.assert(
       fc.property(keys, (syncKey) => {
-        const typed = groupsOf(syncKey).join(' – ').replace(/0/g, 'O').replace(/1/g, 'L').toLowerCase();
+        const typed = groupsOf(syncKey)
+          .join(' – ')
+          .replace(/0/g, 'O')
+          .replace(/1/g, 'L')
+          .replace(/7/g, '７')
+          .toLowerCase();
         expect(readSyncKey(`${typed}\n`)).toEqual({ syncKey });
       }),
     ));

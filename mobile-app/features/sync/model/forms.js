@@ -16,7 +16,7 @@ const phoneName = z.string().trim().min(1, 'common.errors.required');
 
 export const codeField = z
   .string()
-  .transform((text) => text.replace(/\s/g, ''))
+  .transform((text) => text.normalize('NFKC').replace(/\s/g, ''))
   .pipe(z.string().regex(/^\d{8}$/, 'sync.problems.code'));
 
 export const signInSchema = z.object({
