@@ -33,5 +33,6 @@ export const WAYS_TO_SHEETS = [
   ['Tags', 'New tag'],
   ['Settings', 'Holidays country'],
   ['Settings', 'Erase everything'],
+  ['Licences', 'abort-controller'],
   ['EntryEditor', 'Record a memo'],
 ];

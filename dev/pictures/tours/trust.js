@@ -28,6 +28,11 @@ async function readSettings(page, scene) {
     await scene(name);
     await tap(page, 'Back');
   }
+  await tap(page, 'Licences');
+  await button(page, 'base64-js').waitFor();
+  await scene('licences');
+  await tap(page, 'base64-js');
+  await scene('licence');
 }
 
 async function erase(page, scene) {

@@ -4,6 +4,7 @@ import { AboutSection } from './components/AboutSection.jsx';
 import { AppearanceSection } from './components/AppearanceSection.jsx';
 import { EraseSection } from './components/EraseSection.jsx';
 import { VaultUpkeep } from './components/VaultUpkeep.jsx';
+import { LicencesScreen } from './screens/LicencesScreen.jsx';
 import { CreditsScreen, WhatLeavesScreen } from './screens/ReadingScreens.jsx';
 import { SettingsScreen } from './screens/SettingsScreen.jsx';
 import { StorageScreen } from './screens/StorageScreen.jsx';
@@ -14,6 +15,7 @@ export default {
     Storage: () => StorageScreen,
     WhatLeaves: () => WhatLeavesScreen,
     Credits: () => CreditsScreen,
+    Licences: () => LicencesScreen,
   },
   drawerItems: [{ order: 90, screen: 'Settings', icon: Settings, labelKey: 'settings.title', atFoot: true }],
   settings: [

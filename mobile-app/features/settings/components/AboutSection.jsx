@@ -1,6 +1,7 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
+import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ export function AboutSection() {
       />
       <ListRow icon={ShieldCheck} title={t('settings.privacy.title')} onPress={() => screens.open('WhatLeaves')} />
       <ListRow icon={Heart} title={t('settings.credits.title')} onPress={() => screens.open('Credits')} />
+      <ListRow icon={Scale} title={t('settings.licences')} onPress={() => screens.open('Licences')} />
       <ListRow icon={Info} title={t('settings.version')} value={appInfo.version} />
     </RowGroup>
   );
