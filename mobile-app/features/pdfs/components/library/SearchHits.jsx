@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, NoMatches, Column, Loaded, RowList, Tappable } from '../../../../components/index.js';
-import { MatchedText } from '../../../../components/search/index.js';
+import { AppText, Column, Loaded, MatchedText, NoMatches, RowList, Tappable } from '../../../../components/index.js';
 import { space } from '../../../../constants/theme.js';
 import { useLook, useScreens, useVaultQuery } from '../../../../hooks/index.js';
 import { paramsOfHit, searchPdfs } from '../../services/searching.js';
