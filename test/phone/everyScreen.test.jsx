@@ -122,7 +122,16 @@ describe('launched again, with a week in the vault', () => {
 
     test.each(Object.keys(TABS))('the %s tab opens', open);
 
+    test('a long job’s sheet outlasts the back button, until it is cancelled', async () => {
+      await openSheet(['PdfViewer', 'Share', t('pdfs.share.copy')]);
+      app.pressBackButton();
+      await app.press(t('common.cancel'));
+      await expectToReach(() => !app.topSheet());
+      expect(navigation.getState().index).toBe(1);
+    });
+
     test('the drawer opens', async () => {
+      await open('Planner');
       await app.press(t('common.openMenu'));
       await expectWords('common.tagline');
       await (isAndroid ? app.pressBackButton() : app.press(t('common.closeMenu')));

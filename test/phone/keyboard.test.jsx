@@ -44,6 +44,6 @@ it.each([
     measureInWindow: (answer) => answer(0, frameY, 390, 400),
     scrollTo: jest.fn(),
   };
-  revealField({ currentTarget: scroller });
+  revealField?.({ currentTarget: scroller });
   expect(scroller.scrollTo.mock.calls).toEqual(isIos ? scrolls : []);
 });

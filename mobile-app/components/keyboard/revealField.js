@@ -5,10 +5,8 @@ import { space } from '../../constants/theme.js';
 // Enough for the field's hint or error.
 const ROOM_BENEATH = space.xl;
 
-/** A scroll view's `onLayout`: keeps the field being typed in within sight as the keyboard takes room. */
-export function revealField({ currentTarget: scroller }) {
-  // Android and browsers do this by themselves.
-  const field = Platform.OS === 'ios' && TextInput.State.currentlyFocusedInput();
+function scrollToField({ currentTarget: scroller }) {
+  const field = TextInput.State.currentlyFocusedInput();
   if (!field || !scroller) return;
 
   // This never answers for a field that is in some other scroll view.
@@ -21,3 +19,9 @@ export function revealField({ currentTarget: scroller }) {
     ),
   );
 }
+
+/**
+ * A scroll view's `onLayout`, which keeps the field being typed in within sight as the keyboard takes room.
+ * Android and browsers do that by themselves.
+ */
+export const revealField = Platform.OS === 'ios' ? scrollToField : undefined;

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme.js';
+import { revealField } from '../keyboard/revealField.js';
 import { useBottomRoom } from './useTabBarMetrics.js';
 
 // A row added at the top should show, not push the list up out of sight.
@@ -12,6 +13,7 @@ const DRAWN_AHEAD = 200;
 export function PageScroll({ gap = 'md', contentContainerStyle, ...props }) {
   return (
     <ScrollView
+      onLayout={revealField}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

@@ -9,6 +9,7 @@ import { makeStyles } from '../../context/LookProvider.jsx';
 import { OpeningHeading } from '../basics/Heading.jsx';
 import { IconButton } from '../basics/IconButton.jsx';
 import { Row } from '../basics/Stack.jsx';
+import { revealField } from '../keyboard/revealField.js';
 import { useHomeBarRoom } from '../keyboard/useKeyboardCover.js';
 
 function Body({ title, actions, footer, onClose, full, children }) {
@@ -34,7 +35,13 @@ function Body({ title, actions, footer, onClose, full, children }) {
 
   return (
     <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={() => onClose?.()} style={styles.fill}>
-      {full ? content : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
+      {full ? (
+        content
+      ) : (
+        <BottomSheetScrollView onLayout={revealField} keyboardShouldPersistTaps="handled">
+          {content}
+        </BottomSheetScrollView>
+      )}
       {footer && (
         <View
           style={[styles.footer, { paddingBottom }]}
