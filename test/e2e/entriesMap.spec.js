@@ -110,7 +110,7 @@ test('a new entry gets the place and weather of here and now, and loses them whe
   await expect(button(page, 'Add a place')).toBeVisible();
 
   await tap(page, 'Weather');
-  await tap(page, 'Rain');
+  await option(page, 'Rain').click();
   await tap(page, 'Done');
   await tap(page, 'Steps and sleep');
   await expect(button(page, 'Weather: Rain, 59°F')).toBeVisible();

@@ -78,7 +78,7 @@ test('all that a search found is tagged, starred, deleted and restored together'
 
   await field(page, 'Search your journal').fill('twosome');
   await selectFound();
-  await tap(page, 'Delete');
+  for (const step of ['More', 'Delete']) await tap(page, step);
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   for (const step of ['More', 'Recently deleted', 'Restore all', 'Back']) await tap(page, step);
   await expect(shown(page, '4 entries found')).toBeVisible();

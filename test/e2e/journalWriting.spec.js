@@ -104,7 +104,7 @@ test('a deleted entry can be restored, and goes for good after 30 days', async (
   await expect(entryText(page)).toHaveText('Second thoughts');
 
   await deleteAndLook();
-  await expect(shown(page, '30 days left')).toBeVisible();
+  await expect(shown(page, 'Mar 10, 2027 · 30 days left')).toBeVisible();
   await page.clock.setSystemTime('2027-04-11T12:00Z');
   await page.clock.fastForward('01:00');
   await expect(shown(page, 'Nothing deleted lately')).toBeVisible();

@@ -18,6 +18,7 @@ export const WAYS_TO_SHEETS = [
   ['EntryEditor', 'Weather'],
   ['EntryEditor', 'Use a template'],
   ['EntryEditor', 'Writing companion', 'Reflect'],
+  ['TemplateEditor', 'Icon'],
   ['NoteEditor', 'Handwriting'],
   ['NoteFolders', 'New folder'],
   ['Spending', 'Safe to spend'],

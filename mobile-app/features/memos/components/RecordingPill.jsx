@@ -1,11 +1,11 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph, Tappable } from '../../../components/index.js';
+import { useKeyboardCover } from '../../../components/keyboard/useKeyboardCover.js';
 import { useTabBarMetrics } from '../../../components/navigation/useTabBarMetrics.js';
 import { makeStyles, useLook } from '../../../hooks/index.js';
 import { LiveTimer, LiveWaveform } from './LiveMeter.jsx';
@@ -16,14 +16,7 @@ const BELOW_HEADER = 64;
 function usePillPlace() {
   const { top } = useSafeAreaInsets();
   const { plusBottom } = useTabBarMetrics();
-  const [isTyping, setIsTyping] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setIsTyping(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsTyping(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
+  const isTyping = useKeyboardCover() > 0;
   return isTyping ? { top: top + BELOW_HEADER } : { bottom: plusBottom };
 }
 
