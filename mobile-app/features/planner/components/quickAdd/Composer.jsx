@@ -41,7 +41,7 @@ export function Composer({ ref, preset, onDone }) {
   const addField = (field) => (MARKS[field] ? keepTyping(withMark(draft, MARKS[field])) : editField({ field }));
 
   function save() {
-    if (understood.title) return saveDraft(item(), understood);
+    if (understood.title) return saveDraft(item());
     setHasTriedSaving(true);
     return input.current.focus();
   }
