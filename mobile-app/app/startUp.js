@@ -19,8 +19,8 @@ export function eraseTraces(platform) {
 
 async function look(platform) {
   const status = await inspectVault(platform);
-  // An erase may have been cut short, and iOS keeps the key store through a reinstall.
-  if (status === 'new') await Promise.allSettled(eraseTraces(platform));
+  // An erase or a first restore may have been cut short, and iOS keeps the key store through a reinstall.
+  if (status === 'new') await Promise.allSettled([eraseVault(platform), ...eraseTraces(platform)]);
   return { status, lock: await openLock(platform) };
 }
 

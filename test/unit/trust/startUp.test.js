@@ -1,5 +1,5 @@
 import { eraseEverything, startUp } from '../../../mobile-app/app/startUp.js';
-import { createVault, eraseVault, openVault, withCutOff } from '../../../mobile-app/services/vault/index.js';
+import { createVault, openVault, withCutOff } from '../../../mobile-app/services/vault/index.js';
 import { createDatabase } from '../../support/nodePlatform.js';
 import { createTestVault } from '../../support/testVault.js';
 
@@ -78,10 +78,11 @@ it('erases records, media, secrets and what the system holds, and a late write c
 });
 
 it('finishes at the next launch an erase that was cut short, even if one service fails', async () => {
-  const { platform, keyStore, cleared } = await phoneWithData();
+  const { platform, database, keyStore, chunks, cleared } = await phoneWithData();
   await keyStore.set('syncKey', 'key');
-  await eraseVault(platform);
+  await chunks.write('photo', 0, new Uint8Array(9));
+  await database.exec('DELETE FROM records; DELETE FROM state');
   platform.notifications.clear = () => Promise.reject(new Error('busy'));
-  expect([await statusOf(platform), keyStore.secrets.size]).toEqual(['new', 0]);
+  expect([await statusOf(platform), keyStore.secrets.size, await chunks.fileIds()]).toEqual(['new', 0, []]);
   expect(cleared.sort()).toEqual(['bankNotifications', 'leftovers', 'recording', 'widgets']);
 });
