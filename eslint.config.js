@@ -79,6 +79,7 @@ export default [
       ],
       'import/extensions': ['error', 'ignorePackages'],
       'import/named': 'error',
+      'import/no-extraneous-dependencies': 'error',
       'no-nested-ternary': 'error',
       'prefer-const': 'error',
       'max-lines': ['error', { max: 300 }],
