@@ -31,7 +31,8 @@ function measure(screen, least) {
     return false;
   }
 
-  const content = [...screen.querySelectorAll('*')].filter(
+  // A drawing may run past its frame.
+  const content = [...screen.querySelectorAll(':not(svg *)')].filter(
     (element) => (element.matches(CONTROLS) || hasWords(element)) && isInFront(element) && !isInRunningText(element),
   );
   const controls = content.filter((element) => element.matches(CONTROLS));

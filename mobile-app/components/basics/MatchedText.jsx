@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 
 import { fonts, withAlpha } from '../../constants/theme.js';
 import { makeStyles } from '../../context/LookProvider.jsx';
-import { AppText } from '../basics/AppText.jsx';
+import { AppText } from './AppText.jsx';
 
 /** A search's snippet, `{ text, ranges }`, with its matches marked. Other props are AppText's. */
 export function MatchedText({ text, ranges, ...props }) {

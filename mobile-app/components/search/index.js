@@ -1,1 +1,0 @@
-export { MatchedText } from './MatchedText.jsx';
