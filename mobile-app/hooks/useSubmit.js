@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '../context/SnackbarProvider.jsx';
+import { useHideError, useSnackbar } from '../context/SnackbarProvider.jsx';
 import { useAction } from './useAction.js';
+import { useLatest } from './useLatest.js';
 
 /**
  * A form's Save: checks it, runs `onSave(values)` through `act`, then `onSaved(result, values)`.
@@ -12,8 +13,13 @@ export function useSubmit(form, { onSave, onSaved, savedMessage }) {
   const { t } = useTranslation();
   const act = useAction();
   const show = useSnackbar();
+  const hideError = useHideError();
   const isSaving = useRef(false);
   const hasFailed = useRef(false);
+
+  // A complaint lasts only until the next try, or until the form is left.
+  const withdrawComplaint = useLatest(() => hasFailed.current && hideError());
+  useEffect(() => withdrawComplaint, [withdrawComplaint]);
 
   async function save(values) {
     const { ok, value } = await act(() => onSave(values), savedMessage);
@@ -30,8 +36,7 @@ export function useSubmit(form, { onSave, onSaved, savedMessage }) {
   return async () => {
     if (isSaving.current) return;
     isSaving.current = true;
-    // The last try's complaint must not outlive this one.
-    if (hasFailed.current) show(null);
+    withdrawComplaint();
     try {
       await form.handleSubmit(save, complain)();
     } finally {

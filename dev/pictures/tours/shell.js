@@ -1,5 +1,5 @@
 import { ads } from '../../../mobile-app/services/device/ads.js';
-import { field, openApp, sheet, shown, tap } from '../../browser/driver.js';
+import { field, openApp, openTab, sheet, shown, tap } from '../../browser/driver.js';
 
 /** A tour walks through screens and calls `scene(name)` on each. Pictures and the axe test follow it. */
 export default async function tour(page, scene) {
@@ -12,6 +12,11 @@ export default async function tour(page, scene) {
   await shown(page, /^Ad · /).waitFor();
   await page.clock.fastForward(10_000);
   await scene('ad');
+  await openTab(page, 'Spending');
+  await tap(page, 'Quick Add');
+  await scene('plus-in-a-tab');
+  await tap(page, 'Close');
+  await openTab(page, 'Planner');
   await tap(page, 'Open menu');
   await scene('drawer');
   await tap(page.getByRole('navigation'), 'Tags');

@@ -62,7 +62,7 @@ function Instead({ labelKey, icon, screen, onLeave }) {
   return useLook().largeText ? (
     <IconButton icon={icon} {...button} />
   ) : (
-    <ActionButton variant="soft" compact {...button} />
+    <ActionButton variant="plain" compact style={styles.instead} {...button} />
   );
 }
 
@@ -100,4 +100,4 @@ export function QuickAddTarget({ day, projectId }) {
   return null;
 }
 
-const styles = StyleSheet.create({ save: { flex: 1 } });
+const styles = StyleSheet.create({ instead: { paddingHorizontal: 0 }, save: { flex: 1 } });
