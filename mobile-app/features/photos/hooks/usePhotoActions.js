@@ -26,6 +26,7 @@ export function usePhotoActions() {
       label: t('photos.caption.label'),
       value: photo.caption,
       optional: true,
+      multiline: true,
       maxLength: LONGEST_CAPTION,
       submit: (text) => captionPhoto(vault, photo, text),
     });
