@@ -42,6 +42,7 @@ export function ActionButton({ label, icon, variant = 'filled', compact, busy, d
 const useStyles = makeStyles(({ colors, radius, shadow, sizes, space }) => ({
   button: {
     minHeight: sizes.control,
+    minWidth: sizes.touch,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
