@@ -39,6 +39,7 @@ async function viewer(page, scene) {
   await tap(page, 'More');
   await scene('viewer-menu');
   await tap(page, 'Dark pages');
+  await page.locator('[data-night]').waitFor();
   await scene('dark-pages');
   await tap(page, 'More');
   await tap(page, 'Light pages');
