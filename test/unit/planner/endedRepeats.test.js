@@ -1,7 +1,7 @@
 import { recordTypes } from '../../../mobile-app/app/recordTypes.js';
 import { NO_FILTER } from '../../../mobile-app/features/planner/model/filters.js';
 import { loadHistory } from '../../../mobile-app/features/planner/services/history.js';
-import { editItem } from '../../../mobile-app/features/planner/services/itemEdits.js';
+import { deleteItem, editItem } from '../../../mobile-app/features/planner/services/itemEdits.js';
 import { loadListed, loadOccurrences } from '../../../mobile-app/features/planner/services/itemReads.js';
 import { LIVE, openVault } from '../../../mobile-app/services/vault/index.js';
 import { at, createPlanner, noticingBuckets } from '../../support/plannerVault.js';
@@ -39,6 +39,19 @@ test('one that is made to go on comes back to the list', async () => {
   expect(last.occurrence).toBe('2027-01-04');
   await editItem(planner.vault, last, { rrule: 'FREQ=WEEKLY;UNTIL=20270401' }, 'all');
   expect(titles(await loadListed(planner.vault, TODAY))).toEqual(['Choir', 'Pottery', 'Spanish']);
+});
+
+test('a change to all of a split event reaches its first half, which is in history', async () => {
+  const { vault, add, open } = await createPlanner();
+  const choir = await add('Choir', { ...mondays, rrule: 'FREQ=WEEKLY' });
+  await editItem(vault, await open(choir, '2027-01-04'), { notes: 'New hall' }, 'following');
+  const secondHalf = async () => (await loadListed(vault, TODAY))[0];
+  const inFirstHalf = () => loadOccurrences(vault, '2026-12-07', '2026-12-07');
+
+  await editItem(vault, await secondHalf(), { title: 'Chorus' }, 'all');
+  expect(titles(await inFirstHalf())).toEqual(['Chorus']);
+  await deleteItem(vault, await secondHalf(), 'all');
+  expect(await inFirstHalf()).toEqual([]);
 });
 
 test('those that release 1.0 kept live are moved, with no edit to sync', async () => {

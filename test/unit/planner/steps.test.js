@@ -2,6 +2,7 @@ import { withStepText } from '../../../mobile-app/features/planner/model/steps.j
 import { searchItems } from '../../../mobile-app/features/planner/services/hits.js';
 import { completeTask, duplicateItem, editItem } from '../../../mobile-app/features/planner/services/itemEdits.js';
 import { loadDoneOn, loadOccurrences } from '../../../mobile-app/features/planner/services/itemReads.js';
+import { CONFLICTS } from '../../../mobile-app/services/vault/index.js';
 import { at, createPlanner } from '../../support/plannerVault.js';
 
 const TODAY = '2027-03-10';
@@ -43,6 +44,22 @@ describe('the checklist of a repeat', () => {
     await edit('2027-03-11', stepsOf('Stretch', 'Feed!'));
     await edit('2027-03-12', stepsOf('Stretch', 'Feed', 'Water'), 'all');
     expect(await threeDays()).toEqual(['Stretch! Feed Water', 'Stretch Feed! Water', 'Stretch Feed Water']);
+  });
+
+  test('that another phone changed is kept to review when a tick overwrites it', async () => {
+    const opened = await planner.open(routine);
+    await edit(TODAY, stepsOf('Stretch', 'Feed', 'Water'), 'all');
+    await editItem(planner.vault, opened, { steps: stepsOf('Stretch!', 'Feed') });
+    expect((await planner.vault.list('item', CONFLICTS)).map(spelled)).toEqual(['Stretch Feed Water']);
+  });
+
+  test('keeps what was typed for a day that another phone has completed meanwhile', async () => {
+    const opened = await planner.open(routine);
+    const complete = (minute, changes) => completeTask(planner.vault, opened, `${TODAY}T09:0${minute}`, { changes });
+    await complete(0);
+    await complete(1, {});
+    await complete(2, { steps: stepsOf('Water') });
+    expect((await loadDoneOn(planner.vault, TODAY)).map(spelled)).toEqual(['Stretch Feed', 'Water']);
   });
 
   test('is copied without its ticks, and searched', async () => {

@@ -71,7 +71,7 @@ export function useItemTick(item, { form }, actions) {
     if (isTicked && !isDirty) screens.close();
   }, [isTicked, isDirty, screens]);
 
-  return useSubmit(form, {
+  const toggle = useSubmit(form, {
     onSave: (values) => actions.toggleDone(item, differingFields(itemFieldsOf(values), item)),
     onSaved({ ok }) {
       if (!ok) return;
@@ -80,4 +80,5 @@ export function useItemTick(item, { form }, actions) {
       setIsTicked(true);
     },
   });
+  return () => !isTicked && toggle();
 }

@@ -35,12 +35,14 @@ async function seriesOf(transaction, item) {
   return series?.rrule && occursOn(series, item.occurrence) ? series : null;
 }
 
+const isBareTick = ({ done, doneAt, ...edits }) => done && Object.keys(edits).length === 0;
+
 /** Takes an occurrence out of its series as a record of its own, under the id that any phone would give it. */
 async function splitOff(transaction, item, changes) {
   const fields = { ...copyOf(item), ...changes, rrule: null, skipped: [], seriesId: familyOf(item) };
   const series = await seriesOf(transaction, item);
   // It was settled elsewhere meanwhile. An edit is still worth keeping, but a second tick is not.
-  if (!series) return fields.done ? null : transaction.save('item', fields);
+  if (!series) return isBareTick(changes) ? null : transaction.save('item', fields);
 
   const occurrenceSalt = series.occurrenceSalt ?? series.editId;
   const remaining = withoutOccurrence(series, item.occurrence);
@@ -52,8 +54,8 @@ async function splitOff(transaction, item, changes) {
 /** A series holds the ticks of its first occurrence, which therefore need not leave it. */
 async function changeOccurrence(transaction, item, changes) {
   const series = onlyTicks(changes, item) && (await seriesOf(transaction, item));
-  const isFirst = series && dayOfItem(series) === item.occurrence;
-  return isFirst ? transaction.update('item', series.id, changes) : splitOff(transaction, item, changes);
+  if (!series || dayOfItem(series) !== item.occurrence) return splitOff(transaction, item, changes);
+  return transaction.update('item', series.id, changes, { base: copyOf(item) });
 }
 
 function changeOne(transaction, item, changes) {

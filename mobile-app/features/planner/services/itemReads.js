@@ -91,5 +91,8 @@ export async function loadDoneOn(vault, day) {
 export async function loadRelatives(vault, item) {
   const family = familyOf(item);
   const items = await loadItemsWhere(vault, 'outline', ({ seriesIds }) => seriesIds.includes(family));
-  return items.filter((other) => other.id !== item.id && !other.done && familyOf(other) === family);
+  const splitOff = items.filter(({ seriesId }) => seriesId === family);
+  // No outline names the first part, which is in history once it has an end.
+  const first = await vault.get('item', family);
+  return [first, ...splitOff].filter((other) => other && other.id !== item.id && !other.done);
 }

@@ -48,7 +48,7 @@ export function DayView({ day, items, labels, onChangeDay }) {
   function drop(item, span) {
     if (plan.holds(item)) return plan.place(item, span);
     const message = t('planner.movedTo', { when: labels.span(span) });
-    if (plan.leftOver.includes(item)) return act(() => plan.catchUp(item, span), message);
+    if (plan.leftOver.some(({ key }) => key === item.key)) return act(() => plan.catchUp(item, span), message);
     // Finding a time for today's turn of a repeat says nothing about its other days.
     const scopes = isTimed(item) ? undefined : ['this'];
     return act(() => actions.edit(item, fieldsAfterDrag(item, day, span), scopes), message);
