@@ -4,7 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Chip, ChipRow, Sheet, TextField } from '../../../components/index.js';
+import { FoldedChips } from '../../../components/basics/FoldedChips.jsx';
+import { ActionButton, Chip, Sheet, TextField } from '../../../components/index.js';
 import { useAction, useVault } from '../../../hooks/index.js';
 import { toggled } from '../../../utils/collections.js';
 import { foldText } from '../../../utils/foldText.js';
@@ -36,8 +37,6 @@ function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) 
   const name = tagName(text);
   const chosenIds = tags.of(value).map(({ id }) => id);
   const matches = tags.all.filter((tag) => foldText(tag.name).includes(foldText(name)));
-  const [limit, setLimit] = useState(FIRST_TAGS);
-  const shown = matches.filter(({ id }, index) => index < limit || chosenIds.includes(id));
 
   async function addTyped() {
     if (!name) return true;
@@ -54,6 +53,11 @@ function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) 
     setText('');
   }
 
+  function chipOf({ id, name: label }) {
+    const selected = chosenIds.includes(id);
+    return { id, label, selected, icon: selected ? Check : Hash, onPress: () => toggle(id) };
+  }
+
   return (
     <>
       <TextField
@@ -66,27 +70,12 @@ function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) 
         submitBehavior="submit"
         onSubmitEditing={addTyped}
       />
-      <ChipRow>
+      <FoldedChips chips={matches.map(chipOf)} first={FIRST_TAGS}>
         {name !== '' && !tags.named(name) && <Chip icon={Plus} label={t('tags.add', { name })} onPress={addTyped} />}
         {unsaved.map((each) => (
           <Chip key={each} selected icon={Check} label={each} onPress={() => onChangeUnsaved(toggled(unsaved, each))} />
         ))}
-        {shown.map((tag) => {
-          const isChosen = chosenIds.includes(tag.id);
-          return (
-            <Chip
-              key={tag.id}
-              icon={isChosen ? Check : Hash}
-              label={tag.name}
-              selected={isChosen}
-              onPress={() => toggle(tag.id)}
-            />
-          );
-        })}
-        {shown.length < matches.length && (
-          <ActionButton variant="plain" compact label={t('common.showMore')} onPress={() => setLimit(Infinity)} />
-        )}
-      </ChipRow>
+      </FoldedChips>
       <ActionButton label={t('common.done')} onPress={async () => (await addTyped()) && onDone()} />
     </>
   );

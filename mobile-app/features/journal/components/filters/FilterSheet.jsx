@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Chip, ChipRow, Labelled, Sheet } from '../../../../components/index.js';
-
-const SHOWN_AT_FIRST = 12;
+import { FoldedChips } from '../../../../components/basics/FoldedChips.jsx';
+import { ActionButton, Labelled, Sheet } from '../../../../components/index.js';
 
 /** @param {{ groups: ReturnType<import('./useFilterChips.jsx').useFilterChips> }} props */
 export function FilterSheet({ open, groups, onClear, onClose }) {
@@ -16,28 +14,13 @@ export function FilterSheet({ open, groups, onClear, onClose }) {
       footer={<ActionButton label={t('common.done')} onPress={onClose} />}
       actions={onClear && <ActionButton variant="plain" compact label={t('common.clear')} onPress={onClear} />}
     >
-      {Object.entries(groups).map(
-        ([group, chips]) =>
-          chips.length > 0 && <Group key={group} label={t(`journal.filters.${group}`)} chips={chips} />,
-      )}
-    </Sheet>
-  );
-}
-
-function Group({ label, chips }) {
-  const { t } = useTranslation();
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  const shown = chips.filter(({ selected }, index) => selected || index < limit);
-  return (
-    <Labelled label={label}>
-      <ChipRow>
-        {shown.map(({ id, toggle, ...chip }) => (
-          <Chip key={id} {...chip} onPress={toggle} />
+      {Object.entries(groups)
+        .filter(([, chips]) => chips.length > 0)
+        .map(([group, chips]) => (
+          <Labelled key={group} label={t(`journal.filters.${group}`)}>
+            <FoldedChips chips={chips.map(({ toggle, ...chip }) => ({ ...chip, onPress: toggle }))} />
+          </Labelled>
         ))}
-        {shown.length < chips.length && (
-          <ActionButton variant="plain" compact label={t('common.showMore')} onPress={() => setLimit(limit * 4)} />
-        )}
-      </ChipRow>
-    </Labelled>
+    </Sheet>
   );
 }

@@ -1,17 +1,15 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Folder from 'lucide-react-native/icons/folder';
 import Hash from 'lucide-react-native/icons/hash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Chip, ChipRow, Labelled, Sheet } from '../../../../components/index.js';
+import { FoldedChips } from '../../../../components/basics/FoldedChips.jsx';
+import { ActionButton, Labelled, Sheet } from '../../../../components/index.js';
 import { useLook } from '../../../../hooks/index.js';
 import { useTags } from '../../../tags/index.js';
 import { useProjects } from '../../hooks/usePlannerData.js';
 import { PRIORITIES } from '../../model/itemTypes.js';
 import { PRIORITY_TONES } from '../PriorityMark.jsx';
-
-const FIRST_CHOICES = 10;
 
 /** For each part of a filter, its choices: a `value` with its chip's props. */
 export function useFilterChoices() {
@@ -37,6 +35,11 @@ export function useFilterChoices() {
 
 export function FilterSheet({ open, choices, filter, onChange, onClose }) {
   const { t } = useTranslation();
+  const chipsOf = (part) =>
+    choices[part].map(({ value, ...chip }) => {
+      const selected = value === filter[part];
+      return { ...chip, id: value, selected, onPress: () => onChange(part, selected ? null : value) };
+    });
   return (
     <Sheet
       open={open}
@@ -48,30 +51,9 @@ export function FilterSheet({ open, choices, filter, onChange, onClose }) {
         .filter((part) => choices[part].length > 0)
         .map((part) => (
           <Labelled key={part} label={t(`planner.filter.${part}`)}>
-            <Choices choices={choices[part]} chosen={filter[part]} onChoose={(value) => onChange(part, value)} />
+            <FoldedChips chips={chipsOf(part)} />
           </Labelled>
         ))}
     </Sheet>
-  );
-}
-
-function Choices({ choices, chosen, onChoose }) {
-  const { t } = useTranslation();
-  const [limit, setLimit] = useState(FIRST_CHOICES);
-  const shown = choices.filter(({ value }, index) => index < limit || value === chosen);
-  return (
-    <ChipRow>
-      {shown.map(({ value, ...chip }) => (
-        <Chip
-          key={value}
-          {...chip}
-          selected={value === chosen}
-          onPress={() => onChoose(value === chosen ? null : value)}
-        />
-      ))}
-      {shown.length < choices.length && (
-        <ActionButton variant="plain" compact label={t('common.showMore')} onPress={() => setLimit(Infinity)} />
-      )}
-    </ChipRow>
   );
 }
