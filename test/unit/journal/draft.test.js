@@ -88,6 +88,17 @@ test('an edit from another phone is offered to a reader, but never over somethin
   expect(await draft.loadNewer()).toMatchObject({ preview: { excerpt: 'Theirs.' } });
 });
 
+test('a new entry that another phone wrote in is not taken back', async () => {
+  const draft = await open();
+  draft.setFields({ mood: 3 });
+  await draft.save();
+  await vault.update('entry', draft.id, bodyFields(docFromText('Theirs.')));
+  draft.setFields({ mood: null });
+  await draft.save();
+  await draft.close();
+  expect(await draft.stored()).toMatchObject({ mood: null, preview: { excerpt: 'Theirs.' } });
+});
+
 test('an entry that another phone deleted comes back with new words, but not for being left', async () => {
   const { id } = await write(vault);
   const draft = await open({ id });

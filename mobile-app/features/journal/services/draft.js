@@ -50,9 +50,12 @@ export function createDraft(vault, { entry: opened, isNew }) {
   /** Whether the text is more than a blank page or a template as it was inserted. */
   const isWritten = () => !isBlankDoc(body) && !templateTexts.some((text) => isEqual(text, body));
 
+  const isWrittenElsewhere = (stored) => stored && !isEqual(stored.body, (base ?? opened).body);
+
   async function store(transaction, isClosing) {
     const stored = await transaction.get('entry', opened.id);
-    const isUnused = isNew && !isWritten() && !hasMarks({ ...(stored ?? opened), ...fields });
+    const isUnused =
+      isNew && !isWritten() && !isWrittenElsewhere(stored) && !hasMarks({ ...(stored ?? opened), ...fields });
     if (isUnused && (isClosing || !stored)) return transaction.remove('entry', opened.id);
 
     // A photo or a memo may have been the first to store a new entry.
