@@ -32,9 +32,11 @@ function free(native) {
 function soundOf(native, onStatus) {
   // expo-audio pauses in the background and plays again on return, which would be over the lock screen.
   let wasLeft = false;
-  const stopWatchingApp = appState.subscribe((state) => {
-    if (state === 'background') native.muted = wasLeft = true;
-  });
+  function noteLeft(isLeft) {
+    wasLeft = isLeft;
+    native.muted = isLeft;
+  }
+  const stopWatchingApp = appState.subscribe((state) => state === 'background' && noteLeft(true));
 
   const subscription = native.addListener(STATUS_EVENT, ({ currentTime, duration, playing, didJustFinish }) => {
     if (playing && wasLeft) native.pause();
@@ -43,7 +45,7 @@ function soundOf(native, onStatus) {
 
   return {
     play() {
-      if (wasLeft) native.muted = wasLeft = false;
+      if (wasLeft) noteLeft(false);
       native.play();
     },
     pause: () => native.pause(),
