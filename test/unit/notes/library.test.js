@@ -15,7 +15,7 @@ import {
   saveFolder,
 } from '../../../mobile-app/features/notes/services/index.js';
 import { ensureTags } from '../../../mobile-app/features/tags/services/index.js';
-import { moveToTrash } from '../../../mobile-app/features/trash/services/index.js';
+import { loadTrash, moveToTrash, restoreFromTrash } from '../../../mobile-app/features/trash/services/index.js';
 import { range } from '../../../mobile-app/utils/collections.js';
 import { FIRST_PEN, strokeOf } from '../../../mobile-app/utils/ink/index.js';
 import { createNotebook } from './support.js';
@@ -101,7 +101,20 @@ describe('titles', () => {
     const id = await book.add('Ideas');
     await moveToTrash(vault, 'note', id, book.clock.now());
     await book.add('Ideas');
-    expect(await restoredFields(vault, await vault.get('note', id))).toEqual({ folderId: null, title: 'Ideas (2)' });
+    expect(await restoredFields(vault, [await vault.get('note', id)])).toEqual([
+      { id, folderId: null, title: 'Ideas (2)' },
+    ]);
+  });
+
+  test('stay unique in each folder among notes that are restored together', async () => {
+    const work = await addFolder('Work');
+    const ids = [];
+    for (const folderId of [null, null, work]) {
+      ids.push(await book.add('Ideas', '', { folderId }));
+      await moveToTrash(vault, 'note', ids.at(-1), book.clock.now());
+    }
+    await restoreFromTrash(vault, await loadTrash(vault, [{ type: 'note', restoredFields }]));
+    expect((await vault.getMany('note', ids)).map(({ title }) => title)).toEqual(['Ideas (2)', 'Ideas', 'Ideas']);
   });
 
   test('that two phones both used show with a suffix on the later note', async () => {

@@ -64,6 +64,21 @@ test('a new photo brings its note to the top, is found by its caption, and is sh
   );
 });
 
+test('a quoted phrase is found in a caption', async () => {
+  const id = await book.add('Tiles');
+  await addPhotoTo(id);
+  await captionPhoto(vault, (await loadPhotosOf(vault, albumOf(id)))[0], 'Green zellige');
+  const found = async (query) => (await findNotes(vault, query, { limit: 9 })).total;
+  expect([await found('"green zellige"'), await found('"zellige green"')]).toEqual([1, 0]);
+});
+
+test('a note is shared without a photo that is not on this phone', async () => {
+  const id = await book.add('Tiles', 'Green');
+  await addPhotoTo(id);
+  book.chunks.files.clear();
+  expect(await markdownOfNote(vault, await vault.get('note', id), '')).toBe('# Tiles\n\nGreen\n');
+});
+
 test('a photo stays for as long as its note or a copy of that does', async () => {
   async function erase(id) {
     await moveToTrash(vault, 'note', id, book.clock.now());

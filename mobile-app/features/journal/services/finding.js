@@ -1,5 +1,6 @@
 import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
-import { groupBy, inBatches, sortBy, sumBy } from '../../../utils/collections.js';
+import { idsWithPhrases } from '../../../services/search/phrases.js';
+import { groupBy, sortBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
 import { plainTextOf } from '../../../utils/richText/index.js';
 import { loadPlaces } from '../../places/services/index.js';
@@ -7,8 +8,6 @@ import { loadTags } from '../../tags/services/index.js';
 import { firstLineOf, isNarrowed, newestFirst, NO_FILTERS, passesFilters, searchableTextOf } from '../model/index.js';
 import { runTogether } from '../model/preview.js';
 import { loadMonth } from './entries.js';
-
-const OPENED_AT_ONCE = 200;
 
 const sortedMonths = new WeakMap();
 
@@ -33,17 +32,10 @@ async function loadQueryTest(vault, query, tags) {
     matcher.matchesAcross([words.get(month)?.[id] ?? '', nameWords(placeId), ...tagIds.map(nameWords)]);
 }
 
-/** Only the entries that have all of a query's words are opened, to look for its phrases. */
 async function withPhrases(vault, rows, matcher) {
   if (!matcher.hasPhrases) return rows;
-  const found = new Set();
-  for (const ids of inBatches(
-    rows.map(({ id }) => id),
-    OPENED_AT_ONCE,
-  )) {
-    for (const entry of await vault.getMany('entry', ids))
-      if (matcher.matchesPhrases(searchableTextOf(entry))) found.add(entry.id);
-  }
+  const ids = rows.map(({ id }) => id);
+  const found = new Set(await idsWithPhrases(vault, 'entry', ids, matcher, searchableTextOf));
   return rows.filter(({ id }) => found.has(id));
 }
 

@@ -4,13 +4,13 @@ import { AppError, stopIfCancelled } from '../../../utils/errors.js';
 import { extensionOf } from '../../../utils/mediaTypes.js';
 import { NO_FILTERS } from '../../journal/model/index.js';
 import { findRows } from '../../journal/services/index.js';
+import { isUnreadableFile } from '../../photos/services/index.js';
 import { loadPlaces } from '../../places/services/index.js';
 import { loadTags } from '../../tags/services/index.js';
 import { createPathMaker, markdownFileOf } from '../model/index.js';
 import { writeZip } from './zip.js';
 
 const OPENED_AT_ONCE = 100;
-const NOT_READABLE = ['common.errors.fileMissing', 'common.errors.fileDamaged'];
 
 /** Adds an entry's photos and memos, and gives their paths by id, without those that are not on this phone. */
 async function addMedia(vault, zip, entry, { folder, mediaPath, date }) {
@@ -24,7 +24,7 @@ async function addMedia(vault, zip, entry, { folder, mediaPath, date }) {
       await zip.addMedia(`${folder}/${path}`, source, date);
       paths.set(mediaId, path);
     } catch (error) {
-      if (!NOT_READABLE.includes(error.messageKey)) throw error;
+      if (!isUnreadableFile(error)) throw error;
     }
   }
   return paths;

@@ -5,7 +5,7 @@ import { defineRecordType } from '../../../services/vault/index.js';
 import { derivedId } from '../../../utils/ids.js';
 import { coverOf, photoMediaIds, photoSchema } from '../../photos/model/index.js';
 
-const captionsOf = (photos) => photos.map(({ caption }) => caption).filter(Boolean);
+export const captionsOf = (photos) => photos.map(({ caption }) => caption).filter(Boolean);
 
 /** What cards and search need of a note's photos. */
 function glanceOf({ noteId, photos }) {

@@ -3,7 +3,7 @@ import { folderType } from './folder.js';
 import { noteType } from './note.js';
 import { versionType } from './version.js';
 
-export { albumOf } from './album.js';
+export { albumOf, captionsOf } from './album.js';
 export { arrange, inSections, SORT_ORDERS } from './arrange.js';
 export { compareDocs, wordChanges } from './changes.js';
 export { createNoteDirectory } from './directory.js';

@@ -1,16 +1,16 @@
 import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
-import { inBatches, sortBy } from '../../../utils/collections.js';
+import { idsWithPhrases } from '../../../services/search/phrases.js';
+import { sortBy } from '../../../utils/collections.js';
 import { localDay } from '../../../utils/dates/index.js';
 import { foldText } from '../../../utils/foldText.js';
 import { plainTextOf } from '../../../utils/richText/index.js';
 import { loadTags } from '../../tags/services/index.js';
-import { withCurrentTitles, withDistinctTitles } from '../model/index.js';
-import { loadGlances } from './albums.js';
+import { captionsOf, withCurrentTitles, withDistinctTitles } from '../model/index.js';
+import { loadGlances, loadNotePhotos } from './albums.js';
 import { loadLibrary, loadScope } from './library.js';
 import { loadDirectory } from './notes.js';
 
 const STRETCHES = /[^]{1,3000}\S*/g;
-const OPENED_AT_ONCE = 200;
 
 const textOf = ({ body, links }, titleOf) => plainTextOf(links.length > 0 ? withCurrentTitles(body, titleOf) : body);
 
@@ -56,15 +56,11 @@ async function rankedIds(vault, matcher, { directory, isWanted }, glances) {
   ).map(({ id }) => id);
 }
 
-async function withPhrases(vault, ids, matcher, titleOf) {
-  if (!matcher.hasPhrases) return ids;
-  const kept = [];
-  for (const batch of inBatches(ids, OPENED_AT_ONCE)) {
-    for (const note of await vault.getMany('note', batch))
-      if (matcher.matchesPhrases(`${note.title}\n${textOf(note, titleOf)}`)) kept.push(note.id);
-  }
-  return kept;
-}
+const withPhrases = (vault, ids, matcher, { titleOf, glances }) =>
+  idsWithPhrases(vault, 'note', ids, matcher, async (note) => {
+    const photos = glances.has(note.id) ? await loadNotePhotos(vault, note.id) : [];
+    return [note.title, textOf(note, titleOf), ...captionsOf(photos)].join('\n');
+  });
 
 /**
  * Each note has a `snippet` and `titleRanges`, and the query as `sought` if its text has it.
@@ -74,7 +70,7 @@ export async function findNotes(vault, query, { limit, ...place }) {
   const matcher = createMatcher(query);
   const [scope, glances] = await Promise.all([loadScope(vault, place), loadGlances(vault)]);
   const { titleOf, tree } = scope.directory;
-  const ids = await withPhrases(vault, await rankedIds(vault, matcher, scope, glances), matcher, titleOf);
+  const ids = await withPhrases(vault, await rankedIds(vault, matcher, scope, glances), matcher, { titleOf, glances });
   const opened = await vault.getMany('note', ids.slice(0, limit));
   const notes = withDistinctTitles(opened, tree).map((note) => {
     const snippet = matcher.snippet(firstMatchingStretch(textOf(note, titleOf), matcher));

@@ -42,15 +42,24 @@ export async function duplicateNote(vault, id, now) {
 
 export const pinNote = (vault, id, pinned) => vault.write((transaction) => transaction.update('note', id, { pinned }));
 
+/** Gives `titleFor(note)` for notes that arrive together, so that no two take one title in a folder. */
+function createTitleClaims({ freeTitle }) {
+  const claimsByFolder = new Map();
+  return (note) => {
+    const claimedKeys = claimsByFolder.get(note.folderId) ?? new Set();
+    const title = freeTitle(note, claimedKeys);
+    claimsByFolder.set(note.folderId, claimedKeys.add(nameKey(title)));
+    return title;
+  };
+}
+
 /** A title that the folder already has gains a suffix. The `result` lists those new titles. */
 export async function moveNotes(vault, ids, folderId) {
-  const directory = await loadDirectory(vault);
+  const titleFor = createTitleClaims(await loadDirectory(vault));
   return vault.write(async (transaction) => {
-    const claimedKeys = new Set();
     const newTitles = [];
     for (const note of await transaction.getMany('note', ids)) {
-      const title = directory.freeTitle({ ...note, folderId }, claimedKeys);
-      claimedKeys.add(nameKey(title));
+      const title = titleFor({ ...note, folderId });
       if (title !== note.title) newTitles.push(title);
       await transaction.update('note', note.id, { folderId, title });
     }
@@ -58,8 +67,12 @@ export async function moveNotes(vault, ids, folderId) {
   });
 }
 
-/** A deleted note comes back under a free title, and to the top if its folder has gone. */
-export async function restoredFields(vault, note) {
-  const { tree, freeTitle } = await loadDirectory(vault);
-  return { folderId: tree.resolve(note.folderId), title: freeTitle(note) };
+/** Deleted notes come back under free titles, and to the top if their folder has gone. */
+export async function restoredFields(vault, notes) {
+  const directory = await loadDirectory(vault);
+  const titleFor = createTitleClaims(directory);
+  return notes.map((note) => {
+    const folderId = directory.tree.resolve(note.folderId);
+    return { id: note.id, folderId, title: titleFor({ ...note, folderId }) };
+  });
 }

@@ -24,11 +24,17 @@ export function usePhotoAdder(owner, seed, around = (adding) => adding()) {
 
   const takePhoto = async () => ((await camera.ensureOrExplain()) ? imagePicker.fromCamera() : []);
 
-  const addFrom = (pick) => () =>
-    act(async () => {
-      const files = await pick();
+  async function addPicked(files) {
+    try {
       if (files.length > 0) await around(() => store(files));
-    });
+    } catch (error) {
+      // They are in the clear, and `store` may never have had them.
+      await Promise.all(files.map((file) => file.release()));
+      throw error;
+    }
+  }
+
+  const addFrom = (pick) => () => act(async () => addPicked(await pick()));
   const add = () =>
     dialogs.menu({
       title: t('photos.add.title'),

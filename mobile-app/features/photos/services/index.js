@@ -3,3 +3,4 @@ export { captionPhoto, chooseCover, orderPhotos, removePhoto } from './editPhoto
 export { loadJournalPhotos, loadPhotosOf } from './loadPhotos.js';
 export { sharePicture } from './sharePicture.js';
 export { storePhoto } from './storePhoto.js';
+export { isUnreadableFile } from './unreadable.js';

@@ -1,4 +1,4 @@
-import { sortBy } from '../../../utils/collections.js';
+import { groupBy, sortBy } from '../../../utils/collections.js';
 import { daysLeft, TRASH } from '../model/index.js';
 
 /**
@@ -9,7 +9,7 @@ import { daysLeft, TRASH } from '../model/index.js';
  * @property {(record) => string} [titleOf] By default, the type's `describe`.
  * @property {(record) => string} [dayOf] The day that it is known by.
  * @property {(record) => string} [excerptOf] A few lines, shown before it is restored or erased.
- * @property {(vault, record) => Promise<object>} [restoredFields] What must change as it comes back, to settle a clash.
+ * @property {(vault, records) => Promise<object[]>} [restoredFields] The `id` of each, with what must change to settle a clash.
  * @property {(transaction, record) => Promise} [onErase] Removes the records that belong to it.
  */
 
@@ -31,11 +31,19 @@ export async function loadTrash(vault, kinds) {
 }
 
 export async function restoreFromTrash(vault, items) {
-  const changes = [];
-  for (const { kind, record } of items)
-    changes.push([kind.type, record.id, { ...(await kind.restoredFields?.(vault, record)), trashedAt: null }]);
+  const changesByType = new Map();
+  for (const [{ type, restoredFields }, ofKind] of groupBy(items, ({ kind }) => kind)) {
+    const records = ofKind.map(({ record }) => record);
+    changesByType.set(type, (await restoredFields?.(vault, records)) ?? records.map(({ id }) => ({ id })));
+  }
   return vault.write(async (transaction) => {
-    for (const change of changes) await transaction.update(...change);
+    for (const [type, changes] of changesByType) {
+      await transaction.getMany(
+        type,
+        changes.map(({ id }) => id),
+      );
+      for (const { id, ...fields } of changes) await transaction.update(type, id, { ...fields, trashedAt: null });
+    }
   });
 }
 
