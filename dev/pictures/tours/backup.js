@@ -91,6 +91,9 @@ async function findDamage(page, scene) {
 async function recoverFromLostKey(page, scene, file) {
   await loseKey(page);
   await scene('lost-key');
+  await tap(page, 'Start fresh');
+  await scene('lost-key-fresh');
+  await tap(page, 'Cancel');
   await tap(page, 'Restore from a backup');
   await scene('lost-key-restore');
   await chooseBackup(page, file);

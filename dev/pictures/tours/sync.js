@@ -78,6 +78,20 @@ async function reviewConflicts(page, scene) {
   await tap(page, 'Back');
 }
 
+async function dismiss(page) {
+  await tap(sheet(page), 'Close');
+  await sheet(page).waitFor({ state: 'detached' });
+}
+
+async function askAboutPhones(page, scene) {
+  const questions = { rename: 'Rename this phone', 'sign-out-other': /^Sign out The old/, 'sign-out': 'Sign out' };
+  for (const [name, control] of Object.entries(questions)) {
+    await tap(page, control);
+    await scene(name);
+    await dismiss(page);
+  }
+}
+
 async function walk(page, scene, server) {
   await openApp(page, { sample: 'week', only: 'planner', now: '2027-03-10T09:30' });
   await openSyncSetUp(page);
@@ -100,6 +114,7 @@ async function walk(page, scene, server) {
   await syncKeyCard(page).waitFor();
   await scene('key');
   await tap(page, 'Done');
+  await askAboutPhones(page, scene);
 
   await makeConflicts(tablet, await (await createPhone(server)).join({ email: EMAIL, syncKey }, 'Work phone'));
   await reviewConflicts(page, scene);
@@ -120,6 +135,11 @@ async function walk(page, scene, server) {
   await field(page, 'Sync key').blur();
   await shown(page, /a typo/).waitFor();
   await scene('enter-key');
+  await field(page, 'Sync key').fill(syncKey);
+  await tap(page, 'Turn on sync');
+  await button(page, 'Upload and merge').waitFor();
+  await scene('another-account');
+  await dismiss(page);
   await tap(page, 'I’ve lost my sync key');
   await scene('lost-key');
   await tap(sheet(page), 'Send me a code');
