@@ -7,6 +7,7 @@ import {
   importStatement,
   loadTransactions,
   openStatement,
+  payDue,
   planImport,
   saveTransaction,
   starterCategoryId,
@@ -67,6 +68,21 @@ TOPUP,2027-03-05 08:00:00,Acme Studio,1200,0,USD,COMPLETED`,
 04.03.27;Maya;CHECKCARD 0303 CORNER LARDER #12;-12,5
 05.03.27;Acme Studio;Maya;1.200`,
     ],
+    [
+      'mixed line ends and a sign for the currency',
+      'Date,Name,Amount,Currency\r\n2027-03-04,Corner Larder,-12.50,$\n2027-03-05,Acme Studio,1200,$\r\n',
+    ],
+    [
+      'dashes for blanks',
+      'Date,Name,Debit,Credit\n2027-03-04,Corner Larder,12.50,-\n2027-03-05,Acme Studio,-,1200\n2027-03-06,Note,0,-',
+    ],
+    [
+      'one amount that is not a number',
+      `Date,Name,Amount,Balance
+2027-03-03,Brought forward,n/a,1000
+2027-03-04,Corner Larder,-12.50,987.50
+2027-03-05,Acme Studio,1200,2187.50`,
+    ],
   ])('understands %s', async (_, text) => {
     expect(await linesIn(text)).toEqual(['2027-03-04 Corner Larder -1250', '2027-03-05 Acme Studio 120000']);
   });
@@ -77,6 +93,11 @@ Buchungstag;Wertstellung;Buchungstext;Auftraggeber/Empfänger;Verwendungszweck;S
 04.03.27;04.03.27;Lastschrift;Bäckerei Löwe;Brot, Brötchen;987,50;-1.012,50;EUR`;
     const bytes = Buffer.from(encoding === 'latin1' ? text : `\ufeff${text}`, encoding);
     expect(await linesIn(bytes, { locale: 'en-US', currency: 'EUR' })).toEqual(['2027-03-04 Bäckerei Löwe -101250']);
+  });
+
+  it('reads the apostrophe that Windows writes', async () => {
+    const bytes = Buffer.from('Date,Name,Amount\n2027-03-04,Theo\x92s C\x9cur,-1 \x80', 'latin1');
+    expect(await linesIn(bytes, { currency: 'EUR' })).toEqual(['2027-03-04 Theo’s Cœur -100']);
   });
 
   it('takes the order of day and month from the file before the phone', async () => {
@@ -116,6 +137,53 @@ describe('importing', () => {
     expect(await bringIn(books, coffeeOn(10), coffeeOn(11), coffeeOn(11))).toMatchObject({ recordedCount: 1 });
     expect(await bringIn(books, coffeeOn(11), coffeeOn(11), coffeeOn(15))).toMatchObject({ recordedCount: 2 });
     expect((await books.safe()).balanceMinor).toBe(100_000 - 4 * 475);
+  });
+
+  it('lets an entered payment stand for one row only, across statements', async () => {
+    const books = await createTestBooks({ openedOn: '2027-03-01' });
+    await books.record({ amountMinor: -475, date: '2027-03-09' });
+    await bringIn(books, coffeeOn(10));
+    expect(await bringIn(books, coffeeOn(12))).toMatchObject({ recordedCount: 0 });
+    expect(await bringIn(books, coffeeOn(10), coffeeOn(12))).toMatchObject({ transactions: [] });
+  });
+
+  it('finds every entered payment, whichever day the bank booked it on', async () => {
+    const payment = fc.record({ day: fc.integer({ min: 10, max: 18 }), delay: fc.nat(4) });
+    const addsNothing = async (payments) => {
+      const books = await createTestBooks();
+      for (const { day } of payments) await books.record({ amountMinor: -475, date: `2027-03-${day}` });
+      const { transactions } = await bringIn(books, ...payments.map(({ day, delay }) => coffeeOn(day + delay)));
+      expect(transactions).toEqual([]);
+    };
+    await fc.assert(fc.asyncProperty(fc.array(payment, { minLength: 2, maxLength: 5 }), addsNothing), { numRuns: 30 });
+  });
+
+  it('knows a bill that was ticked long after the bank paid it', async () => {
+    const books = await createTestBooks({ openedOn: '2027-03-01' });
+    await books.addBill({ nextDue: '2027-03-05' });
+    await payDue(books.vault, (await books.unpaidThrough(books.today))[0], books);
+    expect(await bringIn(books, '2027-03-06,OAK LETTINGS,-400')).toMatchObject({ transactions: [] });
+  });
+
+  it('knows a transfer that the two banks date differently', async () => {
+    const books = await createTestBooks({ openedOn: '2027-03-01' });
+    const savings = await books.open({ name: 'Savings' });
+    await bringIn(books, '2027-03-10,TO SAVINGS,-50');
+    const [{ id }] = (await books.overview()).recent;
+    await books.vault.update('transaction', id, { kind: 'transfer', toAccountId: savings.id });
+    const plan = await bringIn({ ...books, account: savings }, '2027-03-12,FROM EVERYDAY,50', '2027-03-13,FEE,-1');
+    expect(plan.transactions).toMatchObject([{ amountMinor: -100 }]);
+    expect(await bringIn(books, '2027-03-10,TO SAVINGS,-50')).toMatchObject({ transactions: [] });
+  });
+
+  it('settles each of two bills of one price, and none of another account', async () => {
+    const books = await createTestBooks({ openedOn: '2027-03-01' });
+    const addBill = (name, fields) => books.addBill({ name, amountMinor: 999, nextDue: '2027-03-15', ...fields });
+    await addBill('Cloud', { accountId: (await books.open({ name: 'Card' })).id });
+    const [films, music] = [await addBill('Films'), await addBill('Music')];
+    const rows = ['2027-03-14,OWL MUSIC,-9.99', '2027-03-15,REELHOUSE,-9.99', '2027-03-16,BOOKSHOP,-9.99'];
+    const { transactions } = await bringIn(books, ...rows);
+    expect(transactions.map(({ billId }) => billId)).toEqual([undefined, films.id, music.id]);
   });
 
   it('leaves the balance alone for what came before the account was added, and is undone whole', async () => {

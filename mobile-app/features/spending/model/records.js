@@ -34,8 +34,8 @@ const transactionType = defineRecordType({
     source: z.enum(['manual', 'receipt', 'notification']).default('manual'),
     status: z.enum(['confirmed', 'review', 'dismissed']).default('confirmed'),
     receiptMediaId: reference,
-    // From a statement, so its date is the bank's.
-    isImported: z.boolean().optional(),
+    // By account id, the day that its statement gives. A transfer is on two.
+    bookedOn: z.record(z.string(), daySchema).optional(),
     // A transfer's other side is a goal, or an account, which gets `receivedMinor` of its own currency.
     goalId: reference,
     toAccountId: reference,

@@ -1,6 +1,6 @@
+import { sortBy } from '../../../utils/collections.js';
 import { addDays, daysBetween } from '../../../utils/dates/index.js';
 import { foldText } from '../../../utils/foldText.js';
-
 import { paymentKindOf } from './bills.js';
 
 const REDELIVERY_MS = 60_000;
@@ -18,14 +18,17 @@ function couldBeOneMerchant(first, second) {
   return ours.length === 0 || theirs.length === 0 || ours.some((word) => theirs.includes(word));
 }
 
-/** The unpaid due date that a detected payment seems to settle: the very amount, within a few days. */
-export function findSettledDue({ kind, amountMinor, currency, date }, schedule) {
+/** The unpaid due dates that a payment may settle: the very amount, within a few days. Its namesakes come first. */
+export function findSettledDues({ kind, amountMinor, currency, date, merchant = '' }, schedule) {
   const fitting = schedule.bills.filter(
     (bill) => paymentKindOf(bill) === kind && bill.currency === currency && bill.amountMinor === Math.abs(amountMinor),
   );
   const unpaid = schedule.unpaidThrough(addDays(date, NEAR_DUE_DAYS), fitting);
-  return unpaid.find(({ day }) => day >= addDays(date, -NEAR_DUE_DAYS)) ?? null;
+  const near = unpaid.filter(({ day }) => day >= addDays(date, -NEAR_DUE_DAYS));
+  return sortBy(near, ({ bill }) => Number(!couldBeOneMerchant(merchant, bill.name)));
 }
+
+export const findSettledDue = (payment, schedule) => findSettledDues(payment, schedule)[0] ?? null;
 
 /** A dinner can cost just what the internet does, but a merchant known under another category gives it away. */
 export const suitsBill = ({ categoryId }, bill) => !categoryId || !bill.categoryId || categoryId === bill.categoryId;

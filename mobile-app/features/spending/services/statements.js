@@ -1,21 +1,15 @@
 import { sortBy } from '../../../utils/collections.js';
 import { addDays } from '../../../utils/dates/index.js';
 import { AppError, stopIfCancelled } from '../../../utils/errors.js';
-import {
-  asTransactions,
-  BOOKING_DAYS,
-  guessLayout,
-  readEntries,
-  readTable,
-  statedBalances,
-  withoutRecorded,
-} from '../model/index.js';
+import { asTransactions, guessLayout, matchRecorded, readEntries, readTable, statedBalances } from '../model/index.js';
 import { loadBillSchedule } from './bills.js';
+import { loadMonthsAround } from './books.js';
 import { loadMerchants } from './reports.js';
 import { loadToEdit } from './transactions.js';
-import { loadMonthsAround } from './books.js';
 
 const LARGEST = { megabytes: 2 };
+// A bill can be ticked weeks before the bank pays it.
+const DAYS_AROUND = 31;
 
 /** Reads a picked CSV file as `{ name, headings, rows, layout }`, and deletes its plain copy. */
 export async function openStatement(file, locale) {
@@ -34,15 +28,16 @@ export async function planImport(vault, { rows, layout }, { account, locale, tod
   const entries = sortBy(readEntries(rows, layout, { currency: account.currency, locale }), ({ date }) => date);
   const [first, last] = [entries[0]?.date ?? today, entries.at(-1)?.date ?? today];
   const [recorded, merchants, schedule] = await Promise.all([
-    loadMonthsAround(vault, addDays(first, -BOOKING_DAYS), addDays(last > today ? last : today, BOOKING_DAYS)),
+    loadMonthsAround(vault, addDays(first, -DAYS_AROUND), addDays(last > today ? last : today, DAYS_AROUND)),
     loadMerchants(vault, today),
     loadBillSchedule(vault),
   ]);
-  const fresh = withoutRecorded(entries, recorded, account.id);
+  const { fresh, matched } = matchRecorded(entries, recorded, account.id);
   const transactions = asTransactions(fresh, { account, merchants, schedule }).reverse();
   return {
     accountId: account.id,
     transactions,
+    matched,
     balances: statedBalances(transactions, recorded, account),
     recordedCount: entries.length - fresh.length,
     leftOutCount: rows.length - entries.length,
@@ -60,13 +55,21 @@ async function giveUp(write, accountId, { correctionId, heldMinor }) {
     : write.update('transaction', correctionId, { amountMinor });
 }
 
+/** Otherwise the next statement could take the same transaction for another of its amount. */
+async function noteBooked(write, accountId, { id, date }) {
+  const { bookedOn } = await loadToEdit(write, 'transaction', id);
+  await write.update('transaction', id, { bookedOn: { ...bookedOn, [accountId]: date } });
+}
+
 /** Carries out what `planImport` gave. */
-export const importStatement = (vault, { accountId, transactions, balances }, { now, signal, onProgress }) =>
+export const importStatement = (vault, { accountId, transactions, matched, balances }, { now, signal, onProgress }) =>
   vault.write(async (write) => {
     for (const balance of balances) await giveUp(write, accountId, balance);
+    for (const match of matched) await noteBooked(write, accountId, match);
     for (const [index, fields] of transactions.entries()) {
       stopIfCancelled(signal);
-      await write.save('transaction', { ...fields, isImported: true, createdAt: now.getTime() - index });
+      const bookedOn = { [accountId]: fields.date };
+      await write.save('transaction', { ...fields, bookedOn, createdAt: now.getTime() - index });
       onProgress?.(index / transactions.length);
     }
   });

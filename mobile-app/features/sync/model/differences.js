@@ -41,7 +41,7 @@ const FIELDS = {
 };
 
 /** Bookkeeping, and what merely follows from other fields. */
-const UNREMARKABLE = ['id', 'updatedAt', 'editId', 'conflictOf', 'preview', 'doneAt', 'createdAt'];
+const UNREMARKABLE = ['id', 'updatedAt', 'editId', 'conflictOf', 'preview', 'doneAt', 'createdAt', 'bookedOn'];
 
 const linesOf = (document) => plainTextOf(document).split('\n').filter(Boolean);
 

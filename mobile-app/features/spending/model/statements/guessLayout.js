@@ -5,6 +5,7 @@ import { dayIn, INCOMING, isFigure, OUTGOING } from './cells.js';
 
 const ROWS_TO_JUDGE_BY = 200;
 const MOST = 0.8;
+const BLANK = /^[-–—]*$/;
 const SIGNED = /[-−a-z]$|^\D*[-−(]/i;
 
 const HEADINGS = {
@@ -39,7 +40,10 @@ export function guessLayout({ headings, rows }, locale) {
   const columns = headings.map((heading, index) => ({
     index,
     heading: foldText(heading),
-    cells: rows.slice(0, ROWS_TO_JUDGE_BY).flatMap((row) => row[index] || []),
+    cells: rows
+      .slice(0, ROWS_TO_JUDGE_BY)
+      .map((row) => row[index] ?? '')
+      .filter((cell) => !BLANK.test(cell)),
   }));
   const date = columns.find((column) => mostly(column, dayIn));
   const others = columns.filter((column) => !mostly(column, dayIn));
@@ -75,8 +79,11 @@ function isMainlyUnsigned(column) {
   return cells.filter((cell) => !SIGNED.test(cell)).length > cells.length / 2;
 }
 
+/** An empty column could: a month can pass with no money in. */
+const couldBeMoney = ({ cells }) => cells.filter((cell) => isFigure(cell)).length >= cells.length / 2;
+
 function findMoney(columns) {
-  const figures = columns.filter(({ heading, cells }) => !HEADINGS.foreign.test(heading) && cells.every(isFigure));
+  const figures = columns.filter((column) => !HEADINGS.foreign.test(column.heading) && couldBeMoney(column));
   const [outgoing, incoming] = [headed(figures, 'outgoing'), headed(figures, 'incoming')];
   if (outgoing && incoming && outgoing !== incoming) return { amount: outgoing, incoming };
 

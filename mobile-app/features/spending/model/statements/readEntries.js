@@ -1,5 +1,5 @@
 import { foldText } from '../../../../utils/foldText.js';
-import { parseBankAmount } from '../../../../utils/money/index.js';
+import { currenciesSigned, parseBankAmount } from '../../../../utils/money/index.js';
 import { tidyName } from '../../../../utils/names.js';
 import { calmName, withoutBankCodes } from '../merchants.js';
 import { dayIn, figureAndSide, INCOMING, OUTGOING } from './cells.js';
@@ -18,7 +18,8 @@ const nameIn = (cell = '') =>
  * @returns {{ date: string, merchant: string, amountMinor: number }[]}
  */
 export function readEntries(rows, layout, money) {
-  const isInCurrency = (row) => !row[layout.currency] || row[layout.currency].toUpperCase() === money.currency;
+  const isInCurrency = (row) =>
+    !row[layout.currency] || currenciesSigned(row[layout.currency]).includes(money.currency);
   return rows
     .filter((row) => isInCurrency(row) && !row.some((cell) => UNSETTLED.test(cell)))
     .map((row) => {

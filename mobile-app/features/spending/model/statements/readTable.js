@@ -8,14 +8,21 @@ const DELIMITERS = [',', ';', '\t'];
 const LONGEST_CELL = 200;
 const ROWS_TO_JUDGE_BY = 60;
 
-/** Banks write UTF-8, Excel's UTF-16, or Latin-1. Hermes decodes only the first. */
+// Where Windows-1252 differs from Latin-1, from 0x80 on.
+const WINDOWS_SIGNS = '€ ‚ƒ„…†‡ˆ‰Š‹Œ Ž  ‘’“”•–—˜™š›œ žŸ';
+
+/** Banks write UTF-8, Excel's UTF-16, or Windows-1252. Hermes decodes only the first. */
 function textOf(bytes) {
-  const fromCodes = (codes) => Array.from(codes, (code) => String.fromCharCode(code)).join('');
   if (bytes[0] === 0xff && bytes[1] === 0xfe) {
-    return fromCodes(range((bytes.length >> 1) - 1).map((index) => bytes[2 * index + 2] | (bytes[2 * index + 3] << 8)));
+    const characterAt = (index) => String.fromCharCode(bytes[2 * index] | (bytes[2 * index + 1] << 8));
+    return range(bytes.length >> 1)
+      .slice(1)
+      .map(characterAt)
+      .join('');
   }
   const text = bytesToText(bytes);
-  return text.includes('\ufffd') ? fromCodes(bytes).replaceAll('\x80', '€') : text;
+  if (!text.includes('\ufffd')) return text;
+  return Array.from(bytes, (byte) => WINDOWS_SIGNS[byte - 0x80] ?? String.fromCharCode(byte)).join('');
 }
 
 const split = (text, delimiter, preview) =>
@@ -30,7 +37,8 @@ const isEntry = (row) => row.some(isFigure) && row.some((cell) => dayIn(cell));
  * details above the table, and the totals below it, are left out.
  */
 export function readTable(bytes) {
-  const text = textOf(bytes);
+  // Papa expects one kind of line end throughout.
+  const text = textOf(bytes).replace(/\r\n?/g, '\n');
   const entriesWith = (delimiter) => split(text, delimiter, ROWS_TO_JUDGE_BY).filter(isEntry);
   const [delimiter] = sortBy(DELIMITERS, (each) => -entriesWith(each).flat().length);
   const lines = split(text, delimiter);

@@ -1,28 +1,43 @@
 import { groupBy, range, sortBy, sumBy } from '../../../../utils/collections.js';
 import { daysBetween } from '../../../../utils/dates/index.js';
 import { isConfirmed, ledgerOf } from '../ledger.js';
-import { findSettledDue, suitsBill } from '../review.js';
+import { findSettledDues, suitsBill } from '../review.js';
 
 /** A bank books a payment up to this many days after it was made. */
-export const BOOKING_DAYS = 4;
+const BOOKING_DAYS = 4;
 const SHORTEST_KNOWN_NAME = 5;
 
+/** A bill's payment is dated when it was ticked, which can be long after the bank took it. */
+const couldBeBookedOn = (day, { date, billDay }) =>
+  [date, billDay].some((own) => own && Math.abs(daysBetween(own, day)) <= BOOKING_DAYS);
+
 /**
- * The entries that an account does not hold yet. Each `recorded` transaction stands for one entry of
- * its amount: of its own day, or of a few days around if the person, and not the bank, dated it.
+ * Pairs entries, oldest first, with an account's `recorded` transactions of the same amounts.
+ * @returns {{ fresh: object[], matched: { id: string, date: string }[] }} The entries that are left,
+ *   and the transactions that no earlier statement had shown, each with the bank's date.
  */
-export function withoutRecorded(entries, recorded, accountId) {
+export function matchRecorded(entries, recorded, accountId) {
   const payments = recorded.filter((each) => isConfirmed(each) && each.kind !== 'correction');
-  const unmatched = groupBy(payments, (each) => ledgerOf([each]).changes[accountId]);
-  const isNew = (fits) => (entry) => {
-    const candidates = unmatched.get(entry.amountMinor) ?? [];
-    const index = candidates.findIndex((each) => fits(each, entry));
-    if (index >= 0) candidates.splice(index, 1);
-    return index < 0;
-  };
-  return entries
-    .filter(isNew((each, { date }) => each.date === date))
-    .filter(isNew((each, { date }) => !each.isImported && Math.abs(daysBetween(each.date, date)) <= BOOKING_DAYS));
+  const unpaired = groupBy(
+    sortBy(payments, ({ date }) => date),
+    (each) => ledgerOf([each]).changes[accountId],
+  );
+  function take({ amountMinor }, fits) {
+    const candidates = unpaired.get(amountMinor) ?? [];
+    const index = candidates.findIndex(fits);
+    return index < 0 ? null : candidates.splice(index, 1)[0];
+  }
+
+  const bookedDay = (each) => each.bookedOn?.[accountId];
+  const [fresh, matched] = [[], []];
+  for (const entry of entries) {
+    const { date } = entry;
+    if (take(entry, (each) => bookedDay(each) === date)) continue;
+    const entered = take(entry, (each) => !bookedDay(each) && couldBeBookedOn(date, each));
+    if (entered) matched.push({ id: entered.id, date });
+    else fresh.push(entry);
+  }
+  return { fresh, matched };
 }
 
 /**
@@ -44,8 +59,10 @@ export function asTransactions(entries, { account, merchants, schedule }) {
   const settled = new Set();
   return entries.map((entry) => {
     const fields = { ...entry, ...recognised(entry, merchants), accountId: account.id, currency: account.currency };
-    const due = findSettledDue(fields, schedule);
-    if (!due || settled.has(due.key) || !suitsBill(fields, due.bill)) return fields;
+    const due = findSettledDues(fields, schedule).find(
+      ({ key, bill }) => !settled.has(key) && bill.accountId === account.id && suitsBill(fields, bill),
+    );
+    if (!due) return fields;
     settled.add(due.key);
     return { ...fields, billId: due.bill.id, billDay: due.day, categoryId: due.bill.categoryId ?? fields.categoryId };
   });
