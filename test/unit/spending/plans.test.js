@@ -27,6 +27,13 @@ it('names the next bill when none is due soon, and adds up a year of them', asyn
   expect(yearlyCost(bills, 'USD', books.today)).toBe(5 * 40_000);
 });
 
+it('counts twelve payments of a monthly bill in a year that has a leap day', async () => {
+  const rent = await books.addBill({ nextDue: '2027-03-01', rrule: 'FREQ=MONTHLY' });
+  for (const today of ['2027-03-01', '2027-03-02', '2028-02-29']) {
+    expect(yearlyCost([rent], 'USD', today)).toBe(12 * 40_000);
+  }
+});
+
 it('offers to link only what was paid within some weeks of a due date', async () => {
   const bill = await books.addBill({ nextDue: '2027-03-15' });
   for (const date of ['2027-02-02', '2027-02-27']) await books.record({ amountMinor: -40_000, date });

@@ -1,5 +1,5 @@
 import { groupBy, sortBy, sumBy } from '../../../utils/collections.js';
-import { addDays } from '../../../utils/dates/index.js';
+import { addDays, dayParts, makeDay } from '../../../utils/dates/index.js';
 import { nextOccurrences, occurrencesBetween } from '../../../utils/repeats/index.js';
 
 /** How many days ahead a reminder can be. */
@@ -31,11 +31,14 @@ function daysDue({ rrule, firstDue }, from, to) {
 }
 
 /** What the bills in a currency come to over the next year. */
-export const yearlyCost = (bills, currency, today) =>
-  sumBy(
+export function yearlyCost(bills, currency, today) {
+  const { year, month, dayOfMonth } = dayParts(today);
+  const lastDay = addDays(makeDay(year + 1, month, dayOfMonth), -1);
+  return sumBy(
     bills.filter((bill) => !bill.isIncome && bill.currency === currency),
-    (bill) => bill.amountMinor * daysDue(bill, today, addDays(today, 364)).length,
+    (bill) => bill.amountMinor * daysDue(bill, today, lastDay).length,
   );
+}
 
 /** The fields that make sure a bill owes a day again. */
 export function reopening(bill, day) {

@@ -21,6 +21,7 @@ export function BudgetRing({ lines, catalogue, month }) {
   const limitMinor = sumBy(lines, (line) => line.limitMinor);
   const spentMinor = sumBy(lines, (line) => line.spentMinor);
   const leftMinor = limitMinor - spentMinor;
+  const leftLabel = t(month < monthOf(today) ? 'spending.budgets.leftOver' : 'spending.budgets.left');
 
   const slices = [
     ...lines.map(({ categoryId, spentMinor: value }) => ({
@@ -29,7 +30,7 @@ export function BudgetRing({ lines, catalogue, month }) {
       color: lookOf(categoryId).fill,
       value,
     })),
-    { key: 'left', label: t('spending.budgets.left'), color: colors.border, value: Math.max(0, leftMinor) },
+    { key: 'left', label: leftLabel, color: colors.border, value: Math.max(0, leftMinor) },
   ].map((slice) => ({ ...slice, text: money.exact(slice.value) }));
   const pace = month === monthOf(today) && leftMinor > 0 && money.exact(Math.floor(leftMinor / daysLeftInMonth(today)));
 
@@ -40,7 +41,7 @@ export function BudgetRing({ lines, catalogue, month }) {
           label={t('spending.budgets.title')}
           slices={slices}
           figure={{
-            label: t(leftMinor < 0 ? 'spending.budgets.overBy' : 'spending.budgets.left'),
+            label: leftMinor < 0 ? t('spending.budgets.overBy') : leftLabel,
             value: money.tidy(Math.abs(leftMinor)),
             tone: leftMinor < 0 ? 'danger' : 'text',
             note: pace && t('spending.perDay', { amount: pace }),
