@@ -68,7 +68,6 @@ const useStyles = makeStyles(({ colors, largeText, radius, shadow, space }) => (
     flexWrap: largeText ? 'wrap' : 'nowrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.tintStrong,

@@ -7,7 +7,6 @@ import { Ghosts, HeroPanel, Rise, Sheet } from '../../../components/index.js';
 import { useFormats, useSetting, useToday, useVaultQuery } from '../../../hooks/index.js';
 import { sortBy, sumBy } from '../../../utils/collections.js';
 import { addMonths, monthOf } from '../../../utils/dates/index.js';
-
 import { DebtPayment } from '../components/debts/DebtPayment.jsx';
 import { DebtRow } from '../components/debts/DebtRow.jsx';
 import { ExtraPayment } from '../components/debts/ExtraPayment.jsx';

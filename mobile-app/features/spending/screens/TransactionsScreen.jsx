@@ -3,7 +3,6 @@ import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-
 import Share from 'lucide-react-native/icons/share';
 import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -103,7 +102,6 @@ export function TransactionsScreen({ route: { params = {} } }) {
             transactions={transactions}
             catalogue={catalogue}
             onEndReached={showEarlier}
-
             ListFooterComponent={
               hasMore ? (
                 <ActionButton variant="plain" label={t('spending.transactions.earlier')} onPress={showEarlier} />

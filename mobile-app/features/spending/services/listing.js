@@ -2,7 +2,6 @@ import { createMatcher } from '../../../services/search/index.js';
 import { shareText } from '../../../services/shareText.js';
 import { LIVE } from '../../../services/vault/index.js';
 import { stopIfCancelled } from '../../../utils/errors.js';
-
 import { nameKey } from '../../../utils/names.js';
 import {
   categoryKeyOf,

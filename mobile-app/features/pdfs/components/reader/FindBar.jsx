@@ -18,7 +18,6 @@ export function FindBar({ finding: { text, setText, count, step } }) {
         value={text}
         onChange={setText}
         onSubmitEditing={() => count > 1 && step(1)}
-
         blurOnSubmit={false}
         autoFocus={startedEmpty}
         style={styles.field}

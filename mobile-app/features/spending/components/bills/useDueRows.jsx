@@ -7,7 +7,6 @@ import { useDueActions } from '../../hooks/useDueActions.js';
 import { sideOf } from '../../model/index.js';
 import { payDue } from '../../services/index.js';
 import { AmountQuestion } from '../amounts/AmountQuestion.jsx';
-
 import { DueRow } from './DueRow.jsx';
 
 /** `renderDue(due)` draws a due date that can be ticked off. Mount the `sheet` once beside them. */

@@ -40,14 +40,7 @@ export function BudgetDetails({ line: { categoryId, limitMinor }, month, months,
   return (
     <>
       {history.some(({ minor }) => minor !== 0) && (
-        <MonthBars
-          months={history}
-          currency={currency}
-
-          filter={{ categoryId }}
-          onLeave={onDone}
-          height={72}
-        />
+        <MonthBars months={history} currency={currency} filter={{ categoryId }} onLeave={onDone} height={72} />
       )}
       <AmountQuestion
         label={t('spending.budgets.limit')}

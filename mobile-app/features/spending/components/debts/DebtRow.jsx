@@ -1,11 +1,9 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Pencil from 'lucide-react-native/icons/pencil';
-
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../../components/index.js';
 import { useDialogs, useFormats, useScreens } from '../../../../hooks/index.js';
-
 import { useMoney } from '../../hooks/useMoney.js';
 import { isNeverPaidOff, monthlyInterest } from '../../model/index.js';
 import { MoneyRow } from '../MoneyRow.jsx';
