@@ -63,6 +63,17 @@ describe('readBankNotification', () => {
     ]);
   });
 
+  it.each([
+    ['Wrenfield £7.20', -720],
+    ['You splurged £7.20 at Wrenfield', -720],
+    ['ZipTap 3321 WRENFIELD £7.20 04/01', -720],
+    ['£7.20 at Wrenfield. Earn more this month', -720],
+    ['Your nest egg swelled by £7.20', undefined],
+    ['Wrenfield will take £7.20', undefined],
+  ])('judges “%s” by its shape, with no known verb of payment', (text, amountMinor) => {
+    expect(readBankNotification({ text }, { locale: 'en-GB' })?.amountMinor).toBe(amountMinor);
+  });
+
   it('gives null or a whole, non-zero amount for any jumble of bank words', () => {
     const word = fc.oneof(
       fc.constantFrom(...notifications.flatMap(({ text }) => text.split(' '))),

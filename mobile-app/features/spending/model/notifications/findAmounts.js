@@ -26,8 +26,8 @@ const atBefore = lazyPattern(() => `^ (?:${wordsFor('spent', 'paying')} )?${word
 const asideAfter = lazyPattern(() => `^(?: |${wordsFor('filler')})*${wordsFor('asideAfter')}(?!:)`);
 
 /**
- * Every sum of money in a sentence. `isAside` marks a balance, a limit or a reward.
- * @returns {{ minor: number, currency: string, sign: string, start: number, end: number, isAside: boolean }[]}
+ * Every sum of money in a sentence. `isAside` marks a balance, a limit or a reward, and `isRound` a sum like "$50".
+ * @returns {{ minor: number, currency: string, sign: string, start: number, end: number, isAside: boolean, isRound: boolean }[]}
  */
 export function findAmounts(sentence, home) {
   const amounts = [];
@@ -46,7 +46,8 @@ export function findAmounts(sentence, home) {
     const label = after && after === after.toLowerCase() ? after : '';
     const isAside =
       Boolean(label) || (asideBefore().test(sentence.slice(from, start)) && !isPaidAt(sentence.slice(end)));
-    amounts.push({ minor, currency, sign: marked.sign, start, end, isAside });
+    const isRound = minor % 500 === 0 && !/[.,]00$/.test(figure);
+    amounts.push({ minor, currency, sign: marked.sign, start, end, isAside, isRound });
   }
   return amounts;
 }

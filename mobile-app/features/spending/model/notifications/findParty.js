@@ -8,6 +8,7 @@ import {
   withoutEnding,
   withoutFullStop,
 } from './names.js';
+import { namesLeftOver } from './namesLeftOver.js';
 import { AMOUNT_MARK } from './sentences.js';
 import { findWords, isWord, says } from './vocabulary.js';
 
@@ -81,9 +82,9 @@ const namesInPassing = ([sentence]) =>
       )
     : [];
 
-/** After a bare "Charged $12", the name is on the next line. */
+/** Beside a bare "$12" or "Charged $12", the name has a line of its own. */
 const namesBelow = ([sentence, next = '']) =>
-  isWord('spent', sentence.replace(AMOUNT_MARK, '').trim())
+  sentence === AMOUNT_MARK || isWord('spent', sentence.replace(AMOUNT_MARK, '').trim())
     ? namesBesideAmount([next]).filter((name) => !says('bank', name))
     : [];
 
@@ -103,7 +104,8 @@ export function findParty(sentences, isIncoming) {
     ...[...sentences, ...namesAfter('paying', sentences.slice(0, 1))].filter(isTerminalName),
     ...namesInPassing(sentences),
     ...namesBelow(sentences),
-  ].find(isOtherParty);
+    ...namesLeftOver(sentences[0]),
+  ].find((each) => isOtherParty(each) && !isWord('bank', each));
   if (!name) return null;
 
   // The "de" of "Sanne de Wit" is no preposition.

@@ -2,8 +2,9 @@ import { AMOUNT_MARK } from './sentences.js';
 import { isWord, says, startsWithWord } from './vocabulary.js';
 
 // Punctuation, an amount or an emoji.
-export const NAME_BREAK = /[,;:?(|•·¤、。【】]|(?<!カ)\)|\s-\s|[\u2190-\u2bff\ud83c-\ud83e]/;
-const TIME_DATE_OR_CARD = /^((em )?\d+ ?([ap]m|h\d*|uhr|x)\b|\d+-?[a-z]{3}-?\d|[x*]+\d|[\d./-]{4})/i;
+export const NAME_BREAK = /[,;:?(|•·¤、。【】]|(?<!カ)\)|\s-\s|[\u2190-\u2bff]|[\ud83c-\ud83e].|\ufe0f/;
+const TIME_DATE_OR_CARD = /^((em )?\d+ ?([ap]m|h\d*|uhr|x)\b|\d+-?[a-z]{3}-?\d|\d\d-[a-z]{3}$|[x*]+\d|[\d./-]{4})/i;
+const MOST_WORDS = 12;
 const CARD_NAME = / (debit|visa|mastercard|acct)\b/i;
 
 const looksProper = (word) => /^[\p{Lu}\p{Lo}\d&*#+]|\p{Ll}['.@]?\p{Lu}|\w[.@]\w/u.test(word);
@@ -18,7 +19,7 @@ export function leadingName(text) {
     .replace(/^[\s:]+/, '')
     .split(NAME_BREAK)[0]
     .trim()
-    .split(/\s+/);
+    .split(/\s+/, MOST_WORDS);
   // An article with a capital is part of the name: "The Fox and Hounds".
   if (isWord('article', words[0]) && !/^\p{Lu}\p{Ll}*$|^(THE|EL|L[AE])$/u.test(words[0])) words.shift();
 

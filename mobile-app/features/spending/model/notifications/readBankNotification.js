@@ -1,8 +1,8 @@
 import { findParty } from './findParty.js';
 import { movesNoMoney } from './movesNoMoney.js';
 import { isPlainName } from './names.js';
-import { AMOUNT_MARK, NAME_MARK, readSentences, readTitle } from './sentences.js';
-import { findWords, isWord, says, startsWithWord } from './vocabulary.js';
+import { NAME_MARK, readSentences, readTitle } from './sentences.js';
+import { findWords, says } from './vocabulary.js';
 
 /**
  * Reads a payment from a bank's notification. Codes, declines, offers, reminders, requests and
@@ -17,7 +17,7 @@ export function readBankNotification({ title, text }, home) {
   const main = priced.find(({ words }) => kindOf(words) || says('at', words) || says('to', words)) ?? priced[0];
   if (!main) return null;
 
-  const { minor, currency, sign } = main.amount;
+  const { minor, currency, sign, isRound } = main.amount;
   const others = all.filter((other) => other !== main && !says('advice', other.words));
   const sentences = [main, ...others].map(({ words }) => words);
   // Wallets put the shop's name in the title, where "de" or "at" leads to no other name.
@@ -28,10 +28,10 @@ export function readBankNotification({ title, text }, home) {
   );
   const unnamed = (words) => (party ? words.replaceAll(party, NAME_MARK) : words);
   const wording = sentences.map(unnamed);
-  if (movesNoMoney({ sentences: wording, heading: unnamed(heading.words), isNamed: Boolean(party) })) return null;
+  const isNamed = Boolean(party);
+  if (movesNoMoney({ sentences: wording, heading: unnamed(heading.words), isNamed, isRound })) return null;
 
-  const kind = kindIn(wording, sign) ?? (shop && main.words === AMOUNT_MARK ? 'spend' : kindWithoutVerb(wording));
-  if (!kind) return null;
+  const kind = kindIn(wording, sign) ?? (comesFromParty(wording[0]) ? 'income' : 'spend');
   return { kind, amountMinor: kind === 'spend' ? -minor : minor, currency, merchant: party ?? shop };
 }
 
@@ -51,17 +51,10 @@ function kindIn(sentences, sign) {
   return sign === '+' ? 'income' : 'spend';
 }
 
-/** "£7 to Corner Larder" and "Merchant: Corner Larder" were paid, and "£7 from Sam" was received. */
-function kindWithoutVerb([main, ...others]) {
-  const [amountAt, partyAt] = [main.indexOf(AMOUNT_MARK), main.indexOf(NAME_MARK)];
-  if (partyAt < 0) {
-    const naming = others.find((words) => words.includes(NAME_MARK)) ?? '';
-    return ['label', 'at', 'to'].some((kind) => startsWithWord(kind, naming)) ? 'spend' : null;
-  }
-  const between = main.slice(Math.min(amountAt, partyAt), Math.max(amountAt, partyAt));
-  const link = between.match(/[\p{L}@]+/gu)?.at(-1);
+/** With no verb to say so, money was spent, unless it reads "£7 from Sam". */
+function comesFromParty(words) {
+  const lead = words.slice(0, Math.max(0, words.indexOf(NAME_MARK))).trimEnd();
+  const endsIn = (kind) => findWords(kind, lead).some(({ end }) => end === lead.length);
   // "En faveur de" ends in a word that alone means "from".
-  const leadsTo = findWords('to', between).some(({ end }) => end === between.trimEnd().length);
-  if (!link || leadsTo || isWord('at', link) || isWord('to', link)) return 'spend';
-  return isWord('from', link) ? 'income' : null;
+  return endsIn('from') && !endsIn('to') && !endsIn('at');
 }

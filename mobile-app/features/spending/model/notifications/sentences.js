@@ -18,6 +18,8 @@ const MYRIADS = /(\d+)万([\d,]*)(?=円)/g;
 const PENCE = /(?<![\w.,:])(\d\d?)p(?!\w|\.m)/g;
 // "Moneda nacional"
 const IN_PESOS = /(?<=\d) ?M\.N\./g;
+// "From Everyday account" names no payer.
+const ACCOUNT_NAME = /(?<=\bfrom )[A-Z][a-z]+(?= account\b)/g;
 const MOMENT = /\d\d?:\d\d(:\d\d)?( ?[ap]m\b)?( (IST|GMT|UTC|[ECMP][SD]T)\b)?|(\d+年)?\d+月\d+日/gi;
 
 export const clausesOf = (sentence) => sentence.split(CLAUSE_START);
@@ -35,6 +37,7 @@ const plainText = (text) =>
   plainFigures((text ?? '').slice(0, LONGEST_TEXT))
     .replace(/[^\S\n]+/g, ' ')
     .replace(IN_PESOS, '')
+    .replace(ACCOUNT_NAME, 'your')
     .replace(/ @(?=[A-Z]{2})/g, ' @ ')
     .replace(MYRIADS, (_, myriads, rest) => myriads * 10_000 + Number(rest.replaceAll(',', '')))
     .replace(PENCE, (_, pence) => `£0.${pence.padStart(2, '0')}`);
@@ -52,7 +55,7 @@ function readSentence(sentence, home) {
 
 /** Text messages run on into "Not you? Call…" without a full stop. */
 function withoutAdvice(words) {
-  const followsDetails = ({ start }) => /¤.*\d\W*$/.test(words.slice(0, start));
+  const followsDetails = ({ start }) => /¤.*(\d\W*| お)$/.test(words.slice(0, start));
   return words.slice(0, findWords('advice', words).find(followsDetails)?.start);
 }
 

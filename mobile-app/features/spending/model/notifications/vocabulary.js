@@ -64,6 +64,8 @@ export const findWords = (kind, text) =>
 
 export const says = (kind, text) => text.search(patterns[kind]()) >= 0;
 
+export const saysAny = (kinds, text) => kinds.some((kind) => says(kind, text));
+
 export const startsWithWord = (kind, text) => text.search(patterns[kind]()) === 0;
 
 export const isWord = (kind, word) => findWords(kind, word).some(({ start, end }) => end - start === word.length);
