@@ -7,7 +7,7 @@ import { DaySheet } from '../DaySheet.jsx';
 import { ListEntry } from './ListEntry.jsx';
 
 const keyOf = ({ key }) => key;
-const typeOf = ({ type }) => type;
+const typeOf = ({ type, item }) => item?.kind ?? type;
 
 /** Headings and rows, with all that can be done to them. Other props go to the list. */
 export function EntryList({ entries, labels, ...props }) {
