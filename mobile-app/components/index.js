@@ -2,6 +2,7 @@ export { ActionButton } from './basics/ActionButton.jsx';
 export { AppText } from './basics/AppText.jsx';
 export { Chip, ChipRow } from './basics/Chip.jsx';
 export { Dormant } from './basics/Dormant.jsx';
+export { FoldedChips } from './basics/FoldedChips.jsx';
 export { Glyph } from './basics/Glyph.jsx';
 export { Heading, OpeningHeading } from './basics/Heading.jsx';
 export { HeroMessage } from './basics/HeroMessage.jsx';

@@ -4,10 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { ActionButton, IconButton, Row, Sheet } from '../../../../components/index.js';
-import { useDiscardQuestion, useIsOnScreen, useLook, useScreens } from '../../../../hooks/index.js';
+import { useDevice, useDiscardQuestion, useIsOnScreen, useLook, useScreens } from '../../../../hooks/index.js';
+import { parseQuickAdd } from '../../model/quickAdd/index.js';
 import { Composer } from './Composer.jsx';
 
+const AFTER_LAUNCH_MS = 500;
+
 const QuickAdd = createContext(null);
+
+/** Reads an empty sentence once, so that the first opening does not wait for the parser to load. */
+function useParserAhead() {
+  const { clock } = useDevice();
+  useEffect(() => {
+    const timer = setTimeout(() => parseQuickAdd('', { now: clock.now() }), AFTER_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, [clock]);
+}
 
 export function QuickAddProvider({ children }) {
   const { t } = useTranslation();
@@ -15,6 +27,7 @@ export function QuickAddProvider({ children }) {
   const [visit, setVisit] = useState({ isOpen: false });
   const composer = useRef(null);
   const suggested = useRef({});
+  useParserAhead();
 
   const controls = useMemo(
     () => ({
