@@ -46,6 +46,13 @@ describe('the checklist of a repeat', () => {
     expect(await threeDays()).toEqual(['Stretch! Feed Water', 'Stretch Feed! Water', 'Stretch Feed Water']);
   });
 
+  test('keeps a later day’s ticks that are saved with a change to all', async () => {
+    const changes = { title: 'Mornings', steps: stepsOf('Stretch', 'Feed!') };
+    await editItem(planner.vault, await planner.open(routine, '2027-03-11'), changes, 'all');
+    expect(await threeDays()).toEqual(['Stretch Feed', 'Stretch Feed!', 'Stretch Feed']);
+    expect(await planner.vault.list('item')).toMatchObject([{ title: 'Mornings' }, { title: 'Mornings' }]);
+  });
+
   test('that another phone changed is kept to review when a tick overwrites it', async () => {
     const opened = await planner.open(routine);
     await edit(TODAY, stepsOf('Stretch', 'Feed', 'Water'), 'all');

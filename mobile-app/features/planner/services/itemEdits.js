@@ -64,6 +64,18 @@ function changeOne(transaction, item, changes) {
   return transaction.update('item', item.id, alignedToRule({ ...base, ...changes }), { base });
 }
 
+/** Ticks stay with the occurrence that they were made on, whatever else applies to all. */
+async function changeAll(transaction, series, day, changes) {
+  const edited = await transaction.update('item', series.id, editedThroughout(series, day, changes));
+  const hasOwnTicks = day !== dayOfItem(series) && changes.steps?.some(({ done }) => done);
+  if (edited.rrule && hasOwnTicks) {
+    const newDay = dayOfItem(editedFrom(series, day, changes));
+    const ticked = occursOn(edited, newDay) && editableOccurrence(edited, newDay);
+    if (ticked) await changeOccurrence(transaction, ticked, { steps: changes.steps });
+  }
+  return edited;
+}
+
 async function skipMissed(transaction, id, now) {
   const series = await transaction.get('item', id);
   const last = series?.rrule && missedOccurrences(series, now).at(-1);
@@ -91,9 +103,7 @@ export async function editItem(vault, item, fields, scope = 'this') {
     for (const relative of relatives) {
       await transaction.update('item', relative.id, changesForRelative(relative, item, changes));
     }
-    if (scope === 'all' || day === dayOfItem(series)) {
-      return transaction.update('item', series.id, editedThroughout(series, day, changes));
-    }
+    if (scope === 'all' || day === dayOfItem(series)) return changeAll(transaction, series, day, changes);
     await transaction.update('item', series.id, endedBefore(series, day));
     return transaction.save('item', { ...copyOf(editedFrom(series, day, changes)), seriesId: familyOf(series) });
   });
