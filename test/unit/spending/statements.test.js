@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { readEntries, transactionsCsv } from '../../../mobile-app/features/spending/model/index.js';
 import {
+  addAccount,
   correctBalance,
   findUncategorised,
   importStatement,
@@ -12,7 +13,10 @@ import {
   saveTransaction,
   starterCategoryId,
 } from '../../../mobile-app/features/spending/services/index.js';
+import { CONFLICTS } from '../../../mobile-app/services/vault/index.js';
 import { sourceOfBytes } from '../../../mobile-app/utils/bytes.js';
+import { createMemoryServer } from '../../support/sync/memoryServer.js';
+import { createPhone, newPerson, syncAll } from '../../support/sync/phones.js';
 import { createTestBooks, t } from '../../support/testBooks.js';
 
 const fileOf = (content) => ({ name: 'Statement.csv', release: () => {}, ...sourceOfBytes(Buffer.from(content)) });
@@ -137,6 +141,27 @@ describe('importing', () => {
     expect(await bringIn(books, coffeeOn(10), coffeeOn(11), coffeeOn(11))).toMatchObject({ recordedCount: 1 });
     expect(await bringIn(books, coffeeOn(11), coffeeOn(11), coffeeOn(15))).toMatchObject({ recordedCount: 2 });
     expect((await books.safe()).balanceMinor).toBe(100_000 - 4 * 475);
+  });
+
+  it('counts a row once when two phones import it before they sync', async () => {
+    const [server, person, today] = [createMemoryServer(), newPerson(), '2027-03-22'];
+    const phones = [await createPhone(server), await createPhone(server)];
+    for (const phone of phones) await phone.join(person);
+    const fields = { name: 'Everyday', currency: 'USD', openingMinor: 1000, openedOn: '2027-03-10' };
+    const { result: account } = await addAccount(phones[0].vault, fields, t);
+    await syncAll(...phones);
+
+    for (const [index, { vault }] of phones.entries()) {
+      const books = { vault, account, today, now: new Date(`${today}T1${index}:00`) };
+      await bringIn(books, coffeeOn(10), coffeeOn(11));
+      await bringIn(books, coffeeOn(11), coffeeOn(11), coffeeOn(12));
+    }
+    await syncAll(...phones);
+    for (const { vault } of phones) {
+      expect(await vault.list('transaction', '2027-03')).toHaveLength(4);
+      expect(await vault.list('account')).toMatchObject([{ openingMinor: 1475 }]);
+      for (const type of ['account', 'transaction']) expect(await vault.list(type, CONFLICTS)).toEqual([]);
+    }
   });
 
   it('lets an entered payment stand for one row only, across statements', async () => {

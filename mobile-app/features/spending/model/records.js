@@ -54,6 +54,7 @@ const transactionType = defineRecordType({
         ? searchWords(record.merchant, record.notes, typedAmount(record.amountMinor, record))
         : undefined,
   },
+  incidentalFields: ['createdAt'],
   mediaIds: (record) => [record.receiptMediaId],
 });
 
@@ -64,6 +65,8 @@ export const recordTypes = [
     fields: {
       name,
       kind: z.enum(ACCOUNT_KINDS).default('bank'),
+      // What imported rows derive their ids from, once an import has edited the account.
+      statementSeed: z.string().optional(),
       currency,
       openingMinor: z.int(),
       openedOn: daySchema,

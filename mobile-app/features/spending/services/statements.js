@@ -1,6 +1,7 @@
 import { sortBy } from '../../../utils/collections.js';
 import { addDays } from '../../../utils/dates/index.js';
 import { AppError, stopIfCancelled } from '../../../utils/errors.js';
+import { derivedId } from '../../../utils/ids.js';
 import { asTransactions, guessLayout, matchRecorded, readEntries, readTable, statedBalances } from '../model/index.js';
 import { loadBillSchedule } from './bills.js';
 import { loadMonthsAround } from './books.js';
@@ -44,10 +45,31 @@ export async function planImport(vault, { rows, layout }, { account, locale, tod
   };
 }
 
+/** Ids are in the clear, so a secret that the phones share hides the date and amount that they come from. */
+const seedOf = (account) => account.statementSeed ?? account.editId;
+
+/** The ids that any phone would give these rows, so that sync merges two imports of one statement. */
+async function idsOfRows(write, rows, seed) {
+  const counts = new Map();
+  function nextId({ date, amountMinor }) {
+    const key = `${date} ${amountMinor}`;
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+    return derivedId('statement', seed, key, counts.get(key));
+  }
+
+  const ids = rows.map(nextId);
+  await write.getMany('transaction', ids);
+  for (const [index, row] of rows.entries()) {
+    while (await write.get('transaction', ids[index])) ids[index] = nextId(row);
+  }
+  return ids;
+}
+
 async function giveUp(write, accountId, { correctionId, heldMinor }) {
   if (!correctionId) {
-    const { openingMinor } = await loadToEdit(write, 'account', accountId);
-    return write.update('account', accountId, { openingMinor: openingMinor - heldMinor });
+    const account = await loadToEdit(write, 'account', accountId);
+    const openingMinor = account.openingMinor - heldMinor;
+    return write.update('account', accountId, { openingMinor, statementSeed: seedOf(account) });
   }
   const amountMinor = (await loadToEdit(write, 'transaction', correctionId)).amountMinor - heldMinor;
   return amountMinor === 0
@@ -64,12 +86,13 @@ async function noteBooked(write, accountId, { id, date }) {
 /** Carries out what `planImport` gave. */
 export const importStatement = (vault, { accountId, transactions, matched, balances }, { now, signal, onProgress }) =>
   vault.write(async (write) => {
+    const ids = await idsOfRows(write, transactions, seedOf(await loadToEdit(write, 'account', accountId)));
     for (const balance of balances) await giveUp(write, accountId, balance);
     for (const match of matched) await noteBooked(write, accountId, match);
     for (const [index, fields] of transactions.entries()) {
       stopIfCancelled(signal);
       const bookedOn = { [accountId]: fields.date };
-      await write.save('transaction', { ...fields, bookedOn, createdAt: now.getTime() - index });
+      await write.save('transaction', { ...fields, id: ids[index], bookedOn, createdAt: now.getTime() - index });
       onProgress?.(index / transactions.length);
     }
   });
