@@ -9,6 +9,14 @@ export const damageTags = (page) =>
     window.standIns.database.run("UPDATE records SET head = 'AAAAAAAA' || substr(head, 9) WHERE type = 'tag'", []),
   );
 
+export async function damageFile(page) {
+  await page.evaluate(() =>
+    window.standIns.database.exec("PRAGMA writable_schema = ON; UPDATE sqlite_master SET sql = 'CREATE TABLE ('"),
+  );
+  await page.reload();
+  await button(page, 'Remove it and restore').waitFor();
+}
+
 export async function loseKey(page) {
   await page.evaluate(() => window.standIns.keyStore.health.set('wiped'));
   await page.reload();

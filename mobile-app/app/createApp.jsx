@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Trouble } from '../components/index.js';
+import { Overlays } from '../components/sheets/Overlays.jsx';
 import { fontFiles } from '../constants/fontFiles.js';
 import { ClockProvider } from '../context/ClockProvider.jsx';
 import { DeviceProvider } from '../context/DeviceProvider.jsx';
@@ -13,7 +14,9 @@ import { FeaturesProvider } from '../context/FeaturesProvider.jsx';
 import { FrameProvider } from '../context/FrameProvider.jsx';
 import { LookProvider, useLook } from '../context/LookProvider.jsx';
 import { PreferencesProvider } from '../context/PreferencesProvider.jsx';
+import { DamagedFileScreen } from '../features/onboarding/index.js';
 import { createTranslator } from '../i18n/index.js';
+import { isDamagedDatabase } from '../utils/errors.js';
 import { features } from './features.js';
 import { Launch } from './Launch.jsx';
 
@@ -55,5 +58,10 @@ function Surface() {
 }
 
 function AppTrouble({ error, resetErrorBoundary }) {
-  return <Trouble error={error} onRetry={resetErrorBoundary} />;
+  if (!isDamagedDatabase(error)) return <Trouble error={error} onRetry={resetErrorBoundary} />;
+  return (
+    <Overlays>
+      <DamagedFileScreen onRestart={resetErrorBoundary} />
+    </Overlays>
+  );
 }

@@ -15,3 +15,10 @@ export class Cancelled extends Error {}
 export function stopIfCancelled(signal) {
   if (signal?.aborted) throw new Cancelled();
 }
+
+// Android's message lacks a usable code, so SQLite's own words for CORRUPT and NOTADB tell.
+const DAMAGED_FILE = /database disk image is malformed|malformed database schema|file is not a database/;
+
+/** Whether SQLite found its file damaged, which no retry mends. */
+export const isDamagedDatabase = (error) =>
+  Boolean(error) && (DAMAGED_FILE.test(error.message) || isDamagedDatabase(error.cause));

@@ -1,4 +1,4 @@
-import { loseKey } from '../../dev/browser/backupSteps.js';
+import { damageFile, loseKey } from '../../dev/browser/backupSteps.js';
 import { button, expect, field, openApp, openFromDrawer, option, shown, tap, test } from './support/index.js';
 
 const setKeyStore = (page, health) => page.evaluate((value) => window.standIns.keyStore.health.set(value), health);
@@ -36,6 +36,16 @@ test('a busy key store leads to a retry and a lost key to a calm screen, and nei
   await tap(page, 'Look for the key again');
   await openFromDrawer(page, 'Tags');
   await expect(button(page, 'garden')).toBeVisible();
+});
+
+test('a damaged database stays until the person agrees, and then makes way for a restore', async ({ page }) => {
+  await installWithATag(page);
+  await damageFile(page);
+  for (const name of ['Remove it and restore', 'Cancel', 'Try again']) await tap(page, name);
+  for (const name of ['Remove it and restore', 'Remove and continue']) await tap(page, name);
+  await expect(button(page, /^Restore/)).toBeVisible();
+  await onboard(page);
+  await expect(page.getByRole('heading', { name: /^No tags/ })).toBeVisible();
 });
 
 test('after a lost key, starting fresh offers the lock again and gives a working, empty app', async ({ page }) => {
