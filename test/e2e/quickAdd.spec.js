@@ -141,7 +141,7 @@ test('a reminder and a project are chosen by tapping, and a reminder that cannot
   await option(page, 'Kitchen').click();
   await tap(page, 'Edit details');
 
-  await expect(field(page, 'Title')).toHaveValue('order grout');
+  await expect(field(page, 'Title')).toHaveValue('Order grout');
   await expect(button(page, 'Reminder: 15 min before')).toBeVisible();
   await tap(page, 'Save');
   await tap(page, 'Keep them private');

@@ -1,6 +1,7 @@
 import { parseQuickAdd } from '../../../mobile-app/features/planner/model/index.js';
 import {
   startDraft,
+  titleOf,
   withDismissed,
   withMark,
   withPicked,
@@ -75,6 +76,17 @@ it.each([
   ['Yoga', 'rrule', 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO', { date: '2027-03-22' }],
 ])('in “%s”, picking the %s takes along what depends on it', (text, field, value, fields) => {
   expect(read(withPicked(typed(text), read, field, value))).toMatchObject(fields);
+});
+
+it.each([
+  ['Remind me to take vitamins at 8', 'Take vitamins'],
+  ['remind me tomorrow at 9 to call Sam', 'Call Sam'],
+  ['Remind me about iPhone repair tomorrow', 'iPhone repair'],
+  ['take vitamins at 8, remind me 5 min before', 'take vitamins'],
+])('titles “%s” as “%s”, also once another reminder is picked', (text, title) => {
+  for (const draft of [typed(text), withPicked(typed(text), read, 'reminderMin', 15)]) {
+    expect(titleOf(draft, read(draft))).toBe(title);
+  }
 });
 
 it('keeps the start of a range whose duration is dismissed', () => {

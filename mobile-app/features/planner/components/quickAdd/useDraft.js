@@ -4,7 +4,7 @@ import { useDevice, useNow } from '../../../../hooks/index.js';
 import { instantOf } from '../../../../utils/dates/index.js';
 import { usePlaces } from '../../../places/index.js';
 import { useTags } from '../../../tags/index.js';
-import { startDraft } from '../../model/quickAdd/draft/draft.js';
+import { startDraft, titleOf } from '../../model/quickAdd/draft/draft.js';
 import { suggestionsFor } from '../../model/quickAdd/draft/suggestions.js';
 import { parseQuickAdd } from '../../model/quickAdd/index.js';
 
@@ -19,8 +19,11 @@ export function useDraft({ day, ...preset }) {
   const known = useMemo(() => ({ tags: namesOf(tags.all), places: namesOf(named()) }), [tags, named]);
   const [draft, setDraft] = useState(() => startDraft({ date: day, ...preset }));
 
-  const read = ({ text, dismissed, assumed }) =>
-    parseQuickAdd(text, { now: instantOf(now), locale: locale.tag, known, dismissed, assumed });
+  function read(written) {
+    const { text, dismissed, assumed } = written;
+    const parsed = parseQuickAdd(text, { now: instantOf(now), locale: locale.tag, known, dismissed, assumed });
+    return { ...parsed, title: titleOf(written, parsed) };
+  }
 
   return {
     draft,

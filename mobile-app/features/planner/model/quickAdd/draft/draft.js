@@ -1,5 +1,6 @@
 import { addDays, daysBetween } from '../../../../../utils/dates/index.js';
 import { ruleMovedTo } from '../../../../../utils/repeats/index.js';
+import { asksForReminder } from '../rules/reminders.js';
 
 /**
  * All that a person has done in the sheet so far.
@@ -8,6 +9,7 @@ import { ruleMovedTo } from '../../../../../utils/repeats/index.js';
  * @property {number} caret Where their last edit ended.
  * @property {{ start: number, end: number }[]} dismissed Words that they turned back into title.
  * @property {object} assumed Values that they picked, or that came with the sheet. Typed words win over these.
+ * @property {boolean} [isRequest] Whether they began with "Remind me".
  *
  * @typedef {(draft: Draft) => import('../parseQuickAdd.js').Understanding} Reader
  */
@@ -34,8 +36,13 @@ export function withText(draft, text) {
   let [head, tail] = [0, 0];
   while (head < shorter && last[head] === text[head]) head += 1;
   while (head + tail < shorter && last.at(-1 - tail) === text.at(-1 - tail)) tail += 1;
-  return withReplaced(draft, { start: head, end: last.length - tail }, text.slice(head, text.length - tail));
+  const edited = withReplaced(draft, { start: head, end: last.length - tail }, text.slice(head, text.length - tail));
+  return { ...edited, isRequest: asksForReminder({ copy: text.toLowerCase() }) };
 }
+
+/** "Remind me to" takes the sentence's capital with it, so the title gets its own. "iPhone" stays as it is. */
+export const titleOf = ({ isRequest }, { title }) =>
+  isRequest ? title.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase()) : title;
 
 /** `name` tells one tag from another. */
 export const spansOf = ({ spans }, { field, name }) =>
