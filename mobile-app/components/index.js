@@ -58,4 +58,5 @@ export { Page } from './navigation/Page.jsx';
 export { PageList, PageScroll } from './navigation/PageScroll.jsx';
 export { useBottomRoom } from './navigation/useTabBarMetrics.js';
 export { Sheet } from './sheets/Sheet.jsx';
+export { SheetFooter } from './sheets/SheetFooter.jsx';
 export { InWebView } from './webView/InWebView.jsx';

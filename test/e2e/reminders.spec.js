@@ -1,4 +1,15 @@
-import { expect, expectNothingInTheClear, field, openApp, openFromDrawer, shown, tap, test } from './support/index.js';
+import { followReminder } from '../../dev/browser/reminderSteps.js';
+import {
+  expect,
+  expectNothingInTheClear,
+  field,
+  openApp,
+  openFromDrawer,
+  sheet,
+  shown,
+  tap,
+  test,
+} from './support/index.js';
 import { addItems, checkbox } from './support/planner.js';
 
 const now = '2027-03-10T09:30';
@@ -19,14 +30,32 @@ test('a repeat’s reminders are private until titles are turned on, follow a co
   await pending(page).toEqual(['2027-03-10T18:00 A task is due', '2027-03-11T18:00 A task is due']);
   await expectNothingInTheClear(page, ['penicillin']);
 
-  await checkbox(page, 'take penicillin').click();
+  await checkbox(page, 'Take penicillin').click();
   await pending(page).toEqual(['2027-03-11T18:00 A task is due']);
   await openFromDrawer(page, 'Settings');
   await page.getByRole('switch', { name: 'Show titles in reminders' }).click();
-  await pending(page).toEqual(['2027-03-11T18:00 take penicillin']);
+  await pending(page).toEqual(['2027-03-11T18:00 Take penicillin']);
 
   await page.evaluate(() => window.standIns.notifications.tap(window.standIns.notifications.pending.get()[0]));
-  await expect(field(page, 'Title')).toHaveValue('take penicillin');
+  await expect(field(page, 'Title')).toHaveValue('Take penicillin');
+});
+
+test('open sheets make way for a tapped reminder, and come back with what was typed', async ({ page }) => {
+  await openApp(page, { now });
+  await tap(page, 'Quick Add');
+  await field(page, 'What’s the plan?').fill('Dentist Friday at 3pm');
+  await tap(page, /^Time: /);
+  await followReminder(page, 'ItemEditor');
+  await expect(sheet(page)).toBeHidden();
+
+  await tap(page, /^Tags:/);
+  await sheet(page).getByRole('textbox').fill('garden');
+  await followReminder(page, 'Places');
+  await expect(sheet(page)).toBeHidden();
+  await tap(page, 'Back');
+  await expect(sheet(page).getByRole('textbox')).toHaveValue('garden');
+  for (const name of ['Close', 'Discard', 'Back', 'Done']) await tap(page, name);
+  await expect(field(page, 'What’s the plan?')).toHaveValue(/^Dentist/);
 });
 
 test('a reminder that could never come is given a time before it is saved', async ({ page }) => {

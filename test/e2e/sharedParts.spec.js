@@ -28,3 +28,17 @@ test('a form’s complaint does not follow the person out of it', async ({ page 
   await tap(page, 'Back');
   await expect(shown(page, /^Not saved yet/)).toBeHidden({ timeout: 5000 });
 });
+
+test('a long sheet keeps Done in view on a small phone with large text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page);
+  await page.evaluate(() => window.standIns.textScale.set(2));
+  await tap(page, 'Quick Add');
+  await sheet(page).getByRole('textbox').fill('Yoga every Friday at 6pm');
+  for (const name of ['Time', 'Repeat']) {
+    await tap(page, new RegExp(`^${name}: `));
+    const done = button(page.getByRole('dialog', { name }), 'Done');
+    await expect(done).toBeInViewport({ ratio: 1 });
+    await done.click();
+  }
+});

@@ -5,6 +5,7 @@ import {
   field,
   openApp,
   openFromDrawer,
+  sheet,
   shown,
   tap,
   test,
@@ -55,4 +56,11 @@ test('a tag’s page gathers what carries it, and merging tags can be undone', a
   await expect(button(page, /^Sow beans/)).toBeHidden();
   await tap(page, 'Back');
   await expect(button(page, 'yard')).toBeVisible();
+});
+
+test('closing the tag sheet asks before it drops a typed name', async ({ page }) => {
+  for (const name of ['Back', 'Quick Add', 'Edit details', /^Tags:/]) await tap(page, name);
+  await sheet(page).getByRole('textbox').fill('garden');
+  for (const name of ['Close', 'Keep editing', 'Done']) await tap(page, name);
+  await expect(button(page, /^Tags:.*garden/)).toBeVisible();
 });

@@ -14,6 +14,7 @@ import { Segments } from '../forms/Segments.jsx';
 import { Stepper } from '../forms/Stepper.jsx';
 import { ListRow } from '../lists/ListRow.jsx';
 import { Sheet } from '../sheets/Sheet.jsx';
+import { SheetFooter } from '../sheets/SheetFooter.jsx';
 
 const NOON = 12;
 const MINUTES = range(12).map((index) => ({ value: index * 5, label: twoDigits(index * 5) }));
@@ -69,7 +70,9 @@ export function TimeChooser({ value, onChange }) {
           onChange={(chosen) => setTotal(hour * 60 + chosen)}
         />
       </Labelled>
-      <ActionButton label={t('common.done')} onPress={() => onChange(timeFromMinutes(total))} />
+      <SheetFooter>
+        <ActionButton label={t('common.done')} onPress={() => onChange(timeFromMinutes(total))} />
+      </SheetFooter>
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useDiscardQuestion } from '../../hooks/useLeaveGuard.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
 import { ActionButton } from '../basics/ActionButton.jsx';
 import { Sheet } from '../sheets/Sheet.jsx';
+import { SheetFooter } from '../sheets/SheetFooter.jsx';
 import { Field } from './Field.jsx';
 import { HueField } from './HueField.jsx';
 import { TextField } from './TextField.jsx';
@@ -56,7 +57,9 @@ function Fields({ ref, value, isTaken, takenKey, maxLength, onSave, onSaved }) {
         onSubmitEditing={save}
       />
       <Field form={form} name="color" as={HueField} label={t('common.colour')} />
-      <ActionButton label={t('common.save')} onPress={save} />
+      <SheetFooter>
+        <ActionButton label={t('common.save')} onPress={save} />
+      </SheetFooter>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../hooks/index.js';
 import { dayOf } from '../../utils/dates/index.js';
 import { BLANK_RULE, nextOccurrences, readRule, UNITS, writeRule } from '../../utils/repeats/index.js';
-import { ActionButton, Segments, Stepper } from '../index.js';
+import { ActionButton, Segments, SheetFooter, Stepper } from '../index.js';
 import { EndingChoice } from './EndingChoice.jsx';
 import { MonthDayChoice } from './MonthDayChoice.jsx';
 import { RulePreview } from './RulePreview.jsx';
@@ -43,11 +43,13 @@ export function RepeatBuilder({ value, start, onChange }) {
       {(rule.unit === 'month' || rule.unit === 'year') && <MonthDayChoice {...choice} />}
       <EndingChoice {...choice} />
       <RulePreview rrule={rrule} firstDay={firstDay} />
-      <ActionButton
-        label={t('common.done')}
-        disabled={nextOccurrences(rrule, firstDay, 1).length === 0}
-        onPress={() => onChange(rrule)}
-      />
+      <SheetFooter>
+        <ActionButton
+          label={t('common.done')}
+          disabled={nextOccurrences(rrule, firstDay, 1).length === 0}
+          onPress={() => onChange(rrule)}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -15,8 +15,6 @@ import { SheetFrame } from './SheetFrame.jsx';
  */
 export function Sheet({ open: wanted, ...props }) {
   const open = Boolean(wanted);
-  const id = useId();
-  useJoinSheetStack(id, open);
   const [{ wasOpen, openings, isMounted }, setState] = useState({ wasOpen: open, openings: 0, isMounted: open });
   if (open !== wasOpen) setState({ wasOpen: open, openings: openings + Number(open), isMounted: true });
 
@@ -26,11 +24,15 @@ export function Sheet({ open: wanted, ...props }) {
     return () => clearTimeout(timer);
   }, [open, isMounted]);
 
+  return isMounted && <Opening key={openings} open={open} {...props} />;
+}
+
+function Opening(props) {
+  const id = useId();
+  const isWaiting = useJoinSheetStack(id, props.open);
   return (
-    isMounted && (
-      <Portal>
-        <SheetFrame key={`${id} ${openings}`} id={id} open={open} {...props} />
-      </Portal>
-    )
+    <Portal>
+      <SheetFrame key={id} id={id} isWaiting={isWaiting} {...props} />
+    </Portal>
   );
 }

@@ -11,12 +11,15 @@ import { IconButton } from '../basics/IconButton.jsx';
 import { Row } from '../basics/Stack.jsx';
 import { revealField } from '../keyboard/revealField.js';
 import { useHomeBarRoom } from '../keyboard/useKeyboardCover.js';
+import { SetSheetFooter } from './SheetFooter.jsx';
 
-function Body({ title, actions, footer, onClose, full, children }) {
+function Body({ title, actions, footer: givenFooter, onClose, full, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const paddingBottom = Math.max(useHomeBarRoom(), space.lg);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [contentFooter, setContentFooter] = useState(null);
+  const footer = givenFooter ?? contentFooter;
 
   const content = (
     <View style={[styles.content, full && styles.fill, { paddingBottom: footer ? footerHeight : paddingBottom }]}>
@@ -29,7 +32,7 @@ function Body({ title, actions, footer, onClose, full, children }) {
           <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} style={styles.close} />
         )}
       </Row>
-      {children}
+      <SetSheetFooter value={setContentFooter}>{children}</SetSheetFooter>
     </View>
   );
 

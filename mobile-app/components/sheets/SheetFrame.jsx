@@ -15,7 +15,7 @@ import { useSheetRoom } from './SheetHost.jsx';
 const OPENING = { duration: motion.openMs };
 const CLOSING = { duration: motion.closeMs };
 
-export function SheetFrame({ id, open, onClose, full, ...content }) {
+export function SheetFrame({ id, open, isWaiting, onClose, full, ...content }) {
   const styles = useStyles();
   const { top, room } = useSheetRoom();
   const sheet = useRef(null);
@@ -23,7 +23,7 @@ export function SheetFrame({ id, open, onClose, full, ...content }) {
   const [timesShut, setTimesShut] = useState(0);
   const snapPoints = useMemo(() => (full ? [room || '100%'] : undefined), [full, room]);
   const isCovered = useIsSheetCovered(id);
-  useBackButton(open, () => onClose?.());
+  useBackButton(open && !isWaiting, () => onClose?.());
   // Otherwise typing would go on into the field under the scrim.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
@@ -41,7 +41,7 @@ export function SheetFrame({ id, open, onClose, full, ...content }) {
   const fading = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
   return (
-    <Dormant asleep={isCovered || !open} style={styles.layer}>
+    <Dormant asleep={isCovered || !open} hidden={isWaiting} style={styles.layer}>
       <Animated.View style={[styles.layer, styles.scrim, fading]}>
         <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={() => onClose?.()} />
       </Animated.View>

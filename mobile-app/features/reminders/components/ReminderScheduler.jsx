@@ -7,8 +7,8 @@ import {
   useFormats,
   useIsOnScreen,
   useNow,
+  useOpenFromOutside,
   usePermission,
-  useScreens,
   useUpkeep,
 } from '../../../hooks/index.js';
 import { reschedule } from '../services/index.js';
@@ -18,9 +18,8 @@ export function ReminderScheduler() {
   const { t } = useTranslation();
   const device = useDevice();
   const formats = useFormats();
-  const screens = useScreens();
+  const open = useOpenFromOutside();
   const sources = useContributions('reminders');
-  const tabs = useContributions('tab');
   const isUnlocked = useIsOnScreen();
   const { ensure, isGranted, isDenied } = usePermission('notifications');
   // While the app stays open, those that have fired make room for more.
@@ -33,14 +32,7 @@ export function ReminderScheduler() {
     if (needsPermission && canAsk) await ensure();
   });
 
-  useEffect(
-    () =>
-      device.notifications.onOpen(({ screen, params }) => {
-        const show = tabs.some(({ name }) => name === screen) ? screens.showTab : screens.open;
-        show(screen, params);
-      }),
-    [device, screens, tabs],
-  );
+  useEffect(() => device.notifications.onOpen(({ screen, params }) => open(screen, params)), [device, open]);
 
   return null;
 }

@@ -20,13 +20,17 @@ export function LicencesScreen() {
   return (
     <Page title={t('settings.licences')}>
       <Loaded query={query}>{(rows) => <RowList rows={rows} renderRow={renderRow} />}</Loaded>
-      <Sheet open={shown.isOpen} title={shown.name} onClose={close}>
+      <Sheet
+        open={shown.isOpen}
+        title={shown.name}
+        onClose={close}
+        footer={<ActionButton label={t('common.done')} onPress={close} />}
+      >
         {shown.text?.split('\n\n').map((paragraph, index) => (
           <AppText key={index} variant="small" tone="secondary">
             {paragraph}
           </AppText>
         ))}
-        <ActionButton label={t('common.done')} onPress={close} />
       </Sheet>
     </Page>
   );

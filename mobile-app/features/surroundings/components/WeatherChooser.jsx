@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, AppText, ChoiceGrid, Column, Glyph, Row, Stepper, Tappable } from '../../../components/index.js';
+import {
+  ActionButton,
+  AppText,
+  ChoiceGrid,
+  Column,
+  Glyph,
+  Row,
+  SheetFooter,
+  Stepper,
+  Tappable,
+} from '../../../components/index.js';
 import { makeStyles, useDevice, useFormats, useLook } from '../../../hooks/index.js';
 import { CONDITIONS } from '../model/index.js';
 import { weatherIcon } from './weatherIcons.js';
@@ -21,15 +31,15 @@ export function WeatherChooser({ value, onChange }) {
     <>
       <Conditions value={condition} onChange={setCondition} />
       <Temperature value={tempC} onChange={setTempC} />
-      <Column gap="sm">
+      {value && (
+        <ActionButton variant="plainDanger" label={t('surroundings.removeWeather')} onPress={() => onChange(null)} />
+      )}
+      <SheetFooter>
         <ActionButton
           label={t('common.done')}
           onPress={() => onChange({ condition, tempC: Math.round(tempC * 10) / 10 })}
         />
-        {value && (
-          <ActionButton variant="plainDanger" label={t('surroundings.removeWeather')} onPress={() => onChange(null)} />
-        )}
-      </Column>
+      </SheetFooter>
     </>
   );
 }

@@ -100,9 +100,13 @@ function ShowKeyRow() {
   return (
     <>
       <ListRow icon={KeyRound} title={t('sync.key.show')} onPress={open} />
-      <Sheet open={isOpen} title={t('sync.key.yours')} onClose={close}>
+      <Sheet
+        open={isOpen}
+        title={t('sync.key.yours')}
+        onClose={close}
+        footer={<ActionButton label={t('common.done')} onPress={close} />}
+      >
         <SyncKeyCard syncKey={syncKey} />
-        <ActionButton label={t('common.done')} onPress={close} />
       </Sheet>
     </>
   );

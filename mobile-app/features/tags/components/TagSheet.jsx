@@ -1,12 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Hash from 'lucide-react-native/icons/hash';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FoldedChips } from '../../../components/basics/FoldedChips.jsx';
-import { ActionButton, Chip, Sheet, TextField } from '../../../components/index.js';
-import { useAction, useVault } from '../../../hooks/index.js';
+import { ActionButton, Chip, FoldedChips, Sheet, SheetFooter, TextField } from '../../../components/index.js';
+import { useAction, useDiscardQuestion, useVault } from '../../../hooks/index.js';
 import { toggled } from '../../../utils/collections.js';
 import { foldText } from '../../../utils/foldText.js';
 import { useTags } from '../hooks/useTags.js';
@@ -21,14 +20,21 @@ const FIRST_TAGS = 16;
  */
 export function TagSheet({ open, onClose, ...props }) {
   const { t } = useTranslation();
+  const askToDiscard = useDiscardQuestion();
+  const chooser = useRef(null);
+
+  async function leave() {
+    if (!chooser.current?.hasText || (await askToDiscard())) onClose();
+  }
+
   return (
-    <Sheet open={open} title={t('tags.title')} onClose={onClose}>
-      <TagChooser onDone={onClose} {...props} />
+    <Sheet open={open} title={t('tags.title')} onClose={leave}>
+      <TagChooser ref={chooser} onDone={onClose} {...props} />
     </Sheet>
   );
 }
 
-function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) {
+function TagChooser({ ref, value, unsaved = [], onChange, onChangeUnsaved, onDone }) {
   const { t } = useTranslation();
   const vault = useVault();
   const act = useAction();
@@ -37,6 +43,7 @@ function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) 
   const name = tagName(text);
   const chosenIds = tags.of(value).map(({ id }) => id);
   const matches = tags.all.filter((tag) => foldText(tag.name).includes(foldText(name)));
+  useImperativeHandle(ref, () => ({ hasText: name !== '' }));
 
   async function addTyped() {
     if (!name) return true;
@@ -76,7 +83,9 @@ function TagChooser({ value, unsaved = [], onChange, onChangeUnsaved, onDone }) 
           <Chip key={each} selected icon={Check} label={each} onPress={() => onChangeUnsaved(toggled(unsaved, each))} />
         ))}
       </FoldedChips>
-      <ActionButton label={t('common.done')} onPress={async () => (await addTyped()) && onDone()} />
+      <SheetFooter>
+        <ActionButton label={t('common.done')} onPress={async () => (await addTyped()) && onDone()} />
+      </SheetFooter>
     </>
   );
 }

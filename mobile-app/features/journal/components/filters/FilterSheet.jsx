@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FoldedChips } from '../../../../components/basics/FoldedChips.jsx';
-import { ActionButton, Labelled, Sheet } from '../../../../components/index.js';
+import { ActionButton, FoldedChips, Labelled, Sheet } from '../../../../components/index.js';
 
 /** @param {{ groups: ReturnType<import('./useFilterChips.jsx').useFilterChips> }} props */
 export function FilterSheet({ open, groups, onClear, onClose }) {

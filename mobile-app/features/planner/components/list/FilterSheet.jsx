@@ -3,8 +3,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Hash from 'lucide-react-native/icons/hash';
 import { useTranslation } from 'react-i18next';
 
-import { FoldedChips } from '../../../../components/basics/FoldedChips.jsx';
-import { ActionButton, Labelled, Sheet } from '../../../../components/index.js';
+import { ActionButton, FoldedChips, Labelled, Sheet } from '../../../../components/index.js';
 import { useLook } from '../../../../hooks/index.js';
 import { useTags } from '../../../tags/index.js';
 import { useProjects } from '../../hooks/usePlannerData.js';

@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Chip, ChipRow, DayChooser, Sheet, Stepper, TimeChooser } from '../../../../components/index.js';
+import {
+  ActionButton,
+  Chip,
+  ChipRow,
+  DayChooser,
+  Sheet,
+  SheetFooter,
+  Stepper,
+  TimeChooser,
+} from '../../../../components/index.js';
 import { RepeatBuilder } from '../../../../components/repeats/index.js';
 import { useFormats, useToday } from '../../../../hooks/index.js';
 
@@ -58,7 +67,9 @@ function DurationChooser({ value, onChange }) {
           />
         ))}
       </ChipRow>
-      <ActionButton label={t('common.done')} onPress={() => onChange(minutes)} />
+      <SheetFooter>
+        <ActionButton label={t('common.done')} onPress={() => onChange(minutes)} />
+      </SheetFooter>
     </>
   );
 }

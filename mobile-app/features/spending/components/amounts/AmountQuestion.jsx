@@ -1,4 +1,4 @@
-import { ActionButton, Field } from '../../../../components/index.js';
+import { ActionButton, Field, SheetFooter } from '../../../../components/index.js';
 import { useCheckedForm, useSubmit } from '../../../../hooks/index.js';
 import { typedAmount } from '../../../../utils/money/index.js';
 import { useMoney } from '../../hooks/useMoney.js';
@@ -38,7 +38,9 @@ export function AmountQuestion({
         {...field}
       />
       {children?.(form)}
-      <ActionButton label={confirmLabel} onPress={save} />
+      <SheetFooter>
+        <ActionButton label={confirmLabel} onPress={save} />
+      </SheetFooter>
     </>
   );
 }

@@ -39,9 +39,6 @@ export function BudgetDetails({ line: { categoryId, limitMinor }, month, months,
 
   return (
     <>
-      {history.some(({ minor }) => minor !== 0) && (
-        <MonthBars months={history} currency={currency} filter={{ categoryId }} onLeave={onDone} height={72} />
-      )}
       <AmountQuestion
         label={t('spending.budgets.limit')}
         hint={t('spending.budgets.from', { month: formats.month(month) })}
@@ -54,6 +51,9 @@ export function BudgetDetails({ line: { categoryId, limitMinor }, month, months,
         onSave={({ amount }) => setLimit(amount)}
         onDone={onDone}
       />
+      {history.some(({ minor }) => minor !== 0) && (
+        <MonthBars months={history} currency={currency} filter={{ categoryId }} onLeave={onDone} height={72} />
+      )}
       {limitMinor > 0 && <ActionButton variant="plainDanger" compact label={t('spending.budgets.end')} onPress={end} />}
     </>
   );

@@ -27,7 +27,12 @@ export function ColumnChoices({ statement: { headings, rows }, layout, onChange 
   return (
     <>
       <ListRow icon={Columns} title={title} onPress={() => setIsOpen(true)} />
-      <Sheet open={isOpen} title={title} onClose={close}>
+      <Sheet
+        open={isOpen}
+        title={title}
+        onClose={close}
+        footer={<ActionButton label={t('common.done')} onPress={close} />}
+      >
         <SideBySide>
           <SelectField options={columns} {...bound('date', t('spending.editor.date'))} />
           <SelectField options={orNone} {...bound('name', t('spending.editor.merchant'))} />
@@ -45,7 +50,6 @@ export function ColumnChoices({ statement: { headings, rows }, layout, onChange 
         {/^\d\d?[/-]\d/.test(rows[0][layout.date]) && (
           <SwitchRow bare {...bound('monthFirst', t('spending.statement.monthFirst'))} />
         )}
-        <ActionButton label={t('common.done')} onPress={close} />
       </Sheet>
     </>
   );
