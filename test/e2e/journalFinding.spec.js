@@ -97,10 +97,11 @@ test('Year in Review sums up any year, and leads to its months', async ({ page }
   await expect(shown(page, '9 entries')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Longest streak: 6 days' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Voice memos: 2 min' })).toBeVisible();
-  const shapeOfEachMood = await button(page, /^March: \d+ days written/)
-    .locator('path[stroke]')
-    .evaluateAll((paths) => paths.map((path) => /m[^M]+/.exec(path.getAttribute('d'))[0]));
-  expect(shapeOfEachMood.length).toBeGreaterThan(1);
+  const moodMarks = button(page, /^March: \d+ days written/).locator('path[stroke]');
+  await expect(moodMarks.nth(1)).toBeAttached();
+  const shapeOfEachMood = await moodMarks.evaluateAll((paths) =>
+    paths.map((path) => /m[^M]+/.exec(path.getAttribute('d'))[0]),
+  );
   expect(new Set(shapeOfEachMood).size).toBe(shapeOfEachMood.length);
   await tap(page, 'Previous year');
   await tap(page, 'March: 1 day written');

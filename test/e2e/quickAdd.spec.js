@@ -145,7 +145,7 @@ test('a reminder and a project are chosen by tapping, and a reminder that cannot
   await expect(button(page, 'Reminder: 15 min before')).toBeVisible();
   await tap(page, 'Save');
   await tap(page, 'Keep them private');
-  await expect(button(page, /^order grout, 4:00.*Kitchen/)).toBeVisible();
+  await expect(button(page, /^Order grout, 4:00.*Kitchen/)).toBeVisible();
 });
 
 test.describe('in the room that a keyboard leaves', () => {
