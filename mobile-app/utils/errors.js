@@ -8,6 +8,9 @@ export class AppError extends Error {
   }
 }
 
+/** What was asked for has been deleted, so there is no point in trying again. */
+export class Gone extends AppError {}
+
 /** The user stopped the work. It is never shown as a failure. */
 export class Cancelled extends Error {}
 

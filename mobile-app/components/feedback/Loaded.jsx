@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useHasPagePainted } from '../../context/FirstPaintProvider.jsx';
 import { useErrorText } from '../../hooks/useErrorText.js';
+import { Gone } from '../../utils/errors.js';
 import { BlankSlate } from './BlankSlate.jsx';
 import { Ghosts } from './Ghosts.jsx';
 
@@ -21,7 +22,7 @@ export function Trouble({ error, onRetry }) {
       icon={CircleAlert}
       title={t('common.errors.title')}
       message={errorText(error)}
-      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+      action={error instanceof Gone ? undefined : { label: t('common.tryAgain'), onPress: onRetry }}
     />
   );
 }

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { LIVE } from '../../../services/vault/index.js';
 import { sortBy } from '../../../utils/collections.js';
-import { AppError } from '../../../utils/errors.js';
+import { Gone } from '../../../utils/errors.js';
 import { EMPTY_DOC, isBlankDoc, wordCount } from '../../../utils/richText/index.js';
 import { TRASH } from '../../trash/model/index.js';
 import {
@@ -31,7 +31,7 @@ export async function loadConflicts(vault) {
 
 async function wholeVersion(store, id) {
   const version = await store.get('noteVersion', id);
-  if (!version) throw new AppError('notes.history.gone');
+  if (!version) throw new Gone('notes.history.gone');
   return version;
 }
 

@@ -12,7 +12,7 @@ export function WithPdf({ id, atOnce, children }) {
       title={t('pdfs.one')}
       query={usePdf(id, { atOnce })}
       ghost={<Ghosts count={1} cardHeight={480} />}
-      missing={<BlankSlate icon={FileX} title={t('pdfs.errors.gone')} />}
+      missing={<BlankSlate icon={FileX} title={t('pdfs.gone.title')} message={t('pdfs.gone.message')} />}
     >
       {children}
     </LoadedPage>

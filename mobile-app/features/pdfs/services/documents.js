@@ -1,7 +1,7 @@
 import { defineSetting } from '../../../services/settings/index.js';
 import { fromBase64 } from '../../../utils/bytes.js';
 import { range } from '../../../utils/collections.js';
-import { AppError } from '../../../utils/errors.js';
+import { Gone } from '../../../utils/errors.js';
 import { derivedId } from '../../../utils/ids.js';
 import { tidyName } from '../../../utils/names.js';
 import { shownSize } from '../model/geometry.js';
@@ -30,7 +30,7 @@ export async function loadLibrary(vault) {
 /** @param store The vault, or a transaction. */
 export async function loadPdf(store, id) {
   const pdf = await store.get('pdf', id);
-  if (!pdf) throw new AppError('pdfs.errors.gone');
+  if (!pdf) throw new Gone('pdfs.errors.gone');
   return pdf;
 }
 

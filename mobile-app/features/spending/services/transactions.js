@@ -1,5 +1,5 @@
 import { localDay } from '../../../utils/dates/index.js';
-import { AppError } from '../../../utils/errors.js';
+import { Gone } from '../../../utils/errors.js';
 import { reopening } from '../model/index.js';
 
 /** The dates of a transaction that is made at this moment. */
@@ -8,7 +8,7 @@ export const enteredAt = (now) => ({ date: localDay(now), createdAt: now.getTime
 /** The record that an editor opens on, or null for a new one. */
 export async function loadToEdit(vault, type, id) {
   const record = id ? await vault.get(type, id) : null;
-  if (id && !record) throw new AppError('spending.gone');
+  if (id && !record) throw new Gone('spending.gone');
   return record;
 }
 
