@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
 import { DragGrid } from '../../../components/dragGrid/index.js';
-import { ActionButton, IconButton, Loaded, Page } from '../../../components/index.js';
+import { ActionButton, IconButton, Loaded, Page, PageScroll } from '../../../components/index.js';
 import { space } from '../../../constants/theme.js';
 import { useAction, useScreens, useVault, useVaultQuery } from '../../../hooks/index.js';
 import { NoTemplates } from '../components/NoTemplates.jsx';
@@ -39,6 +39,7 @@ function Library({ templates, onCreate }) {
       )}
     </>
   );
+  if (templates.length === 0) return <PageScroll>{footer}</PageScroll>;
   return (
     <DragGrid
       customHandle
