@@ -45,8 +45,7 @@ for (const [name, grammar] of Object.entries(GRAMMARS)) highlighter.registerLang
 
 function tokensOf({ textContent: code, attrs }) {
   if (code.length > LONGEST_COLOURED) return [];
-  const language =
-    attrs.language ?? highlighter.highlightAuto(code.slice(0, GUESSED_FROM), LIKELY).language;
+  const language = attrs.language ?? highlighter.highlightAuto(code.slice(0, GUESSED_FROM), LIKELY).language;
   if (!highlighter.getLanguage(language)) return [];
   // The highlighter escapes the code, and a template's content is never shown or run.
   const template = document.createElement('template');
