@@ -36,4 +36,11 @@ export default async function tour(page, scene) {
   await tap(page, 'Ask me more about this');
   await button(page, 'Cancel').waitFor();
   await scene('thinking');
+  await page.evaluate(() => window.standIns.aiEngine.state.set('absent'));
+  await page.reload();
+  await openTab(page, 'Journal');
+  await tap(page, 'New entry');
+  await tap(page, 'Writing companion');
+  await button(page, /^Ask me more.*not available/).waitFor();
+  await scene('unavailable');
 }

@@ -1,6 +1,7 @@
 import { button, field, openApp, openTab, option, sheet, shown, tap } from '../../browser/driver.js';
 import { holdForMenu } from '../../browser/mediaSteps.js';
 import { editInTwoPlaces } from '../../browser/noteConflict.js';
+import { followReminder } from '../../browser/reminderSteps.js';
 
 const LONG_TITLE = 'Everything to ask the nursery about bare-root fruit trees before the end of winter';
 
@@ -23,6 +24,9 @@ async function library(page, scene) {
     await shown(page, '1 of 2').waitFor();
     await scene('find');
   });
+  await field(page, 'Search notes').fill('zeppelin');
+  await shown(page, 'Nothing matches').waitFor();
+  await scene('no-matches');
   await tap(page, 'Clear');
   await tap(page, 'Folders');
   await button(page, 'More for Work').waitFor();
@@ -130,6 +134,12 @@ async function history(page, scene) {
   await scene('version');
   await option(page, 'Full text').click();
   await scene('version-text');
+  await followReminder(page, 'NoteEditor');
+  await field(page, 'Title').fill('Seeds to order');
+  await tap(page, 'More');
+  await tap(page, 'History');
+  await shown(page, 'No versions yet').waitFor();
+  await scene('history-empty');
 }
 
 export default async function tour(page, scene) {

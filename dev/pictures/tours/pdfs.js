@@ -26,6 +26,9 @@ async function library(page, scene) {
   await drawnPage(page, 2);
   await scene('match');
   await tap(page, 'Back');
+  await field(page, 'Search PDFs').fill('zeppelin');
+  await shown(page, 'Nothing matches').waitFor();
+  await scene('no-matches');
   await tap(page, 'Clear');
 }
 
@@ -94,6 +97,12 @@ async function scanning(page, scene) {
   await tap(page, 'Unlock');
   await button(page, 'Dismiss').waitFor();
   await scene('reading');
+  await tap(page, /^Payslip/);
+  await tap(page, 'Contents');
+  await shown(page, 'No annotations yet').waitFor();
+  await scene('annotations-empty');
+  await option(page, 'Chapters').click();
+  await scene('chapters-empty');
 }
 
 export default async function tour(page, scene) {

@@ -1,8 +1,20 @@
-import { button, field, openApp, openTab, option, tap } from '../../browser/driver.js';
+import { button, field, openApp, openTab, option, shown, tap } from '../../browser/driver.js';
 import { addPhotos, photoFile } from '../../browser/mediaSteps.js';
 
 const LONG_CAPTION =
   'The ridge just after seven, when the fog let go of the valley and Juniper finally stopped pulling';
+
+async function removeAll(page, count) {
+  const cards = page.getByRole('button').filter({ has: page.locator('img') });
+  for (let left = count; left > 0; left -= 1) {
+    await tap(page, /the cover$/);
+    await tap(page, 'Remove photo');
+    await button(page, 'Back').waitFor();
+    await cards.nth(left - 1).waitFor({ state: 'detached' });
+  }
+  await shown(page, 'No photos yet').waitFor();
+  await page.clock.fastForward('00:20');
+}
 
 export default async function tour(page, scene) {
   await openApp(page, { sample: 'week', only: 'journal', now: '2027-03-10T09:30' });
@@ -49,4 +61,7 @@ export default async function tour(page, scene) {
   await tap(page, 'Photo 2 of 7');
   await button(page, 'Move later').waitFor();
   await scene('menu');
+  await tap(page, 'Close');
+  await removeAll(page, 7);
+  await scene('arrange-empty');
 }

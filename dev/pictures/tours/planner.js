@@ -78,4 +78,7 @@ export default async function tour(page, scene) {
   await openFromDrawer(page, 'Settings');
   await button(page, /^Day ends/).scrollIntoViewIfNeeded();
   await scene('waking-hours');
+  await tap(page, /^Day ends/);
+  await button(page, 'Done').waitFor();
+  await scene('time');
 }

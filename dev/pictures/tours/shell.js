@@ -1,5 +1,27 @@
 import { ads } from '../../../mobile-app/services/device/ads.js';
 import { field, openApp, openTab, sheet, shown, tap } from '../../browser/driver.js';
+import { followReminder } from '../../browser/reminderSteps.js';
+
+/** What each screen says once another phone has deleted what it was to show. */
+const GONE = {
+  item: ['ItemEditor', 'This is no longer here'],
+  project: ['Project', 'Project deleted'],
+  tag: ['Tag', 'Tag deleted'],
+  entry: ['EntryEditor', 'This entry was deleted'],
+  note: ['NoteEditor', 'This note was deleted'],
+  folder: ['NoteFolder', 'Folder deleted'],
+  version: ['NoteVersion', 'This version is no longer kept.'],
+  pdf: ['PdfViewer', 'Go back to see your other PDFs.'],
+};
+
+async function openWhatIsGone(page, scene) {
+  for (const [name, [screen, words]] of Object.entries(GONE)) {
+    await followReminder(page, screen, { id: 'deleted' });
+    await shown(page, words).waitFor();
+    await scene(`gone-${name}`);
+    await tap(page, 'Back');
+  }
+}
 
 /** A tour walks through screens and calls `scene(name)` on each. Pictures and the axe test follow it. */
 export default async function tour(page, scene) {
@@ -23,4 +45,9 @@ export default async function tour(page, scene) {
   await tap(page, 'New tag');
   await field(page, 'Name').fill('Things to read on the long train journey north');
   await scene('text-question');
+  await tap(page, 'Save');
+  await tap(page, /^Things to read/);
+  await shown(page, 'Nothing has this tag yet').waitFor();
+  await scene('tag-unused');
+  await openWhatIsGone(page, scene);
 }

@@ -1,4 +1,4 @@
-import { button, chooseFiles, field, openApp, openTab, option, sheet, tap } from '../../browser/driver.js';
+import { button, chooseFiles, field, openApp, openTab, option, sheet, shown, tap } from '../../browser/driver.js';
 import { photograph } from '../../browser/pdfSteps.js';
 
 const STATEMENT = `Posting Date,Description,Amount,Balance
@@ -31,6 +31,10 @@ async function statement(page, scene) {
   await chooseFiles(page, () => tap(page, 'Scan receipt'), await photograph(page, ['Moss & Fern', 'Total 58.20']));
   await button(page, /^Receipt/).waitFor();
   await scene('receipt');
+  await tap(page, /^Receipt/);
+  await page.getByRole('heading', { name: 'Receipt' }).waitFor();
+  await scene('receipt-picture');
+  await tap(page, 'Back');
   await tap(page, 'Save');
 }
 
@@ -66,6 +70,9 @@ export default async function tour(page, scene) {
     .click({ delay: 800 });
   await scene('row-menu');
   await tap(page, 'Close');
+  await field(page, 'Search transactions').fill('zeppelin');
+  await shown(page, 'Nothing matches').waitFor();
+  await scene('no-matches');
   await tap(page, 'Back');
 
   await tap(page, 'Accounts');

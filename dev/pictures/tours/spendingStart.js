@@ -1,11 +1,25 @@
-import { field, openApp, openFromDrawer, openTab, tap } from '../../browser/driver.js';
+import { field, openApp, openFromDrawer, openTab, shown, tap } from '../../browser/driver.js';
+import { followReminder } from '../../browser/reminderSteps.js';
 
 const LONG_NAME = 'The long weekend on the coast with Priya and everyone from the studio';
+
+/** The tab leads to these only once there is an account, so they are empty only after deletions. */
+async function withoutAccounts(page, scene) {
+  const screens = { 'no-accounts': 'Accounts', 'no-categories': 'Categories', 'needs-account': 'TransactionEditor' };
+  for (const [name, screen] of Object.entries(screens)) {
+    await followReminder(page, screen);
+    await shown(page, /^No (accounts|categories) yet$/).waitFor();
+    await scene(name);
+    await tap(page, 'Back');
+    await page.getByRole('tab', { name: 'Spending' }).waitFor();
+  }
+}
 
 export default async function tour(page, scene) {
   await openApp(page, { now: '2027-09-20T15:00' });
   await openTab(page, 'Spending');
   await scene('welcome');
+  await withoutAccounts(page, scene);
   await tap(page, 'Add your first account');
   await field(page, 'Balance today').fill('1.250');
   await tap(page, 'Save');
@@ -60,4 +74,13 @@ export default async function tour(page, scene) {
   await scene('detecting');
   await tap(page, 'Review');
   await scene('no-review');
+  await page.evaluate(() => window.standIns.bankNotifications.knobs.phone.set('iOS'));
+  await followReminder(page, 'Detection');
+  await shown(page, 'Only on Android').waitFor();
+  await scene('detection-ios');
+
+  await followReminder(page, 'Reports');
+  for (const name of ['See Premium', /^Unlock for/, 'Continue']) await tap(page, name);
+  await shown(page, 'Nothing spent in this period').waitFor();
+  await scene('report-empty');
 }

@@ -1,5 +1,17 @@
 import { button, field, openApp, openFromDrawer, openTab, option, shown, tap } from '../../browser/driver.js';
 
+async function deleteAll(page) {
+  const menus = button(page, /^More for/);
+  await menus.first().waitFor();
+  for (let left = await menus.count(); left > 0; left -= 1) {
+    await menus.first().click();
+    await tap(page, 'Delete');
+    await button(page, 'New template').waitFor();
+    await menus.nth(left - 1).waitFor({ state: 'detached' });
+  }
+  await page.clock.fastForward('00:20');
+}
+
 export default async function tour(page, scene) {
   await openApp(page, { sample: 'week', only: 'journal,planner', now: '2027-03-10T08:15' });
   await openTab(page, 'Journal');
@@ -24,6 +36,8 @@ export default async function tour(page, scene) {
   await tap(page, 'Close');
   await shown(page, 'Start the day with').evaluate((title) => title.scrollIntoView());
   await scene('weekdays');
+  await deleteAll(page);
+  await scene('empty');
   await tap(page, 'New template');
   await field(page, 'Template text').waitFor();
   await scene('new');

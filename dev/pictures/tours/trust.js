@@ -1,4 +1,5 @@
-import { button, field, openApp, openFromDrawer, shown, tap } from '../../browser/driver.js';
+import { damageFile } from '../../browser/backupSteps.js';
+import { button, field, openApp, openFromDrawer, sheet, shown, tap } from '../../browser/driver.js';
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
@@ -16,8 +17,9 @@ async function buyPremium(page, scene) {
 
 async function readSettings(page, scene) {
   await tap(page, /^Lock after leaving/);
+  await sheet(page).waitFor();
   await scene('lock-delay');
-  await page.keyboard.press('Escape');
+  await tap(page, 'Close');
   await scrollToTop(shown(page, 'Sync'));
   await scene('settings-middle');
   await scrollToTop(shown(page, 'About'));
@@ -48,7 +50,7 @@ async function erase(page, scene) {
 }
 
 export default async function tour(page, scene) {
-  await openApp(page, { sample: null });
+  await openApp(page, { sample: null, now: '2027-03-10T09:30' });
   await scene('welcome');
   await tap(page, 'Get started');
   await scene('lock-offer');
@@ -63,6 +65,13 @@ export default async function tour(page, scene) {
   await page.reload();
   await tap(page, 'Don’t recognise me');
   await scene('locked');
+  for (let failures = 1; failures < 5; failures += 1) {
+    await tap(page, 'Unlock');
+    await tap(page, 'Don’t recognise me');
+  }
+  await shown(page, /Too many tries/).waitFor();
+  await scene('lock-wait');
+  await page.clock.fastForward('00:31');
   await tap(page, 'Unlock');
   await tap(page, 'Recognise me');
   await openFromDrawer(page, 'Settings');
@@ -71,4 +80,7 @@ export default async function tour(page, scene) {
   await page.reload();
   await button(page, 'Try again').waitFor();
   await scene('key-store-busy');
+  await page.evaluate(() => window.standIns.keyStore.health.set('working'));
+  await damageFile(page);
+  await scene('damaged');
 }
