@@ -58,6 +58,20 @@ test('open sheets make way for a tapped reminder, and come back with what was ty
   await expect(field(page, 'What’s the plan?')).toHaveValue(/^Dentist/);
 });
 
+test('a reminder that leads to a tab closes a menu, and leaves another tab’s sheet on that tab', async ({ page }) => {
+  await openApp(page, { now });
+  await addItems(page, 'Sow beans #garden');
+  await tap(page, 'Filter');
+  await expect(sheet(page)).toContainText('garden');
+  await followReminder(page, 'Journal');
+  await tap(page, 'More');
+  await expect(sheet(page)).toContainText('Year in Review');
+  await followReminder(page, 'Planner');
+  await expect(sheet(page).filter({ hasText: 'garden' })).toBeVisible();
+  await tap(page, 'Done');
+  await expect(sheet(page)).toBeHidden();
+});
+
 test('a reminder that could never come is given a time before it is saved', async ({ page }) => {
   await openApp(page, { now });
   await tap(page, 'Quick Add');
