@@ -7,14 +7,14 @@ import { VaultProvider } from '../context/VaultProvider.jsx';
 import { QuickAddProvider } from '../features/planner/index.js';
 import { useContributions, useLook } from '../hooks/index.js';
 import { DrawerNavigator } from './navigators/DrawerNavigator.jsx';
-import { useWarmSummaries } from './useWarmSummaries.js';
+import { useReadAhead } from './useReadAhead.js';
 
 /** The app itself, once there is an open vault. A `firstScreen` opens over the Planner. */
 export function OpenApp({ vault, firstScreen }) {
   const navigation = useNavigationContainerRef();
   const { colors, scheme } = useLook();
   const background = useContributions('background');
-  useWarmSummaries(vault);
+  useReadAhead(vault);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,

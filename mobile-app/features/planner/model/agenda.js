@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from '../../../utils/collections.js';
 import { addDays, dayOf, monthOf } from '../../../utils/dates/index.js';
 import { dayOfItem, isOverdue, momentOf } from './schedule.js';
-import { firstOccurrence, occurrencesOf, upcomingOccurrences } from './series.js';
+import { earliestTouching, firstOccurrence, occurrencesOf, upcomingOccurrences } from './series.js';
 
 /** Upcoming goes day by day for this long, then month by month. */
 const DAYS_IN_DETAIL = 7;
@@ -21,8 +21,9 @@ export const inDayOrder = (items) =>
 /** A task is listed once. A repeating event is listed through the coming week, or else at its next date. */
 export function listedOccurrences(item, today) {
   if (item.kind === 'task') return item.done ? [] : [firstOccurrence(item)];
-  const soon = occurrencesOf(item, today, addDays(today, DAYS_IN_DETAIL));
-  return soon.length > 0 ? soon : upcomingOccurrences(item, today, 1);
+  const lastInDetail = addDays(today, DAYS_IN_DETAIL);
+  const next = upcomingOccurrences(item, earliestTouching(item, today), 1);
+  return next.some((each) => dayOfItem(each) <= lastInDetail) ? occurrencesOf(item, today, lastInDetail) : next;
 }
 
 /** The first of these occurrences for each item. */

@@ -35,13 +35,15 @@ export function finalDayOf(item) {
 const standing = (item, days) =>
   days.filter((day) => !item.skipped.includes(day)).map((day) => occurrenceOn(item, day));
 
+/** The first day on which an occurrence could begin and still touch `day`. */
+export const earliestTouching = (item, day) => addDays(day, daysBetween(lastDayOfItem(item), dayOfItem(item)));
+
 /** Those that touch the days `from` to `to`, even if they began earlier. */
 export function occurrencesOf(item, from, to) {
   const firstDay = dayOfItem(item);
   if (!firstDay || firstDay > to) return [];
   if (!item.rrule) return lastDayOfItem(item) >= from ? [firstOccurrence(item)] : [];
-  const earliest = addDays(from, daysBetween(lastDayOfItem(item), firstDay));
-  return standing(item, occurrencesBetween(item.rrule, firstDay, earliest, to));
+  return standing(item, occurrencesBetween(item.rrule, firstDay, earliestTouching(item, from), to));
 }
 
 /** The first `count` that begin on the day `from` or later. */

@@ -1,3 +1,3 @@
 export { createItem } from './itemEdits.js';
-export { loadDoneOn, loadOccurrences, loadOpenItems } from './itemReads.js';
+export { loadDoneOn, loadListed, loadOccurrences, loadOpenItems } from './itemReads.js';
 export { wakingHoursSetting } from './settings.js';

@@ -8,6 +8,11 @@ import { EntryCard } from './EntryCard.jsx';
 
 const AT_ONCE = { minimumViewTime: 0 };
 
+function typeOf({ section, photos }) {
+  if (section) return 'heading';
+  return photos.length > 0 ? 'card with photo' : 'card';
+}
+
 /**
  * A long list of cards under headings. `sectionOf(entry)` gives the key of its section, and must
  * keep its identity; `headingOf(key)` gives SectionTitle's props. With a `selection`,
@@ -45,7 +50,7 @@ export function EntryFeed({ entries, sectionOf, headingOf, matcher, selection, r
       <PageList
         data={items}
         keyExtractor={({ id }) => id}
-        getItemType={({ section }) => (section ? 'heading' : 'card')}
+        getItemType={typeOf}
         renderItem={renderItem}
         viewabilityConfig={AT_ONCE}
         onViewableItemsChanged={noteTop}

@@ -1,4 +1,5 @@
 import Folder from 'lucide-react-native/icons/folder';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Glyph, Row, Tappable } from '../../../../components/index.js';
@@ -7,10 +8,10 @@ import { makeStyles, useFormats, useLook, useScreens } from '../../../../hooks/i
 import { SidewaysList } from '../library/SidewaysList.jsx';
 
 /** The folders directly inside one, side by side. */
-export function FolderTiles({ folders, parentId }) {
-  const renderFolder = (folder) => <FolderTile folder={folder} count={folders.countIn(folder.id)} />;
-  return <SidewaysList items={folders.childrenOf(parentId)} renderItem={renderFolder} />;
-}
+export const FolderTiles = memo(function FolderTiles({ folders, parentId }) {
+  const renderFolder = (folder) => <FolderTile key={folder.id} folder={folder} count={folders.countIn(folder.id)} />;
+  return <SidewaysList>{folders.childrenOf(parentId).map(renderFolder)}</SidewaysList>;
+});
 
 function FolderTile({ folder: { id, name, color }, count }) {
   const styles = useStyles();

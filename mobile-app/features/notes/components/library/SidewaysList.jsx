@@ -1,26 +1,17 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { Children } from 'react';
 
-import { space } from '../../../../constants/theme.js';
+import { ChipRow, LazyPart } from '../../../../components/index.js';
 
-/** A ChipRow that scrolls, for `items` that can be many: it draws only those near the screen. */
-export function SidewaysList({ items, renderItem }) {
-  if (items.length === 0) return null;
+const IN_SIGHT = 5;
+
+/** A ChipRow that scrolls, for children that can be many: those out of sight follow the first paint. */
+export function SidewaysList({ children }) {
+  const all = Children.toArray(children);
+  if (all.length === 0) return null;
   return (
-    <FlatList
-      horizontal
-      data={items}
-      renderItem={({ item }) => renderItem(item)}
-      initialNumToRender={6}
-      windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.line}
-    />
+    <ChipRow scroll>
+      {all.slice(0, IN_SIGHT)}
+      <LazyPart>{all.slice(IN_SIGHT)}</LazyPart>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginHorizontal: -space.md },
-  line: { gap: space.sm, paddingHorizontal: space.md },
-});

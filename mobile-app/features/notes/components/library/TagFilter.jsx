@@ -6,7 +6,13 @@ import { SidewaysList } from './SidewaysList.jsx';
 
 export const TagFilter = memo(function TagFilter({ tags, tagId, setTagId }) {
   const renderTag = ({ id, name }) => (
-    <Chip icon={Hash} label={name} selected={id === tagId} onPress={() => setTagId(id === tagId ? null : id)} />
+    <Chip
+      key={id}
+      icon={Hash}
+      label={name}
+      selected={id === tagId}
+      onPress={() => setTagId(id === tagId ? null : id)}
+    />
   );
-  return <SidewaysList items={tags} renderItem={renderTag} />;
+  return <SidewaysList>{tags.map(renderTag)}</SidewaysList>;
 });

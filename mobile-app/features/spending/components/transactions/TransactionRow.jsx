@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Scale from 'lucide-react-native/icons/scale';
 import Target from 'lucide-react-native/icons/target';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, useDialogs, useFormats, useLook, useScreens, useToday, useVault } from '../../../../hooks/index.js';
@@ -16,7 +17,7 @@ import { MoneyRow } from '../MoneyRow.jsx';
 
 const TONES = { income: 'success', refund: 'success', transfer: 'secondary', correction: 'secondary' };
 
-export function TransactionRow({ transaction, catalogue, withDay }) {
+export const TransactionRow = memo(function TransactionRow({ transaction, catalogue, withDay }) {
   const formats = useFormats();
   const today = useToday();
   const { menu } = useDialogs();
@@ -36,7 +37,7 @@ export function TransactionRow({ transaction, catalogue, withDay }) {
       />
     </SwipeRow>
   );
-}
+});
 
 function useTransactionActions(transaction) {
   const { t } = useTranslation();
