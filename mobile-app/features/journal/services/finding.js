@@ -1,4 +1,4 @@
-import { createMatcher, searchWords, warmSearch } from '../../../services/search/index.js';
+import { createMatcher, searchWords } from '../../../services/search/index.js';
 import { idsWithPhrases } from '../../../services/search/phrases.js';
 import { groupBy, sortBy, sumBy } from '../../../utils/collections.js';
 import { monthOf } from '../../../utils/dates/index.js';
@@ -9,27 +9,33 @@ import { firstLineOf, isNarrowed, newestFirst, NO_FILTERS, passesFilters, search
 import { runTogether } from '../model/preview.js';
 import { loadMonth } from './entries.js';
 
-const sortedMonths = new WeakMap();
+const NO_WORDS = {};
+const ANY_LETTER = 'a';
 
-function sortedRows(rowsById) {
-  if (!sortedMonths.has(rowsById)) {
-    sortedMonths.set(rowsById, newestFirst(Object.entries(rowsById).map(([id, row]) => ({ id, ...row }))));
-  }
-  return sortedMonths.get(rowsById);
+/** The vault hands out the same month of a digest until one of its entries changes. */
+function oncePerMonth(prepare) {
+  const prepared = new WeakMap();
+  return (digests) => prepared.get(digests) ?? prepared.set(digests, prepare(Object.entries(digests))).get(digests);
 }
 
-/** A test for a month's rows. The names of an entry's place and tags count among its words. */
-async function loadQueryTest(vault, query, tags) {
-  if (query.trim() === '') return () => true;
+const sortedRows = oncePerMonth((rows) => newestFirst(rows.map(([id, row]) => ({ id, ...row }))));
+const wordsById = oncePerMonth((words) => new Map(words));
+
+/** Gives a test for each month's rows. The names of an entry's place and tags count among its words. */
+async function loadQueryTests(vault, query, tags) {
+  if (query.trim() === '') return () => () => true;
   const matcher = createMatcher(query);
-  const [words, places] = await Promise.all([vault.digest('entry', 'words'), loadPlaces(vault)]);
+  const [digests, places] = await Promise.all([vault.digest('entry', 'words'), loadPlaces(vault)]);
   const names = new Map();
   function nameWords(id) {
     if (!names.has(id)) names.set(id, searchWords((places.get(id) ?? tags.get(id))?.name));
     return names.get(id);
   }
-  return ({ id, placeId, tagIds }, month) =>
-    matcher.matchesAcross([words.get(month)?.[id] ?? '', nameWords(placeId), ...tagIds.map(nameWords)]);
+  return function testFor(month) {
+    const words = wordsById(digests.get(month) ?? NO_WORDS);
+    return ({ id, placeId, tagIds }) =>
+      matcher.matchesAcross([words.get(id) ?? '', nameWords(placeId)].concat(tagIds.map(nameWords)));
+  };
 }
 
 async function withPhrases(vault, rows, matcher) {
@@ -42,12 +48,14 @@ async function withPhrases(vault, rows, matcher) {
 /** @returns {Promise<import('../model/summaries.js').EntryRow[]>} All that pass the filters, newest first. */
 export async function findRows(vault, filters) {
   const tags = await loadTags(vault);
-  const [months, answersQuery] = await Promise.all([
+  const [months, testFor] = await Promise.all([
     vault.digest('entry', 'row'),
-    loadQueryTest(vault, filters.query, tags),
+    loadQueryTests(vault, filters.query, tags),
   ]);
   const foundIn = ([month, rowsById]) =>
-    sortedRows(rowsById).filter((row) => passesFilters(row, filters, tags) && answersQuery(row, month));
+    sortedRows(rowsById)
+      .filter(testFor(month))
+      .filter((row) => passesFilters(row, filters, tags));
   return withPhrases(vault, [...months].reverse().flatMap(foundIn), createMatcher(filters.query));
 }
 
@@ -67,10 +75,9 @@ export async function loadFilterChoices(vault) {
   };
 }
 
-/** Opens all that a search needs while its first letter is still being typed. */
+/** Searches once ahead of the first letter, which opens and prepares all that a search needs. */
 export function warmFinding(vault) {
-  warmSearch(vault, 'entry');
-  findRows(vault, NO_FILTERS).catch(() => {});
+  findRows(vault, { ...NO_FILTERS, query: ANY_LETTER }).catch(() => {});
 }
 
 async function loadNewest(vault, limit) {
