@@ -1,7 +1,7 @@
 import { appState, backButton, disk, permissions, textScale } from '../standIns/index.js';
 import { Choice, Group, Toggle } from './controls.jsx';
 
-const SAMPLES = ['empty', 'week', 'decade'];
+const SAMPLES = ['empty', 'week', 'decade', 'tenfold'];
 
 /** On a phone, React Navigation takes a press that nothing else wants. A browser has no way to hand it one. */
 function pressBack() {
